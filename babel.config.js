@@ -1,0 +1,4 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [['module-resolver', { alias: { '@': './src' } }]],
+};

@@ -1,0 +1,9 @@
+export const LANGUAGES = ['en', 'ru'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type LocalText = Record<Language, string>;
+
+export interface LocaleSource {
+  /** Returns the device locales, most preferred first. */
+  getLocales(): ReadonlyArray<{ languageCode: string }>;
+}

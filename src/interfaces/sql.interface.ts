@@ -1,0 +1,27 @@
+export type SqlValue = string | number | null;
+
+export type SqlRow = Record<string, SqlValue>;
+
+export interface SqlStatement {
+  /** Exactly one statement, valid on SQLite 3.9. */
+  sql: string;
+  parameters?: SqlValue[];
+}
+
+export interface SqlResult {
+  rows: SqlRow[];
+  rowsAffected: number;
+}
+
+/** An open connection. Both methods reject with an Error. */
+export interface SqlConnection {
+  /** Runs one statement outside a transaction. */
+  execute(statement: SqlStatement): Promise<SqlResult>;
+  /** Runs the statements in one transaction and rolls all of them back if one fails. */
+  executeTransaction(statements: SqlStatement[]): Promise<SqlResult[]>;
+}
+
+export interface SqlDriver {
+  /** Opens the app's database file, creating it if it does not exist. */
+  openConnection(): Promise<SqlConnection>;
+}

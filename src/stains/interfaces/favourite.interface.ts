@@ -1,0 +1,4 @@
+export interface Favourite {
+  guideId: string;
+  addedAt: string;
+}

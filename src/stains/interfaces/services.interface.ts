@@ -1,0 +1,30 @@
+import type { LocaleSource } from '@/interfaces/locale.interface';
+import type {
+  NotificationCleaner,
+  NotificationScheduler,
+  NotificationStatusSource,
+  NotificationTapSource,
+} from '@/interfaces/notification.interface';
+import type { PhotoStorage } from '@/interfaces/photo.interface';
+import type { Clock, ScreenWakeLock, SystemSettings } from '@/interfaces/system.interface';
+import type { TaskQueue } from '@/interfaces/task-queue.interface';
+import type { ContentResult } from './content.interface';
+import type { Repositories } from './repository.interface';
+
+/** Everything that App needs from the device. Each entry point builds one. */
+export interface Services {
+  repositories: Repositories;
+  /** Serializes the read-modify-write sequence of each action. */
+  writeQueue: TaskQueue;
+  scheduler: NotificationScheduler;
+  notificationCleaner: NotificationCleaner;
+  notificationStatus: NotificationStatusSource;
+  notificationTaps: NotificationTapSource;
+  photoStorage: PhotoStorage;
+  locale: LocaleSource;
+  clock: Clock;
+  systemSettings: SystemSettings;
+  screenWakeLock: ScreenWakeLock;
+  loadContent(): ContentResult;
+  generateId(): string;
+}
