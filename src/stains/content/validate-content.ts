@@ -1,0 +1,133 @@
+import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
+import type { Content, ContentResult } from '@/stains/interfaces/content.interface';
+import { getGeneralStainId, isGeneralStain } from '@/stains/rules/stain.rule';
+import {
+  checkId,
+  checkLocalText,
+  checkStopCondition,
+  createSharedVariantsCheck,
+  createStainCheck,
+  createStepCheck,
+  createTreatmentCheck,
+  type ReferenceChecks,
+} from './record-checks';
+import { createMemberCheck, formatMismatch, isObject, type Check } from './value-checks';
+
+type RawContent = Partial<Record<keyof Content, unknown>>;
+
+function getRawId(record: unknown): unknown {
+  return isObject(record) ? record.id : undefined;
+}
+
+function createKeyCheck(raw: RawContent, name: keyof Content): Check {
+  const table = raw[name];
+  return createMemberCheck(isObject(table) ? Object.keys(table) : [], `an id in ${name}`);
+}
+
+function createReferenceChecks(raw: RawContent): ReferenceChecks {
+  const alternatives = isObject(raw.sharedVariants) ? raw.sharedVariants.alternatives : [];
+  const alternativeIds = Array.isArray(alternatives) ? alternatives.map(getRawId) : [];
+  return {
+    treatment: createKeyCheck(raw, 'treatments'),
+    alternative: createMemberCheck(alternativeIds, 'an id in sharedVariants.alternatives'),
+    step: createKeyCheck(raw, 'steps'),
+    immediateAction: createKeyCheck(raw, 'immediateActions'),
+    avoidance: createKeyCheck(raw, 'avoidances'),
+    supply: createKeyCheck(raw, 'supplies'),
+    warning: createKeyCheck(raw, 'warnings'),
+    stopCondition: createKeyCheck(raw, 'stopConditions'),
+  };
+}
+
+function listStainErrors(stains: unknown, checkStain: Check): string[] {
+  if (!Array.isArray(stains)) {
+    return [`stains${formatMismatch('an array', stains)}`];
+  }
+  const errors: string[] = [];
+  stains.forEach((stain: unknown, index) => {
+    const error = checkStain(stain);
+    if (error !== null) {
+      errors.push(`stains[${getRawId(stain) ?? index}]${error}`);
+    }
+  });
+  return errors;
+}
+
+function listTableErrors(raw: RawContent, name: keyof Content, checkRecord: Check): string[] {
+  const table = raw[name];
+  if (!isObject(table)) {
+    return [`${name}${formatMismatch('an object', table)}`];
+  }
+  const errors: string[] = [];
+  for (const id in table) {
+    const error = checkId(id) ?? checkRecord(table[id]);
+    if (error !== null) {
+      errors.push(`${name}[${id}]${error}`);
+    }
+  }
+  return errors;
+}
+
+/** Returns the first type or reference error of each record. */
+function listSchemaErrors(raw: RawContent): string[] {
+  const references = createReferenceChecks(raw);
+  const sharedVariantsError = createSharedVariantsCheck(references)(raw.sharedVariants);
+  return [
+    ...listStainErrors(raw.stains, createStainCheck(references)),
+    ...listTableErrors(raw, 'treatments', createTreatmentCheck(references)),
+    ...(sharedVariantsError === null ? [] : [`sharedVariants${sharedVariantsError}`]),
+    ...listTableErrors(raw, 'steps', createStepCheck(references)),
+    ...listTableErrors(raw, 'immediateActions', checkLocalText),
+    ...listTableErrors(raw, 'avoidances', checkLocalText),
+    ...listTableErrors(raw, 'supplies', checkLocalText),
+    ...listTableErrors(raw, 'warnings', checkLocalText),
+    ...listTableErrors(raw, 'stopConditions', checkStopCondition),
+  ];
+}
+
+function listDuplicateIdErrors(path: string, records: { id: string }[]): string[] {
+  const errors: string[] = [];
+  const seenIds = new Set<string>();
+  for (const { id } of records) {
+    if (seenIds.has(id)) {
+      errors.push(`${path}[${id}].id${formatMismatch('a unique id', id)}`);
+    }
+    seenIds.add(id);
+  }
+  return errors;
+}
+
+/** A guide id is a stain id and a variant id, so both must be unambiguous. */
+function listIdErrors(content: Content): string[] {
+  const { rinseOnly, alternatives } = content.sharedVariants;
+  const sharedVariants = [...rinseOnly, ...alternatives];
+  const errors = listDuplicateIdErrors('stains', content.stains);
+  for (const { id, variants } of Object.values(content.treatments)) {
+    errors.push(
+      ...listDuplicateIdErrors(`treatments[${id}].variants`, [...sharedVariants, ...variants])
+    );
+  }
+  return errors;
+}
+
+function listMissingGeneralStainErrors(content: Content): string[] {
+  const causes = content.stains.filter(isGeneralStain).map(stain => stain.cause);
+  return CAUSE_CODES.filter(cause => !causes.includes(cause)).map(
+    cause => `stains[${getGeneralStainId(cause)}]: expected an entry with cause=${cause}`
+  );
+}
+
+/** Checks that raw has the shape of Content and that every id that it refers to exists. */
+export function validateContent(raw: unknown): ContentResult {
+  if (!isObject(raw)) {
+    return { status: 'invalid', errors: [`content${formatMismatch('an object', raw)}`] };
+  }
+  const schemaErrors = listSchemaErrors(raw);
+  if (schemaErrors.length > 0) {
+    return { status: 'invalid', errors: schemaErrors };
+  }
+  // listSchemaErrors has checked every field of Content.
+  const content = raw as unknown as Content;
+  const errors = [...listIdErrors(content), ...listMissingGeneralStainErrors(content)];
+  return errors.length > 0 ? { status: 'invalid', errors } : { status: 'valid', content };
+}
