@@ -1,0 +1,29 @@
+export type Rewrite = [pattern: RegExp, replacement: string];
+
+/**
+ * What search knows about a language. A word list is separated by white space. stopWords lists
+ * every form of a word; the other lists are compared by stem and need only one.
+ */
+export interface LanguageRules {
+  stemWord(word: string): string;
+  /** Stems by word, for words that stemWord merges with an unrelated word or fails to merge. */
+  stemOverrides: Record<string, string>;
+  /** Each rewrite turns the stem of an adjective into a possible stem of its noun. */
+  adjectiveRewrites: Rewrite[];
+  /** Applied in order, the rewrites give the same key to spellings that sound alike. */
+  phoneticRewrites: Rewrite[];
+  /** Ignored in names and queries. */
+  stopWords: string;
+  /** Prepositions that introduce the stained item. */
+  locationPrepositions: string;
+  /** Synonyms of "stain". They match each other. */
+  genericWords: string;
+  /** Garments, household textiles and their parts. */
+  itemWords: string;
+  /** Colours and fabrics. */
+  attributeWords: string;
+  /** Verbs, people, places and other words that tell how the stain happened. */
+  circumstanceWords: string;
+  /** Comma-separated phrases of up to 3 words: substances that people try as stain removers. */
+  remedies: string;
+}

@@ -1,0 +1,84 @@
+import type { Language } from '@/interfaces/locale.interface';
+import { ENGLISH_RULES } from './english-rules';
+import type { LanguageRules } from './language-rules.interface';
+import { RUSSIAN_RULES } from './russian-rules';
+import { tokenizeText } from './tokenize-text';
+
+const RULES_BY_LANGUAGE: Record<Language, LanguageRules> = { en: ENGLISH_RULES, ru: RUSSIAN_RULES };
+
+/** The stem shared by all generic words. No token can produce it. */
+const GENERIC_STEM = '*';
+const NUMBER = /^\d/;
+
+/** A word on none of the lists of LanguageRules has the role 'substance': it can name a stain. */
+type WordRole = 'stop' | 'generic' | 'item' | 'attribute' | 'circumstance' | 'substance';
+
+export interface Word {
+  text: string;
+  stem: string;
+  role: WordRole;
+}
+
+/** The word lists of one language, prepared for lookup. */
+export interface Lexicon {
+  analyzeToken(token: string): Word;
+  getNounStems(adjectiveStem: string): string[];
+  getPhoneticKey(stem: string): string;
+  isLocationPreposition(word: Word): boolean;
+  isRemedy(phrase: Word[]): boolean;
+}
+
+function getPhraseKey(phrase: Word[]): string {
+  return phrase.map(word => word.stem).join(' ');
+}
+
+export function createLexicon(language: Language): Lexicon {
+  const rules = RULES_BY_LANGUAGE[language];
+  const stemOverrides = new Map(Object.entries(rules.stemOverrides));
+  const stopWords = new Set(tokenizeText(rules.stopWords));
+  const locationPrepositions = new Set(tokenizeText(rules.locationPrepositions));
+  const rolesByStem = new Map([
+    ...getRoleEntries(rules.circumstanceWords, 'circumstance'),
+    ...getRoleEntries(rules.itemWords, 'item'),
+    ...getRoleEntries(rules.attributeWords, 'attribute'),
+    ...getRoleEntries(rules.genericWords, 'generic'),
+  ]);
+  const remedyKeys = new Set(
+    rules.remedies.split(',').map(remedy => getPhraseKey(tokenizeText(remedy).map(analyzeToken)))
+  );
+
+  function getStem(token: string): string {
+    return stemOverrides.get(token) ?? rules.stemWord(token);
+  }
+
+  function getRoleEntries(wordList: string, role: WordRole): Array<[string, WordRole]> {
+    return tokenizeText(wordList).map(token => [getStem(token), role]);
+  }
+
+  function analyzeToken(text: string): Word {
+    if (stopWords.has(text)) {
+      return { text, stem: text, role: 'stop' };
+    }
+    if (NUMBER.test(text)) {
+      return { text, stem: text, role: 'circumstance' };
+    }
+    const stem = getStem(text);
+    const role = rolesByStem.get(stem) ?? 'substance';
+    return { text, stem: role === 'generic' ? GENERIC_STEM : stem, role };
+  }
+
+  return {
+    analyzeToken,
+    getNounStems: adjectiveStem =>
+      rules.adjectiveRewrites
+        .filter(([pattern]) => pattern.test(adjectiveStem))
+        .map(([pattern, replacement]) => adjectiveStem.replace(pattern, replacement)),
+    getPhoneticKey: stem =>
+      rules.phoneticRewrites.reduce(
+        (key, [pattern, replacement]) => key.replace(pattern, replacement),
+        stem
+      ),
+    isLocationPreposition: word => locationPrepositions.has(word.text),
+    isRemedy: phrase => remedyKeys.has(getPhraseKey(phrase)),
+  };
+}

@@ -1,0 +1,89 @@
+import type { Lexicon, Word } from './lexicon';
+import type { Term, Vocabulary } from './vocabulary';
+
+/** Shorter words have too many unrelated neighbours to be treated as abbreviations or typos. */
+const MIN_APPROXIMATE_LENGTH = 4;
+const MIN_TWO_EDIT_LENGTH = 8;
+
+export type MatchKind = 'exact' | 'inflection' | 'typo' | 'prefix';
+
+export interface TermMatch {
+  term: Term;
+  kind: MatchKind;
+}
+
+function createMatches(terms: Term[], kind: MatchKind): TermMatch[] {
+  return terms.map(term => ({ term, kind }));
+}
+
+function findInflections(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
+  const nounStems = word.role === 'substance' ? lexicon.getNounStems(word.stem) : [];
+  return [word.stem, ...nounStems].flatMap(stem => vocabulary.termsByStem.get(stem) ?? []);
+}
+
+export function findCompletions(word: Word, vocabulary: Vocabulary): Term[] {
+  return [...vocabulary.termsByText.atPrefix(word.text).values()];
+}
+
+/** Levenshtein distance counts a swap of adjacent letters as 2 edits, so swaps are looked up. */
+function findTranspositions({ text }: Word, vocabulary: Vocabulary): Term[] {
+  const terms: Term[] = [];
+  for (let index = 0; index < text.length - 1; index++) {
+    const swapped = text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2);
+    const term = vocabulary.termsByText.get(swapped);
+    if (term) {
+      terms.push(term);
+    }
+  }
+  return terms;
+}
+
+function findHomophones({ stem }: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
+  const key = lexicon.getPhoneticKey(stem);
+  return key.length < MIN_APPROXIMATE_LENGTH ? [] : vocabulary.termsByPhoneticKey.get(key) ?? [];
+}
+
+/** A different first letter is rarely a typo: "time" is not "lime", and "start" is not "tart". */
+function findWithinDistance({ text }: Word, vocabulary: Vocabulary, maxDistance: number): Term[] {
+  return [...vocabulary.termsByText.fuzzyGet(text, maxDistance).values()]
+    .map(([term]) => term)
+    .filter(term => term.text[0] === text[0]);
+}
+
+function findCorrections(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
+  const closeTerms = [
+    ...findTranspositions(word, vocabulary),
+    ...findHomophones(word, vocabulary, lexicon),
+    ...findWithinDistance(word, vocabulary, 1),
+  ];
+  if (closeTerms.length > 0 || word.text.length < MIN_TWO_EDIT_LENGTH) {
+    return closeTerms;
+  }
+  return findWithinDistance(word, vocabulary, 2);
+}
+
+/**
+ * Returns the terms that word may stand for, closest kind first. Only a word that is unknown to
+ * both vocabulary and lexicon is treated as an abbreviation or a typo.
+ */
+export function matchTerms(
+  word: Word,
+  isPrefix: boolean,
+  vocabulary: Vocabulary,
+  lexicon: Lexicon
+): TermMatch[] {
+  const exactTerm = vocabulary.termsByText.get(word.text);
+  const matches = [
+    ...createMatches(exactTerm ? [exactTerm] : [], 'exact'),
+    ...createMatches(findInflections(word, vocabulary, lexicon), 'inflection'),
+    ...createMatches(isPrefix ? findCompletions(word, vocabulary) : [], 'prefix'),
+  ];
+  const isUnknown = matches.length === 0 && word.role === 'substance';
+  if (!isUnknown || word.text.length < MIN_APPROXIMATE_LENGTH) {
+    return matches;
+  }
+  return [
+    ...createMatches(findCorrections(word, vocabulary, lexicon), 'typo'),
+    ...createMatches(findCompletions(word, vocabulary), 'prefix'),
+  ];
+}
