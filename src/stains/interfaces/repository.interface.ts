@@ -15,20 +15,51 @@ export interface CaseCounts {
   closedCount: number;
 }
 
+/** What deleting a case needs in order to remove its reminder and photo file. */
+export type CaseReference = Pick<Case, 'id' | 'photoUri'>;
+
 export interface CaseRepository {
   findCase(caseId: string): Promise<Case | null>;
   /** Newest first. */
   listCaseSummaries(query: CaseQuery): Promise<CaseSummary[]>;
   countCases(): Promise<CaseCounts>;
+  /** Oldest first. */
+  listOldestClosedCases(limit: number): Promise<CaseReference[]>;
+  /** The photo files that a case references. */
+  listPhotoFileNames(): Promise<string[]>;
+  /** Counts and inserts atomically. Inserts nothing when MAX_CASE_COUNT cases exist. */
+  insertCase(stainCase: Case): Promise<'created' | 'limit_reached'>;
+  /**
+   * Stores the state, guide and progress of stainCase together with its timer; null deletes the
+   * timer. The answers, note and photo are not written.
+   */
+  updateProgress(stainCase: Case, timer: Timer | null): Promise<void>;
+  updateNote(change: Pick<Case, 'id' | 'note' | 'updatedAt'>): Promise<void>;
+  updatePhoto(change: Pick<Case, 'id' | 'photoUri' | 'updatedAt'>): Promise<void>;
+  /** Deletes the cases and their timers in one transaction. */
+  deleteCases(caseIds: string[]): Promise<void>;
 }
 
 export interface TimerRepository {
   findTimer(caseId: string): Promise<Timer | null>;
+  listRunningTimers(): Promise<Timer[]>;
+  /** Replaces the timer of timer.caseId without changing the case. */
+  saveTimer(timer: Timer): Promise<void>;
 }
 
 export interface FavouriteRepository {
   /** Newest first. */
   listFavourites(): Promise<Favourite[]>;
+  /** Keeps the stored addedAt when favourite.guideId is already a favourite. */
+  insertFavourite(favourite: Favourite): Promise<void>;
+  deleteFavourite(guideId: string): Promise<void>;
+}
+
+export interface MaintenanceRepository {
+  /** Deletes every case, timer and favourite in one transaction. */
+  deleteAllRows(): Promise<void>;
+  /** Rewrites the database file without its free pages and empties the write-ahead log. */
+  compactDatabase(): Promise<void>;
 }
 
 /**
@@ -39,4 +70,5 @@ export interface Repositories {
   cases: CaseRepository;
   timers: TimerRepository;
   favourites: FavouriteRepository;
+  maintenance: MaintenanceRepository;
 }

@@ -1,0 +1,7 @@
+import type { Services } from '@/stains/interfaces/services.interface';
+import { pauseCountdown } from '@/stains/rules/timer.rule';
+import { commitTimerChange, type TimerTarget } from './shared/timer-change';
+
+export async function pauseTimer(services: Services, target: TimerTarget): Promise<void> {
+  await commitTimerChange(services, target, pauseCountdown);
+}

@@ -1,0 +1,7 @@
+import type { Services } from '@/stains/interfaces/services.interface';
+import { resetCountdown } from '@/stains/rules/timer.rule';
+import { commitTimerChange, type TimerTarget } from './shared/timer-change';
+
+export async function resetTimer(services: Services, target: TimerTarget): Promise<void> {
+  await commitTimerChange(services, target, resetCountdown);
+}

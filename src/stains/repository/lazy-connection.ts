@@ -1,0 +1,43 @@
+import type { SqlConnection, SqlDriver } from '@/interfaces/sql.interface';
+import { migrateDatabase } from './migrate-database';
+import { MIGRATIONS } from './migrations';
+import { tryTruncateLog } from './write-ahead-log';
+
+/** Shares one call of load among all callers. After a rejection, the next caller loads again. */
+function memoizeUntilRejected<Value>(load: () => Promise<Value>): () => Promise<Value> {
+  let result: Promise<Value> | null = null;
+  return () => {
+    result ??= load().catch(error => {
+      result = null;
+      throw error;
+    });
+    return result;
+  };
+}
+
+/** Returns a connection that opens and migrates the database before its first statement. */
+export function createLazyConnection(driver: SqlDriver): SqlConnection {
+  // Memoized separately, so that retrying a failed migration does not open a second connection.
+  const getOpenConnection = memoizeUntilRejected(() => driver.openConnection());
+
+  const getMigratedConnection = memoizeUntilRejected(async () => {
+    const connection = await getOpenConnection();
+    await connection.execute({ sql: 'PRAGMA secure_delete = ON' });
+    await migrateDatabase(connection, MIGRATIONS);
+    // Enabled after migrating: rebuilding a referenced table requires foreign_keys to be off.
+    await connection.execute({ sql: 'PRAGMA foreign_keys = ON' });
+    await tryTruncateLog(connection);
+    return connection;
+  });
+
+  return {
+    async execute(statement) {
+      const connection = await getMigratedConnection();
+      return connection.execute(statement);
+    },
+    async executeTransaction(statements) {
+      const connection = await getMigratedConnection();
+      return connection.executeTransaction(statements);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { SqlConnection } from '@/interfaces/sql.interface';
+import type { MaintenanceRepository } from '@/stains/interfaces/repository.interface';
+import { truncateLog } from './write-ahead-log';
+
+export function createMaintenanceRepository(connection: SqlConnection): MaintenanceRepository {
+  return {
+    async deleteAllRows() {
+      await connection.executeTransaction([
+        { sql: 'DELETE FROM timers' },
+        { sql: 'DELETE FROM cases' },
+        { sql: 'DELETE FROM favourites' },
+      ]);
+    },
+
+    async compactDatabase() {
+      await connection.execute({ sql: 'VACUUM' });
+      await truncateLog(connection);
+    },
+  };
+}

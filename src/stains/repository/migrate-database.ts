@@ -1,0 +1,25 @@
+import type { SqlConnection } from '@/interfaces/sql.interface';
+import type { Migration } from './migrations';
+import { readNumber } from './sql-row';
+
+/**
+ * Applies each pending migration in one transaction with its user_version. Rejects without
+ * writing when a newer version of the app created the database.
+ */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  migrations: readonly Migration[]
+): Promise<void> {
+  const { rows } = await connection.execute({ sql: 'PRAGMA user_version' });
+  const storedVersion = readNumber(rows[0], 'user_version');
+  if (storedVersion > migrations.length) {
+    throw new Error(
+      `Unsupported database version: user_version=${storedVersion}, latest=${migrations.length}`
+    );
+  }
+  for (let version = storedVersion; version < migrations.length; version += 1) {
+    // PRAGMA statements take no bound parameters.
+    const statements = [...migrations[version], `PRAGMA user_version = ${version + 1}`];
+    await connection.executeTransaction(statements.map(sql => ({ sql })));
+  }
+}

@@ -1,0 +1,56 @@
+/** The statements of one schema version, one statement per string. */
+export type Migration = readonly string[];
+
+/**
+ * The migration at index i upgrades user_version i to i + 1. A released migration never changes;
+ * append a new one.
+ */
+export const MIGRATIONS: readonly Migration[] = [
+  [
+    // note and guide_json come last, so that a list query never reads a row's overflow pages.
+    `CREATE TABLE cases (
+      id TEXT PRIMARY KEY NOT NULL,
+      created_at TEXT NOT NULL,
+      state TEXT NOT NULL,
+      outcome TEXT,
+      current_step_index INTEGER NOT NULL,
+      step_count INTEGER NOT NULL,
+      material TEXT NOT NULL,
+      stain_id TEXT NOT NULL,
+      stain_titles_json TEXT NOT NULL,
+      cause TEXT NOT NULL,
+      dry_clean_only INTEGER NOT NULL,
+      delicate INTEGER NOT NULL,
+      fresh INTEGER NOT NULL,
+      treated_with TEXT,
+      heat_exposed INTEGER NOT NULL,
+      previous_case_id TEXT,
+      updated_at TEXT NOT NULL,
+      last_active_at TEXT NOT NULL,
+      guide_id TEXT,
+      uses_alternative INTEGER NOT NULL,
+      spot_test TEXT NOT NULL,
+      stop_reason TEXT,
+      photo_file_name TEXT,
+      warnings_json TEXT NOT NULL,
+      used_agents_json TEXT NOT NULL,
+      completed_step_ids_json TEXT NOT NULL,
+      note TEXT NOT NULL,
+      guide_json TEXT
+    )`,
+    'CREATE INDEX cases_by_created_at ON cases (created_at)',
+    'CREATE INDEX cases_by_state ON cases (state, created_at)',
+    `CREATE TABLE timers (
+      case_id TEXT PRIMARY KEY NOT NULL REFERENCES cases (id),
+      step_id TEXT NOT NULL,
+      ends_at TEXT,
+      remaining_seconds INTEGER NOT NULL,
+      reminder_enabled INTEGER NOT NULL,
+      reminder_id TEXT
+    )`,
+    `CREATE TABLE favourites (
+      guide_id TEXT PRIMARY KEY NOT NULL,
+      added_at TEXT NOT NULL
+    )`,
+  ],
+];

@@ -1,0 +1,17 @@
+import type { SqlDriver } from '@/interfaces/sql.interface';
+import type { Repositories } from '@/stains/interfaces/repository.interface';
+import { createCaseRepository } from './case.repository';
+import { createFavouriteRepository } from './favourite.repository';
+import { createLazyConnection } from './lazy-connection';
+import { createMaintenanceRepository } from './maintenance.repository';
+import { createTimerRepository } from './timer.repository';
+
+export function createSqlRepositories(driver: SqlDriver): Repositories {
+  const connection = createLazyConnection(driver);
+  return {
+    cases: createCaseRepository(connection),
+    timers: createTimerRepository(connection),
+    favourites: createFavouriteRepository(connection),
+    maintenance: createMaintenanceRepository(connection),
+  };
+}

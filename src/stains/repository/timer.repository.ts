@@ -1,0 +1,26 @@
+import type { SqlConnection } from '@/interfaces/sql.interface';
+import type { TimerRepository } from '@/stains/interfaces/repository.interface';
+import { buildSaveTimerStatement, readTimer, TIMER_COLUMNS } from './timer-row';
+
+export function createTimerRepository(connection: SqlConnection): TimerRepository {
+  return {
+    async findTimer(caseId) {
+      const { rows } = await connection.execute({
+        sql: `SELECT ${TIMER_COLUMNS} FROM timers WHERE case_id = ?`,
+        parameters: [caseId],
+      });
+      return rows.length === 0 ? null : readTimer(rows[0]);
+    },
+
+    async listRunningTimers() {
+      const { rows } = await connection.execute({
+        sql: `SELECT ${TIMER_COLUMNS} FROM timers WHERE ends_at IS NOT NULL`,
+      });
+      return rows.map(readTimer);
+    },
+
+    async saveTimer(timer) {
+      await connection.execute(buildSaveTimerStatement(timer));
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+
+/** Returns null unless the case is in progress and a step remains. */
+export function findCurrentStep(stainCase: Case): Step | null {
+  if (stainCase.state !== 'in_progress') {
+    return null;
+  }
+  return stainCase.guide?.steps[stainCase.currentStepIndex] ?? null;
+}
+
+export function isOutcomePending(stainCase: Case): boolean {
+  return stainCase.state === 'in_progress' && findCurrentStep(stainCase) === null;
+}
+
+/** Returns null unless stepId is the current step and that step is timed. */
+export function findTimerSeconds(stainCase: Case, stepId: string): number | null {
+  const step = findCurrentStep(stainCase);
+  return step?.id === stepId ? step.timerSeconds : null;
+}
+
+/**
+ * Returns usedAgents plus the agent that the current step puts on the stain. A spot test adds
+ * none, because it is done on a hidden area.
+ */
+export function collectUsedAgents(stainCase: Case): CleaningAgent[] {
+  const step = findCurrentStep(stainCase);
+  const treatsStain = step?.kind === 'apply' || step?.kind === 'wash';
+  if (!treatsStain || step.cleaningAgent === null) {
+    return stainCase.usedAgents;
+  }
+  return [...new Set([...stainCase.usedAgents, step.cleaningAgent])];
+}

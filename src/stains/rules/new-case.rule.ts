@@ -1,0 +1,50 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { applyStop } from './case-transition.rule';
+import { getStain } from './stain.rule';
+import { evaluateTriage } from './triage.rule';
+
+export interface NewCaseInput {
+  id: string;
+  answers: TriageAnswers;
+  humanExposure: boolean;
+  previousCaseId: string | null;
+}
+
+/** Returns a case in state 'triage', or in state 'stopped' when a stop rule matches. */
+export function buildNewCase(content: Content, input: NewCaseInput, now: Date): Case {
+  const stain = getStain(content, input.answers.stainId);
+  const timestamp = now.toISOString();
+  const stainCase: Case = {
+    ...input.answers,
+    id: input.id,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    lastActiveAt: timestamp,
+    cause: stain.cause,
+    stainTitles: stain.titles,
+    previousCaseId: input.previousCaseId,
+    state: 'triage',
+    guideId: null,
+    guide: null,
+    usesAlternative: false,
+    warnings: [],
+    currentStepIndex: 0,
+    completedStepIds: [],
+    usedAgents: [],
+    spotTest: 'none',
+    stopReason: null,
+    outcome: null,
+    note: '',
+    photoUri: null,
+  };
+  if (input.humanExposure) {
+    return applyStop(stainCase, 'human_exposure', now);
+  }
+  const result = evaluateTriage(content, input.answers);
+  if (result.kind === 'stop') {
+    return applyStop(stainCase, result.reason, now);
+  }
+  return { ...stainCase, warnings: result.warnings };
+}
