@@ -1,0 +1,204 @@
+import { getDeviceLanguage } from '@/i18n/language';
+import type { LocalText } from '@/interfaces/locale.interface';
+import { addFavourite } from '@/stains/actions/add-favourite.action';
+import { answerStep } from '@/stains/actions/answer-step.action';
+import { createCase } from '@/stains/actions/create-case.action';
+import { pauseCase } from '@/stains/actions/pause-case.action';
+import { recordOutcome } from '@/stains/actions/record-outcome.action';
+import { saveNote } from '@/stains/actions/save-note.action';
+import { startGuide } from '@/stains/actions/start-guide.action';
+import { startTimer } from '@/stains/actions/start-timer.action';
+import type { Outcome, StepAnswer } from '@/stains/interfaces/case.interface';
+import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import type { Services } from '@/stains/interfaces/services.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { evaluateTriage } from '@/stains/rules/triage.rule';
+
+interface SampleCase {
+  stainId: string;
+  material: MaterialCode;
+  ageMinutes: number;
+  /** How far the case is taken. A stop rule ends it at creation instead. */
+  target: 'created' | 'paused' | 'timer_running' | Outcome;
+  note?: LocalText;
+}
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** Newest first. */
+const RECENT_CASES: SampleCase[] = [
+  { stainId: 'red_wine', material: 'linen', ageMinutes: 1, target: 'timer_running' },
+  { stainId: 'cooking_oil', material: 'denim', ageMinutes: MINUTES_PER_DAY, target: 'removed' },
+  { stainId: 'general_mold', material: 'wool', ageMinutes: 3 * MINUTES_PER_DAY, target: 'created' },
+  {
+    stainId: 'ballpoint_ink',
+    material: 'polyester',
+    ageMinutes: 3 * MINUTES_PER_DAY + 95,
+    target: 'paused',
+    note: {
+      en: 'A pen leaked in the inside pocket of the blue jacket. Buy cotton pads first.',
+      ru: 'Ручка протекла во внутреннем кармане синей куртки. Сначала купить ватные диски.',
+    },
+  },
+  {
+    stainId: 'lipstick',
+    material: 'blend',
+    ageMinutes: 5 * MINUTES_PER_DAY + 40,
+    target: 'improved',
+  },
+  {
+    stainId: 'coffee',
+    material: 'cotton',
+    ageMinutes: 5 * MINUTES_PER_DAY + 215,
+    target: 'created',
+  },
+];
+
+const OLDER_CASE_INTERVAL_MINUTES = MINUTES_PER_DAY - 67;
+/** A prime stride takes consecutive cases from different causes. */
+const STAIN_INDEX_STRIDE = 37;
+const OLDER_CASE_MATERIALS: MaterialCode[] = [
+  'cotton',
+  'denim',
+  'polyester',
+  'wool',
+  'linen',
+  'blend',
+  'silk',
+];
+const OLDER_CASE_OUTCOMES: Outcome[] = [
+  'removed',
+  'improved',
+  'removed',
+  'unchanged',
+  'removed',
+  'worse',
+];
+
+const FAVOURITES: Array<Pick<SampleCase, 'stainId' | 'material'>> = [
+  { stainId: 'red_wine', material: 'cotton' },
+  { stainId: 'coffee', material: 'wool' },
+  { stainId: 'blood', material: 'cotton' },
+  { stainId: 'grass', material: 'denim' },
+];
+
+function buildOlderCase(content: Content, index: number): SampleCase {
+  return {
+    stainId: content.stains[(index * STAIN_INDEX_STRIDE) % content.stains.length].id,
+    material: OLDER_CASE_MATERIALS[index % OLDER_CASE_MATERIALS.length],
+    ageMinutes: index * OLDER_CASE_INTERVAL_MINUTES,
+    target: OLDER_CASE_OUTCOMES[index % OLDER_CASE_OUTCOMES.length],
+  };
+}
+
+function buildFreshAnswers(stainId: string, material: MaterialCode): TriageAnswers {
+  return {
+    stainId,
+    material,
+    dryCleanOnly: false,
+    delicate: false,
+    fresh: true,
+    treatedWith: null,
+    heatExposed: false,
+  };
+}
+
+function backdateServices(services: Services, ageMinutes: number): Services {
+  const time = new Date(services.clock.getNow().getTime() - ageMinutes * 60 * 1000);
+  return { ...services, clock: { getNow: () => time } };
+}
+
+function chooseAnswer(step: Step, target: SampleCase['target']): StepAnswer {
+  if (step.kind === 'check') {
+    return target === 'removed' ? 'stain_gone' : 'stain_remains';
+  }
+  return step.kind === 'spot_test' ? 'passed' : 'done';
+}
+
+/** Answers every step, or for 'timer_running' those before the first timed treatment step. */
+async function followGuide(
+  services: Services,
+  content: Content,
+  caseId: string,
+  target: SampleCase['target']
+): Promise<void> {
+  const stainCase = await services.repositories.cases.findCase(caseId);
+  const step = stainCase && findCurrentStep(stainCase);
+  if (!stainCase?.guideId || !step) {
+    return;
+  }
+  if (target === 'timer_running' && step.timerSeconds !== null && step.kind !== 'spot_test') {
+    await startTimer(services, { caseId, stepId: step.id });
+    return;
+  }
+  await answerStep(services, content, {
+    caseId,
+    guideId: stainCase.guideId,
+    stepId: step.id,
+    answer: chooseAnswer(step, target),
+  });
+  await followGuide(services, content, caseId, target);
+}
+
+async function seedCase(
+  services: Services,
+  content: Content,
+  caseId: string,
+  { stainId, material, target, note }: SampleCase
+): Promise<void> {
+  await createCase(services, content, {
+    id: caseId,
+    answers: buildFreshAnswers(stainId, material),
+    humanExposure: false,
+    previousCaseId: null,
+  });
+  if (note) {
+    await saveNote(services, { caseId, note: note[getDeviceLanguage(services.locale)] });
+  }
+  if (target === 'created') {
+    return;
+  }
+  if (target === 'paused') {
+    await pauseCase(services, caseId);
+    return;
+  }
+  await startGuide(services, content, caseId);
+  await followGuide(services, content, caseId, target);
+  if (target !== 'timer_running') {
+    await recordOutcome(services, { caseId, outcome: target });
+  }
+}
+
+async function seedFavourites(services: Services, content: Content): Promise<void> {
+  for (const [index, { stainId, material }] of FAVOURITES.entries()) {
+    const result = evaluateTriage(content, buildFreshAnswers(stainId, material));
+    if (result.kind === 'stop') {
+      throw new Error(`Sample favourite has no guide: stainId=${stainId}, material=${material}`);
+    }
+    await addFavourite(backdateServices(services, index * MINUTES_PER_DAY), {
+      guideId: result.guide.id,
+    });
+  }
+}
+
+/**
+ * Creates caseCount cases, from `sample-0` (the newest) onwards, and four favourites through the
+ * app's own actions. A sample case that already exists stays unchanged.
+ */
+export async function seedSampleData(
+  services: Services,
+  content: Content,
+  caseCount: number
+): Promise<void> {
+  for (let index = 0; index < caseCount; index += 1) {
+    const caseId = `sample-${index}`;
+    if ((await services.repositories.cases.findCase(caseId)) === null) {
+      const sample = RECENT_CASES[index] ?? buildOlderCase(content, index);
+      await seedCase(backdateServices(services, sample.ageMinutes), content, caseId, sample);
+    }
+  }
+  await seedFavourites(services, content);
+}

@@ -1,0 +1,109 @@
+import type { Database, ParamsObject } from 'sql.js';
+import { createTaskQueue } from '@/helpers/task-queue.helper';
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlResult,
+  SqlRow,
+  SqlStatement,
+  SqlValue,
+} from '@/interfaces/sql.interface';
+
+interface SqlJsDriverOptions {
+  openDatabase: () => Promise<Database>;
+  /** Runs after each committed write, before its promise resolves. May call database.export(). */
+  onWrite?: (database: Database) => Promise<void>;
+}
+
+const ROW_CHANGE_PATTERN = /^\s*(INSERT|UPDATE|DELETE)\b/i;
+const QUERY_PATTERN = /^\s*(SELECT|PRAGMA)\b/i;
+const CONNECTION_PRAGMA_PATTERN = /^\s*PRAGMA (foreign_keys|secure_delete) =/i;
+
+/** Mirrors Android, which binds text unless the statement starts with INSERT, UPDATE or DELETE. */
+function convertToAndroidText(value: SqlValue): string {
+  return Number.isInteger(value) ? `${value}.0` : String(value ?? '');
+}
+
+function convertRow(values: ParamsObject): SqlRow {
+  const row: SqlRow = {};
+  for (const [column, value] of Object.entries(values)) {
+    if (value instanceof Uint8Array) {
+      throw new Error(`BLOB values are not supported: column=${column}`);
+    }
+    row[column] = value;
+  }
+  return row;
+}
+
+function runStatement(database: Database, { sql, parameters = [] }: SqlStatement): SqlResult {
+  const changesRows = ROW_CHANGE_PATTERN.test(sql);
+  const statement = database.prepare(sql);
+  try {
+    statement.bind(changesRows ? parameters : parameters.map(convertToAndroidText));
+    const rows: SqlRow[] = [];
+    while (statement.step()) {
+      rows.push(convertRow(statement.getAsObject()));
+    }
+    return { rows, rowsAffected: changesRows ? database.getRowsModified() : 0 };
+  } finally {
+    statement.free();
+  }
+}
+
+function runTransaction(database: Database, statements: SqlStatement[]): SqlResult[] {
+  database.run('BEGIN');
+  try {
+    const results = statements.map(statement => runStatement(database, statement));
+    database.run('COMMIT');
+    return results;
+  } catch (error) {
+    database.run('ROLLBACK');
+    throw error;
+  }
+}
+
+function createConnection(
+  database: Database,
+  onWrite: SqlJsDriverOptions['onWrite']
+): SqlConnection {
+  const queue = createTaskQueue();
+  const connectionPragmas: string[] = [];
+
+  async function reportWrite(): Promise<void> {
+    try {
+      await onWrite?.(database);
+    } finally {
+      // database.export() reopens the connection, which resets its PRAGMAs.
+      connectionPragmas.forEach(sql => database.run(sql));
+    }
+  }
+
+  return {
+    execute: statement =>
+      queue.enqueue(async () => {
+        const result = runStatement(database, statement);
+        if (CONNECTION_PRAGMA_PATTERN.test(statement.sql)) {
+          connectionPragmas.push(statement.sql);
+        }
+        if (!QUERY_PATTERN.test(statement.sql)) {
+          await reportWrite();
+        }
+        return result;
+      }),
+    executeTransaction: statements =>
+      queue.enqueue(async () => {
+        const results = runTransaction(database, statements);
+        await reportWrite();
+        return results;
+      }),
+  };
+}
+
+/** Runs the app's SQL on sql.js, in the browser or in Node. */
+export function createSqlJsDriver({ openDatabase, onWrite }: SqlJsDriverOptions): SqlDriver {
+  return {
+    async openConnection() {
+      return createConnection(await openDatabase(), onWrite);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { createTaskQueue } from '@/helpers/task-queue.helper';
+import type { ScreenWakeLock, SystemSettings } from '@/interfaces/system.interface';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { createFakeNotifications } from '../../dev/stand-ins/notifications';
+import type { FakeNotifications } from '../../dev/stand-ins/notifications';
+import { createFakeClock } from './fake-clock';
+import type { FakeClock } from './fake-clock';
+import { FAKE_CONTENT } from './fake-content';
+import { createFakeLocale } from './fake-locale';
+import type { FakeLocale } from './fake-locale';
+import { createFakePhotoStorage } from './fake-photo-storage';
+import type { FakePhotoStorage } from './fake-photo-storage';
+import { createInMemoryRepositories } from './in-memory-repositories';
+
+export interface FakeServices extends Services {
+  /** The default fakes with their test controls. An overridden service does not use its fake. */
+  fakes: {
+    clock: FakeClock;
+    locale: FakeLocale;
+    notifications: FakeNotifications;
+    photoStorage: FakePhotoStorage;
+    systemSettings: jest.Mocked<SystemSettings>;
+    screenWakeLock: jest.Mocked<ScreenWakeLock>;
+  };
+}
+
+/** Services in which everything, including the content, is a fake. */
+export function createFakeServices(overrides: Partial<Services> = {}): FakeServices {
+  const fakes: FakeServices['fakes'] = {
+    clock: createFakeClock(),
+    locale: createFakeLocale(),
+    notifications: createFakeNotifications({ grantsPermission: true, exactAlarmsAllowed: true }),
+    photoStorage: createFakePhotoStorage(),
+    systemSettings: {
+      openAppSettings: jest.fn().mockResolvedValue(undefined),
+      openAlarmSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    screenWakeLock: { acquire: jest.fn(), release: jest.fn() },
+  };
+  let generatedIdCount = 0;
+
+  return {
+    repositories: createInMemoryRepositories(),
+    writeQueue: createTaskQueue(),
+    scheduler: fakes.notifications.scheduler,
+    notificationCleaner: fakes.notifications.notificationCleaner,
+    notificationStatus: fakes.notifications.notificationStatus,
+    notificationTaps: fakes.notifications.notificationTaps,
+    photoStorage: fakes.photoStorage,
+    locale: fakes.locale,
+    clock: fakes.clock,
+    systemSettings: fakes.systemSettings,
+    screenWakeLock: fakes.screenWakeLock,
+    loadContent: () => ({ status: 'valid', content: FAKE_CONTENT }),
+    generateId() {
+      generatedIdCount += 1;
+      return `id-${generatedIdCount}`;
+    },
+    ...overrides,
+    fakes,
+  };
+}

@@ -1,0 +1,140 @@
+import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { Case, CaseSummary } from '@/stains/interfaces/case.interface';
+import type { Favourite } from '@/stains/interfaces/favourite.interface';
+import type { CaseRepository, Repositories } from '@/stains/interfaces/repository.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { isFinalState } from '@/stains/rules/case-transition.rule';
+
+function summarizeCase(stainCase: Case, timer: Timer | null): CaseSummary {
+  return {
+    id: stainCase.id,
+    createdAt: stainCase.createdAt,
+    stainId: stainCase.stainId,
+    stainTitles: stainCase.stainTitles,
+    material: stainCase.material,
+    state: stainCase.state,
+    outcome: stainCase.outcome,
+    currentStepIndex: stainCase.currentStepIndex,
+    stepCount: stainCase.guide?.steps.length ?? 0,
+    timer,
+  };
+}
+
+function pickProgress(stainCase: Case): Partial<Case> {
+  return {
+    updatedAt: stainCase.updatedAt,
+    lastActiveAt: stainCase.lastActiveAt,
+    state: stainCase.state,
+    guideId: stainCase.guideId,
+    guide: stainCase.guide,
+    usesAlternative: stainCase.usesAlternative,
+    warnings: stainCase.warnings,
+    currentStepIndex: stainCase.currentStepIndex,
+    completedStepIds: stainCase.completedStepIds,
+    usedAgents: stainCase.usedAgents,
+    spotTest: stainCase.spotTest,
+    stopReason: stainCase.stopReason,
+    outcome: stainCase.outcome,
+  };
+}
+
+function createCaseRepository(
+  cases: Map<string, Case>,
+  timers: Map<string, Timer>
+): CaseRepository {
+  function listOldestFirst(): Case[] {
+    return [...cases.values()].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  }
+
+  function listClosedCases(): Case[] {
+    return listOldestFirst().filter(({ state }) => isFinalState(state));
+  }
+
+  function updateCase(caseId: string, change: Partial<Case>): void {
+    const storedCase = cases.get(caseId);
+    if (storedCase) {
+      cases.set(caseId, { ...storedCase, ...change });
+    }
+  }
+
+  return {
+    findCase: async caseId => cases.get(caseId) ?? null,
+    listCaseSummaries: async ({ state, limit, offset }) =>
+      listOldestFirst()
+        .reverse()
+        .filter(stainCase => state === null || stainCase.state === state)
+        .slice(offset, offset + limit)
+        .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
+    countCases: async () => ({ totalCount: cases.size, closedCount: listClosedCases().length }),
+    listOldestClosedCases: async limit =>
+      listClosedCases()
+        .slice(0, limit)
+        .map(({ id, photoUri }) => ({ id, photoUri })),
+    listPhotoFileNames: async () => [...cases.values()].flatMap(({ photoUri }) => photoUri ?? []),
+    async insertCase(stainCase) {
+      if (cases.size >= MAX_CASE_COUNT) {
+        return 'limit_reached';
+      }
+      if (cases.has(stainCase.id)) {
+        throw new Error(`Duplicate case: id=${stainCase.id}`);
+      }
+      cases.set(stainCase.id, stainCase);
+      return 'created';
+    },
+    async updateProgress(stainCase, timer) {
+      updateCase(stainCase.id, pickProgress(stainCase));
+      if (timer === null) {
+        timers.delete(stainCase.id);
+      } else {
+        timers.set(stainCase.id, timer);
+      }
+    },
+    updateNote: async ({ id, note, updatedAt }) => updateCase(id, { note, updatedAt }),
+    updatePhoto: async ({ id, photoUri, updatedAt }) => updateCase(id, { photoUri, updatedAt }),
+    async deleteCases(caseIds) {
+      for (const caseId of caseIds) {
+        cases.delete(caseId);
+        timers.delete(caseId);
+      }
+    },
+  };
+}
+
+export function createInMemoryRepositories(): Repositories {
+  const cases = new Map<string, Case>();
+  const timers = new Map<string, Timer>();
+  const favourites = new Map<string, Favourite>();
+
+  return {
+    cases: createCaseRepository(cases, timers),
+    timers: {
+      findTimer: async caseId => timers.get(caseId) ?? null,
+      listRunningTimers: async () => [...timers.values()].filter(timer => timer.running),
+      async saveTimer(timer) {
+        timers.set(timer.caseId, timer);
+      },
+    },
+    favourites: {
+      listFavourites: async () =>
+        [...favourites.values()]
+          .sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt))
+          .reverse(),
+      async insertFavourite(favourite) {
+        if (!favourites.has(favourite.guideId)) {
+          favourites.set(favourite.guideId, favourite);
+        }
+      },
+      async deleteFavourite(guideId) {
+        favourites.delete(guideId);
+      },
+    },
+    maintenance: {
+      async deleteAllRows() {
+        cases.clear();
+        timers.clear();
+        favourites.clear();
+      },
+      compactDatabase: async () => undefined,
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { applyGuideStart } from '@/stains/rules/guide-start.rule';
+import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
+import { applyStepEvent } from '@/stains/rules/step-progress.rule';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { buildTriageAnswers } from './content-builders';
+
+export const CASE_ID = 'case-1';
+
+export function buildNewCaseInput(overrides: Partial<NewCaseInput> = {}): NewCaseInput {
+  return {
+    id: CASE_ID,
+    answers: buildTriageAnswers(),
+    humanExposure: false,
+    previousCaseId: null,
+    ...overrides,
+  };
+}
+
+/** Fresh coffee on cotton in state 'triage', created at START_TIME. */
+export function buildCase(overrides: Partial<Case> = {}): Case {
+  return { ...buildNewCase(FAKE_CONTENT, buildNewCaseInput(), getTimeAfter(0)), ...overrides };
+}
+
+/** Returns the answer that leads to the following step. */
+export function getAdvancingAnswer(step: Step): StepAnswer {
+  if (step.kind === 'spot_test') {
+    return 'passed';
+  }
+  return step.kind === 'check' ? 'stain_remains' : 'done';
+}
+
+function advanceToStep(stainCase: Case, stepId: string | null): Case {
+  const step = findCurrentStep(stainCase);
+  if ((step?.id ?? null) === stepId) {
+    return stainCase;
+  }
+  if (step === null || stainCase.guideId === null) {
+    throw new Error(`Step not found: guideId=${stainCase.guideId}, stepId=${stepId}`);
+  }
+  const event = { guideId: stainCase.guideId, stepId: step.id, answer: getAdvancingAnswer(step) };
+  return advanceToStep(applyStepEvent(FAKE_CONTENT, stainCase, event, getTimeAfter(0)), stepId);
+}
+
+/**
+ * Starts buildCase(overrides) on its FAKE_CONTENT guide and completes each step before stepId.
+ * Null completes all steps, so that the outcome is pending.
+ */
+export function buildCaseAtStep(stepId: string | null, overrides: Partial<Case> = {}): Case {
+  return advanceToStep(
+    applyGuideStart(FAKE_CONTENT, buildCase(overrides), getTimeAfter(0)),
+    stepId
+  );
+}
+
+/** The 300-second timer of the step dish_soap, started at START_TIME. */
+export function buildTimer(overrides: Partial<Timer> = {}): Timer {
+  return {
+    caseId: CASE_ID,
+    stepId: 'dish_soap',
+    endsAt: getTimeAfter(300).toISOString(),
+    remainingSeconds: 300,
+    running: true,
+    reminderEnabled: false,
+    reminderId: null,
+    ...overrides,
+  };
+}
+
+export function buildPausedTimer(remainingSeconds: number): Timer {
+  return buildTimer({ running: false, endsAt: null, remainingSeconds });
+}

@@ -1,0 +1,11 @@
+import { loadContent } from '@/stains/content/load-content';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { createFakeServices } from '../fakes/fake-services';
+import type { FakeServices } from '../fakes/fake-services';
+
+export type TestServices = FakeServices;
+
+/** The bundled content on a fake device. The fakes' test controls are under `fakes`. */
+export function createTestServices(overrides: Partial<Services> = {}): TestServices {
+  return createFakeServices({ loadContent, ...overrides });
+}
