@@ -12,23 +12,46 @@ export interface NameMatch {
   wordMatches: WordMatch[];
 }
 
-function canExtendMatch({ name, wordMatches }: NameMatch, { queryWord, term }: WordMatch): boolean {
-  if (wordMatches.some(match => match.queryWord === queryWord || match.term === term)) {
-    return false;
-  }
-  if (!queryWord.describesItem) {
-    return true;
-  }
-  // "olive oil shirt" names olive oil, but "wine on white shirt" does not name white wine.
-  const previousMatch = wordMatches[wordMatches.length - 1];
-  return (
-    queryWord.index === previousMatch.queryWord.index + 1 &&
-    name.terms.indexOf(term) > name.terms.indexOf(previousMatch.term)
-  );
-}
-
 export function isSubstanceMatch({ queryWord, term }: WordMatch): boolean {
   return queryWord.role === 'substance' && term.role === 'substance';
+}
+
+function collectNameMatches(queryWords: QueryWord[]): NameMatch[] {
+  const matchesByName = new Map<StainName, NameMatch>();
+  for (const queryWord of queryWords) {
+    for (const { term, kind } of queryWord.termMatches) {
+      const wordMatch = { queryWord, term, kind };
+      for (const name of term.names) {
+        const wordMatches = matchesByName.get(name)?.wordMatches;
+        if (!wordMatches) {
+          matchesByName.set(name, { name, wordMatches: [wordMatch] });
+        } else if (
+          wordMatches.every(other => other.queryWord !== queryWord && other.term !== term)
+        ) {
+          wordMatches.push(wordMatch);
+        }
+      }
+    }
+  }
+  return [...matchesByName.values()];
+}
+
+/** "olive oil shirt" names olive oil, but "wine on white shirt" does not name white wine. */
+function removeItemDescriptions(match: NameMatch): NameMatch {
+  const { name, wordMatches } = match;
+  const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.describesItem);
+  if (!head) {
+    return match;
+  }
+  const isAlignedWithHead = ({ queryWord, term }: WordMatch) =>
+    queryWord.index - head.queryWord.index ===
+    name.terms.indexOf(term) - name.terms.indexOf(head.term);
+  return {
+    name,
+    wordMatches: wordMatches.filter(
+      word => !word.queryWord.describesItem || isAlignedWithHead(word)
+    ),
+  };
 }
 
 /**
@@ -47,19 +70,7 @@ function isMeaningfulMatch({ name, wordMatches }: NameMatch, queryWordCount: num
 
 /** Returns the titles and aliases that share words with the query. */
 export function matchNames(queryWords: QueryWord[]): NameMatch[] {
-  const matchesByName = new Map<StainName, NameMatch>();
-  for (const queryWord of queryWords) {
-    for (const { term, kind } of queryWord.termMatches) {
-      const wordMatch = { queryWord, term, kind };
-      for (const name of term.names) {
-        const nameMatch = matchesByName.get(name);
-        if (!nameMatch) {
-          matchesByName.set(name, { name, wordMatches: [wordMatch] });
-        } else if (canExtendMatch(nameMatch, wordMatch)) {
-          nameMatch.wordMatches.push(wordMatch);
-        }
-      }
-    }
-  }
-  return [...matchesByName.values()].filter(match => isMeaningfulMatch(match, queryWords.length));
+  return collectNameMatches(queryWords)
+    .map(removeItemDescriptions)
+    .filter(match => isMeaningfulMatch(match, queryWords.length));
 }
