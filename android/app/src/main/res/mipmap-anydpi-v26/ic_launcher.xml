@@ -1,0 +1,6 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/navy" />
+    <foreground android:drawable="@mipmap/ic_launcher_foreground" />
+    <!-- A themed icon uses only the alpha channel, so the foreground image serves both layers. -->
+    <monochrome android:drawable="@mipmap/ic_launcher_foreground" />
+</adaptive-icon>
