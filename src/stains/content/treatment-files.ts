@@ -1,0 +1,83 @@
+import antiperspirant from './treatments/antiperspirant.json';
+import antiseptic from './treatments/antiseptic.json';
+import blood from './treatments/blood.json';
+import bodySoil from './treatments/body_soil.json';
+import dryParticle from './treatments/dry_particle.json';
+import dyeTransfer from './treatments/dye_transfer.json';
+import foodOil from './treatments/food_oil.json';
+import fruitPigment from './treatments/fruit_pigment.json';
+import gum from './treatments/gum.json';
+import hairDye from './treatments/hair_dye.json';
+import lacquer from './treatments/lacquer.json';
+import mineralDeposit from './treatments/mineral_deposit.json';
+import mineralGrease from './treatments/mineral_grease.json';
+import mud from './treatments/mud.json';
+import oilPaint from './treatments/oil_paint.json';
+import oilyCosmetic from './treatments/oily_cosmetic.json';
+import oilyPigment from './treatments/oily_pigment.json';
+import ointment from './treatments/ointment.json';
+import pigmentInk from './treatments/pigment_ink.json';
+import plantGreen from './treatments/plant_green.json';
+import protein from './treatments/protein.json';
+import proteinFat from './treatments/protein_fat.json';
+import resin from './treatments/resin.json';
+import rust from './treatments/rust.json';
+import soapResidue from './treatments/soap_residue.json';
+import solubleDye from './treatments/soluble_dye.json';
+import solubleGlue from './treatments/soluble_glue.json';
+import solventInk from './treatments/solvent_ink.json';
+import sugar from './treatments/sugar.json';
+import sunscreen from './treatments/sunscreen.json';
+import sweat from './treatments/sweat.json';
+import tannin from './treatments/tannin.json';
+import tanninDairy from './treatments/tannin_dairy.json';
+import turmeric from './treatments/turmeric.json';
+import unidentified from './treatments/unidentified.json';
+import urine from './treatments/urine.json';
+import waterPaint from './treatments/water_paint.json';
+import wax from './treatments/wax.json';
+
+const TREATMENT_FILES: { id: string }[] = [
+  antiperspirant,
+  antiseptic,
+  blood,
+  bodySoil,
+  dryParticle,
+  dyeTransfer,
+  foodOil,
+  fruitPigment,
+  gum,
+  hairDye,
+  lacquer,
+  mineralDeposit,
+  mineralGrease,
+  mud,
+  oilPaint,
+  oilyCosmetic,
+  oilyPigment,
+  ointment,
+  pigmentInk,
+  plantGreen,
+  protein,
+  proteinFat,
+  resin,
+  rust,
+  soapResidue,
+  solubleDye,
+  solubleGlue,
+  solventInk,
+  sugar,
+  sunscreen,
+  sweat,
+  tannin,
+  tanninDairy,
+  turmeric,
+  unidentified,
+  urine,
+  waterPaint,
+  wax,
+];
+
+export const RAW_TREATMENTS: Record<string, unknown> = Object.fromEntries(
+  TREATMENT_FILES.map(treatment => [treatment.id, treatment])
+);
