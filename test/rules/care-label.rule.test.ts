@@ -1,9 +1,16 @@
 import type { CareLabel, FibreCode } from '@/stains/interfaces/care-label.interface';
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
-import { interpretCareLabel } from '@/stains/rules/care-label.rule';
+import { applyCareLabel, interpretCareLabel } from '@/stains/rules/care-label.rule';
+import {
+  buildCareLabel,
+  buildContent,
+  buildContentWithTreatment,
+  buildTriageAnswers,
+  buildVariant,
+} from '../support/content-builders';
 
 function interpretFields(fields: Partial<CareLabel>) {
-  return interpretCareLabel({ fibres: [], washInstruction: null, coverCode: null, ...fields });
+  return interpretCareLabel(buildCareLabel(fields));
 }
 
 test('returns null for an empty label', () => {
@@ -155,5 +162,36 @@ describe('cover code', () => {
     const result = interpretFields({ coverCode: 'W', washInstruction: 'do_not_wash' });
 
     expect(result?.dryCleanOnly).toBe(true);
+  });
+});
+
+describe('applyCareLabel', () => {
+  const stretchLabel = buildCareLabel({ fibres: ['cotton', 'elastane'] });
+  const cottonAnswers = buildTriageAnswers({ material: 'cotton' });
+  const contentWithAcetone = buildContentWithTreatment({
+    variants: [
+      buildVariant({ id: 'sturdy', materials: ['cotton'], stepIds: ['acetone', 'rinse', 'dry'] }),
+      buildVariant({ id: 'denim', materials: ['denim'] }),
+    ],
+  });
+
+  test('treats elastane as a blend when the guide uses acetone', () => {
+    expect(applyCareLabel(contentWithAcetone, cottonAnswers, stretchLabel).material).toBe('blend');
+  });
+
+  test('keeps the material when the treatment uses no acetone', () => {
+    expect(applyCareLabel(buildContent(), cottonAnswers, stretchLabel).material).toBe('cotton');
+  });
+
+  test('keeps a material whose own guide uses no acetone', () => {
+    const denimAnswers = buildTriageAnswers({ material: 'denim' });
+
+    expect(applyCareLabel(contentWithAcetone, denimAnswers, stretchLabel).material).toBe('denim');
+  });
+
+  test('keeps the material when the label has no elastane', () => {
+    const label = buildCareLabel({ fibres: ['cotton'] });
+
+    expect(applyCareLabel(contentWithAcetone, cottonAnswers, label).material).toBe('cotton');
   });
 });

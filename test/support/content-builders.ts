@@ -1,4 +1,5 @@
 import type { LocalText } from '@/interfaces/locale.interface';
+import type { CareLabel } from '@/stains/interfaces/care-label.interface';
 import {
   CAUSE_CODES,
   MATERIAL_CODES,
@@ -183,4 +184,8 @@ export function buildTriageAnswers(overrides: Partial<TriageAnswers> = {}): Tria
     heatExposed: false,
     ...overrides,
   };
+}
+
+export function buildCareLabel(overrides: Partial<CareLabel> = {}): CareLabel {
+  return { fibres: [], washInstruction: null, coverCode: null, ...overrides };
 }

@@ -4,6 +4,10 @@ import type {
   FibreCode,
 } from '@/stains/interfaces/care-label.interface';
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { buildGuides } from './guide-builder.rule';
+import { getStain } from './stain.rule';
 
 type Explanation = Pick<CareLabelResult, 'reason' | 'decidingFibre'>;
 type FabricChoice = Omit<CareLabelResult, 'dryCleanOnly'>;
@@ -18,7 +22,7 @@ const SOLVENT_SENSITIVE_FIBRES: FibreCode[] = ['acetate', 'viscose', 'lyocell', 
 
 /**
  * Most sensitive first: the guides of each material are safe for all later fibres. Elastane is
- * absent because it follows the fibre that it is spun with: no guide uses chlorine or a dryer.
+ * absent: it follows the fibre that it is spun with, and applyCareLabel keeps acetone off it.
  */
 const FIBRE_MATERIALS: { fibre: FibreCode; material: MaterialCode }[] = [
   { fibre: 'silk', material: 'silk' },
@@ -84,7 +88,7 @@ function chooseFabric(label: CareLabel): FabricChoice {
     : chooseCoverFabric(label);
 }
 
-/** Returns the Triage answers that are safe for every fibre on label, or null if it is empty. */
+/** Returns the fabric answers for the most sensitive fibre on label, or null if label is empty. */
 export function interpretCareLabel(label: CareLabel): CareLabelResult | null {
   if (label.fibres.length === 0 && label.washInstruction === null && label.coverCode === null) {
     return null;
@@ -106,4 +110,23 @@ export function interpretCareLabel(label: CareLabel): CareLabelResult | null {
     };
   }
   return { ...fabric, dryCleanOnly: false };
+}
+
+/**
+ * Applies the one limit of label that depends on the stain, so it runs when Triage is submitted.
+ * Of the agents in use only acetone harms elastane. Stretch fabric therefore counts as a blend for
+ * a stain that is treated with acetone, and keeps the stronger guides for every other stain.
+ */
+export function applyCareLabel(
+  content: Content,
+  answers: TriageAnswers,
+  label: CareLabel
+): TriageAnswers {
+  if (!label.fibres.includes('elastane')) {
+    return answers;
+  }
+  const usesAcetone = buildGuides(content, getStain(content, answers.stainId))
+    .filter(guide => guide.materials.includes(answers.material))
+    .some(guide => guide.steps.some(step => step.cleaningAgent === 'acetone'));
+  return usesAcetone ? { ...answers, material: 'blend' } : answers;
 }

@@ -1,0 +1,155 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { LANGUAGES } from '@/interfaces/locale.interface';
+import type { Variant } from '@/stains/interfaces/content.interface';
+import { selectAlternativeGuide } from '@/stains/rules/triage.rule';
+import { content, stepRecords, treatableStains, treatments } from './support/bundled-content';
+import { listScenarios } from './support/scenarios';
+import { listViolations, summarizeViolations } from './support/violations';
+
+const CONTENT_DIRECTORY = path.join(__dirname, '../../src/stains/content');
+const CONDITION_ORDER = ['treated', 'heat', 'fresh', undefined];
+
+const { rinseOnly, alternatives, removerRinseStepIds } = content.sharedVariants;
+const sharedVariants = [...rinseOnly, ...alternatives];
+const allVariants = [...sharedVariants, ...treatments.flatMap(treatment => treatment.variants)];
+
+const TABLES = [
+  { name: 'treatments', usedIds: treatableStains.map(stain => stain.treatmentId) },
+  {
+    name: 'steps',
+    usedIds: [
+      ...allVariants.flatMap(variant => variant.stepIds),
+      ...Object.values(removerRinseStepIds),
+    ],
+  },
+  { name: 'immediateActions', usedIds: content.stains.map(stain => stain.immediateActionId) },
+  {
+    name: 'avoidances',
+    usedIds: [...content.stains, ...treatments].flatMap(record => record.avoidIds),
+  },
+  { name: 'supplies', usedIds: stepRecords.flatMap(step => step.supplyIds) },
+  { name: 'warnings', usedIds: stepRecords.flatMap(step => step.warningIds) },
+  { name: 'stopConditions', usedIds: stepRecords.flatMap(step => step.stopConditionIds) },
+] as const;
+
+/** Returns the ids of each group of records that share a key. */
+function listCollisions(records: { id: string; key: string }[]): string[] {
+  const idsByKey = new Map<string, string[]>();
+  for (const { id, key } of records) {
+    idsByKey.set(key, [...(idsByKey.get(key) ?? []), id]);
+  }
+  const collisions = [...idsByKey.values()].filter(ids => ids.length > 1);
+  return summarizeViolations(collisions.map(ids => ids.join(' = ')));
+}
+
+describe.each(TABLES)('$name', ({ name, usedIds }) => {
+  const records = Object.entries(content[name]).map(([id, record]) => ({
+    id,
+    key: JSON.stringify(record),
+  }));
+
+  test('has no unused record', () => {
+    expect(listViolations(records, ({ id }) => !usedIds.includes(id))).toEqual([]);
+  });
+
+  test('has no two equal records', () => {
+    expect(listCollisions(records)).toEqual([]);
+  });
+});
+
+describe('entries', () => {
+  test('there are at least 250', () => {
+    expect(content.stains.length).toBeGreaterThanOrEqual(250);
+  });
+
+  test.each(LANGUAGES)('no %s title or alias occurs twice', language => {
+    const names = content.stains.flatMap(stain =>
+      [stain.titles[language], ...stain.aliases[language]].map(name => ({
+        id: `${stain.id} "${name}"`,
+        key: name.trim().toLowerCase().replaceAll('ё', 'е'),
+      }))
+    );
+
+    expect(listCollisions(names)).toEqual([]);
+  });
+
+  test.each(LANGUAGES)('each has %s advice of its own', language => {
+    const advice = content.stains.map(stain => ({ id: stain.id, key: stain.advice[language] }));
+
+    expect(listCollisions(advice)).toEqual([]);
+  });
+
+  test.each(['unknown_chemical', 'mold', 'fire_damage'])('cause=%s always stops', cause => {
+    expect(listViolations(treatableStains, stain => stain.cause === cause)).toEqual([]);
+  });
+});
+
+describe('variants', () => {
+  const scenarios = listScenarios();
+
+  test('some input selects each variant of each treatment', () => {
+    const selectedIds = new Set(scenarios.map(scenario => scenario.id));
+    const variants = treatments.flatMap(treatment =>
+      treatment.variants.map(variant => ({ id: `${treatment.id}.${variant.id}` }))
+    );
+
+    expect(listViolations(variants, ({ id }) => !selectedIds.has(id))).toEqual([]);
+  });
+
+  test('some input reaches each shared variant', () => {
+    const reachedIds = new Set(scenarios.map(scenario => scenario.variantId));
+
+    expect(listViolations(sharedVariants, ({ id }) => !reachedIds.has(id))).toEqual([]);
+  });
+
+  test('a declared alternative is allowed for every input that selects the guide', () => {
+    const violations = listViolations(
+      scenarios,
+      ({ answers, guide }) =>
+        guide.safeAlternativeGuideId !== null &&
+        selectAlternativeGuide(content, answers, guide) === null
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('are in tie-break order: treated, heat, fresh, unconditional', () => {
+    const getRank = (variant: Variant) =>
+      CONDITION_ORDER.indexOf(Object.keys(variant.conditions)[0]);
+
+    const violations = listViolations(treatments, ({ variants }) =>
+      variants.slice(1).some((variant, index) => getRank(variant) < getRank(variants[index]))
+    );
+
+    expect(violations).toEqual([]);
+  });
+});
+
+describe('files', () => {
+  const files = readdirSync(CONTENT_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter(filePath => filePath.endsWith('.json'))
+    .map(filePath => {
+      const json: object = JSON.parse(readFileSync(path.join(CONTENT_DIRECTORY, filePath), 'utf8'));
+      return { id: filePath, json };
+    });
+
+  test.each(['steps', 'avoidances'])('no id occurs in two files of %s', tableName => {
+    const records = files
+      .filter(file => file.id.includes(tableName))
+      .flatMap(file => Object.keys(file.json).map(key => ({ id: `${file.id} ${key}`, key })));
+
+    expect(listCollisions(records)).toEqual([]);
+  });
+
+  test('every JSON file is loaded whole', () => {
+    const loadedText = JSON.stringify(content);
+
+    const violations = listViolations(files, ({ json }) => {
+      const textWithoutBrackets = JSON.stringify(json).slice(1, -1);
+      return !loadedText.includes(textWithoutBrackets);
+    });
+
+    expect(violations).toEqual([]);
+  });
+});

@@ -1,0 +1,54 @@
+import { LANGUAGES, type Language, type LocalText } from '@/interfaces/locale.interface';
+import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.interface';
+
+/** \b does not match next to Cyrillic letters, so Russian patterns use lookarounds. */
+export type LocalPattern = Record<Language, RegExp>;
+
+const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
+  dish_soap: { en: /dish soap|washing-up liquid/i, ru: /для (мытья )?посуды/i },
+  laundry_detergent: {
+    en: /(?<!enzyme |enzyme liquid )(liquid|laundry) detergent/i,
+    ru: /гел\S* для стирки(?! с энзим| шерсти)/i,
+  },
+  enzyme_detergent: { en: /enzyme (\S+ )?detergent/i, ru: /с энзимами/i },
+  wool_wash: { en: /wool (and silk )?wash/i, ru: /(гел|средств)\S* для (стирки )?шерсти/i },
+  bar_soap: { en: /bar soap|bar of .*soap/i, ru: /(хозяйственн|кусков|туалетн)\S* мыл/i },
+  vinegar: { en: /vinegar/i, ru: /уксус/i },
+  citric_acid: { en: /citric|lemon/i, ru: /лимонн/i },
+  baking_soda: { en: /baking soda/i, ru: /(?<![а-яё])сод(а|ы|у|е|ой)(?![а-яё])/i },
+  oxygen_bleach: { en: /oxygen bleach/i, ru: /кислородн\S* отбеливател/i },
+  peroxide: { en: /peroxide/i, ru: /перекис/i },
+  alcohol: { en: /alcohol/i, ru: /спирт/i },
+  acetone: { en: /acetone/i, ru: /ацетон/i },
+  glycerin: { en: /glycerin/i, ru: /глицерин/i },
+  absorbent: { en: /(corn|potato |with )starch|cornflour|talc/i, ru: /крахмал|тальк/i },
+  ice: { en: /\bice\b/i, ru: /(?<![а-яё])(лёд|льд)/i },
+};
+
+const DURATION_UNITS = [
+  { seconds: 1, pattern: /(\d+)\s(?:second|секунд)/gi },
+  { seconds: 60, pattern: /(\d+)\s(?:min|мин)/gi },
+  { seconds: 3600, pattern: /(\d+)\s(?:hour|час(?!т))/gi },
+];
+
+export function matchesAnyLanguage(text: LocalText, pattern: LocalPattern): boolean {
+  return LANGUAGES.some(language => pattern[language].test(text[language]));
+}
+
+export function listNamedAgents(text: LocalText, language: Language): CleaningAgent[] {
+  return CLEANING_AGENTS.filter(agent => AGENT_PATTERNS[agent][language].test(text[language]));
+}
+
+export function namesAnyAgent(text: LocalText): boolean {
+  return LANGUAGES.some(language => listNamedAgents(text, language).length > 0);
+}
+
+export function listDurationsInSeconds(text: string): number[] {
+  return DURATION_UNITS.flatMap(({ seconds, pattern }) =>
+    Array.from(text.matchAll(pattern), match => Number(match[1]) * seconds)
+  );
+}
+
+export function listTemperaturesInCelsius(text: LocalText): number[] {
+  return Array.from(`${text.en} ${text.ru}`.matchAll(/(\d+)\s?°[CС]/g), match => Number(match[1]));
+}
