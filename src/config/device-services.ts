@@ -1,0 +1,49 @@
+import { v4 as generateUuid } from 'uuid';
+import { createTaskQueue } from '@/helpers/task-queue.helper';
+import { i18n } from '@/i18n/i18n';
+import { localeSource } from '@/lib/locale.module';
+import { createNotificationTapSource } from '@/lib/notification-tap.module';
+import {
+  createNotificationScheduler,
+  notificationCleaner,
+  notificationStatusSource,
+  type ReminderText,
+} from '@/lib/notification.module';
+import { createPhotoStorage } from '@/lib/photo.module';
+import { createSqlDriver } from '@/lib/sql.module';
+import { systemSettings } from '@/lib/system-settings.module';
+import { createScreenWakeLock } from '@/lib/wake-lock.module';
+import { loadContent } from '@/stains/content/load-content';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+
+/**
+ * Opens no database and loads no content, because Android also evaluates the bundle in the
+ * background each time that it delivers a reminder.
+ */
+export function createDeviceServices(): Services {
+  return {
+    repositories: createSqlRepositories(createSqlDriver()),
+    writeQueue: createTaskQueue(),
+    scheduler: createNotificationScheduler(getReminderText),
+    notificationCleaner,
+    notificationStatus: notificationStatusSource,
+    notificationTaps: createNotificationTapSource(),
+    photoStorage: createPhotoStorage(),
+    locale: localeSource,
+    clock: { getNow: () => new Date() },
+    systemSettings,
+    screenWakeLock: createScreenWakeLock(),
+    // With Metro's inline requires, the wrapper defers evaluating the JSON until the first call.
+    loadContent: () => loadContent(),
+    generateId: () => generateUuid(),
+  };
+}
+
+function getReminderText(): ReminderText {
+  return {
+    title: i18n.t('reminder.title'),
+    body: i18n.t('reminder.body'),
+    channelName: i18n.t('reminder.channelName'),
+  };
+}

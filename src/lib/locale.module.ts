@@ -1,0 +1,4 @@
+import { getLocales } from 'react-native-localize';
+import type { LocaleSource } from '@/interfaces/locale.interface';
+
+export const localeSource: LocaleSource = { getLocales };

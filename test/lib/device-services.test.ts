@@ -1,0 +1,73 @@
+import type * as DeviceServicesModule from '@/config/device-services';
+import type * as I18nModule from '@/i18n/i18n';
+import ru from '@/i18n/locales/ru.json';
+import { FileSystemDouble } from './doubles/file-system.double';
+import { startNativeRuntime } from './doubles/native-runtime';
+import { NotifeeDouble } from './doubles/notifee.double';
+
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+
+function loadServices() {
+  const nativeModules = {
+    NotifeeApiModule: new NotifeeDouble(),
+    RNFSManager: new FileSystemDouble(),
+    RNLocalize: { getLocales: jest.fn() },
+    SQLite: { open: jest.fn() },
+  };
+  const { Linking } = startNativeRuntime('android', nativeModules);
+  const { i18n } = jest.requireActual<typeof I18nModule>('@/i18n/i18n');
+  const services = jest
+    .requireActual<typeof DeviceServicesModule>('@/config/device-services')
+    .createDeviceServices();
+  return { ...nativeModules, Linking, i18n, services };
+}
+
+test('creating the services does not open the database', () => {
+  const { SQLite } = loadServices();
+
+  expect(SQLite.open).not.toHaveBeenCalled();
+});
+
+test('a reminder uses the language that is current when it is scheduled', async () => {
+  const { NotifeeApiModule, i18n, services } = loadServices();
+  await i18n.changeLanguage('ru');
+
+  await services.scheduler.schedule('a', 'soak', new Date(Date.now() + 300_000));
+
+  expect(NotifeeApiModule.reminders[0].notification).toMatchObject({
+    title: ru.reminder.title,
+    body: ru.reminder.body,
+  });
+});
+
+test('getLocales follows a change of the device language', () => {
+  const { RNLocalize, services } = loadServices();
+  RNLocalize.getLocales.mockReturnValue([{ languageCode: 'en' }]);
+  services.locale.getLocales();
+
+  RNLocalize.getLocales.mockReturnValue([{ languageCode: 'ru' }]);
+
+  expect(services.locale.getLocales()).toEqual([{ languageCode: 'ru' }]);
+});
+
+test('generateId returns a new id on each call', () => {
+  const { services } = loadServices();
+
+  expect(services.generateId()).not.toBe(services.generateId());
+});
+
+test('openAppSettings opens the system settings of the app', async () => {
+  const { Linking, services } = loadServices();
+
+  await services.systemSettings.openAppSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('openAlarmSettings opens the exact-alarm permission page', async () => {
+  const { NotifeeApiModule, services } = loadServices();
+
+  await services.systemSettings.openAlarmSettings();
+
+  expect(NotifeeApiModule.openAlarmPermissionSettings).toHaveBeenCalled();
+});
