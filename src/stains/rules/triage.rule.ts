@@ -14,7 +14,7 @@ import { findStain, getStain } from './stain.rule';
 import { isVariantAllowed, selectVariant } from './variant-selection.rule';
 
 /** True when the fabric may hold a product that reacts with any cleaning agent. */
-function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
+export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
   return treatedWith === 'bleach' || treatedWith === 'unknown';
 }
 
