@@ -74,3 +74,13 @@ export function buildTimer(overrides: Partial<Timer> = {}): Timer {
 export function buildPausedTimer(remainingSeconds: number): Timer {
   return buildTimer({ running: false, endsAt: null, remainingSeconds });
 }
+
+/** Returns cases created one second apart, from `series-0` (the oldest) onwards. */
+export function buildCaseSeries(count: number, overrides: Partial<Case> = {}): Case[] {
+  const template = buildCase(overrides);
+  return Array.from({ length: count }, (_, index) => ({
+    ...template,
+    id: `series-${index}`,
+    createdAt: getTimeAfter(index).toISOString(),
+  }));
+}

@@ -1,0 +1,132 @@
+import { CASE_CLEANUP_COUNT } from '@/constants/limits';
+import { addFavourite } from '@/stains/actions/add-favourite.action';
+import { attachPhoto } from '@/stains/actions/attach-photo.action';
+import { deleteAllData } from '@/stains/actions/delete-all-data.action';
+import { deleteCase } from '@/stains/actions/delete-case.action';
+import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
+import type { FakeServices } from '../fakes/fake-services';
+import { insertCases } from '../repository/implementations';
+import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
+import { buildCaseSeries, CASE_ID } from '../support/case-builders';
+import { createServicesWithReminder } from './action-setup';
+
+const CLEANUP_ERROR = new Error('Cleanup failed');
+
+let services: FakeServices;
+
+beforeEach(async () => {
+  services = await createServicesWithReminder();
+  await attachPhoto(services, { caseId: CASE_ID, source: 'camera' });
+});
+
+describe('deleteCase', () => {
+  test('deletes the case', async () => {
+    await deleteCase(services, CASE_ID);
+
+    expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
+  });
+
+  test('deletes the photo file', async () => {
+    await deleteCase(services, CASE_ID);
+
+    expect(services.fakes.photoStorage.fileNames.size).toBe(0);
+  });
+
+  test('cancels the reminder', async () => {
+    await deleteCase(services, CASE_ID);
+
+    expect(services.fakes.notifications.getScheduledReminders()).toEqual([]);
+  });
+
+  test('resolves when the reminder and the file cannot be removed', async () => {
+    jest.spyOn(services.scheduler, 'cancel').mockRejectedValue(CLEANUP_ERROR);
+    jest.spyOn(services.photoStorage, 'deletePhoto').mockRejectedValue(CLEANUP_ERROR);
+
+    await expect(deleteCase(services, CASE_ID)).resolves.toBeUndefined();
+  });
+
+  test('resolves for a case that is already deleted', async () => {
+    await deleteCase(services, CASE_ID);
+
+    await expect(deleteCase(services, CASE_ID)).resolves.toBeUndefined();
+  });
+});
+
+describe('deleteOldestClosedCases', () => {
+  beforeEach(() =>
+    insertCases(
+      services.repositories,
+      buildCaseSeries(CASE_CLEANUP_COUNT + 1, { state: 'stopped' })
+    )
+  );
+
+  test('keeps open cases and closed cases beyond CASE_CLEANUP_COUNT', async () => {
+    await deleteOldestClosedCases(services);
+
+    const { cases } = await readStoredData(services.repositories);
+    expect(cases.map(({ id }) => id)).toEqual([`series-${CASE_CLEANUP_COUNT}`, CASE_ID]);
+  });
+
+  test('deletes only the photo files of the deleted cases', async () => {
+    await attachPhoto(services, { caseId: 'series-0', source: 'camera' });
+
+    await deleteOldestClosedCases(services);
+
+    expect([...services.fakes.photoStorage.fileNames]).toEqual(['photo-1.jpg']);
+  });
+});
+
+describe('deleteAllData', () => {
+  test('deletes every row', async () => {
+    await addFavourite(services, { guideId: 'coffee.standard' });
+
+    await deleteAllData(services);
+
+    expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
+  });
+
+  test('deletes referenced photos, unreferenced photos and picker copies', async () => {
+    const { fileNames, pickerCopyNames } = services.fakes.photoStorage;
+    fileNames.add('orphan.jpg');
+    pickerCopyNames.add('copy.jpg');
+
+    await deleteAllData(services);
+
+    expect([...fileNames, ...pickerCopyNames]).toEqual([]);
+  });
+
+  test('cancels every reminder', async () => {
+    await deleteAllData(services);
+
+    expect(services.fakes.notifications.getScheduledReminders()).toEqual([]);
+  });
+
+  test.each<[string, () => jest.SpyInstance]>([
+    ['cancelAll', () => jest.spyOn(services.notificationCleaner, 'cancelAll')],
+    ['listPhotoFileNames', () => jest.spyOn(services.photoStorage, 'listPhotoFileNames')],
+    ['deletePhoto', () => jest.spyOn(services.photoStorage, 'deletePhoto')],
+    ['deletePickerCopies', () => jest.spyOn(services.photoStorage, 'deletePickerCopies')],
+    ['compactDatabase', () => jest.spyOn(services.repositories.maintenance, 'compactDatabase')],
+  ])('rejects when %s fails', async (_name, createSpy) => {
+    createSpy().mockRejectedValue(CLEANUP_ERROR);
+
+    await expect(deleteAllData(services)).rejects.toBe(CLEANUP_ERROR);
+  });
+
+  test('deletes the photos although the reminders cannot be cancelled', async () => {
+    jest.spyOn(services.notificationCleaner, 'cancelAll').mockRejectedValue(CLEANUP_ERROR);
+
+    await expect(deleteAllData(services)).rejects.toBe(CLEANUP_ERROR);
+
+    expect(services.fakes.photoStorage.fileNames.size).toBe(0);
+  });
+
+  test('deletes a remaining photo when it is called again', async () => {
+    jest.spyOn(services.photoStorage, 'deletePhoto').mockRejectedValueOnce(CLEANUP_ERROR);
+    await expect(deleteAllData(services)).rejects.toBe(CLEANUP_ERROR);
+
+    await deleteAllData(services);
+
+    expect(services.fakes.photoStorage.fileNames.size).toBe(0);
+  });
+});

@@ -1,0 +1,48 @@
+import initSqlJs, { type Database } from 'sql.js';
+import type { SqlDriver, SqlStatement } from '@/interfaces/sql.interface';
+import { createSqlJsDriver } from '../../dev/stand-ins/sql-js-driver';
+
+/** Fails inside SQLite, so that an enclosing transaction really rolls back. */
+export const FAILING_STATEMENT: SqlStatement = { sql: 'SELECT * FROM injected_failure' };
+
+export async function createTestDatabase(): Promise<Database> {
+  const sqlJs = await initSqlJs();
+  return new sqlJs.Database();
+}
+
+/** Returns a driver for database that runs the result of intercept in place of each statement. */
+export function createTestDriver(
+  database: Database,
+  intercept: (statement: SqlStatement) => SqlStatement = statement => statement
+): SqlDriver {
+  const driver = createSqlJsDriver({ openDatabase: async () => database });
+  return {
+    async openConnection() {
+      const connection = await driver.openConnection();
+      return {
+        execute: statement => connection.execute(intercept(statement)),
+        executeTransaction: statements => connection.executeTransaction(statements.map(intercept)),
+      };
+    },
+  };
+}
+
+/** Returns a driver that appends each statement to statements. */
+export function createRecordingDriver(database: Database, statements: SqlStatement[]): SqlDriver {
+  return createTestDriver(database, statement => {
+    statements.push(statement);
+    return statement;
+  });
+}
+
+/** Returns a driver on which each statement that matches sqlPattern fails. */
+export function createFailingDriver(database: Database, sqlPattern: RegExp): SqlDriver {
+  return createTestDriver(database, statement =>
+    sqlPattern.test(statement.sql) ? FAILING_STATEMENT : statement
+  );
+}
+
+/** Returns the first column of each row. */
+export function queryColumn(database: Database, sql: string): unknown[] {
+  return database.exec(sql).flatMap(result => result.values.map(([value]) => value));
+}

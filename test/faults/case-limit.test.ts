@@ -1,0 +1,47 @@
+import { createCase } from '@/stains/actions/create-case.action';
+import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { createFakeServices } from '../fakes/fake-services';
+import { createSqliteRepositories, insertCases } from '../repository/implementations';
+import { buildCaseSeries, buildNewCaseInput } from '../support/case-builders';
+
+async function createServicesWithClosedCases(caseCount: number): Promise<Services> {
+  const repositories = await createSqliteRepositories();
+  await insertCases(repositories, buildCaseSeries(caseCount, { state: 'stopped' }));
+  return createFakeServices({ repositories });
+}
+
+test.each([
+  { caseNumber: 499, expectedResult: 'created', expectedCount: 499 },
+  { caseNumber: 500, expectedResult: 'created', expectedCount: 500 },
+  { caseNumber: 501, expectedResult: 'limit_reached', expectedCount: 500 },
+])(
+  'case $caseNumber resolves to $expectedResult',
+  async ({ caseNumber, expectedResult, expectedCount }) => {
+    const services = await createServicesWithClosedCases(caseNumber - 1);
+
+    expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe(expectedResult);
+
+    expect(await services.repositories.cases.countCases()).toEqual({
+      totalCount: expectedCount,
+      closedCount: caseNumber - 1,
+    });
+  }
+);
+
+test('repeating the creation of case 500 does not report the limit', async () => {
+  const services = await createServicesWithClosedCases(499);
+  await createCase(services, FAKE_CONTENT, buildNewCaseInput());
+
+  expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
+});
+
+test('a refused case is created after the oldest closed cases are deleted', async () => {
+  const services = await createServicesWithClosedCases(500);
+  await createCase(services, FAKE_CONTENT, buildNewCaseInput());
+
+  await deleteOldestClosedCases(services);
+
+  expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
+});

@@ -1,0 +1,72 @@
+import { type CommandResult, OPERATION_NAMES, type OperationName, runCommand } from './commands';
+import type { FaultyDevice } from './faulty-device';
+import {
+  expectNoChangeAfterRejection,
+  expectNoDataLoss,
+  expectNoOrphansAfterRestart,
+  expectTimersOnCurrentSteps,
+} from './invariants';
+import { createPopulatedDevice } from './populated-device';
+
+/** The case on which an operation has an effect, if that is not 'timer-running'. */
+const TARGET_CASE_IDS: Partial<Record<OperationName, string>> = {
+  createCase: 'new-case',
+  pauseCase: 'in-triage',
+  startGuide: 'in-triage',
+  failSpotTest: 'at-spot-test',
+  reportStainGone: 'at-check',
+  recordOutcome: 'outcome-pending',
+  startTimer: 'timer-idle',
+  enableReminder: 'reminder-disabled',
+};
+
+describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
+  '%s with a failure at each call',
+  operation => {
+    const caseId = TARGET_CASE_IDS[operation] ?? 'timer-running';
+    const runs: Array<{ device: FaultyDevice; result: CommandResult }> = [];
+    let faultlessResult: CommandResult;
+
+    beforeAll(async () => {
+      faultlessResult = await runCommand(await createPopulatedDevice(), {
+        operation,
+        caseId,
+        fault: null,
+      });
+      for (let callIndex = 0; callIndex < faultlessResult.callCount; callIndex += 1) {
+        for (const persistent of [false, true]) {
+          const device = await createPopulatedDevice();
+          const fault = { callIndex, persistent };
+          runs.push({ device, result: await runCommand(device, { operation, caseId, fault }) });
+        }
+      }
+    });
+
+    test('rejects when its first call fails', () => {
+      expect(runs[0].result.rejected).toBe(true);
+    });
+
+    test('stores either the whole change or nothing', () => {
+      for (const { result } of runs) {
+        expectNoChangeAfterRejection(result);
+        expectTimersOnCurrentSteps(result);
+      }
+      for (const { result } of runs.filter(run => !run.result.rejected)) {
+        expect(result.after.cases).toEqual(faultlessResult.after.cases);
+        expect(result.after.favourites).toEqual(faultlessResult.after.favourites);
+      }
+    });
+
+    test('loses no case, note or photo', () => {
+      for (const { device, result } of runs) {
+        expectNoDataLoss(result, device);
+      }
+    });
+
+    test('leaves no orphan photo or reminder after a restart', async () => {
+      for (const { device } of runs) {
+        await expectNoOrphansAfterRestart(device);
+      }
+    });
+  }
+);

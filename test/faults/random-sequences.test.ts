@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { type Command, OPERATION_NAMES, runCommand } from './commands';
+import {
+  expectFinalCasesUnchanged,
+  expectNoChangeAfterRejection,
+  expectNoDataLoss,
+  expectNoOrphansAfterRestart,
+  expectTimersOnCurrentSteps,
+} from './invariants';
+import { createPopulatedDevice, INITIAL_CASES } from './populated-device';
+
+// deleteAllData is rare, because the commands after it find almost no case to act on.
+const operationArbitrary = fc.oneof(
+  {
+    weight: 99,
+    arbitrary: fc.constantFrom(...OPERATION_NAMES.filter(name => name !== 'deleteAllData')),
+  },
+  { weight: 1, arbitrary: fc.constant('deleteAllData' as const) }
+);
+
+const commandArbitrary: fc.Arbitrary<Command> = fc.record({
+  operation: operationArbitrary,
+  caseId: fc.constantFrom(...INITIAL_CASES.map(({ id }) => id), 'new-case'),
+  fault: fc.option(fc.record({ callIndex: fc.nat({ max: 12 }), persistent: fc.boolean() }), {
+    freq: 3,
+  }),
+});
+
+const sequenceArbitrary = fc.array(commandArbitrary, { maxLength: 60, size: 'max' });
+
+test('the storage invariants hold across random actions, restarts, clock changes and failures', async () => {
+  const property = fc.asyncProperty(sequenceArbitrary, async commands => {
+    const device = await createPopulatedDevice();
+    for (const command of commands) {
+      const result = await runCommand(device, command);
+      expectNoDataLoss(result, device);
+      expectFinalCasesUnchanged(result);
+      expectNoChangeAfterRejection(result);
+      expectTimersOnCurrentSteps(result);
+    }
+    await expectNoOrphansAfterRestart(device);
+  });
+
+  await fc.assert(property, { seed: 20270108, numRuns: 50, unbiased: true });
+});

@@ -1,0 +1,230 @@
+import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type {
+  CaseQuery,
+  CaseRepository,
+  Repositories,
+} from '@/stains/interfaces/repository.interface';
+import { getTimeAfter, START_TIME } from '../fakes/fake-clock';
+import {
+  buildCase,
+  buildCaseAtStep,
+  buildCaseSeries,
+  buildTimer,
+  CASE_ID,
+} from '../support/case-builders';
+import { buildLocalText } from '../support/content-builders';
+import { IMPLEMENTATIONS, insertCases } from './implementations';
+
+const LATER_TIME = getTimeAfter(60).toISOString();
+
+/** Differs from buildCase() in every field that updateProgress writes. */
+const PROGRESSED_CASE: Case = {
+  ...buildCaseAtStep('vinegar'),
+  updatedAt: LATER_TIME,
+  lastActiveAt: getTimeAfter(30).toISOString(),
+  usesAlternative: true,
+  warnings: ['rinse_first'],
+  stopReason: 'user_stop',
+  outcome: 'worse',
+};
+
+describe.each(IMPLEMENTATIONS)('CaseRepository on %s', (_name, createRepositories) => {
+  let repositories: Repositories;
+  let cases: CaseRepository;
+
+  beforeEach(async () => {
+    repositories = await createRepositories();
+    cases = repositories.cases;
+  });
+
+  function listSummaries(query: Partial<CaseQuery> = {}) {
+    return cases.listCaseSummaries({ state: null, limit: 10, offset: 0, ...query });
+  }
+
+  async function listCaseIds(query: Partial<CaseQuery> = {}): Promise<string[]> {
+    return (await listSummaries(query)).map(({ id }) => id);
+  }
+
+  test('findCase returns null for an unknown id', async () => {
+    expect(await cases.findCase('unknown')).toBeNull();
+  });
+
+  test('insertCase stores null and empty fields', async () => {
+    await cases.insertCase(buildCase());
+
+    expect(await cases.findCase(CASE_ID)).toEqual(buildCase());
+  });
+
+  test('insertCase stores every populated field', async () => {
+    const stainCase: Case = {
+      ...PROGRESSED_CASE,
+      previousCaseId: 'deleted-case',
+      dryCleanOnly: true,
+      delicate: true,
+      fresh: false,
+      treatedWith: 'soap',
+      heatExposed: true,
+      note: 'Рукав 👕',
+      photoUri: 'photo.jpg',
+    };
+
+    await cases.insertCase(stainCase);
+
+    expect(await cases.findCase(CASE_ID)).toEqual(stainCase);
+  });
+
+  test('insertCase rejects a duplicate id', async () => {
+    await cases.insertCase(buildCase());
+
+    await expect(cases.insertCase(buildCase())).rejects.toThrow();
+  });
+
+  test('insertCase accepts only one of two concurrent cases at the limit', async () => {
+    await insertCases(repositories, buildCaseSeries(MAX_CASE_COUNT - 1));
+
+    const results = await Promise.all([
+      cases.insertCase(buildCase({ id: 'first' })),
+      cases.insertCase(buildCase({ id: 'second' })),
+    ]);
+
+    expect(results).toEqual(['created', 'limit_reached']);
+  });
+
+  test('listCaseSummaries returns the progress and timer of a case', async () => {
+    await cases.insertCase(buildCase());
+    await cases.updateProgress(buildCaseAtStep('dish_soap'), buildTimer());
+
+    expect(await listSummaries()).toEqual([
+      {
+        id: CASE_ID,
+        createdAt: START_TIME,
+        stainId: 'coffee',
+        stainTitles: buildLocalText('Coffee'),
+        material: 'cotton',
+        state: 'in_progress',
+        outcome: null,
+        currentStepIndex: 1,
+        stepCount: 9,
+        timer: buildTimer(),
+      },
+    ]);
+  });
+
+  test('listCaseSummaries returns no steps and no timer for a case without a guide', async () => {
+    await cases.insertCase(buildCase());
+
+    expect(await listSummaries()).toMatchObject([{ stepCount: 0, timer: null }]);
+  });
+
+  test('listCaseSummaries orders by createdAt, newest first', async () => {
+    await insertCases(repositories, buildCaseSeries(3).reverse());
+
+    expect(await listCaseIds()).toEqual(['series-2', 'series-1', 'series-0']);
+  });
+
+  test('listCaseSummaries puts the later insert first when createdAt is equal', async () => {
+    await insertCases(
+      repositories,
+      ['b', 'c', 'a'].map(id => buildCase({ id }))
+    );
+
+    expect(await listCaseIds()).toEqual(['a', 'c', 'b']);
+  });
+
+  test('listCaseSummaries applies limit and offset', async () => {
+    await insertCases(repositories, buildCaseSeries(5));
+
+    expect(await listCaseIds({ limit: 2, offset: 1 })).toEqual(['series-3', 'series-2']);
+  });
+
+  describe('with a case in each state', () => {
+    beforeEach(() =>
+      insertCases(repositories, [
+        buildCase({ id: 'triage', state: 'triage', photoUri: 'triage.jpg' }),
+        buildCase({ id: 'paused', state: 'paused' }),
+        buildCase({ id: 'in_progress', state: 'in_progress' }),
+        buildCase({ id: 'completed', state: 'completed', createdAt: LATER_TIME }),
+        buildCase({ id: 'stopped', state: 'stopped', photoUri: 'stopped.jpg' }),
+      ])
+    );
+
+    test('listCaseSummaries filters by state', async () => {
+      expect(await listCaseIds({ state: 'paused' })).toEqual(['paused']);
+    });
+
+    test('countCases counts completed and stopped cases as closed', async () => {
+      expect(await cases.countCases()).toEqual({ totalCount: 5, closedCount: 2 });
+    });
+
+    test('listOldestClosedCases returns closed cases, oldest first', async () => {
+      expect(await cases.listOldestClosedCases(10)).toEqual([
+        { id: 'stopped', photoUri: 'stopped.jpg' },
+        { id: 'completed', photoUri: null },
+      ]);
+    });
+
+    test('listOldestClosedCases applies limit', async () => {
+      expect(await cases.listOldestClosedCases(1)).toMatchObject([{ id: 'stopped' }]);
+    });
+
+    test('listPhotoFileNames returns the referenced files', async () => {
+      expect((await cases.listPhotoFileNames()).sort()).toEqual(['stopped.jpg', 'triage.jpg']);
+    });
+
+    test('deleteCases deletes only the listed cases', async () => {
+      await cases.deleteCases(['triage', 'stopped', 'unknown']);
+
+      expect(await listCaseIds()).toEqual(['completed', 'in_progress', 'paused']);
+    });
+
+    test('deleteCases deletes nothing for an empty list', async () => {
+      await cases.deleteCases([]);
+
+      expect(await listCaseIds()).toHaveLength(5);
+    });
+  });
+
+  describe('with one stored case', () => {
+    beforeEach(() => cases.insertCase(buildCase()));
+
+    test('updateProgress stores the state, guide and progress', async () => {
+      await cases.updateProgress(PROGRESSED_CASE, null);
+
+      expect(await cases.findCase(CASE_ID)).toEqual(PROGRESSED_CASE);
+    });
+
+    test('updateProgress does not write the answers, note or photo', async () => {
+      await cases.updateProgress(
+        buildCase({ material: 'silk', note: 'Note', photoUri: 'a.jpg' }),
+        null
+      );
+
+      expect(await cases.findCase(CASE_ID)).toEqual(buildCase());
+    });
+
+    test('updateNote changes only note and updatedAt', async () => {
+      const change = { id: CASE_ID, note: 'Left cuff', updatedAt: LATER_TIME };
+
+      await cases.updateNote(change);
+
+      expect(await cases.findCase(CASE_ID)).toEqual(buildCase(change));
+    });
+
+    test('updatePhoto changes only photoUri and updatedAt', async () => {
+      const change = { id: CASE_ID, photoUri: 'photo.jpg', updatedAt: LATER_TIME };
+
+      await cases.updatePhoto(change);
+
+      expect(await cases.findCase(CASE_ID)).toEqual(buildCase(change));
+    });
+
+    test('an update of another id leaves the case unchanged', async () => {
+      await cases.updateProgress({ ...PROGRESSED_CASE, id: 'other' }, null);
+      await cases.updateNote({ id: 'other', note: 'Note', updatedAt: LATER_TIME });
+      await cases.updatePhoto({ id: 'other', photoUri: 'photo.jpg', updatedAt: LATER_TIME });
+
+      expect(await cases.findCase(CASE_ID)).toEqual(buildCase());
+    });
+  });
+});

@@ -1,0 +1,35 @@
+import type { Repositories } from '@/stains/interfaces/repository.interface';
+import { START_TIME } from '../fakes/fake-clock';
+import { buildCase, buildTimer } from '../support/case-builders';
+import { IMPLEMENTATIONS } from './implementations';
+import { EMPTY_DATA, readStoredData } from './stored-data';
+
+const FAVOURITE = { guideId: 'coffee.standard', addedAt: START_TIME };
+
+describe.each(IMPLEMENTATIONS)('MaintenanceRepository on %s', (_name, createRepositories) => {
+  let repositories: Repositories;
+
+  beforeEach(async () => {
+    repositories = await createRepositories();
+    await repositories.cases.insertCase(buildCase());
+    await repositories.timers.saveTimer(buildTimer());
+    await repositories.favourites.insertFavourite(FAVOURITE);
+  });
+
+  test('deleteAllRows deletes cases, timers and favourites', async () => {
+    await repositories.maintenance.deleteAllRows();
+
+    expect(await readStoredData(repositories)).toEqual(EMPTY_DATA);
+    expect(await repositories.timers.listRunningTimers()).toEqual([]);
+  });
+
+  test('compactDatabase keeps every row', async () => {
+    await repositories.maintenance.compactDatabase();
+
+    expect(await readStoredData(repositories)).toEqual({
+      cases: [buildCase()],
+      timers: [buildTimer()],
+      favourites: [FAVOURITE],
+    });
+  });
+});

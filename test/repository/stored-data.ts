@@ -1,0 +1,28 @@
+import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Favourite } from '@/stains/interfaces/favourite.interface';
+import type { Repositories } from '@/stains/interfaces/repository.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+
+/** Every row, newest first. */
+export interface StoredData {
+  cases: Case[];
+  timers: Timer[];
+  favourites: Favourite[];
+}
+
+export const EMPTY_DATA: StoredData = { cases: [], timers: [], favourites: [] };
+
+export async function readStoredData({ cases, favourites }: Repositories): Promise<StoredData> {
+  const summaries = await cases.listCaseSummaries({
+    state: null,
+    limit: MAX_CASE_COUNT,
+    offset: 0,
+  });
+  const stainCases = await Promise.all(summaries.map(({ id }) => cases.findCase(id)));
+  return {
+    cases: stainCases.filter(stainCase => stainCase !== null),
+    timers: summaries.flatMap(({ timer }) => timer ?? []),
+    favourites: await favourites.listFavourites(),
+  };
+}

@@ -1,0 +1,82 @@
+import { CASE_STATES, type CaseState } from '@/stains/interfaces/case.interface';
+import {
+  applyOutcome,
+  applyPause,
+  applyStop,
+  isFinalState,
+} from '@/stains/rules/case-transition.rule';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { buildCase, buildCaseAtStep } from '../support/case-builders';
+
+const NOW = getTimeAfter(60);
+
+test('only completed and stopped are final states', () => {
+  expect(CASE_STATES.filter(isFinalState)).toEqual(['completed', 'stopped']);
+});
+
+test('a transition sets updatedAt and lastActiveAt', () => {
+  expect(applyPause(buildCase(), NOW)).toMatchObject({
+    updatedAt: NOW.toISOString(),
+    lastActiveAt: NOW.toISOString(),
+  });
+});
+
+describe('applyPause', () => {
+  test('pauses a case in triage', () => {
+    expect(applyPause(buildCase(), NOW).state).toBe('paused');
+  });
+
+  test.each<CaseState>(['paused', 'in_progress', 'completed', 'stopped'])(
+    'ignores state %s',
+    state => {
+      const stainCase = buildCase({ state });
+
+      expect(applyPause(stainCase, NOW)).toBe(stainCase);
+    }
+  );
+});
+
+describe('applyStop', () => {
+  test.each<CaseState>(['triage', 'paused', 'in_progress'])('stops a case in state %s', state => {
+    expect(applyStop(buildCase({ state }), 'user_stop', NOW)).toMatchObject({
+      state: 'stopped',
+      stopReason: 'user_stop',
+    });
+  });
+
+  test.each<CaseState>(['completed', 'stopped'])('ignores state %s', state => {
+    const stainCase = buildCase({ state });
+
+    expect(applyStop(stainCase, 'human_exposure', NOW)).toBe(stainCase);
+  });
+
+  test('records the agent of an unfinished apply step', () => {
+    const stainCase = applyStop(buildCaseAtStep('vinegar'), 'user_stop', NOW);
+
+    expect(stainCase.usedAgents).toEqual(['dish_soap', 'vinegar']);
+  });
+
+  test('does not record the agent of a spot test', () => {
+    const stainCase = applyStop(buildCaseAtStep('vinegar_test'), 'user_stop', NOW);
+
+    expect(stainCase.usedAgents).toEqual(['dish_soap']);
+  });
+});
+
+describe('applyOutcome', () => {
+  test('completes a case that has no step left', () => {
+    expect(applyOutcome(buildCaseAtStep(null), 'improved', NOW)).toMatchObject({
+      state: 'completed',
+      outcome: 'improved',
+    });
+  });
+
+  test.each([
+    ['was not started', buildCase()],
+    ['has a step left', buildCaseAtStep('dry')],
+    ['has an outcome', applyOutcome(buildCaseAtStep(null), 'worse', NOW)],
+    ['is stopped', applyStop(buildCaseAtStep(null), 'user_stop', NOW)],
+  ])('ignores a case that %s', (_description, stainCase) => {
+    expect(applyOutcome(stainCase, 'removed', NOW)).toBe(stainCase);
+  });
+});

@@ -1,0 +1,41 @@
+import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { buildNewCaseInput } from '../support/case-builders';
+import { buildLocalText, buildTriageAnswers } from '../support/content-builders';
+
+function buildCaseFromInput(overrides: Partial<NewCaseInput> = {}) {
+  return buildNewCase(FAKE_CONTENT, buildNewCaseInput(overrides), getTimeAfter(0));
+}
+
+test('starts a treatable case in triage without a guide', () => {
+  expect(buildCaseFromInput()).toMatchObject({ state: 'triage', guideId: null, guide: null });
+});
+
+test('copies the cause and titles of the entry', () => {
+  expect(buildCaseFromInput()).toMatchObject({
+    cause: 'drink',
+    stainTitles: buildLocalText('Coffee'),
+  });
+});
+
+test('stores the warnings of the selected guide', () => {
+  const answers = buildTriageAnswers({ stainId: 'cooking_oil', heatExposed: true });
+
+  expect(buildCaseFromInput({ answers }).warnings).toEqual(['no_heat_drying', 'dryer_ignition']);
+});
+
+test('stops with the reason of the matching stop rule', () => {
+  const answers = buildTriageAnswers({ dryCleanOnly: true });
+
+  expect(buildCaseFromInput({ answers })).toMatchObject({
+    state: 'stopped',
+    stopReason: 'dry_clean_only',
+  });
+});
+
+test('gives human exposure precedence over the stop reason of the entry', () => {
+  const answers = buildTriageAnswers({ stainId: 'mildew' });
+
+  expect(buildCaseFromInput({ answers, humanExposure: true }).stopReason).toBe('human_exposure');
+});
