@@ -18,6 +18,10 @@ const NEGATION_PATTERN: LocalPattern = {
   en: /\b(no|not|never|without|avoid|away)\b|n[’']t\b/i,
   ru: /(?<![а-яё])(не|ни|нет|без|нельзя|никогда|никак\S+|вдали|подальше)(?![а-яё])/i,
 };
+const IMPERATIVE_PATTERN: LocalPattern = {
+  en: /(^|[,:] |then |so )(use|try|apply|add|pour|sprinkle|soak|dab|wipe|treat|iron)\b/i,
+  ru: /используйте|попробуйте|нанесите|добавьте|залейте|сыпьте|мочите|протрите|обработайте|прогладьте/i,
+};
 const WATER_PATTERN: LocalPattern = {
   en: /water|rins|flush|\bsoak (it|the)|dampen|moisten/i,
   ru: /(?<![а-яё])(вод(а|ы|е|у|ой)(?![а-яё])|смойте|смочите|намочите|замочите)|пол[оа]с[кн]|полощ|промо[йе]|промы/i,
@@ -101,6 +105,16 @@ describe.each(LANGUAGES)('%s prose', language => {
       listAffirmativeSentences(text, language).some(sentence =>
         BANNED_AGENT_PATTERN[language].test(sentence)
       )
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('no advice, warning or outcome tells the user to apply a banned agent', () => {
+    const violations = listViolations(allTexts, ({ text }) =>
+      listAffirmativeSentences(text, language)
+        .filter(sentence => IMPERATIVE_PATTERN[language].test(sentence))
+        .some(sentence => BANNED_AGENT_PATTERN[language].test(sentence))
     );
 
     expect(violations).toEqual([]);
