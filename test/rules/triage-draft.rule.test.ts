@@ -1,6 +1,12 @@
 import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft, TriageQuestion } from '@/stains/interfaces/triage.interface';
-import { EMPTY_DRAFT, getHighestRiskCode, resolveDraft } from '@/stains/rules/triage-draft.rule';
+import {
+  buildDraft,
+  EMPTY_DRAFT,
+  getDraftAnswers,
+  getHighestRiskCode,
+  resolveDraft,
+} from '@/stains/rules/triage-draft.rule';
 import { buildContent, buildTriageAnswers } from '../support/content-builders';
 
 const COFFEE_ON_COTTON = { stainId: 'coffee', material: 'cotton' } as const;
@@ -66,5 +72,15 @@ describe('resolveDraft', () => {
     expect(resolveFields({ dryCleanOnly: true, treated: true })).toMatchObject({
       answers: { stainId: 'general_other', material: 'unknown', treatedWith: 'unknown' },
     });
+  });
+});
+
+describe('buildDraft', () => {
+  test.each([
+    buildTriageAnswers(),
+    buildTriageAnswers({ fresh: false, treatedWith: 'bleach', heatExposed: true }),
+    buildTriageAnswers({ material: 'silk', delicate: true, dryCleanOnly: true }),
+  ])('is the inverse of getDraftAnswers for %j', answers => {
+    expect(getDraftAnswers(buildDraft(answers))).toEqual(answers);
   });
 });

@@ -40,9 +40,25 @@ function findMissingQuestion(draft: TriageDraft): TriageQuestion | null {
   return null;
 }
 
-/** A draft may lack answers only when a stop is certain; they then take the cautious values. */
-export function resolveDraft(content: Content, draft: TriageDraft): DraftResolution {
-  const answers: TriageAnswers = {
+/** Returns the draft that pre-fills Triage with answers. */
+export function buildDraft(answers: TriageAnswers): TriageDraft {
+  const { stainId, material, dryCleanOnly, delicate, fresh, treatedWith, heatExposed } = answers;
+  return {
+    stainId,
+    material,
+    dryCleanOnly,
+    delicate,
+    fresh,
+    treated: treatedWith !== null,
+    treatedCodes: treatedWith === null ? [] : [treatedWith],
+    heatExposed,
+    humanExposure: false,
+  };
+}
+
+/** Returns the answers of draft, with the cautious value in place of each missing one. */
+export function getDraftAnswers(draft: TriageDraft): TriageAnswers {
+  return {
     stainId: draft.stainId ?? getGeneralStainId('other'),
     material: draft.material ?? 'unknown',
     dryCleanOnly: draft.dryCleanOnly,
@@ -51,6 +67,11 @@ export function resolveDraft(content: Content, draft: TriageDraft): DraftResolut
     treatedWith: draft.treated ? getHighestRiskCode(draft.treatedCodes) ?? 'unknown' : null,
     heatExposed: draft.heatExposed,
   };
+}
+
+/** A draft may lack answers only when a stop is certain. */
+export function resolveDraft(content: Content, draft: TriageDraft): DraftResolution {
+  const answers = getDraftAnswers(draft);
   const isStopCertain =
     draft.humanExposure ||
     getStain(content, answers.stainId).stopCause ||
