@@ -1,0 +1,60 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { runReactNativeCli } from './react-native-cli.mjs';
+
+/** The libraries take 2.83 MB, which leaves 1 MB for the app and its content. */
+const MAX_BUNDLE_BYTES = 3_830_000;
+
+const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(sql\.js|react-native-web)\//;
+
+const HERMESC_PATHS: Partial<Record<typeof process.platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** Writes the source map and the assets beside bundlePath. */
+export function buildBundle(platform: string, bundlePath: string): void {
+  runReactNativeCli([
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--max-workers=2',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${bundlePath}.assets`,
+  ]);
+}
+
+export function checkBundleSources(bundlePath: string): void {
+  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const developmentSources = sourceMap.sources
+    .map(source => path.relative('.', source).replaceAll(path.sep, '/'))
+    .filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
+
+  if (developmentSources.length > 0) {
+    throw new Error(`${bundlePath} contains development code:\n${developmentSources.join('\n')}`);
+  }
+}
+
+export function checkBundleSize(bundlePath: string): void {
+  const { size } = statSync(bundlePath);
+  if (size > MAX_BUNDLE_BYTES) {
+    throw new Error(`${bundlePath} is too large: bytes=${size}, maxBytes=${MAX_BUNDLE_BYTES}`);
+  }
+  console.log(`${bundlePath}: ${formatMegabytes(size)} of ${formatMegabytes(MAX_BUNDLE_BYTES)}`);
+}
+
+export function compileBytecode(bundlePath: string): void {
+  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
+  const bytecodePath = `${bundlePath}.hbc`;
+  // Like the Gradle build, passes -w: hermesc warns about every global that the runtime defines.
+  execFileSync(hermescPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  console.log(`${bytecodePath}: ${formatMegabytes(statSync(bytecodePath).size)}`);
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
