@@ -1,8 +1,9 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { getResidueCode, isReactiveResidue } from './residue.rule';
+import { getResidueCode } from './residue.rule';
 import { EMPTY_DRAFT } from './triage-draft.rule';
+import { isReactiveResidue } from './triage.rule';
 
 export interface OutcomeAdvice {
   next: 'none' | 'another_round' | 'professional' | 'stop';
