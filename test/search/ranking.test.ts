@@ -30,7 +30,13 @@ describe('order', () => {
     expect(searchTitles(['Cola', 'Coffee', 'Cocoa'], 'co')).toEqual(['Cola', 'Coffee', 'Cocoa']);
   });
 
-  test('drops matches that are much weaker than the best', () => {
+  test('ranks a specific entry above the general entry of its cause', () => {
+    const generalEntry = { ...buildEntry('Drink stain', 'beverage'), id: 'general_drink' };
+
+    expect(searchTitles([generalEntry, buildEntry('Cola', 'pop')], 'beverage pop')[0]).toBe('Cola');
+  });
+
+  test('drops a name that shares only a part of the named stain', () => {
     expect(searchTitles(['Tomato sauce', 'Soy sauce'], 'soy sauce')).toEqual(['Soy sauce']);
   });
 });
@@ -68,6 +74,14 @@ describe('sentences', () => {
 
   test('does not treat the colour of a preceding garment as part of the name', () => {
     expect(searchTitles(['Red wine', 'White wine'], 'white shirt with wine')[0]).toBe('Red wine');
+  });
+
+  test('does not treat a negated word as part of the name', () => {
+    expect(searchTitles(['Coffee with milk', 'Coffee'], 'coffee without milk')[0]).toBe('Coffee');
+  });
+
+  test('prefers a short name to a name whose words are scattered', () => {
+    expect(searchTitles(['Baby oil', 'Oil'], 'baby spilled oil')[0]).toBe('Oil');
   });
 
   test('keeps a name that directly precedes a garment', () => {
@@ -118,6 +132,10 @@ describe('hazards', () => {
     const entries = [buildHazard('Paraffin'), 'Paraffin wax'];
 
     expect(searchTitles(entries, 'paraffin wax')[0]).toBe('Paraffin wax');
+  });
+
+  test('does not promote a hazard over the entry that has the typed form', () => {
+    expect(searchTitles([buildHazard('Bleach'), 'Bleached'], 'bleached')[0]).toBe('Bleached');
   });
 
   test('does not build a hazard name from the fabric', () => {

@@ -63,6 +63,10 @@ describe('prefixes', () => {
     expect(searchTitles(['Red wine', 'White wine'], 'red')).toEqual(['Red wine']);
   });
 
+  test('does not complete the second word of a name on its own', () => {
+    expect(searchTitles(['Wiper fluid', 'Red wine'], 'red wi')).toEqual(['Red wine']);
+  });
+
   test('expands an abbreviation inside a sentence', () => {
     expect(searchTitles(['Chocolate'], 'choc on my shirt')).toEqual(['Chocolate']);
   });
@@ -119,6 +123,10 @@ describe('typos', () => {
 
   test('corrects unstressed Russian vowels', () => {
     expect(searchTitles(['Шоколад'], 'шакалад', 'ru')).toEqual(['Шоколад']);
+  });
+
+  test('keeps completing a word after a mistyped letter', () => {
+    expect(searchTitles(['Deodorant'], 'deoder')).toEqual(['Deodorant']);
   });
 
   test('does not correct an indexed word', () => {

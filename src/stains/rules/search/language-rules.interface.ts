@@ -16,6 +16,8 @@ export interface LanguageRules {
   stopWords: string;
   /** Prepositions that introduce the stained item. */
   locationPrepositions: string;
+  /** Words which say that the next word is absent. */
+  negations: string;
   /** Synonyms of "stain". They match each other. */
   genericWords: string;
   /** Garments, household textiles and their parts. */

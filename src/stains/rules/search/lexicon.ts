@@ -8,7 +8,7 @@ const RULES_BY_LANGUAGE: Record<Language, LanguageRules> = { en: ENGLISH_RULES, 
 
 /** The stem shared by all generic words. No token can produce it. */
 const GENERIC_STEM = '*';
-const NUMBER = /^\d/;
+const NUMBER_OR_LETTER = /^(\d+|.)$/;
 
 /** A word on none of the lists of LanguageRules has the role 'substance': it can name a stain. */
 type WordRole = 'stop' | 'generic' | 'item' | 'attribute' | 'circumstance' | 'substance';
@@ -25,6 +25,7 @@ export interface Lexicon {
   getNounStems(adjectiveStem: string): string[];
   getPhoneticKey(stem: string): string;
   isLocationPreposition(word: Word): boolean;
+  isNegation(word: Word): boolean;
   isRemedy(phrase: Word[]): boolean;
 }
 
@@ -37,6 +38,7 @@ export function createLexicon(language: Language): Lexicon {
   const stemOverrides = new Map(Object.entries(rules.stemOverrides));
   const stopWords = new Set(tokenizeText(rules.stopWords));
   const locationPrepositions = new Set(tokenizeText(rules.locationPrepositions));
+  const negations = new Set(tokenizeText(rules.negations));
   const rolesByStem = new Map([
     ...getRoleEntries(rules.circumstanceWords, 'circumstance'),
     ...getRoleEntries(rules.itemWords, 'item'),
@@ -59,7 +61,7 @@ export function createLexicon(language: Language): Lexicon {
     if (stopWords.has(text)) {
       return { text, stem: text, role: 'stop' };
     }
-    if (NUMBER.test(text)) {
+    if (NUMBER_OR_LETTER.test(text)) {
       return { text, stem: text, role: 'circumstance' };
     }
     const stem = getStem(text);
@@ -79,6 +81,7 @@ export function createLexicon(language: Language): Lexicon {
         stem
       ),
     isLocationPreposition: word => locationPrepositions.has(word.text),
+    isNegation: word => negations.has(word.text),
     isRemedy: phrase => remedyKeys.has(getPhraseKey(phrase)),
   };
 }

@@ -16,6 +16,16 @@ export function isSubstanceMatch({ queryWord, term }: WordMatch): boolean {
   return queryWord.role === 'substance' && term.role === 'substance';
 }
 
+export function getQueryWords({ wordMatches }: NameMatch): QueryWord[] {
+  return wordMatches.map(({ queryWord }) => queryWord);
+}
+
+/** True when only stop words stand between the matched words. */
+export function isContiguous({ wordMatches }: NameMatch): boolean {
+  const firstIndex = wordMatches[0].queryWord.index;
+  return wordMatches.every(({ queryWord }, index) => queryWord.index === firstIndex + index);
+}
+
 function collectNameMatches(queryWords: QueryWord[]): NameMatch[] {
   const matchesByName = new Map<StainName, NameMatch>();
   for (const queryWord of queryWords) {
@@ -37,40 +47,43 @@ function collectNameMatches(queryWords: QueryWord[]): NameMatch[] {
 }
 
 /** "olive oil shirt" names olive oil, but "wine on white shirt" does not name white wine. */
-function removeItemDescriptions(match: NameMatch): NameMatch {
+function removeIncidentalWords(match: NameMatch): NameMatch {
   const { name, wordMatches } = match;
-  const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.describesItem);
+  const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.isIncidental);
   if (!head) {
     return match;
   }
   const isAlignedWithHead = ({ queryWord, term }: WordMatch) =>
+    queryWord.isLocation === head.queryWord.isLocation &&
     queryWord.index - head.queryWord.index ===
-    name.terms.indexOf(term) - name.terms.indexOf(head.term);
+      name.terms.indexOf(term) - name.terms.indexOf(head.term);
   return {
     name,
     wordMatches: wordMatches.filter(
-      word => !word.queryWord.describesItem || isAlignedWithHead(word)
+      word => !word.queryWord.isIncidental || isAlignedWithHead(word)
     ),
   };
 }
 
 /**
  * A match without a substance counts only when it follows the name from its first word, and
- * covers either the whole name ("black spots on a curtain") or the whole query ("red").
+ * covers either a whole phrase ("black spots on a curtain") or the whole query ("red").
  */
 function isMeaningfulMatch({ name, wordMatches }: NameMatch, queryWordCount: number): boolean {
   if (wordMatches.some(isSubstanceMatch)) {
     return true;
   }
+  const coversPhrase = name.terms.length > 1 && wordMatches.length === name.terms.length;
   return (
-    (wordMatches.length === name.terms.length || wordMatches.length === queryWordCount) &&
+    (coversPhrase || wordMatches.length >= queryWordCount) &&
     wordMatches.every(({ term }, index) => term === name.terms[index])
   );
 }
 
 /** Returns the titles and aliases that share words with the query. */
 export function matchNames(queryWords: QueryWord[]): NameMatch[] {
+  const queryWordCount = queryWords.filter(word => !word.isFragment).length;
   return collectNameMatches(queryWords)
-    .map(removeItemDescriptions)
-    .filter(match => isMeaningfulMatch(match, queryWords.length));
+    .map(removeIncidentalWords)
+    .filter(match => isMeaningfulMatch(match, queryWordCount));
 }

@@ -3,9 +3,10 @@ import type { Term, Vocabulary } from './vocabulary';
 
 /** Shorter words have too many unrelated neighbours to be treated as abbreviations or typos. */
 const MIN_APPROXIMATE_LENGTH = 4;
+const MAX_MISTYPED_SUFFIX_LENGTH = 3;
 const MIN_TWO_EDIT_LENGTH = 8;
 
-export type MatchKind = 'exact' | 'inflection' | 'typo' | 'prefix';
+export type MatchKind = 'exact' | 'inflection' | 'adjective' | 'typo' | 'prefix';
 
 export interface TermMatch {
   term: Term;
@@ -16,13 +17,25 @@ function createMatches(terms: Term[], kind: MatchKind): TermMatch[] {
   return terms.map(term => ({ term, kind }));
 }
 
-function findInflections(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
+function findNouns(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
   const nounStems = word.role === 'substance' ? lexicon.getNounStems(word.stem) : [];
-  return [word.stem, ...nounStems].flatMap(stem => vocabulary.termsByStem.get(stem) ?? []);
+  return nounStems.flatMap(stem => vocabulary.termsByStem.get(stem) ?? []);
 }
 
-export function findCompletions(word: Word, vocabulary: Vocabulary): Term[] {
-  return [...vocabulary.termsByText.atPrefix(word.text).values()];
+export function findCompletions(prefix: string, vocabulary: Vocabulary): Term[] {
+  return [...vocabulary.termsByText.atPrefix(prefix).values()];
+}
+
+/** Ignores the last letters, so that "deoder" keeps finding what "deod" found. */
+function findMistypedCompletions({ text }: Word, vocabulary: Vocabulary): Term[] {
+  const minLength = Math.max(MIN_APPROXIMATE_LENGTH, text.length - MAX_MISTYPED_SUFFIX_LENGTH);
+  for (let length = text.length - 1; length >= minLength; length--) {
+    const completions = findCompletions(text.slice(0, length), vocabulary);
+    if (completions.length > 0) {
+      return completions;
+    }
+  }
+  return [];
 }
 
 /** Levenshtein distance counts a swap of adjacent letters as 2 edits, so swaps are looked up. */
@@ -75,15 +88,20 @@ export function matchTerms(
   const exactTerm = vocabulary.termsByText.get(word.text);
   const matches = [
     ...createMatches(exactTerm ? [exactTerm] : [], 'exact'),
-    ...createMatches(findInflections(word, vocabulary, lexicon), 'inflection'),
-    ...createMatches(isPrefix ? findCompletions(word, vocabulary) : [], 'prefix'),
+    ...createMatches(vocabulary.termsByStem.get(word.stem) ?? [], 'inflection'),
+    ...createMatches(findNouns(word, vocabulary, lexicon), 'adjective'),
+    ...createMatches(isPrefix ? findCompletions(word.text, vocabulary) : [], 'prefix'),
   ];
   const isUnknown = matches.length === 0 && word.role === 'substance';
   if (!isUnknown || word.text.length < MIN_APPROXIMATE_LENGTH) {
     return matches;
   }
+  const corrections = findCorrections(word, vocabulary, lexicon);
+  if (corrections.length === 0 && isPrefix) {
+    return createMatches(findMistypedCompletions(word, vocabulary), 'prefix');
+  }
   return [
-    ...createMatches(findCorrections(word, vocabulary, lexicon), 'typo'),
-    ...createMatches(findCompletions(word, vocabulary), 'prefix'),
+    ...createMatches(corrections, 'typo'),
+    ...createMatches(findCompletions(word.text, vocabulary), 'prefix'),
   ];
 }

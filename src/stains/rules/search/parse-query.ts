@@ -5,19 +5,21 @@ import { tokenizeText } from './tokenize-text';
 import type { Vocabulary } from './vocabulary';
 
 const MAX_REMEDY_WORD_COUNT = 3;
-const MIN_NEW_PHRASE_PREFIX_LENGTH = 3;
+const MAX_FRAGMENT_LENGTH = 2;
 const TRAILING_SEPARATOR = /[\s.,!?]$/;
 
 export interface QueryWord extends Word {
-  /** Counts stop words too, so consecutive indexes mean adjacent words. */
+  /** Index among the words that are not stop words. */
   index: number;
   termMatches: TermMatch[];
   /** The last word, while no separator follows it. */
   isUnfinished: boolean;
+  /** Unfinished, and a stop word or too short to tell what it will become. */
+  isFragment: boolean;
   /** Comes after a location preposition: "my jeans" in "mud on my jeans". */
   isLocation: boolean;
-  /** May describe the item rather than the stain: "cream" in "cream jumper". */
-  describesItem: boolean;
+  /** Describes the item or is negated: "cream" in "cream jumper" and in "no cream". */
+  isIncidental: boolean;
   /** Part of a remedy phrase: "baking soda". */
   isRemedy: boolean;
 }
@@ -40,15 +42,8 @@ function findRemedyWords(words: Word[], lexicon: Lexicon): Word[] {
   return remedyWords;
 }
 
-/** False for the "m" of "coffee on m", which would otherwise select "coffee with milk". */
-function canCompleteLastWord(words: Word[]): boolean {
-  const lastWord = words[words.length - 1];
-  const earlierWords = words.slice(0, -1);
-  const startsNewPhrase = earlierWords.at(-1)?.role === 'stop' && !earlierWords.every(isFiller);
-  if (!startsNewPhrase) {
-    return true;
-  }
-  return lastWord.role !== 'stop' && lastWord.text.length >= MIN_NEW_PHRASE_PREFIX_LENGTH;
+function endsPhrase(words: Word[]): boolean {
+  return words.at(-1)?.role === 'stop' && !words.every(isFiller);
 }
 
 /** Returns the words of query that can match a name, or [] when query is only filler. */
@@ -66,23 +61,28 @@ export function parseQuery(query: string, vocabulary: Vocabulary, lexicon: Lexic
   const prepositionIndex = words.findIndex(lexicon.isLocationPreposition);
 
   return words.flatMap((word, index) => {
+    const earlierWords = words.slice(0, index);
     const isUnfinished = word === unfinishedWord;
-    const isPrefix = isUnfinished && canCompleteLastWord(words);
+    const isFragment =
+      isUnfinished && (word.role === 'stop' || word.text.length <= MAX_FRAGMENT_LENGTH);
+    // Completing the "m" of "coffee on m" would select "coffee with milk".
+    const isPrefix = isUnfinished && !(isFragment && endsPhrase(earlierWords));
     if (word.role === 'stop' && !isPrefix) {
       return [];
     }
     const isLocation = prepositionIndex !== -1 && index > prepositionIndex;
     const nextRole = words[index + 1]?.role;
+    const describesItem =
+      nextRole === 'item' || nextRole === 'attribute' || (isLocation && word.role === 'attribute');
+    const isNegated = index > 0 && lexicon.isNegation(words[index - 1]);
     return {
       ...word,
-      index,
+      index: earlierWords.filter(({ role }) => role !== 'stop').length,
       termMatches: matchTerms(word, isPrefix, vocabulary, lexicon),
       isUnfinished,
+      isFragment,
       isLocation,
-      describesItem:
-        nextRole === 'item' ||
-        nextRole === 'attribute' ||
-        (isLocation && word.role === 'attribute'),
+      isIncidental: describesItem || isNegated,
       isRemedy: remedyWords.includes(word),
     };
   });

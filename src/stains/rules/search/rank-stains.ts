@@ -1,5 +1,6 @@
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { isSubstanceMatch, type NameMatch } from './match-names';
+import { findNamedHazards } from './find-named-hazards';
+import { getQueryWords, type NameMatch } from './match-names';
 import type { QueryWord } from './parse-query';
 import { getCoverage, scoreMatch } from './score-match';
 
@@ -10,19 +11,20 @@ const MIN_OFF_TOPIC_SCORE = 0.76;
 /** Reached by a name that lacks at most a context word: "wine" for "red wine". */
 const MIN_NAMING_COVERAGE = 0.75;
 
-/** A correctly spelled substance that is neither a remedy nor a description of the item. */
+/** A correctly spelled substance that is neither a remedy nor incidental. */
 function isSubjectWord(word: QueryWord): boolean {
-  const closestKind = word.termMatches[0]?.kind;
+  const closestKind = word.termMatches[0].kind;
   return (
     word.role === 'substance' &&
-    (closestKind === 'exact' || closestKind === 'inflection') &&
+    closestKind !== 'typo' &&
+    closestKind !== 'prefix' &&
     !word.isRemedy &&
-    !word.describesItem
+    !word.isIncidental
   );
 }
 
-function hasSubjectWord({ wordMatches }: NameMatch): boolean {
-  return wordMatches.some(({ queryWord }) => isSubjectWord(queryWord));
+function isNamingMatch(match: NameMatch): boolean {
+  return getCoverage(match) >= MIN_NAMING_COVERAGE;
 }
 
 /** True when a finished word is unknown and no other word is about laundry. */
@@ -33,29 +35,27 @@ function isOffTopic(queryWords: QueryWord[]): boolean {
   );
 }
 
-function isWholeName({ name, wordMatches }: NameMatch): boolean {
-  return (
-    wordMatches.length === name.terms.length &&
-    wordMatches.every(({ kind }) => kind !== 'prefix') &&
-    wordMatches.some(isSubstanceMatch)
+/**
+ * Once the query names a stain, drops the matches that rest on remedies, incidental words, typos
+ * or prefixes alone, and those that share only a part of its words: "apple juice" for "beet juice".
+ */
+function selectCandidates(matches: NameMatch[]): NameMatch[] {
+  const subjectMatches = matches.filter(match => getQueryWords(match).some(isSubjectWord));
+  const namingWords = new Set(
+    subjectMatches
+      .filter(isNamingMatch)
+      .flatMap(getQueryWords)
+      .filter(word => word.role !== 'generic')
   );
-}
-
-function isPartOfMatch(part: NameMatch, whole: NameMatch): boolean {
-  const wholeWords = whole.wordMatches.map(({ queryWord }) => queryWord);
-  return (
-    part.wordMatches.length < wholeWords.length &&
-    part.wordMatches.every(({ queryWord }) => wholeWords.includes(queryWord))
+  if (namingWords.size === 0) {
+    return matches;
+  }
+  return subjectMatches.filter(
+    match =>
+      isNamingMatch(match) ||
+      match.wordMatches.length >= namingWords.size ||
+      getQueryWords(match).some(word => !namingWords.has(word))
   );
-}
-
-/** Skips a hazard whose words belong to a longer name: "paraffin" in "paraffin wax". */
-function findNamedHazards(matches: NameMatch[]): NameMatch[] {
-  const wholeNames = matches.filter(isWholeName);
-  return wholeNames
-    .filter(({ name: { stain } }) => stain.stopCause && stain.stopKind === 'hazard')
-    .filter(hazard => !wholeNames.some(other => isPartOfMatch(hazard, other)))
-    .sort((first, second) => scoreMatch(second) - scoreMatch(first));
 }
 
 function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] {
@@ -69,14 +69,11 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
 }
 
 /**
- * Returns each matching stain once: named hazards first, then the others by score. Once the query
- * names a stain, its remedies, item descriptions, typos and prefixes no longer count as stains;
- * a hazard among those is listed last.
+ * Returns each matching stain once: named hazards first, then the others by score. A hazard that
+ * the query mentions only as a remedy or an incidental word is listed last.
  */
 export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): StainEntry[] {
-  const subjectMatches = matches.filter(hasSubjectWord);
-  const namesStain = subjectMatches.some(match => getCoverage(match) >= MIN_NAMING_COVERAGE);
-  const candidates = namesStain ? subjectMatches : matches;
+  const candidates = selectCandidates(matches);
   const hazards = findNamedHazards(matches);
 
   const rankedMatches = [

@@ -40,7 +40,7 @@ function splitWord(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Word[]
     const secondText = word.text.slice(index);
     if (
       hasWordPair(vocabulary, firstText, secondText) &&
-      findCompletions(word, vocabulary).length === 0
+      findCompletions(word.text, vocabulary).length === 0
     ) {
       return [firstText, secondText].map(lexicon.analyzeToken);
     }

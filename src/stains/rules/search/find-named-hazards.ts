@@ -1,0 +1,40 @@
+import { getQueryWords, isContiguous, isSubstanceMatch, type NameMatch } from './match-names';
+import { scoreMatch } from './score-match';
+
+function isHazardMatch({ name: { stain } }: NameMatch): boolean {
+  return stain.stopCause && stain.stopKind === 'hazard';
+}
+
+function isWholeName({ name, wordMatches }: NameMatch): boolean {
+  return (
+    wordMatches.length === name.terms.length &&
+    wordMatches.every(({ kind }) => kind !== 'prefix') &&
+    wordMatches.some(isSubstanceMatch)
+  );
+}
+
+function isExactMatch({ wordMatches }: NameMatch): boolean {
+  return wordMatches.every(({ kind }) => kind === 'exact');
+}
+
+/**
+ * True when other uses the query words of hazard in a longer name ("paraffin wax", not
+ * "paraffin") or in the very form that was typed ("bleached", not "bleach").
+ */
+function isSupersededBy(hazard: NameMatch, other: NameMatch): boolean {
+  const otherWords = getQueryWords(other);
+  return (
+    getQueryWords(hazard).every(word => otherWords.includes(word)) &&
+    (otherWords.length > hazard.wordMatches.length ||
+      (isExactMatch(other) && !isExactMatch(hazard)))
+  );
+}
+
+/** Returns the matches in which the query spells out a whole name of a hazard, best first. */
+export function findNamedHazards(matches: NameMatch[]): NameMatch[] {
+  const wholeNames = matches.filter(isWholeName);
+  return wholeNames
+    .filter(match => isHazardMatch(match) && isContiguous(match))
+    .filter(hazard => !wholeNames.some(other => isSupersededBy(hazard, other)))
+    .sort((first, second) => scoreMatch(second) - scoreMatch(first));
+}
