@@ -4,6 +4,7 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 import { collectUsedAgents } from './current-step.rule';
 import { getClosingStepIndex } from './guide-steps.rule';
 import { getHighestRiskCode } from './triage-draft.rule';
+import { isReactiveResidue } from './triage.rule';
 
 /** The "Already treated" answer for each agent. Null for an agent that leaves nothing to mix. */
 const TREATED_CODE_BY_AGENT: Record<CleaningAgent, TreatedCode | null> = {
@@ -27,11 +28,6 @@ const TREATED_CODE_BY_AGENT: Record<CleaningAgent, TreatedCode | null> = {
 
 function hasCompletedStep(stainCase: Case, steps: Step[], kind: StepKind): boolean {
   return steps.some(step => step.kind === kind && stainCase.completedStepIds.includes(step.id));
-}
-
-/** True for a product that no other agent may follow. */
-export function isReactiveResidue(code: TreatedCode | null): boolean {
-  return code === 'bleach' || code === 'unknown';
 }
 
 /** Returns the highest-risk product on the stain since its last full wash, or null. */
