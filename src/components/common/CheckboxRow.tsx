@@ -1,0 +1,28 @@
+import { Pressable } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface CheckboxRowProps {
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function CheckboxRow({ label, checked, onPress }: CheckboxRowProps) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+    >
+      <Icon
+        name={checked ? 'checkbox' : 'square-outline'}
+        color={checked ? 'accent' : 'muted'}
+        size={24}
+      />
+      <AppText className="flex-1">{label}</AppText>
+    </Pressable>
+  );
+}

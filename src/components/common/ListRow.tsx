@@ -1,0 +1,20 @@
+import { Pressable } from 'react-native';
+import { Icon } from './Icon';
+import { InfoRow, type InfoRowProps } from './InfoRow';
+
+interface ListRowProps extends InfoRowProps {
+  onPress: () => void;
+}
+
+export function ListRow({ onPress, trailing, ...rowProps }: ListRowProps) {
+  const chevron = !rowProps.badge && <Icon name="chevron-forward" size={18} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="rounded-card border border-border bg-surface p-3 active:opacity-70"
+    >
+      <InfoRow {...rowProps} trailing={trailing ?? chevron} />
+    </Pressable>
+  );
+}

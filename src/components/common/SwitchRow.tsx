@@ -1,0 +1,43 @@
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const THUMB_TRAVEL = 20;
+
+interface SwitchRowProps {
+  icon: IconName;
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is one switch, so that the target is 48 dp and has one accessible name. */
+export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+    >
+      <Icon name={icon} />
+      <AppText weight="medium" className="flex-1">
+        {label}
+      </AppText>
+      <View
+        className={`w-[50px] items-start rounded-full p-0.5 ${
+          value ? 'bg-lime-dark' : 'bg-outline'
+        }`}
+      >
+        <Animated.View style={thumbStyle}>
+          <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
+        </Animated.View>
+      </View>
+    </Pressable>
+  );
+}

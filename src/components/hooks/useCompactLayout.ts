@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 350;
+
+/** True on a narrow screen or with large text, where illustrations give way to text. */
+export function useCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
