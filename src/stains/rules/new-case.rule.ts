@@ -1,6 +1,7 @@
 import type { Case } from '@/stains/interfaces/case.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.interface';
 import { applyStop } from './case-transition.rule';
 import { getStain } from './stain.rule';
 import { evaluateTriage } from './triage.rule';
@@ -10,6 +11,17 @@ export interface NewCaseInput {
   answers: TriageAnswers;
   humanExposure: boolean;
   previousCaseId: string | null;
+}
+
+/** Human exposure takes precedence over every other stop reason. */
+export function findInitialStopReason(
+  result: TriageResult,
+  humanExposure: boolean
+): StopReason | null {
+  if (humanExposure) {
+    return 'human_exposure';
+  }
+  return result.kind === 'stop' ? result.reason : null;
 }
 
 /** Returns a case in state 'triage', or in state 'stopped' when a stop rule matches. */
@@ -39,12 +51,10 @@ export function buildNewCase(content: Content, input: NewCaseInput, now: Date): 
     note: '',
     photoUri: null,
   };
-  if (input.humanExposure) {
-    return applyStop(stainCase, 'human_exposure', now);
-  }
   const result = evaluateTriage(content, input.answers);
-  if (result.kind === 'stop') {
-    return applyStop(stainCase, result.reason, now);
+  const stopReason = findInitialStopReason(result, input.humanExposure);
+  if (stopReason !== null) {
+    return applyStop(stainCase, stopReason, now);
   }
-  return { ...stainCase, warnings: result.warnings };
+  return { ...stainCase, warnings: result.kind === 'guide' ? result.warnings : [] };
 }

@@ -2,7 +2,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { getResidueCode } from './residue.rule';
-import { EMPTY_DRAFT } from './triage-draft.rule';
+import { buildDraft } from './triage-draft.rule';
 import { isReactiveResidue } from './triage.rule';
 
 export interface OutcomeAdvice {
@@ -11,17 +11,7 @@ export interface OutcomeAdvice {
 }
 
 function buildOldStainDraft(stainCase: Case, treatedWith: TreatedCode | null): TriageDraft {
-  return {
-    ...EMPTY_DRAFT,
-    stainId: stainCase.stainId,
-    material: stainCase.material,
-    dryCleanOnly: stainCase.dryCleanOnly,
-    delicate: stainCase.delicate,
-    fresh: false,
-    treated: treatedWith !== null,
-    treatedCodes: treatedWith === null ? [] : [treatedWith],
-    heatExposed: stainCase.heatExposed,
-  };
+  return buildDraft({ ...stainCase, fresh: false, treatedWith });
 }
 
 /** True when the next round is rinse-only unless the user confirms a full wash. */

@@ -1,0 +1,23 @@
+import type { CauseCode, MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { hasGuideForMaterial } from './triage.rule';
+
+/** A null field matches every entry. */
+export interface LibraryFilter {
+  cause: CauseCode | null;
+  material: MaterialCode | null;
+}
+
+/** Keeps the order of stains. A stop entry applies to every fabric, so no material hides it. */
+export function filterStains(
+  content: Content,
+  stains: StainEntry[],
+  { cause, material }: LibraryFilter
+): StainEntry[] {
+  return stains.filter(
+    stain =>
+      (cause === null || stain.cause === cause) &&
+      (material === null || stain.stopCause || hasGuideForMaterial(content, stain, material))
+  );
+}
