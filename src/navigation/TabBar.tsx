@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { BottomInset } from '@/components/layout/BottomInset';
+import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
+
+const TABS = {
+  Home: { icon: 'home', labelKey: 'tabs.home' },
+  Library: { icon: 'book', labelKey: 'tabs.library' },
+  History: { icon: 'time', labelKey: 'tabs.history' },
+  Favourites: { icon: 'star', labelKey: 'tabs.favourites' },
+} as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const openTriage = useOpenTriage();
+
+  function renderTab(routeName: keyof typeof TABS) {
+    const { icon, labelKey } = TABS[routeName];
+    const isSelected = state.routes[state.index].name === routeName;
+    const color = isSelected ? 'foreground' : 'muted';
+    return (
+      <Pressable
+        role="tab"
+        aria-label={t(labelKey)}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(routeName)}
+        className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+      >
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
+        <AppText
+          size="tab"
+          weight={isSelected ? 'semibold' : 'regular'}
+          color={color}
+          className="tracking-[-0.2px]"
+        >
+          {t(labelKey)}
+        </AppText>
+      </Pressable>
+    );
+  }
+
+  return (
+    <View className="border-t border-border bg-surface">
+      <View role="tablist" className="flex-row">
+        {renderTab('Home')}
+        {renderTab('Library')}
+        <View className="w-[16%]" />
+        {renderTab('History')}
+        {renderTab('Favourites')}
+      </View>
+      <BottomInset />
+      <Pressable
+        role="button"
+        aria-label={t('common.newStain')}
+        onPress={() => openTriage()}
+        className="absolute -top-6 h-16 w-16 items-center justify-center self-center rounded-full bg-primary shadow-lg active:opacity-80"
+      >
+        <Icon name="add" color="on-primary" size={32} />
+      </Pressable>
+    </View>
+  );
+}

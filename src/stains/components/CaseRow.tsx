@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/common/ListRow';
+import { formatDate } from '@/helpers/date.helper';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
+import type { CaseSummary } from '@/stains/interfaces/case.interface';
+import { CaseStatusPill } from './CaseStatusPill';
+import { joinLabels, lowercaseFirst } from './labels';
+import { FabricSwatch } from './swatch/FabricSwatch';
+
+interface CaseRowProps {
+  summary: CaseSummary;
+  /** Replaces the time of day, for a list that is not grouped by day. */
+  dayLabel?: string;
+}
+
+function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const stain = useOptionalStain(summary.stainId);
+  const { state, stepCount, material } = summary;
+
+  function getDetail(): string {
+    if (state === 'in_progress') {
+      const stepNumber = Math.min(summary.currentStepIndex + 1, stepCount);
+      return lowercaseFirst(t('guide.progress', { stepNumber, stepCount }));
+    }
+    return dayLabel ?? formatDate(new Date(summary.createdAt), 'time', language);
+  }
+
+  return (
+    <ListRow
+      leading={<FabricSwatch material={material} blot={stain?.blot} />}
+      title={summary.stainTitles[language]}
+      subtitle={joinLabels([t(`materials.${material}`), getDetail()])}
+      badge={<CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />}
+      onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}
+    />
+  );
+}
+
+export const CaseRow = memo(CaseRowComponent);

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '@/components/common/StatusPill';
+import type { Tone } from '@/components/common/tone';
+import { formatCountdown } from '@/helpers/date.helper';
+import { useClockValue } from '@/stains/hooks/device/useClockValue';
+import type { CaseState, CaseSummary, Outcome } from '@/stains/interfaces/case.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { getRemainingSeconds } from '@/stains/rules/timer.rule';
+
+const TONES: Record<CaseState | Outcome, Tone> = {
+  triage: 'muted',
+  paused: 'warning',
+  in_progress: 'info',
+  completed: 'success',
+  stopped: 'danger',
+  removed: 'success',
+  improved: 'success',
+  unchanged: 'muted',
+  worse: 'danger',
+};
+
+function TimerPill({ timer }: { timer: Timer }) {
+  const { t } = useTranslation();
+  const remainingSeconds = useClockValue(now => getRemainingSeconds(timer, now));
+  if (remainingSeconds === 0) {
+    return <StatusPill tone="accent" icon="alarm" label={t('timer.ready')} />;
+  }
+  return <StatusPill tone="info" icon="timer-outline" label={formatCountdown(remainingSeconds)} />;
+}
+
+export function CaseStatusPill({
+  state,
+  outcome,
+  timer,
+}: Pick<CaseSummary, 'state' | 'outcome' | 'timer'>) {
+  const { t } = useTranslation();
+  if (timer?.running) {
+    return <TimerPill timer={timer} />;
+  }
+  const label = outcome === null ? t(`states.${state}`) : t(`outcomes.${outcome}`);
+  return <StatusPill tone={TONES[outcome ?? state]} label={label} />;
+}

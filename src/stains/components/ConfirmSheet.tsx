@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { SaveErrorNotice } from './SaveErrorNotice';
+import { Sheet, type SheetControlProps } from './Sheet';
+
+interface ConfirmSheetProps extends SheetControlProps {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  /** The write that onConfirm starts. */
+  mutation?: { isPending: boolean; isError: boolean };
+}
+
+/** Confirms an action that cannot be undone. */
+export function ConfirmSheet({
+  text,
+  confirmLabel,
+  onConfirm,
+  mutation,
+  ...sheetProps
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <ActionButton
+            variant="danger"
+            label={confirmLabel}
+            disabled={mutation?.isPending}
+            onPress={onConfirm}
+          />
+          <ActionButton
+            variant="plain"
+            size="small"
+            label={t('common.cancel')}
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }
+    >
+      <AppText color="muted">{text}</AppText>
+      {mutation?.isError && <SaveErrorNotice />}
+    </Sheet>
+  );
+}

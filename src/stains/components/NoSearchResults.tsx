@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorNotice, Notice } from '@/components/common/Notice';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { isGeneralStain } from '@/stains/rules/stain.rule';
+import { StainRow } from './StainRow';
+
+interface NoSearchResultsProps {
+  isQueryTooLong: boolean;
+  onSelect: (stain: StainEntry) => void;
+}
+
+export function NoSearchResults({ isQueryTooLong, onSelect }: NoSearchResultsProps) {
+  const { t } = useTranslation();
+  const { stains } = useContent();
+  if (isQueryTooLong) {
+    return <ErrorNotice text={t('search.tooLong')} />;
+  }
+  return (
+    <View className="gap-2.5">
+      <Notice
+        tone="info"
+        icon="search-outline"
+        title={t('search.noResultsTitle')}
+        text={t('search.noResultsText')}
+      />
+      {stains.filter(isGeneralStain).map(stain => (
+        <StainRow key={stain.id} stain={stain} onPress={onSelect} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import { StepRow } from './StepRow';
+
+/** The steps before the current one. A step that a check step jumped over is marked as skipped. */
+export function PastSteps({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
+  return guide.steps
+    .slice(0, stainCase.currentStepIndex)
+    .map((step, index) => (
+      <StepRow
+        key={step.id}
+        step={step}
+        index={index}
+        status={stainCase.completedStepIds.includes(step.id) ? 'done' : 'skipped'}
+      />
+    ));
+}

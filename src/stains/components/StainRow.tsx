@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { StatusPill } from '@/components/common/StatusPill';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { getPreviewAnswers } from '@/stains/rules/preview.rule';
+import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { formatEstimate, joinLabels } from './labels';
+import { FabricSwatch } from './swatch/FabricSwatch';
+
+const SUBTITLE_ALIAS_COUNT = 2;
+
+interface StainRowProps {
+  stain: StainEntry;
+  starred?: boolean;
+  onPress: (stain: StainEntry) => void;
+}
+
+function StainRowComponent({ stain, starred = false, onPress }: StainRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const preview = evaluateTriage(useContent(), getPreviewAnswers(stain.id));
+
+  const aliases = stain.aliases[language].slice(0, SUBTITLE_ALIAS_COUNT).join(', ');
+  const details = [aliases.charAt(0).toUpperCase() + aliases.slice(1)];
+  if (preview.kind === 'guide') {
+    details.push(formatEstimate(t, preview.guide));
+  }
+
+  return (
+    <ListRow
+      leading={<FabricSwatch blot={stain.blot} />}
+      title={stain.titles[language]}
+      subtitle={joinLabels(details)}
+      badge={
+        stain.stopCause && (
+          <StatusPill
+            tone={stain.stopKind === 'hazard' ? 'danger' : 'warning'}
+            label={t(`library.stopKinds.${stain.stopKind}`)}
+          />
+        )
+      }
+      trailing={
+        starred ? (
+          <View role="img" aria-label={t('library.starred')}>
+            <Icon name="star" color="star" />
+          </View>
+        ) : null
+      }
+      onPress={() => onPress(stain)}
+    />
+  );
+}
+
+export const StainRow = memo(StainRowComponent);

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { SearchField } from '@/components/common/SearchField';
+import type { StainSearch } from '@/stains/hooks/content/useStainSearch';
+
+export function StainSearchField({ search }: { search: StainSearch }) {
+  const { t } = useTranslation();
+  return (
+    <SearchField
+      label={t('search.label')}
+      placeholder={t('search.placeholder')}
+      clearLabel={t('search.clear')}
+      value={search.query}
+      onChangeText={search.setQuery}
+      onFocus={search.prepareIndex}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Notice } from '@/components/common/Notice';
+import { StepMarker } from '@/components/common/StepMarker';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import { formatDuration } from './labels';
+import { StepWarnings } from './StepWarnings';
+
+export type StepRowStatus = 'done' | 'skipped' | 'current' | 'upcoming';
+
+interface StepRowProps {
+  step: Step;
+  index: number;
+  status: StepRowStatus;
+}
+
+/** A step's title that expands to its read-only text. */
+export function StepRow({ step, index, status }: StepRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function getDetail(): string | null {
+    if (status === 'skipped') {
+      return t('guide.skipped');
+    }
+    if (status === 'current') {
+      return t('caseDetail.nextStep');
+    }
+    if (status === 'done') {
+      return step.requiresSpotTest ? t('guide.answers.passed') : null;
+    }
+    return step.timerSeconds === null ? null : formatDuration(t, step.timerSeconds / 60);
+  }
+  const detail = getDetail();
+
+  return (
+    <View className="px-4">
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        accessibilityHint={status === 'done' ? t('guide.done') : undefined}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
+      >
+        <StepMarker stepNumber={index + 1} status={status === 'skipped' ? 'upcoming' : status} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText color={isExpanded ? 'foreground' : 'muted'} className="max-w-full">
+            {step.title[language]}
+          </AppText>
+          {detail !== null && (
+            <AppText size="label" color="muted">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" size={16} />
+      </Pressable>
+      {isExpanded && (
+        <View className="gap-2 pb-3">
+          <AppText>{step.text[language]}</AppText>
+          <StepWarnings step={step} />
+          {step.stopConditions.map(condition => (
+            <Notice
+              key={condition.id}
+              tone="danger"
+              icon="hand-left-outline"
+              text={condition.text[language]}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { IconDisc } from '@/components/common/IconDisc';
+import { Overline } from '@/components/common/Overline';
+import { TextPanel } from '@/components/common/TextPanel';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { getFirstAid } from '@/stains/rules/stain.rule';
+import {
+  findStopExplanation,
+  isChemicalStop,
+  type StopAction,
+} from '@/stains/rules/stop-advice.rule';
+import { AvoidPanel } from './AvoidPanel';
+import { BackButton } from './BackButton';
+import { CleanerSummary } from './CleanerSummary';
+import { ExposureNotice } from './ExposureNotice';
+import { ExposureQuestion } from './ExposureQuestion';
+import { formatCaseTitle } from './labels';
+import { getStopTitle } from './stop-labels';
+
+interface StopViewProps {
+  stain: StainEntry;
+  answers: TriageAnswers;
+  usedAgents: CleaningAgent[];
+  reason: StopReason;
+  action: StopAction;
+  onExposure: () => void;
+  /** Shown directly below the action. */
+  notice?: ReactNode;
+}
+
+export function StopView({
+  stain,
+  answers,
+  usedAgents,
+  reason,
+  action,
+  onExposure,
+  notice,
+}: StopViewProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isCompact = useCompactLayout();
+  const content = useContent();
+  const firstAid = getFirstAid(content, stain);
+  const explanation = findStopExplanation(content, stain, reason);
+  const isChemical = isChemicalStop(stain, reason);
+  const title = getStopTitle(t, reason, stain);
+  useAnnouncement(title);
+
+  return (
+    <>
+      <ScreenHeader
+        leading={<BackButton variant="close" />}
+        title={formatCaseTitle(t, stain.titles[language], answers.material)}
+      />
+      <ScreenScroll key={reason}>
+        {isChemical && <ExposureNotice />}
+        <View className="items-center gap-3 py-1">
+          {!isChemical && !isCompact && <IconDisc icon="hand-left" tone="danger" />}
+          <AppText
+            role="heading"
+            size={isCompact ? 'section' : 'title'}
+            weight="bold"
+            className="text-center"
+          >
+            {title}
+          </AppText>
+        </View>
+        <View className="gap-2 rounded-card border border-header-control bg-header p-4">
+          <Overline color="lime" text={t('firstAction.overline')} />
+          <AppText size="lead" weight="bold" color="on-header">
+            {action === 'first_action'
+              ? firstAid.immediateAction[language]
+              : t(`stop.actions.${action}`)}
+          </AppText>
+        </View>
+        {notice}
+        {action === 'help_person' && stain.stopCause && (
+          <TextPanel title={t('stop.itemAction')} text={firstAid.immediateAction[language]} />
+        )}
+        <TextPanel
+          title={t('stop.why')}
+          text={explanation?.[language] ?? t(`stop.reasons.${reason}`)}
+        />
+        {stain.stopCause && (
+          <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
+        )}
+        <CleanerSummary
+          stainTitle={stain.titles[language]}
+          answers={answers}
+          usedAgents={usedAgents}
+        />
+        <AvoidPanel items={firstAid.avoid} />
+        {!isChemical && <ExposureQuestion onConfirm={onExposure} />}
+      </ScreenScroll>
+    </>
+  );
+}

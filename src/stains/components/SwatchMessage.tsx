@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Icon, type IconName } from '@/components/common/Icon';
+import type { ColorName } from '@/components/hooks/usePalette';
+import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
+import { SwatchPair } from './swatch/SwatchPair';
+
+interface SwatchMessageProps {
+  icon: IconName;
+  iconColor?: ColorName;
+  title: string;
+  text?: string;
+  children?: ReactNode;
+}
+
+/** The message of an empty list or a missing record. */
+export function SwatchMessage({ icon, iconColor = 'header', ...messageProps }: SwatchMessageProps) {
+  const illustration = (
+    <SwatchPair>
+      <Icon name={icon} color={iconColor} size={48} />
+    </SwatchPair>
+  );
+  return <IllustratedMessage illustration={illustration} {...messageProps} />;
+}

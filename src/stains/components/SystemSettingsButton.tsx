@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { useServices } from '@/stains/providers/ServicesProvider';
+
+export function SystemSettingsButton() {
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  return (
+    <ActionButton
+      variant="outline"
+      size="small"
+      label={t('common.openSettings')}
+      onPress={() => systemSettings.openAppSettings()}
+    />
+  );
+}

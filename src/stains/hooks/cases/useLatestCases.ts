@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '@/stains/providers/ServicesProvider';
+import { QUERY_KEYS } from '../query-keys';
+
+const LATEST_CASE_COUNT = 3;
+
+export function useLatestCases() {
+  const { cases } = useServices().repositories;
+  return useQuery({
+    queryKey: QUERY_KEYS.latestCases,
+    queryFn: () => cases.listCaseSummaries({ state: null, limit: LATEST_CASE_COUNT, offset: 0 }),
+  });
+}

@@ -1,0 +1,62 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { createCase } from '@/stains/actions/create-case.action';
+import { stopCase } from '@/stains/actions/stop-case.action';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { applyCareLabel } from '@/stains/rules/care-label.rule';
+import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { QUERY_KEYS } from '../query-keys';
+import { useActionMutation } from '../useActionMutation';
+
+async function saveDraft(services: Services, content: Content) {
+  const { caseId, draft, careLabel, previousCaseId, replacedCaseId } =
+    useTriageDraftStore.getState();
+  // createCase is the last write, so a rejection always means that no case has caseId.
+  if (replacedCaseId !== null) {
+    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' });
+  }
+  return createCase(services, content, {
+    id: caseId,
+    answers: applyCareLabel(content, getDraftAnswers(draft), careLabel),
+    humanExposure: draft.humanExposure,
+    previousCaseId,
+  });
+}
+
+/**
+ * Both returned functions store the draft as a case and open it directly above the tabs. If the
+ * case is not stored, the same advice opens marked "Not saved", with Triage still below it.
+ */
+export function useSubmitDraft() {
+  const content = useContent();
+  const navigation = useNavigation();
+  const caseId = useTriageDraftStore(state => state.caseId);
+  const updateDraft = useTriageDraftStore(state => state.updateDraft);
+  const { mutate } = useActionMutation(
+    services => saveDraft(services, content),
+    [QUERY_KEYS.cases]
+  );
+
+  function openCase() {
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('CaseFlow', { caseId });
+  }
+
+  function submitWithExposure(humanExposure: boolean) {
+    updateDraft({ humanExposure });
+    mutate(undefined, {
+      onSuccess: result =>
+        result === 'created'
+          ? openCase()
+          : navigation.navigate('UnsavedAdvice', { failure: result }),
+      onError: () => navigation.navigate('UnsavedAdvice', { failure: 'write_failed' }),
+    });
+  }
+
+  return {
+    submitDraft: () => submitWithExposure(false),
+    submitExposure: () => submitWithExposure(true),
+  };
+}

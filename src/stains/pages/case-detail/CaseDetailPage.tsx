@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { useKeyboardScroll } from '@/components/hooks/useKeyboardScroll';
+import { BottomInset } from '@/components/layout/BottomInset';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import type { RootPageProps } from '@/navigation/routes';
+import { BackButton } from '@/stains/components/BackButton';
+import { CaseLoader } from '@/stains/components/CaseLoader';
+import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
+import { useNoteDraft } from '@/stains/hooks/cases/useNoteDraft';
+import { useOptionalContent } from '@/stains/providers/ContentProvider';
+import { CaseOverview } from './ui/CaseOverview';
+import { ContinueFooter } from './ui/ContinueFooter';
+import { DeleteCaseButton } from './ui/DeleteCaseButton';
+import { NoteEditor } from './ui/NoteEditor';
+import { PhotoSection } from './ui/PhotoSection';
+import { StepsDone } from './ui/StepsDone';
+import { UnsavedNoteGuard } from './ui/UnsavedNoteGuard';
+
+function CaseDetail({ stainCase, timer }: CaseWithTimer) {
+  const { t } = useTranslation();
+  const hasContent = useOptionalContent() !== null;
+  const noteDraft = useNoteDraft(stainCase);
+  const scrollRef = useKeyboardScroll();
+  return (
+    <Screen>
+      <ScreenHeader
+        leading={<BackButton />}
+        title={t('caseDetail.title')}
+        trailing={<DeleteCaseButton caseId={stainCase.id} />}
+      />
+      <ScreenScroll ref={scrollRef}>
+        <CaseOverview stainCase={stainCase} timer={timer} />
+        {stainCase.guide && <StepsDone stainCase={stainCase} guide={stainCase.guide} />}
+        <SectionHeading title={t('caseDetail.photoAndNote')} />
+        <PhotoSection stainCase={stainCase} onBeforePick={noteDraft.saveText} />
+        <NoteEditor draft={noteDraft} />
+      </ScreenScroll>
+      {hasContent ? (
+        <ContinueFooter stainCase={stainCase} timer={timer} onBeforeLeave={noteDraft.saveText} />
+      ) : (
+        <BottomInset />
+      )}
+      <UnsavedNoteGuard draft={noteDraft} />
+    </Screen>
+  );
+}
+
+export function CaseDetailPage({ route }: RootPageProps<'CaseDetail'>) {
+  const { caseId } = route.params;
+  return <CaseLoader caseId={caseId}>{data => <CaseDetail key={caseId} {...data} />}</CaseLoader>;
+}

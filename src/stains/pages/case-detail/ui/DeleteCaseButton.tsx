@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/IconButton';
+import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
+import { useDeleteCase } from '@/stains/hooks/cases/useDeleteCase';
+
+export function DeleteCaseButton({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useDeleteCase(() => navigation.goBack());
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        label={t('caseDetail.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('caseDetail.deleteTitle')}
+        text={t('caseDetail.deleteText')}
+        confirmLabel={t('caseDetail.deleteConfirm')}
+        mutation={deletion}
+        onConfirm={() => deletion.mutate(caseId)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { Panel } from '@/components/common/Panel';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
+import { PastSteps } from '@/stains/components/PastSteps';
+import { StepRow } from '@/stains/components/StepRow';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+
+export function StepsDone({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
+  const { t } = useTranslation();
+  const nextStep = findCurrentStep(stainCase);
+  const doneCount = stainCase.completedStepIds.length;
+  return (
+    <>
+      <SectionHeading
+        title={t('caseDetail.stepsDone')}
+        trailing={
+          <AppText size="secondary" weight="semibold" color="accent">
+            {t('guide.countOfTotal', { done: doneCount, total: guide.steps.length })}
+          </AppText>
+        }
+      />
+      {stainCase.usesAlternative && <AlternativeNotice />}
+      {(doneCount > 0 || nextStep) && (
+        <Panel className="py-1">
+          <PastSteps stainCase={stainCase} guide={guide} />
+          {nextStep && (
+            <StepRow step={nextStep} index={stainCase.currentStepIndex} status="current" />
+          )}
+        </Panel>
+      )}
+    </>
+  );
+}

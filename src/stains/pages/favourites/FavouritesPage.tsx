@@ -1,0 +1,78 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Snackbar } from '@/components/ui/Snackbar';
+import { QueryFallback } from '@/stains/components/QueryFallback';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { SwatchMessage } from '@/stains/components/SwatchMessage';
+import { useAddFavourite } from '@/stains/hooks/favourites/useAddFavourite';
+import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
+import { useRemoveFavourite } from '@/stains/hooks/favourites/useRemoveFavourite';
+import type { Favourite } from '@/stains/interfaces/favourite.interface';
+import { FavouriteRow } from './ui/FavouriteRow';
+
+export function FavouritesPage() {
+  const { t } = useTranslation();
+  const { data: favourites, isError } = useFavourites();
+  const removal = useRemoveFavourite();
+  const restoration = useAddFavourite();
+  const [removedFavourite, setRemovedFavourite] = useState<Favourite | null>(null);
+  // Undo has no time limit; it lasts until the user leaves the page.
+  useFocusEffect(useCallback(() => setRemovedFavourite(null), []));
+
+  async function removeFavourite(favourite: Favourite) {
+    await removal.mutateAsync(favourite.guideId);
+    setRemovedFavourite(favourite);
+  }
+
+  function restoreFavourite(favourite: Favourite) {
+    restoration.mutate(favourite, { onSuccess: () => setRemovedFavourite(null) });
+  }
+
+  const swipeHint = (
+    <AppText size="secondary" color="muted" className="py-3">
+      {t('favourites.swipeHint')}
+    </AppText>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.favourites')} titleSize="title" />
+      <CardList
+        data={favourites}
+        keyExtractor={favourite => favourite.guideId}
+        renderItem={({ item }) => (
+          <FavouriteRow guideId={item.guideId} onRemove={() => removeFavourite(item)} />
+        )}
+        ListHeaderComponent={favourites?.length ? swipeHint : null}
+        ListEmptyComponent={
+          favourites ? (
+            <SwatchMessage icon="star" iconColor="star" title={t('favourites.empty')} />
+          ) : (
+            <QueryFallback isError={isError} />
+          )
+        }
+      />
+      {(removal.isError || restoration.isError) && (
+        <View className="px-4 pb-9">
+          <SaveErrorNotice />
+        </View>
+      )}
+      {removedFavourite && (
+        <View className="px-4 pb-9 pt-2">
+          <Snackbar
+            key={removedFavourite.guideId}
+            text={t('favourites.removed')}
+            actionLabel={t('favourites.undo')}
+            onActionPress={() => restoreFavourite(removedFavourite)}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
+import { useLanguage } from '@/i18n/useLanguage';
+import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
+import { BackButton } from '@/stains/components/BackButton';
+import { CareLabelHint } from '@/stains/components/CareLabelHint';
+import { ExposureQuestion } from '@/stains/components/ExposureQuestion';
+import { FavouriteButton } from '@/stains/components/FavouriteButton';
+import { formatCaseTitle } from '@/stains/components/labels';
+import { PastSteps } from '@/stains/components/PastSteps';
+import { StepRow } from '@/stains/components/StepRow';
+import { WarningNotices } from '@/stains/components/WarningNotices';
+import { useScreenWakeLock } from '@/stains/hooks/device/useScreenWakeLock';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { CancelGuideButton } from './ui/CancelGuideButton';
+import { CurrentStepCard } from './ui/CurrentStepCard';
+import { GuideFooter } from './ui/GuideFooter';
+import { SuppliesChecklist } from './ui/SuppliesChecklist';
+
+/** Space above the current step after scrolling. The regular one shows the previous step's row. */
+const SCROLL_MARGINS = { regular: 56, compact: 4 };
+
+interface GuidePageProps {
+  stainCase: Case;
+  stain: StainEntry;
+  guide: Guide;
+  timer: Timer | null;
+  onStop: (reason: StopReason) => void;
+}
+
+export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const scrollMargin = SCROLL_MARGINS[useCompactLayout() ? 'compact' : 'regular'];
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const { currentStepIndex, usesAlternative } = stainCase;
+  const step = findCurrentStep(stainCase);
+  const stepCount = guide.steps.length;
+  const progressLabel = step
+    ? t('guide.progress', { stepNumber: currentStepIndex + 1, stepCount })
+    : t('guide.allStepsDone');
+  useAnnouncement(step ? `${progressLabel}. ${step.title[language]}` : progressLabel);
+  useScreenWakeLock();
+
+  function scrollToStep(event: LayoutChangeEvent) {
+    // The first step stays below the warnings and supplies, so that those are seen.
+    const y = currentStepIndex === 0 ? 0 : event.nativeEvent.layout.y - scrollMargin;
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        leading={<BackButton />}
+        title={formatCaseTitle(t, stainCase.stainTitles[language], stainCase.material)}
+        trailing={!usesAlternative && <FavouriteButton guideId={guide.id} />}
+      >
+        <SegmentedProgress
+          label={progressLabel}
+          segmentCount={stepCount}
+          currentIndex={currentStepIndex}
+        />
+      </ScreenHeader>
+      <ScreenScroll ref={scrollRef}>
+        {usesAlternative && <AlternativeNotice />}
+        <WarningNotices warnings={stainCase.warnings} />
+        <SuppliesChecklist supplies={guide.supplies} />
+        {currentStepIndex > 0 && (
+          <View className="-my-2">
+            <PastSteps stainCase={stainCase} guide={guide} />
+          </View>
+        )}
+        {step && (
+          <CurrentStepCard
+            key={step.id}
+            caseId={stainCase.id}
+            step={step}
+            index={currentStepIndex}
+            timer={timer}
+            onStop={onStop}
+            onFirstLayout={scrollToStep}
+          />
+        )}
+        <View className="-my-2">
+          {guide.steps.map(
+            (laterStep, index) =>
+              index > currentStepIndex && (
+                <StepRow key={laterStep.id} step={laterStep} index={index} status="upcoming" />
+              )
+          )}
+        </View>
+        <CareLabelHint guide={guide} material={stainCase.material} />
+        <View>
+          <ExposureQuestion onConfirm={() => onStop('human_exposure')} />
+          <CancelGuideButton onConfirm={() => onStop('user_stop')} />
+        </View>
+      </ScreenScroll>
+      <GuideFooter stainCase={stainCase} guide={guide} blot={stain.blot} />
+    </>
+  );
+}

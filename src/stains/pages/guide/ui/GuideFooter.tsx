@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { ErrorNotice } from '@/components/common/Notice';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { useAnswerStep } from '@/stains/hooks/cases/useAnswerStep';
+import { useReopenPreviousStep } from '@/stains/hooks/cases/useReopenPreviousStep';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { Blot } from '@/stains/interfaces/stain.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { OutcomePrompt } from './OutcomePrompt';
+import { StepAnswerButtons } from './StepAnswerButtons';
+
+interface GuideFooterProps {
+  stainCase: Case;
+  guide: Guide;
+  blot: Blot;
+}
+
+export function GuideFooter({ stainCase, guide, blot }: GuideFooterProps) {
+  const { t } = useTranslation();
+  const answerMutation = useAnswerStep();
+  const backMutation = useReopenPreviousStep();
+  const { id: caseId, currentStepIndex } = stainCase;
+  const step = findCurrentStep(stainCase);
+
+  function renderError() {
+    if (answerMutation.isError && answerMutation.variables.answer === 'failed') {
+      return <ErrorNotice text={t('guide.failedNotSaved')} />;
+    }
+    const isBackUnsaved =
+      backMutation.isError && backMutation.variables.fromStepIndex === currentStepIndex;
+    return (answerMutation.isError || isBackUnsaved) && <SaveErrorNotice />;
+  }
+
+  return (
+    <ActionFooter>
+      {renderError()}
+      <View className="flex-row items-end gap-2">
+        {currentStepIndex > 0 && (
+          <IconButton
+            variant="outline"
+            icon="arrow-undo-outline"
+            label={t('guide.previous')}
+            onPress={() => backMutation.mutate({ caseId, fromStepIndex: currentStepIndex })}
+          />
+        )}
+        <View className="flex-1">
+          {step ? (
+            <StepAnswerButtons
+              kind={step.kind}
+              isLastStep={currentStepIndex === guide.steps.length - 1}
+              onAnswer={answer =>
+                answerMutation.mutate({ caseId, guideId: guide.id, stepId: step.id, answer })
+              }
+            />
+          ) : (
+            <OutcomePrompt stainCase={stainCase} blot={blot} />
+          )}
+        </View>
+      </View>
+    </ActionFooter>
+  );
+}

@@ -1,0 +1,97 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ListRenderItemInfo } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { FilterBar } from '@/components/common/FilterBar';
+import { Overline } from '@/components/common/Overline';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { getDayNumber } from '@/helpers/date.helper';
+import { BackButton } from '@/stains/components/BackButton';
+import { CaseRow } from '@/stains/components/CaseRow';
+import { QueryFallback } from '@/stains/components/QueryFallback';
+import { SwatchMessage } from '@/stains/components/SwatchMessage';
+import { useCaseHistory } from '@/stains/hooks/cases/useCaseHistory';
+import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
+import { CASE_STATES, type CaseState, type CaseSummary } from '@/stains/interfaces/case.interface';
+
+export function HistoryPage() {
+  const { t } = useTranslation();
+  const isStacked = useRoute().name === 'StackedHistory';
+  const formatDay = useDayFormatter();
+  const [stateFilter, setStateFilter] = useState<CaseState | null>(null);
+  const history = useCaseHistory(stateFilter);
+  const summaries = history.data?.pages.flat() ?? [];
+  const showsFilters = stateFilter !== null || summaries.length > 0 || history.isPlaceholderData;
+
+  function loadNextPage() {
+    if (history.hasNextPage && !history.isFetching) {
+      history.fetchNextPage();
+    }
+  }
+
+  function renderCase({ item, index }: ListRenderItemInfo<CaseSummary>) {
+    const createdAt = new Date(item.createdAt);
+    const startsDay =
+      index === 0 ||
+      getDayNumber(new Date(summaries[index - 1].createdAt)) !== getDayNumber(createdAt);
+    return (
+      <>
+        {startsDay && (
+          <View className="pb-2 pt-1">
+            <Overline text={formatDay(createdAt, 'longDay')} />
+          </View>
+        )}
+        <CaseRow summary={item} />
+      </>
+    );
+  }
+
+  function renderEmptyMessage() {
+    if (history.data === undefined || history.isPlaceholderData) {
+      return <QueryFallback isError={history.isError} />;
+    }
+    if (stateFilter === null) {
+      return <SwatchMessage icon="time" title={t('history.empty')} />;
+    }
+    return (
+      <SwatchMessage icon="options" title={t('history.noMatch')}>
+        <ActionButton
+          variant="outline"
+          label={t('history.showAll')}
+          onPress={() => setStateFilter(null)}
+        />
+      </SwatchMessage>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        leading={isStacked && <BackButton />}
+        title={t('tabs.history')}
+        titleSize="title"
+      />
+      {showsFilters && (
+        <FilterBar
+          label={t('history.stateFilter')}
+          options={CASE_STATES}
+          getOptionLabel={state => (state === null ? t('common.all') : t(`states.${state}`))}
+          value={stateFilter}
+          onChange={setStateFilter}
+        />
+      )}
+      <CardList
+        scrollResetKey={stateFilter}
+        data={summaries}
+        keyExtractor={summary => summary.id}
+        renderItem={renderCase}
+        ListEmptyComponent={renderEmptyMessage()}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { LogoMark } from '@/components/ui/LogoMark';
+import { StainSearchField } from '@/stains/components/StainSearchField';
+import { TopSearchResults } from '@/stains/components/TopSearchResults';
+import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
+import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import { CommonStains } from './ui/CommonStains';
+import { FavouritesLink } from './ui/FavouritesLink';
+import { HomeHero } from './ui/HomeHero';
+import { LatestCases } from './ui/LatestCases';
+
+export function HomePage() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const search = useStainSearch();
+  const openEntry = useOpenEntry();
+  // The hero gives way to the results, which would otherwise be behind the keyboard.
+  const showsHero = search.results === null;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        aboveHero={showsHero}
+        leading={<LogoMark size={30} />}
+        title={t('app.name')}
+        titleSize="title"
+        trailing={
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      />
+      <ScreenScroll hero={showsHero && <HomeHero />}>
+        <StainSearchField search={search} />
+        {search.results === null ? (
+          <>
+            <CommonStains onSelect={openEntry} />
+            <LatestCases />
+            <FavouritesLink />
+          </>
+        ) : (
+          <TopSearchResults
+            results={search.results}
+            isQueryTooLong={search.isTooLong}
+            onSelect={openEntry}
+          />
+        )}
+        <AppText size="label" color="muted" className="mb-4 mt-auto text-center">
+          {t('home.safetyLine')}
+        </AppText>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
+import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
+
+export function FavouritesLink() {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const count = useFavourites().data?.length ?? 0;
+  return (
+    <ListRow
+      leading={<IconTile icon="star-outline" />}
+      title={t('tabs.favourites')}
+      subtitle={count === 0 ? t('home.noFavourites') : t('home.favouriteCount', { count })}
+      onPress={() => openTab('Favourites')}
+    />
+  );
+}

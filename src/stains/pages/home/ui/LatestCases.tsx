@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile } from '@/components/common/IconTile';
+import { InfoRow } from '@/components/common/InfoRow';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { TextButton } from '@/components/common/TextButton';
+import { CaseRow } from '@/stains/components/CaseRow';
+import { QueryFallback } from '@/stains/components/QueryFallback';
+import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
+import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
+import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
+
+export function LatestCases() {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const formatDay = useDayFormatter();
+  const { data: summaries, isError } = useLatestCases();
+
+  if (summaries === undefined) {
+    return <QueryFallback isError={isError} />;
+  }
+  if (summaries.length === 0) {
+    return (
+      <View className="mt-1 rounded-card border border-dashed border-outline p-3">
+        <InfoRow
+          leading={<IconTile icon="sparkles-outline" color="muted" />}
+          title={t('home.noCasesTitle')}
+          subtitle={t('home.noCasesText')}
+        />
+      </View>
+    );
+  }
+  return (
+    <View className="-mt-2">
+      <SectionHeading
+        title={t('home.latestCases')}
+        trailing={<TextButton label={t('home.seeAll')} onPress={() => openTab('History')} />}
+      />
+      <View className="gap-2.5">
+        {summaries.map(summary => (
+          <CaseRow
+            key={summary.id}
+            summary={summary}
+            dayLabel={formatDay(new Date(summary.createdAt), 'shortDay')}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useLanguage } from '@/i18n/useLanguage';
+import { NoSearchResults } from '@/stains/components/NoSearchResults';
+import { StainRow } from '@/stains/components/StainRow';
+import { StainSearchField } from '@/stains/components/StainSearchField';
+import { SwatchMessage } from '@/stains/components/SwatchMessage';
+import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
+import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
+import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { findGuide } from '@/stains/rules/guide-builder.rule';
+import { filterStains, type LibraryFilter } from '@/stains/rules/library-filter.rule';
+import { LibraryFilters } from './ui/LibraryFilters';
+
+const NO_FILTER: LibraryFilter = { cause: null, material: null };
+
+export function LibraryPage() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const content = useContent();
+  const search = useStainSearch();
+  const { data: favourites } = useFavourites();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const openEntry = useOpenEntry(filter.material ?? undefined);
+
+  const stainsByTitle = useMemo(() => {
+    const collator = new Intl.Collator(language);
+    return [...content.stains].sort((a, b) =>
+      collator.compare(a.titles[language], b.titles[language])
+    );
+  }, [content, language]);
+  const starredStainIds = useMemo(
+    () => new Set(favourites?.map(({ guideId }) => findGuide(content, guideId)?.stainId)),
+    [content, favourites]
+  );
+
+  const emptyMessage =
+    search.results?.length === 0 ? (
+      <NoSearchResults isQueryTooLong={search.isTooLong} onSelect={openEntry} />
+    ) : (
+      <SwatchMessage icon="options" title={t('library.noMatchTitle')}>
+        <ActionButton
+          variant="outline"
+          label={t('library.clearFilters')}
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      </SwatchMessage>
+    );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.library')} titleSize="title">
+        <StainSearchField search={search} />
+      </ScreenHeader>
+      <LibraryFilters filter={filter} onChange={setFilter} />
+      <CardList
+        scrollResetKey={[search.query, filter.cause, filter.material].join()}
+        data={filterStains(content, search.results ?? stainsByTitle, filter)}
+        keyExtractor={stain => stain.id}
+        renderItem={({ item }) => (
+          <StainRow stain={item} starred={starredStainIds.has(item.id)} onPress={openEntry} />
+        )}
+        ListEmptyComponent={emptyMessage}
+      />
+    </Screen>
+  );
+}

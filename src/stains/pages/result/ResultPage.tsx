@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { useLanguage } from '@/i18n/useLanguage';
+import { BackButton } from '@/stains/components/BackButton';
+import { CleanerSummary } from '@/stains/components/CleanerSummary';
+import { HomeButton } from '@/stains/components/HomeButton';
+import { formatCaseTitle } from '@/stains/components/labels';
+import { WarningNotices } from '@/stains/components/WarningNotices';
+import { useCase } from '@/stains/hooks/cases/useCase';
+import type { Case, Outcome } from '@/stains/interfaces/case.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { isRinseOnlyGuide } from '@/stains/rules/guide-kind.rule';
+import { getOutcomeAdvice } from '@/stains/rules/next-round.rule';
+import { AnotherRoundButton } from './ui/AnotherRoundButton';
+import { ResultHero } from './ui/ResultHero';
+
+interface ResultPageProps {
+  stainCase: Case;
+  stain: StainEntry;
+  outcome: Outcome;
+}
+
+export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stainTitle = stainCase.stainTitles[useLanguage()];
+  const previousCase = useCase(stainCase.previousCaseId).data?.stainCase ?? null;
+  const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, previousCase);
+  const needsCleaner = next === 'professional' || next === 'stop';
+  const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
+
+  return (
+    <>
+      <ScreenHeader
+        aboveHero
+        leading={<BackButton variant="close" />}
+        title={formatCaseTitle(t, stainTitle, stainCase.material)}
+      />
+      <ScreenScroll
+        hero={
+          <ResultHero
+            outcome={outcome}
+            isFinalRound={next === 'professional'}
+            material={stainCase.material}
+            blot={stain.blot}
+          />
+        }
+      >
+        {wasRinseOnly && !needsCleaner && (
+          <Notice tone="info" icon="water-outline" text={t('result.rinseOnly')} />
+        )}
+        {next !== 'none' && (
+          <Notice tone="warning" icon="thermometer-outline" text={t('result.keepFromHeat')} />
+        )}
+        {warnsOfIgnition && <WarningNotices warnings={['dryer_ignition']} />}
+        {needsCleaner && (
+          <CleanerSummary
+            stainTitle={stainTitle}
+            answers={stainCase}
+            usedAgents={stainCase.usedAgents}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="camera-outline" />}
+          title={t('result.addNote')}
+          subtitle={t('note.private')}
+          onPress={() => navigation.navigate('CaseDetail', { caseId: stainCase.id }, { pop: true })}
+        />
+      </ScreenScroll>
+      <ActionFooter>
+        {next === 'another_round' && <AnotherRoundButton stainCase={stainCase} />}
+        <HomeButton variant={next === 'another_round' ? 'plain' : 'primary'} />
+      </ActionFooter>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { Icon } from '@/components/common/Icon';
+import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
+import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { Blot } from '@/stains/interfaces/stain.interface';
+
+interface FadingBlotSwatchProps {
+  material: MaterialCode;
+  blot: Blot;
+  size: number;
+}
+
+/** A clean swatch with a tick fades in over the stained one. */
+export function FadingBlotSwatch({ material, blot, size }: FadingBlotSwatchProps) {
+  const opacity = useSharedValue(0);
+  const cleanStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withDelay(250, withTiming(1, { duration: 700 })));
+  }, [opacity]);
+
+  return (
+    <View>
+      <FabricSwatch edge="pinked" size={size} material={material} blot={blot} />
+      <Animated.View style={[StyleSheet.absoluteFill, cleanStyle]}>
+        <FabricSwatch edge="pinked" size={size} material={material} />
+        <View className="absolute inset-0 items-center justify-center">
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-header">
+            <Icon name="checkmark" color="lime" size={34} />
+          </View>
+        </View>
+        <View className="absolute -right-9 top-0">
+          <Icon name="sparkles" color="lime" size={30} />
+        </View>
+        <View className="absolute -left-7 bottom-2">
+          <Icon name="sparkles" color="lime" size={20} />
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
+import { OUTCOME_BLOT_PROPS } from '@/stains/components/swatch/outcome-blots';
+import type { Outcome } from '@/stains/interfaces/case.interface';
+import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { Blot } from '@/stains/interfaces/stain.interface';
+import { FadingBlotSwatch } from './FadingBlotSwatch';
+
+interface ResultHeroProps {
+  outcome: Outcome;
+  /** True when a professional is advised instead of another round. */
+  isFinalRound: boolean;
+  material: MaterialCode;
+  blot: Blot;
+}
+
+export function ResultHero({ outcome, isFinalRound, material, blot }: ResultHeroProps) {
+  const { t } = useTranslation();
+  const swatchProps = { material, blot, size: useCompactLayout() ? 88 : 148 };
+  const messageKey = isFinalRound ? 'professional' : outcome;
+  const title = t(`result.titles.${messageKey}`);
+  useAnnouncement(title);
+  return (
+    <View className="items-center gap-2 pb-1 pt-3">
+      <View className="mb-3 -rotate-6">
+        {outcome === 'removed' ? (
+          <FadingBlotSwatch {...swatchProps} />
+        ) : (
+          <FabricSwatch edge="pinked" {...swatchProps} {...OUTCOME_BLOT_PROPS[outcome]} />
+        )}
+      </View>
+      <AppText role="heading" size="title" weight="bold" color="on-header" className="text-center">
+        {title}
+      </AppText>
+      <AppText color="on-header-muted" className="text-center">
+        {t(`result.texts.${messageKey}`)}
+      </AppText>
+    </View>
+  );
+}

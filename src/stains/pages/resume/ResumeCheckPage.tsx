@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
+import { useLanguage } from '@/i18n/useLanguage';
+import { BackButton } from '@/stains/components/BackButton';
+import { formatCaseTitle } from '@/stains/components/labels';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { SwatchPair } from '@/stains/components/swatch/SwatchPair';
+import { useConfirmAnswers } from '@/stains/hooks/cases/useConfirmAnswers';
+import { useRestartGuide } from '@/stains/hooks/cases/useRestartGuide';
+import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
+import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { buildRevisedDraft } from '@/stains/rules/next-round.rule';
+import type { ResumeCheck } from '@/stains/rules/resume.rule';
+
+interface ResumeCheckPageProps {
+  stainCase: Case;
+  stain: StainEntry;
+  check: ResumeCheck;
+}
+
+export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openTriage = useOpenTriage();
+  const restartMutation = useRestartGuide();
+  const startMutation = useStartGuide();
+  const confirmMutation = useConfirmAnswers();
+  const continueMutation = stainCase.state === 'paused' ? startMutation : confirmMutation;
+
+  function answerAgain() {
+    openTriage({
+      prefill: buildRevisedDraft(stainCase),
+      previousCaseId: stainCase.previousCaseId,
+      replacedCaseId: stainCase.id,
+    });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        leading={<BackButton />}
+        title={formatCaseTitle(t, stainCase.stainTitles[language], stainCase.material)}
+      />
+      <ScreenScroll>
+        <IllustratedMessage
+          illustration={<SwatchPair frontMaterial={stainCase.material} blot={stain.blot} />}
+          title={t(`resume.titles.${check}`)}
+          text={t(`resume.texts.${check}`)}
+        />
+      </ScreenScroll>
+      <ActionFooter>
+        {(restartMutation.isError || continueMutation.isError) && <SaveErrorNotice />}
+        {check === 'guide_updated' ? (
+          <ActionButton
+            label={t('resume.restart')}
+            onPress={() => restartMutation.mutate(stainCase.id)}
+          />
+        ) : (
+          <>
+            <ActionButton label={t('resume.answerAgain')} onPress={answerAgain} />
+            <ActionButton
+              variant="outline"
+              label={t('resume.continue')}
+              onPress={() => continueMutation.mutate(stainCase.id)}
+            />
+          </>
+        )}
+      </ActionFooter>
+    </>
+  );
+}

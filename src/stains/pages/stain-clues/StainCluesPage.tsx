@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
+import type { RootPageProps } from '@/navigation/routes';
+import { BackButton } from '@/stains/components/BackButton';
+import type { StainClues } from '@/stains/interfaces/stain-clues.interface';
+import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { ColorOptions } from './ui/ColorOptions';
+import { ContextOptions, TextureOptions } from './ui/DescriptionOptions';
+import { HazardSigns } from './ui/HazardSigns';
+import { SuggestedStains } from './ui/SuggestedStains';
+
+const STEPS = ['hazard', 'color', 'texture', 'context', 'result'] as const;
+
+export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
+  const { t } = useTranslation();
+  const updateDraft = useTriageDraftStore(state => state.updateDraft);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [clues, setClues] = useState<StainClues>({ color: null, texture: null, context: null });
+  const step = STEPS[stepIndex];
+  const question = t(`clues.questions.${step}`);
+  useAnnouncement(question);
+
+  function answerQuestion(changes: Partial<StainClues>) {
+    setClues({ ...clues, ...changes });
+    setStepIndex(stepIndex + 1);
+  }
+
+  function selectStain(stainId: string) {
+    updateDraft({ stainId });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader leading={<BackButton variant="close" />} title={t('clues.title')}>
+        <SegmentedProgress
+          label={t('guide.progress', { stepNumber: stepIndex + 1, stepCount: STEPS.length })}
+          segmentCount={STEPS.length}
+          currentIndex={stepIndex}
+        />
+      </ScreenHeader>
+      <DoubleTapGuard contentKey={step}>
+        <ScreenScroll key={step}>
+          <AppText role="heading" size="lead" weight="bold">
+            {question}
+          </AppText>
+          {step === 'hazard' && <HazardSigns />}
+          {step === 'color' && (
+            <ColorOptions value={clues.color} onChange={color => answerQuestion({ color })} />
+          )}
+          {step === 'texture' && (
+            <TextureOptions
+              value={clues.texture}
+              onChange={texture => answerQuestion({ texture })}
+            />
+          )}
+          {step === 'context' && (
+            <ContextOptions
+              value={clues.context}
+              onChange={context => answerQuestion({ context })}
+            />
+          )}
+          {step === 'result' && <SuggestedStains clues={clues} onSelect={selectStain} />}
+        </ScreenScroll>
+        <ActionFooter>
+          {step === 'hazard' ? (
+            <ActionButton label={t('clues.noHazard')} onPress={() => answerQuestion({})} />
+          ) : (
+            <View className="flex-row gap-2">
+              <ActionButton
+                variant="plain"
+                label={t('common.back')}
+                className="grow"
+                onPress={() => setStepIndex(stepIndex - 1)}
+              />
+              {step !== 'result' && (
+                <ActionButton
+                  variant="outline"
+                  label={t('clues.skip')}
+                  className="grow"
+                  onPress={() => answerQuestion({ [step]: null })}
+                />
+              )}
+            </View>
+          )}
+        </ActionFooter>
+      </DoubleTapGuard>
+    </Screen>
+  );
+}

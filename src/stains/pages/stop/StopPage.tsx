@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ErrorNotice } from '@/components/common/Notice';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { HomeButton } from '@/stains/components/HomeButton';
+import { StopView } from '@/stains/components/StopView';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { getStopAction } from '@/stains/rules/stop-advice.rule';
+
+interface StopPageProps {
+  stainCase: Case;
+  stain: StainEntry;
+  reason: StopReason;
+  isUnsaved: boolean;
+  onStop: (reason: StopReason) => void;
+}
+
+export function StopPage({ stainCase, stain, reason, isUnsaved, onStop }: StopPageProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StopView
+        stain={stain}
+        answers={stainCase}
+        usedAgents={stainCase.usedAgents}
+        reason={reason}
+        action={getStopAction(reason, stainCase)}
+        onExposure={() => onStop('human_exposure')}
+        notice={
+          isUnsaved && <ErrorNotice title={t('common.notSaved')} text={t('unsaved.failedText')} />
+        }
+      />
+      <ActionFooter>
+        {isUnsaved ? (
+          <ActionButton label={t('unsaved.retry')} onPress={() => onStop(reason)} />
+        ) : (
+          <HomeButton />
+        )}
+      </ActionFooter>
+    </>
+  );
+}

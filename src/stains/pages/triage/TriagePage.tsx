@@ -1,0 +1,87 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { BackButton } from '@/stains/components/BackButton';
+import { ExposureQuestion } from '@/stains/components/ExposureQuestion';
+import { useSubmitDraft } from '@/stains/hooks/cases/useSubmitDraft';
+import type { TriageQuestion } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { resolveDraft } from '@/stains/rules/triage-draft.rule';
+import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { CauseFields } from './ui/CauseFields';
+import { ConditionFields } from './ui/ConditionFields';
+import { DraftSummary } from './ui/DraftSummary';
+import { MaterialFields } from './ui/MaterialFields';
+import { QuestionSection } from './ui/QuestionSection';
+
+export function TriagePage() {
+  const { t } = useTranslation();
+  const draft = useTriageDraftStore(state => state.draft);
+  const resolution = resolveDraft(useContent(), draft);
+  const { submitDraft, submitExposure } = useSubmitDraft();
+  const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const sectionOffsets = useRef<Partial<Record<TriageQuestion, number>>>({});
+  const missingQuestion = resolution.status === 'incomplete' ? resolution.missingQuestion : null;
+
+  function handleSubmit() {
+    Keyboard.dismiss();
+    if (missingQuestion === null) {
+      submitDraft();
+      return;
+    }
+    setReportedQuestion(missingQuestion);
+    scrollRef.current?.scrollTo({ y: sectionOffsets.current[missingQuestion] });
+  }
+
+  function getSectionProps(question: TriageQuestion) {
+    const isReported = question === missingQuestion && question === reportedQuestion;
+    return {
+      error: isReported ? t(`triage.missing.${question}`) : null,
+      onOffsetChange: (offset: number) => {
+        sectionOffsets.current[question] = offset;
+      },
+    };
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader leading={<BackButton variant="close" />} title={t('common.newStain')} />
+      <ScreenScroll ref={scrollRef}>
+        <QuestionSection
+          stepNumber={1}
+          title={t('triage.causeQuestion')}
+          isAnswered={draft.stainId !== null}
+          {...getSectionProps('cause')}
+        >
+          <CauseFields />
+          <ExposureQuestion onConfirm={submitExposure} />
+        </QuestionSection>
+        <QuestionSection
+          stepNumber={2}
+          title={t('triage.materialQuestion')}
+          isAnswered={draft.material !== null}
+          {...getSectionProps('material')}
+        >
+          <MaterialFields />
+        </QuestionSection>
+        <QuestionSection
+          stepNumber={3}
+          title={t('triage.conditionQuestion')}
+          {...getSectionProps('treated')}
+        >
+          <ConditionFields />
+        </QuestionSection>
+      </ScreenScroll>
+      <ActionFooter>
+        <DraftSummary draft={draft} />
+        <ActionButton label={t('triage.submit')} onPress={handleSubmit} />
+      </ActionFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { RadioCard } from '@/components/common/RadioCard';
+import { RadioGrid } from '@/components/common/RadioGrid';
+import type { ColorName } from '@/components/hooks/usePalette';
+import { CAUSE_CODES, type CauseCode } from '@/stains/interfaces/codes.interface';
+
+const CAUSE_ICONS: Record<CauseCode, { icon: IconName; color: ColorName }> = {
+  food: { icon: 'restaurant-outline', color: 'icon-orange' },
+  drink: { icon: 'cafe-outline', color: 'icon-brown' },
+  grease: { icon: 'water-outline', color: 'icon-amber' },
+  protein: { icon: 'egg-outline', color: 'danger' },
+  ink: { icon: 'pencil-outline', color: 'icon-blue' },
+  cosmetic: { icon: 'brush-outline', color: 'icon-pink' },
+  mud: { icon: 'footsteps-outline', color: 'icon-brown' },
+  rust: { icon: 'key-outline', color: 'icon-orange' },
+  wax: { icon: 'flame-outline', color: 'icon-violet' },
+  unknown_chemical: { icon: 'flask-outline', color: 'danger' },
+  mold: { icon: 'cloud-outline', color: 'icon-teal' },
+  fire_damage: { icon: 'bonfire-outline', color: 'muted' },
+  other: { icon: 'ellipsis-horizontal', color: 'muted' },
+};
+
+interface CausePickerProps {
+  value: CauseCode | null;
+  /** Not called for the cause that is already selected, so that a specific stain stays chosen. */
+  onChange: (cause: CauseCode) => void;
+}
+
+export function CausePicker({ value, onChange }: CausePickerProps) {
+  const { t } = useTranslation();
+
+  function getCardProps(cause: CauseCode) {
+    return {
+      label: t(`causes.${cause}`),
+      hint: t(`causeExamples.${cause}`),
+      illustration: <IconTile {...CAUSE_ICONS[cause]} />,
+    };
+  }
+
+  function selectCause(cause: CauseCode) {
+    if (cause !== value) {
+      onChange(cause);
+    }
+  }
+
+  const tileOptions = CAUSE_CODES.filter(cause => cause !== 'unknown_chemical').map(cause => ({
+    value: cause,
+    ...getCardProps(cause),
+  }));
+
+  return (
+    <View role="radiogroup" aria-label={t('triage.causeQuestion')} className="gap-2">
+      <RadioGrid maxColumnCount={4} options={tileOptions} value={value} onChange={selectCause} />
+      <RadioCard
+        layout="row"
+        {...getCardProps('unknown_chemical')}
+        selected={value === 'unknown_chemical'}
+        onPress={() => selectCause('unknown_chemical')}
+      />
+    </View>
+  );
+}

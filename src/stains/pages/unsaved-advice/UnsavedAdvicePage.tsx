@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ErrorNotice } from '@/components/common/Notice';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { Screen } from '@/components/layout/Screen';
+import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { RootPageProps } from '@/navigation/routes';
+import { FirstActionView } from '@/stains/components/FirstActionView';
+import { StopView } from '@/stains/components/StopView';
+import { useCaseCounts } from '@/stains/hooks/cases/useCaseCounts';
+import { useSubmitDraft } from '@/stains/hooks/cases/useSubmitDraft';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { applyCareLabel } from '@/stains/rules/care-label.rule';
+import { findInitialStopReason } from '@/stains/rules/new-case.rule';
+import { getStain } from '@/stains/rules/stain.rule';
+import { getStopAction } from '@/stains/rules/stop-advice.rule';
+import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { CaseLimitActions } from './ui/CaseLimitActions';
+
+/** The first action or stop advice for a draft that could not be stored. */
+export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
+  const { t } = useTranslation();
+  const content = useContent();
+  const { draft, careLabel } = useTriageDraftStore();
+  const { data: counts } = useCaseCounts();
+  const { submitDraft, submitExposure } = useSubmitDraft();
+
+  const answers = applyCareLabel(content, getDraftAnswers(draft), careLabel);
+  const stopReason = findInitialStopReason(evaluateTriage(content, answers), draft.humanExposure);
+  const retrySave = draft.humanExposure ? submitExposure : submitDraft;
+  // The user may have made room in History since the draft was refused.
+  const isAtLimit =
+    route.params.failure === 'limit_reached' &&
+    (counts?.totalCount ?? MAX_CASE_COUNT) >= MAX_CASE_COUNT;
+  const viewProps = {
+    stain: getStain(content, answers.stainId),
+    answers,
+    onExposure: submitExposure,
+    notice: (
+      <ErrorNotice
+        title={t('common.notSaved')}
+        text={
+          isAtLimit ? t('unsaved.limitText', { limit: MAX_CASE_COUNT }) : t('unsaved.failedText')
+        }
+      />
+    ),
+  };
+
+  return (
+    <Screen>
+      {stopReason === null ? (
+        <FirstActionView {...viewProps} />
+      ) : (
+        <StopView
+          {...viewProps}
+          usedAgents={[]}
+          reason={stopReason}
+          action={getStopAction(stopReason, null)}
+        />
+      )}
+      <ActionFooter>
+        {isAtLimit ? (
+          <CaseLimitActions closedCount={counts?.closedCount ?? 0} onDeleted={retrySave} />
+        ) : (
+          <ActionButton label={t('unsaved.retry')} onPress={retrySave} />
+        )}
+      </ActionFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+import type { CareLabel } from '@/stains/interfaces/care-label.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
+
+const EMPTY_CARE_LABEL: CareLabel = { fibres: [], washInstruction: null, coverCode: null };
+
+export interface DraftOrigin {
+  prefill?: Partial<TriageDraft>;
+  /** The previous round on the same stain. */
+  previousCaseId?: string | null;
+  /** The open case whose stale answers this draft replaces. */
+  replacedCaseId?: string | null;
+}
+
+interface TriageDraftState {
+  /** Fixed for the life of a draft, so that submitting it twice creates one case. */
+  caseId: string;
+  previousCaseId: string | null;
+  replacedCaseId: string | null;
+  draft: TriageDraft;
+  careLabel: CareLabel;
+  beginDraft(caseId: string, origin: DraftOrigin): void;
+  updateDraft(changes: Partial<TriageDraft>): void;
+  updateCareLabel(changes: Partial<CareLabel>): void;
+}
+
+export const useTriageDraftStore = create<TriageDraftState>(set => ({
+  caseId: '',
+  previousCaseId: null,
+  replacedCaseId: null,
+  draft: EMPTY_DRAFT,
+  careLabel: EMPTY_CARE_LABEL,
+  beginDraft: (caseId, { prefill, previousCaseId = null, replacedCaseId = null }) =>
+    set({
+      caseId,
+      previousCaseId,
+      replacedCaseId,
+      draft: { ...EMPTY_DRAFT, ...prefill },
+      careLabel: EMPTY_CARE_LABEL,
+    }),
+  updateDraft: changes => set(({ draft }) => ({ draft: { ...draft, ...changes } })),
+  updateCareLabel: changes => set(({ careLabel }) => ({ careLabel: { ...careLabel, ...changes } })),
+}));
