@@ -1,0 +1,64 @@
+import type { PhotoFailure } from '@/interfaces/photo.interface';
+import type { SqlDriver } from '@/interfaces/sql.interface';
+import { addFavourite } from '@/stains/actions/add-favourite.action';
+import { validateContent } from '@/stains/content/validate-content';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import type { PreviewOptions } from './preview-options';
+
+interface FaultTarget {
+  services: Services;
+  driver: SqlDriver;
+  content: Content;
+}
+
+export function failPhotoImports(services: Services, failure: PhotoFailure): void {
+  services.photoStorage.importPhoto = async () => ({ status: 'failed', failure });
+}
+
+/** Changes target in place. Call after seeding, which needs working services. */
+export async function injectFault(
+  fault: PreviewOptions['faults'][number],
+  { services, driver, content }: FaultTarget
+): Promise<void> {
+  switch (fault) {
+    case 'content':
+      services.loadContent = () => validateContent({ ...content, steps: {} });
+      break;
+    case 'database':
+      services.repositories = createSqlRepositories({
+        ...driver,
+        openConnection: () => Promise.reject(new Error('Injected fault: fault=database')),
+      });
+      break;
+    case 'write': {
+      // The first read runs the migrations, which need a writable database.
+      await services.repositories.cases.countCases();
+      const connection = await driver.openConnection();
+      await connection.execute({ sql: 'PRAGMA query_only = 1' });
+      break;
+    }
+    case 'render':
+      services.loadContent = () => {
+        throw new Error('Injected fault: fault=render');
+      };
+      break;
+    case 'camera':
+      failPhotoImports(services, 'camera_unavailable');
+      break;
+    case 'disk':
+      failPhotoImports(services, 'disk_full');
+      break;
+    case 'photo_file':
+      services.photoStorage.getPhotoUri = () => 'data:,';
+      break;
+    case 'update':
+      // An app update that changed every treatment and removed a starred guide.
+      for (const treatment of Object.values(content.treatments)) {
+        treatment.version += 1;
+      }
+      await addFavourite(services, { guideId: 'coffee.removed_variant' });
+      break;
+  }
+}

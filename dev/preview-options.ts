@@ -1,0 +1,34 @@
+const DENIALS = ['notifications', 'alarms', 'photos'] as const;
+const FAULTS = [
+  'content',
+  'database',
+  'write',
+  'render',
+  'camera',
+  'disk',
+  'photo_file',
+  'update',
+] as const;
+
+export interface PreviewOptions {
+  languageCode: string;
+  sampleCaseCount: number;
+  fontScale: number;
+  /** The case whose reminder was tapped to launch the app. */
+  tappedCaseId: string | null;
+  denials: (typeof DENIALS)[number][];
+  faults: (typeof FAULTS)[number][];
+}
+
+/** The URL parameters are listed in docs/development.md. */
+export function parsePreviewOptions(search: string): PreviewOptions {
+  const parameters = new URLSearchParams(search);
+  return {
+    languageCode: parameters.get('lang') ?? navigator.language,
+    sampleCaseCount: Number(parameters.get('sample') ?? 0),
+    fontScale: Number(parameters.get('fontScale') ?? 1),
+    tappedCaseId: parameters.get('tap'),
+    denials: DENIALS.filter(denial => parameters.getAll('deny').includes(denial)),
+    faults: FAULTS.filter(fault => parameters.getAll('fault').includes(fault)),
+  };
+}

@@ -1,0 +1,59 @@
+import { createTaskQueue } from '@/helpers/task-queue.helper';
+import { loadContent } from '@/stains/content/load-content';
+import type { Services } from '@/stains/interfaces/services.interface';
+import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { failPhotoImports, injectFault } from './faults';
+import type { PreviewOptions } from './preview-options';
+import { seedSampleData } from './sample-data';
+import { createPersistentDriver, createTemporaryDriver } from './stand-ins/browser-database';
+import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
+import { createFakeNotifications } from './stand-ins/notifications';
+
+export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
+  const { sampleCaseCount, tappedCaseId, denials, faults } = options;
+  // Sample data and faults never touch the cases and photos that were entered by hand.
+  const isTemporary = sampleCaseCount > 0 || faults.length > 0;
+  const driver = isTemporary ? createTemporaryDriver() : createPersistentDriver();
+  const notifications = createFakeNotifications({
+    grantsPermission: !denials.includes('notifications'),
+    exactAlarmsAllowed: !denials.includes('alarms'),
+  });
+
+  const services: Services = {
+    repositories: createSqlRepositories(driver),
+    writeQueue: createTaskQueue(),
+    scheduler: notifications.scheduler,
+    notificationCleaner: notifications.notificationCleaner,
+    notificationStatus: notifications.notificationStatus,
+    notificationTaps: notifications.notificationTaps,
+    photoStorage: await createBrowserPhotoStorage(isTemporary ? 'temporary-photos' : 'photos'),
+    locale: { getLocales: () => [{ languageCode: options.languageCode }] },
+    clock: { getNow: () => new Date() },
+    systemSettings: {
+      openAppSettings: async () => console.info('systemSettings.openAppSettings called'),
+      openAlarmSettings: async () => console.info('systemSettings.openAlarmSettings called'),
+    },
+    screenWakeLock: { acquire: () => {}, release: () => {} },
+    loadContent,
+    generateId: () => crypto.randomUUID(),
+  };
+
+  const contentResult = loadContent();
+  if (contentResult.status === 'invalid') {
+    throw new Error(`Bundled content is invalid:\n${contentResult.errors.join('\n')}`);
+  }
+  const { content } = contentResult;
+  if (sampleCaseCount > 0) {
+    await seedSampleData(services, content, sampleCaseCount);
+  }
+  for (const fault of faults) {
+    await injectFault(fault, { services, driver, content });
+  }
+  if (denials.includes('photos')) {
+    failPhotoImports(services, 'permission_denied');
+  }
+  if (tappedCaseId !== null) {
+    notifications.tapReminder(tappedCaseId);
+  }
+  return services;
+}
