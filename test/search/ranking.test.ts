@@ -120,6 +120,10 @@ describe('hazards', () => {
     expect(searchTitles(entries, 'motor oil and petrol')).toEqual(['Petrol', 'Motor oil']);
   });
 
+  test('ranks a hazard first when it directly precedes a garment', () => {
+    expect(searchTitles(['Mud', buildHazard('Petrol')], 'petrol jeans mud')[0]).toBe('Petrol');
+  });
+
   test('ranks a misspelled hazard above its harmless neighbour', () => {
     expect(searchTitles(['Oil', buildHazard('Linseed oil')], 'linsed oil')[0]).toBe('Linseed oil');
   });

@@ -6,9 +6,11 @@ export const ENGLISH_RULES: LanguageRules = {
   stemOverrides: {
     dressing: 'dressing',
     dyed: 'dye',
+    fizzing: 'fizzing',
     gas: 'gas',
     icing: 'icing',
     peed: 'pee',
+    removal: 'removal',
     spotting: 'spotting',
   },
   adjectiveRewrites: [
@@ -27,12 +29,12 @@ export const ENGLISH_RULES: LanguageRules = {
     been before being best but by can cant could d did didnt do does doesnt doing ever except for
     from get gets getting got had has have he help her here him his how i if im in into is isnt it
     its ive just may me might much my need never now of ok okay on only onto or our over please
-    really removal remove removed removing rid s safe she should so some somehow something still t
-    than that the their them then there these they this those tips to too under very want was way
-    we were what whats when where which while who why will with wont would you your`,
+    really remove removed removing rid s safe she should so some somehow something still t than
+    that the their them then there these they this those tips to too under very want was way we
+    were what whats when where which while who why will with wont would you your`,
   locationPrepositions: 'on onto over down off from',
   negations: 'no not without',
-  genericWords: 'stain mark spot patch smudge',
+  genericWords: 'stain mark spot patch smudge removal',
   itemWords: `
     apron babygrow backpack bag bathrobe bed bedding bedsheet bib bikini blanket blazer blouse
     boot bra button cap cardigan carpet chair chinos cloth clothes coat collar comforter costume
@@ -54,13 +56,13 @@ export const ENGLISH_RULES: LanguageRules = {
     christmas class clean cold come cup dad daughter day deep dinner dog dont door double down
     drawn drew dried drip drop dry dryer easy eat everything everywhere explode fast favorite
     favourite fell fix floor found fresh friend front girl girlfriend go gone good halloween hand
-    happen hard heavy home hot household huge husband kid kitchen kitten knock know large last
-    leak lean leave left lift like little look lunch machine made make mom more morning mum neck
-    new night no not notice nursery off office old one out part party pet plate pour product puppy
-    put quick ran restaurant rinse rub ruin sat save school set sew shift sit small smear smell
-    soak soft son spill spilt splash splatter start stop strong stubborn stuck table take through
-    time today toddler treat tried try turn two type up use wall warm wash washer wear wedding
-    week went wet wife winter wipe without wore work worn year yesterday`,
+    happen hard heavy home hot household huge husband kid kitchen kitten knock know last leak lean
+    leave left lift like little look lunch machine made make mom more morning mum neck new night
+    no not notice nursery off office old one out part party pet plate pour product puppy put quick
+    ran restaurant rinse rub ruin sat save school set sew shift sit small smear smell soak soft
+    son spill spilt splash splatter start stop strong stubborn stuck table take through time today
+    toddler treat tried try turn two type up use wall warm wash washer wear wedding week went wet
+    wife winter wipe without wore work worn year yesterday`,
   remedies: `
     acetone, alcohol, ammonia, baking soda, bicarb, bleach, club soda, cornstarch, detergent,
     dish soap, hair spray, hairspray, hand sanitizer, hydrogen peroxide, ice, iron, lemon,

@@ -33,8 +33,9 @@ function isSupersededBy(hazard: NameMatch, other: NameMatch): boolean {
 /** Returns the matches in which the query spells out a whole name of a hazard, best first. */
 export function findNamedHazards(matches: NameMatch[]): NameMatch[] {
   const wholeNames = matches.filter(isWholeName);
+  const harmlessNames = wholeNames.filter(match => !isHazardMatch(match));
   return wholeNames
     .filter(match => isHazardMatch(match) && isContiguous(match))
-    .filter(hazard => !wholeNames.some(other => isSupersededBy(hazard, other)))
+    .filter(hazard => !harmlessNames.some(other => isSupersededBy(hazard, other)))
     .sort((first, second) => scoreMatch(second) - scoreMatch(first));
 }

@@ -18,7 +18,7 @@ export interface LanguageRules {
   locationPrepositions: string;
   /** Words which say that the next word is absent. */
   negations: string;
-  /** Synonyms of "stain". They match each other. */
+  /** Words that can follow any stain, such as "mark". They match each other. */
   genericWords: string;
   /** Garments, household textiles and their parts. */
   itemWords: string;

@@ -23,6 +23,11 @@ function isSubjectWord(word: QueryWord): boolean {
   );
 }
 
+/** "ammonia" in "ammonia for blood"; "petrol" in "wine on a petrol blue dress". */
+function isRemedyOrColor(word: QueryWord): boolean {
+  return word.isRemedy || (word.isIncidental && word.isLocation);
+}
+
 function isNamingMatch(match: NameMatch): boolean {
   return getCoverage(match) >= MIN_NAMING_COVERAGE;
 }
@@ -70,14 +75,16 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
 
 /**
  * Returns each matching stain once: named hazards first, then the others by score. A hazard that
- * the query mentions only as a remedy or an incidental word is listed last.
+ * is only a remedy for another stain, or the colour of the item, is listed last.
  */
 export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): StainEntry[] {
   const candidates = selectCandidates(matches);
   const hazards = findNamedHazards(matches);
 
   const rankedMatches = [
-    ...hazards.filter(hazard => candidates.includes(hazard)),
+    ...hazards.filter(
+      hazard => candidates.includes(hazard) || !getQueryWords(hazard).every(isRemedyOrColor)
+    ),
     ...selectBestMatches(candidates, isOffTopic(queryWords) ? MIN_OFF_TOPIC_SCORE : 0),
     ...hazards,
   ];

@@ -33,8 +33,12 @@ function collectTerms(stains: StainEntry[], language: Language, lexicon: Lexicon
   const stainCountsByCause = new Map<CauseCode, number>();
 
   function getOrCreateTerm(token: string): Term {
-    const term = termsByToken.get(token) ?? { ...lexicon.analyzeToken(token), names: [] };
-    termsByToken.set(token, term);
+    let term = termsByToken.get(token);
+    if (!term) {
+      const { text, stem, role } = lexicon.analyzeToken(token);
+      term = { text, stem, role, names: [] };
+      termsByToken.set(token, term);
+    }
     return term;
   }
 
@@ -57,7 +61,12 @@ function groupTerms(terms: Term[], getKey: (term: Term) => string): Map<string, 
   const groups = new Map<string, Term[]>();
   for (const term of terms) {
     const key = getKey(term);
-    groups.set(key, (groups.get(key) ?? []).concat(term));
+    const group = groups.get(key);
+    if (group) {
+      group.push(term);
+    } else {
+      groups.set(key, [term]);
+    }
   }
   return groups;
 }
