@@ -24,6 +24,6 @@ const bundlePaths = {
 for (const [platform, bundlePath] of Object.entries(bundlePaths)) {
   buildBundle(platform, bundlePath);
   checkBundleSources(bundlePath);
-  checkBundleSize(bundlePath);
 }
 compileBytecode(bundlePaths.android);
+Object.values(bundlePaths).forEach(checkBundleSize);
