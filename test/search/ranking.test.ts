@@ -148,6 +148,10 @@ describe('hazards', () => {
     expect(searchTitles(entries, 'масло на льняной скатерти', 'ru')[0]).toBe('Масло');
   });
 
+  test('lists a hazard that is only a typo correction after the named stain', () => {
+    expect(searchTitles([buildHazard('Fuel'), 'Oil'], 'feel the oil')).toEqual(['Oil', 'Fuel']);
+  });
+
   test('lists a hazard that is asked about as a remedy after the stain', () => {
     const entries = [buildHazard('Ammonia'), 'Blood'];
 

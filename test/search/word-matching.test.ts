@@ -121,6 +121,10 @@ describe('typos', () => {
     expect(searchTitles([title], query)).toEqual([title]);
   });
 
+  test('corrects a transposition in an inflected word', () => {
+    expect(searchTitles(['Трава'], 'от тарвы', 'ru')).toEqual(['Трава']);
+  });
+
   test('corrects unstressed Russian vowels', () => {
     expect(searchTitles(['Шоколад'], 'шакалад', 'ru')).toEqual(['Шоколад']);
   });

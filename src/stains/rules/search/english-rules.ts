@@ -26,12 +26,12 @@ export const ENGLISH_RULES: LanguageRules = {
   ],
   stopWords: `
     a about after again all already also am an and any anyone anything are around as at be because
-    been before being best but by can cant could d did didnt do does doesnt doing ever except for
-    from get gets getting got had has have he help her here him his how i if im in into is isnt it
-    its ive just may me might much my need never now of ok okay on only onto or our over please
-    really remove removed removing rid s safe she should so some somehow something still t than
-    that the their them then there these they this those tips to too under very want was way we
-    were what whats when where which while who why will with wont would you your`,
+    been before being best but by can cant clean could d did didnt do does doesnt doing ever
+    except for from get gets getting got had has have he help her here him his how i if im in into
+    is isnt it its ive just may me might much my need never now of ok okay on only onto or our
+    over please really remove removed removing rid s safe she should so some somehow something
+    still t than that the their them then there these they this those tips to too under very want
+    was way we were what whats when where which while who why will with wont would you your`,
   locationPrepositions: 'on onto over down off from',
   negations: 'no not without',
   genericWords: 'stain mark spot patch smudge removal',
@@ -53,7 +53,7 @@ export const ENGLISH_RULES: LanguageRules = {
   circumstanceWords: `
     accident accidentally appear ate baby back bad based bath bathroom beach bench big birthday
     bottle bowl boy boyfriend breakfast broke broken call came car cat change child children
-    christmas class clean cold come cup dad daughter day deep dinner dog dont door double down
+    christmas class cleaned cold come cup dad daughter day deep dinner dog dont door double down
     drawn drew dried drip drop dry dryer easy eat everything everywhere explode fast favorite
     favourite fell fix floor found fresh friend front girl girlfriend go gone good halloween hand
     happen hard heavy home hot household huge husband kid kitchen kitten knock know last leak lean

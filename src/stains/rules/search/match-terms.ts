@@ -38,17 +38,19 @@ function findMistypedCompletions({ text }: Word, vocabulary: Vocabulary): Term[]
   return [];
 }
 
+function listTranspositions(text: string): string[] {
+  return Array.from(
+    { length: text.length - 1 },
+    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2)
+  );
+}
+
 /** Levenshtein distance counts a swap of adjacent letters as 2 edits, so swaps are looked up. */
-function findTranspositions({ text }: Word, vocabulary: Vocabulary): Term[] {
-  const terms: Term[] = [];
-  for (let index = 0; index < text.length - 1; index++) {
-    const swapped = text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2);
-    const term = vocabulary.termsByText.get(swapped);
-    if (term) {
-      terms.push(term);
-    }
-  }
-  return terms;
+function findTranspositions({ text, stem }: Word, vocabulary: Vocabulary): Term[] {
+  return [
+    ...listTranspositions(text).flatMap(swapped => vocabulary.termsByText.get(swapped) ?? []),
+    ...listTranspositions(stem).flatMap(swapped => vocabulary.termsByStem.get(swapped) ?? []),
+  ];
 }
 
 function findHomophones({ stem }: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {

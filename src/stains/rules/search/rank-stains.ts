@@ -23,9 +23,10 @@ function isSubjectWord(word: QueryWord): boolean {
   );
 }
 
-/** "ammonia" in "ammonia for blood"; "petrol" in "wine on a petrol blue dress". */
-function isRemedyOrColor(word: QueryWord): boolean {
-  return word.isRemedy || (word.isIncidental && word.isLocation);
+/** A remedy ("ammonia for blood"), a colour ("on a petrol blue dress") or a guess ("feel", fuel). */
+function isAmbiguousWord(word: QueryWord): boolean {
+  const isTypo = word.termMatches[0].kind === 'typo';
+  return word.isRemedy || (word.isIncidental && word.isLocation) || isTypo;
 }
 
 function isNamingMatch(match: NameMatch): boolean {
@@ -75,7 +76,7 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
 
 /**
  * Returns each matching stain once: named hazards first, then the others by score. A hazard that
- * is only a remedy for another stain, or the colour of the item, is listed last.
+ * rests on ambiguous words alone is listed last if the query names another stain.
  */
 export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): StainEntry[] {
   const candidates = selectCandidates(matches);
@@ -83,7 +84,7 @@ export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): Stain
 
   const rankedMatches = [
     ...hazards.filter(
-      hazard => candidates.includes(hazard) || !getQueryWords(hazard).every(isRemedyOrColor)
+      hazard => candidates.includes(hazard) || !getQueryWords(hazard).every(isAmbiguousWord)
     ),
     ...selectBestMatches(candidates, isOffTopic(queryWords) ? MIN_OFF_TOPIC_SCORE : 0),
     ...hazards,

@@ -1,7 +1,7 @@
 import { isGeneralStain } from '../stain.rule';
+import type { Word } from './lexicon';
 import { isContiguous, type NameMatch, type WordMatch } from './match-names';
 import type { MatchKind } from './match-terms';
-import type { Word } from './lexicon';
 import type { StainName } from './vocabulary';
 
 const KIND_WEIGHTS: Record<MatchKind, number> = {

@@ -1,0 +1,13 @@
+import type { Language } from '@/interfaces/locale.interface';
+import { createSearchIndex, searchStains } from '@/stains/rules/search.rule';
+import { content } from '../content/support/bundled-content';
+
+const indexes = {
+  en: createSearchIndex(content.stains, 'en'),
+  ru: createSearchIndex(content.stains, 'ru'),
+};
+
+/** Returns the ids of the bundled entries that query finds, best first. */
+export function searchIds(query: string, language: Language): string[] {
+  return searchStains(indexes[language], query).map(stain => stain.id);
+}
