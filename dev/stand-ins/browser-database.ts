@@ -1,4 +1,4 @@
-import { get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import type { SqlDriver } from '@/interfaces/sql.interface';
@@ -12,12 +12,15 @@ const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
 export function createPersistentDriver(): SqlDriver {
   return createSqlJsDriver({
     openDatabase: async () => new sqlJs.Database(await get<Uint8Array>(STORAGE_KEY)),
+    deleteDatabase: () => del(STORAGE_KEY),
     onWrite: database => set(STORAGE_KEY, database.export()),
   });
 }
 
 /** All connections share one database, which is lost on reload. */
 export function createTemporaryDriver(): SqlDriver {
-  const database = new sqlJs.Database();
-  return createSqlJsDriver({ openDatabase: async () => database });
+  return createSqlJsDriver({
+    openDatabase: async () => new sqlJs.Database(),
+    deleteDatabase: async () => undefined,
+  });
 }

@@ -8,9 +8,12 @@ import type {
   SqlStatement,
   SqlValue,
 } from '@/interfaces/sql.interface';
+import type { TaskQueue } from '@/interfaces/task-queue.interface';
 
 interface SqlJsDriverOptions {
   openDatabase: () => Promise<Database>;
+  /** Makes the next call of openDatabase return an empty database. */
+  deleteDatabase: () => Promise<void>;
   /** Runs after each committed write, before its promise resolves. May call database.export(). */
   onWrite?: (database: Database) => Promise<void>;
 }
@@ -21,7 +24,7 @@ const CONNECTION_PRAGMA_PATTERN = /^\s*PRAGMA (foreign_keys|secure_delete) =/i;
 
 /** Mirrors Android, which binds text unless the statement starts with INSERT, UPDATE or DELETE. */
 function convertToAndroidText(value: SqlValue): string {
-  return Number.isInteger(value) ? `${value}.0` : String(value ?? '');
+  return String(value ?? '');
 }
 
 function convertRow(values: ParamsObject): SqlRow {
@@ -64,9 +67,9 @@ function runTransaction(database: Database, statements: SqlStatement[]): SqlResu
 
 function createConnection(
   database: Database,
+  queue: TaskQueue,
   onWrite: SqlJsDriverOptions['onWrite']
 ): SqlConnection {
-  const queue = createTaskQueue();
   const connectionPragmas: string[] = [];
 
   async function reportWrite(): Promise<void> {
@@ -100,10 +103,25 @@ function createConnection(
 }
 
 /** Runs the app's SQL on sql.js, in the browser or in Node. */
-export function createSqlJsDriver({ openDatabase, onWrite }: SqlJsDriverOptions): SqlDriver {
+export function createSqlJsDriver({
+  openDatabase,
+  deleteDatabase,
+  onWrite,
+}: SqlJsDriverOptions): SqlDriver {
+  const queue = createTaskQueue();
+  let database: Database | null = null;
+
   return {
-    async openConnection() {
-      return createConnection(await openDatabase(), onWrite);
-    },
+    openConnection: () =>
+      queue.enqueue(async () => {
+        database ??= await openDatabase();
+        return createConnection(database, queue, onWrite);
+      }),
+    deleteDatabase: () =>
+      queue.enqueue(async () => {
+        database?.close();
+        database = null;
+        await deleteDatabase();
+      }),
   };
 }

@@ -13,7 +13,7 @@ export interface SqlResult {
   rowsAffected: number;
 }
 
-/** An open connection. Both methods reject with an Error. */
+/** Both methods reject when a statement fails or deleteDatabase has closed the connection. */
 export interface SqlConnection {
   /** Runs one statement outside a transaction. */
   execute(statement: SqlStatement): Promise<SqlResult>;
@@ -24,4 +24,9 @@ export interface SqlConnection {
 export interface SqlDriver {
   /** Opens the app's database file, creating it if it does not exist. */
   openConnection(): Promise<SqlConnection>;
+  /**
+   * Waits for the calls before it, closes the connection and deletes the database with its journal
+   * files. A later openConnection waits for the deletion. A missing file is not an error.
+   */
+  deleteDatabase(): Promise<void>;
 }

@@ -13,6 +13,7 @@ import type {
   PhotoSource,
   PhotoStorage,
 } from '@/interfaces/photo.interface';
+import { deleteFile, listFileNames } from './file.module';
 
 /** The iOS container path changes with an app update, so only file names are persisted. */
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
@@ -126,21 +127,4 @@ async function deletePickerCopies(): Promise<void> {
       .filter(fileName => PICKER_COPY_PATTERN.test(fileName))
       .map(fileName => deleteFile(RNFS.TemporaryDirectoryPath, fileName))
   );
-}
-
-async function listFileNames(directory: string): Promise<string[]> {
-  return (await RNFS.exists(directory)) ? RNFS.readdir(directory) : [];
-}
-
-async function deleteFile(directory: string, fileName: string): Promise<void> {
-  // unlink is recursive, so a name that resolves to a directory would delete all of its files.
-  if (['', '.', '..'].includes(fileName) || fileName.includes('/')) {
-    throw new Error(`Invalid file name: fileName="${fileName}"`);
-  }
-  const path = `${directory}/${fileName}`;
-  // unlink rejects for a missing file, and on Android it resolves after a failed deletion.
-  await RNFS.unlink(path).catch(() => undefined);
-  if (await RNFS.exists(path)) {
-    throw new Error(`File was not deleted: path=${path}`);
-  }
 }

@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import SQLite, {
   type ResultSet,
   type SQLError,
   type SQLiteDatabase,
   type Transaction,
 } from 'react-native-sqlite-storage';
+import { createTaskQueue } from '@/helpers/task-queue.helper';
 import type { SqlDriver, SqlResult, SqlStatement, SqlValue } from '@/interfaces/sql.interface';
+import { deleteFile } from './file.module';
 
 declare module 'react-native-sqlite-storage' {
   interface SQLiteDatabase {
@@ -20,19 +24,59 @@ declare module 'react-native-sqlite-storage' {
 
 const DATABASE_NAME = 'unblot.db';
 
+/** Where the library stores a database whose location is 'default'. */
+const DATABASE_DIRECTORY =
+  Platform.OS === 'ios'
+    ? `${RNFS.LibraryDirectoryPath}/LocalDatabase`
+    : `${RNFS.DocumentDirectoryPath}/../databases`;
+
+/** The database comes first: after an interruption, SQLite discards a journal that has none. */
+const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
+
 /** iOS invokes neither callback when sqlite3_open_v2 fails. */
 const OPEN_TIMEOUT_MS = 10_000;
 
 /** Uses the callback API, because in promise mode openDatabase resolves even when it fails. */
 export function createSqlDriver(): SqlDriver {
+  // The library refuses to close a database while a statement runs.
+  const queue = createTaskQueue();
+  let openedDatabase: SQLiteDatabase | null = null;
+
+  function enqueueWhileOpen<Result>(
+    database: SQLiteDatabase,
+    task: () => Promise<Result>
+  ): Promise<Result> {
+    return queue.enqueue(async () => {
+      // The library would hold the statement until the next open and run it on the new database.
+      if (database !== openedDatabase) {
+        throw new Error(`Connection is closed: name=${DATABASE_NAME}`);
+      }
+      return task();
+    });
+  }
+
   return {
-    async openConnection() {
-      const database = await openDatabase();
-      return {
-        execute: statement => executeStatement(database, statement),
-        executeTransaction: statements => executeTransaction(database, statements),
-      };
-    },
+    openConnection: () =>
+      queue.enqueue(async () => {
+        openedDatabase ??= await openDatabase();
+        const database = openedDatabase;
+        return {
+          execute: statement =>
+            enqueueWhileOpen(database, () => executeStatement(database, statement)),
+          executeTransaction: statements =>
+            enqueueWhileOpen(database, () => executeTransaction(database, statements)),
+        };
+      }),
+    deleteDatabase: () =>
+      queue.enqueue(async () => {
+        const database = openedDatabase;
+        // The library treats the database as closed even when closing fails.
+        openedDatabase = null;
+        if (database !== null) {
+          await closeDatabase(database);
+        }
+        await deleteDatabaseFiles();
+      }),
   };
 }
 
@@ -55,6 +99,23 @@ function openDatabase(): Promise<SQLiteDatabase> {
       }
     );
   });
+}
+
+function closeDatabase(database: SQLiteDatabase): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // The library does not pass the native error on.
+    database.close(resolve, () => reject(new Error(`Closing failed: name=${DATABASE_NAME}`)));
+  });
+}
+
+/**
+ * Replaces the library's deleteDatabase, which fails for a missing file. On iOS it also ignores a
+ * failed deletion and leaves the -wal file, which holds the latest notes.
+ */
+async function deleteDatabaseFiles(): Promise<void> {
+  for (const suffix of DATABASE_FILE_SUFFIXES) {
+    await deleteFile(DATABASE_DIRECTORY, DATABASE_NAME + suffix);
+  }
 }
 
 function executeStatement(

@@ -105,6 +105,12 @@ export function createInMemoryRepositories(): Repositories {
   const timers = new Map<string, Timer>();
   const favourites = new Map<string, Favourite>();
 
+  async function deleteAllRows(): Promise<void> {
+    cases.clear();
+    timers.clear();
+    favourites.clear();
+  }
+
   return {
     cases: createCaseRepository(cases, timers),
     timers: {
@@ -129,12 +135,9 @@ export function createInMemoryRepositories(): Repositories {
       },
     },
     maintenance: {
-      async deleteAllRows() {
-        cases.clear();
-        timers.clear();
-        favourites.clear();
-      },
+      deleteAllRows,
       compactDatabase: async () => undefined,
+      deleteDatabase: deleteAllRows,
     },
   };
 }

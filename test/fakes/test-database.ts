@@ -15,8 +15,15 @@ export function createTestDriver(
   database: Database,
   intercept: (statement: SqlStatement) => SqlStatement = statement => statement
 ): SqlDriver {
-  const driver = createSqlJsDriver({ openDatabase: async () => database });
+  let currentDatabase = database;
+  const driver = createSqlJsDriver({
+    openDatabase: async () => currentDatabase,
+    async deleteDatabase() {
+      currentDatabase = await createTestDatabase();
+    },
+  });
   return {
+    ...driver,
     async openConnection() {
       const connection = await driver.openConnection();
       return {

@@ -55,10 +55,13 @@ export async function createFaultyDevice(): Promise<FaultyDevice> {
   }
 
   function createProcessState(): Pick<Services, 'repositories' | 'writeQueue'> {
-    const { openConnection } = createTestDriver(database, statement =>
+    const { openConnection, deleteDatabase } = createTestDriver(database, statement =>
       registerCall() ? FAILING_STATEMENT : statement
     );
-    const driver: SqlDriver = { openConnection: injectFault(openConnection) };
+    const driver: SqlDriver = {
+      openConnection: injectFault(openConnection),
+      deleteDatabase: injectFault(deleteDatabase),
+    };
     return { repositories: createSqlRepositories(driver), writeQueue: createTaskQueue() };
   }
 

@@ -27,18 +27,16 @@ describe('openConnection', () => {
     nativeModule.open.mockImplementation(() => undefined);
     jest.useFakeTimers();
 
-    const connection = driver.openConnection();
-    jest.runOnlyPendingTimers();
+    const opening = Promise.all([driver.openConnection(), jest.runAllTimersAsync()]);
 
-    await expect(connection).rejects.toThrow('timed out');
+    await expect(opening).rejects.toThrow('timed out');
   });
 
   test('gives a working connection on a retry after a timeout', async () => {
     const { driver, nativeModule } = await loadSqlDriver('ios');
     nativeModule.open.mockImplementationOnce(() => undefined);
     jest.useFakeTimers();
-    driver.openConnection().catch(() => undefined);
-    jest.runOnlyPendingTimers();
+    await Promise.allSettled([driver.openConnection(), jest.runAllTimersAsync()]);
     jest.useRealTimers();
 
     const connection = await driver.openConnection();

@@ -23,6 +23,29 @@ describe.each(IMPLEMENTATIONS)('MaintenanceRepository on %s', (_name, createRepo
     expect(await repositories.timers.listRunningTimers()).toEqual([]);
   });
 
+  test('deleteDatabase leaves an empty database', async () => {
+    await repositories.maintenance.deleteDatabase();
+
+    expect(await readStoredData(repositories)).toEqual(EMPTY_DATA);
+  });
+
+  test('a write after deleteDatabase is stored', async () => {
+    await repositories.maintenance.deleteDatabase();
+
+    await repositories.cases.insertCase(buildCase());
+
+    expect(await readStoredData(repositories)).toEqual({ ...EMPTY_DATA, cases: [buildCase()] });
+  });
+
+  test('a read during deleteDatabase returns the new database', async () => {
+    const [, favourites] = await Promise.all([
+      repositories.maintenance.deleteDatabase(),
+      repositories.favourites.listFavourites(),
+    ]);
+
+    expect(favourites).toEqual([]);
+  });
+
   test('compactDatabase keeps every row', async () => {
     await repositories.maintenance.compactDatabase();
 

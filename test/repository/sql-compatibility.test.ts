@@ -55,6 +55,7 @@ function buildMethodCalls({
     deleteCases: () => cases.deleteCases([CASE_ID]),
     deleteAllRows: () => maintenance.deleteAllRows(),
     compactDatabase: () => maintenance.compactDatabase(),
+    deleteDatabase: () => maintenance.deleteDatabase(),
   };
 }
 

@@ -7,6 +7,7 @@ async function openExportingConnection() {
   const exportedFiles: Uint8Array[] = [];
   const driver = createSqlJsDriver({
     openDatabase: createTestDatabase,
+    deleteDatabase: async () => undefined,
     async onWrite(database) {
       exportedFiles.push(database.export());
     },
@@ -22,7 +23,7 @@ test('binds the parameters of a SELECT as text, like Android', async () => {
     parameters: [20, null],
   });
 
-  expect(rows).toEqual([{ a: '20.0', b: '' }]);
+  expect(rows).toEqual([{ a: '20', b: '' }]);
 });
 
 test('calls onWrite once for each write and each transaction', async () => {

@@ -1,5 +1,5 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import { deletePhotosExcept } from './shared/photo-deletion';
+import { deleteExternalData } from './shared/external-data-deletion';
 import { settleTasks } from './shared/settle-tasks';
 
 /**
@@ -10,11 +10,6 @@ export function deleteAllData(services: Services): Promise<void> {
   const { maintenance } = services.repositories;
   return services.writeQueue.enqueue(async () => {
     await maintenance.deleteAllRows();
-    await settleTasks([
-      services.notificationCleaner.cancelAll(),
-      deletePhotosExcept(services, []),
-      services.photoStorage.deletePickerCopies(),
-      maintenance.compactDatabase(),
-    ]);
+    await settleTasks([deleteExternalData(services), maintenance.compactDatabase()]);
   });
 }

@@ -60,6 +60,8 @@ export interface MaintenanceRepository {
   deleteAllRows(): Promise<void>;
   /** Rewrites the database file without its free pages and empties the write-ahead log. */
   compactDatabase(): Promise<void>;
+  /** Deletes the database file without reading it. The next call opens a new, empty database. */
+  deleteDatabase(): Promise<void>;
 }
 
 /**

@@ -15,7 +15,7 @@ import { tryTruncateLog } from './write-ahead-log';
 
 const CLOSED_CONDITION = "state IN ('completed', 'stopped')";
 
-/** Android binds every parameter of a SELECT as text, so that 20 arrives as '20.0'. */
+/** Android binds every parameter of a SELECT as text, so that 20 arrives as '20'. */
 const INTEGER_PLACEHOLDER = 'CAST(? AS INTEGER)';
 
 /** iOS can bind an empty string as NULL. */

@@ -3,6 +3,8 @@ import { migrateDatabase } from './migrate-database';
 import { MIGRATIONS } from './migrations';
 import { tryTruncateLog } from './write-ahead-log';
 
+export type LazyConnection = SqlConnection & Pick<SqlDriver, 'deleteDatabase'>;
+
 /** Shares one call of load among all callers. After a rejection, the next caller loads again. */
 function memoizeUntilRejected<Value>(load: () => Promise<Value>): () => Promise<Value> {
   let result: Promise<Value> | null = null;
@@ -15,12 +17,11 @@ function memoizeUntilRejected<Value>(load: () => Promise<Value>): () => Promise<
   };
 }
 
-/** Returns a connection that opens and migrates the database before its first statement. */
-export function createLazyConnection(driver: SqlDriver): SqlConnection {
+function createConnectionLoader(driver: SqlDriver): () => Promise<SqlConnection> {
   // Memoized separately, so that retrying a failed migration does not open a second connection.
   const getOpenConnection = memoizeUntilRejected(() => driver.openConnection());
 
-  const getMigratedConnection = memoizeUntilRejected(async () => {
+  return memoizeUntilRejected(async () => {
     const connection = await getOpenConnection();
     await connection.execute({ sql: 'PRAGMA secure_delete = ON' });
     await migrateDatabase(connection, MIGRATIONS);
@@ -29,6 +30,11 @@ export function createLazyConnection(driver: SqlDriver): SqlConnection {
     await tryTruncateLog(connection);
     return connection;
   });
+}
+
+/** Returns a connection that opens and migrates the database before its first statement. */
+export function createLazyConnection(driver: SqlDriver): LazyConnection {
+  let getMigratedConnection = createConnectionLoader(driver);
 
   return {
     async execute(statement) {
@@ -38,6 +44,11 @@ export function createLazyConnection(driver: SqlDriver): SqlConnection {
     async executeTransaction(statements) {
       const connection = await getMigratedConnection();
       return connection.executeTransaction(statements);
+    },
+    deleteDatabase() {
+      // Replaced first, so that a statement issued during the deletion runs on the new database.
+      getMigratedConnection = createConnectionLoader(driver);
+      return driver.deleteDatabase();
     },
   };
 }

@@ -1,8 +1,8 @@
-import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { MaintenanceRepository } from '@/stains/interfaces/repository.interface';
+import type { LazyConnection } from './lazy-connection';
 import { truncateLog } from './write-ahead-log';
 
-export function createMaintenanceRepository(connection: SqlConnection): MaintenanceRepository {
+export function createMaintenanceRepository(connection: LazyConnection): MaintenanceRepository {
   return {
     async deleteAllRows() {
       await connection.executeTransaction([
@@ -16,5 +16,7 @@ export function createMaintenanceRepository(connection: SqlConnection): Maintena
       await connection.execute({ sql: 'VACUUM' });
       await truncateLog(connection);
     },
+
+    deleteDatabase: () => connection.deleteDatabase(),
   };
 }

@@ -3,6 +3,7 @@ import { posix as path } from 'node:path';
 /** The native module RNFSManager, over an in-memory set of paths. */
 export class FileSystemDouble {
   readonly RNFSDocumentDirectoryPath = '/app/documents';
+  readonly RNFSLibraryDirectoryPath = '/app/library';
   readonly RNFSTemporaryDirectoryPath = '/app/tmp';
 
   freeBytes = 1_000_000_000;
@@ -25,7 +26,7 @@ export class FileSystemDouble {
   }
 
   async exists(filePath: string) {
-    return this.paths.has(filePath);
+    return this.paths.has(path.normalize(filePath));
   }
 
   async mkdir(directory: string, options: { NSURLIsExcludedFromBackupKey?: boolean }) {
@@ -44,12 +45,12 @@ export class FileSystemDouble {
   async unlink(filePath: string) {
     this.assertExists(filePath);
     if (!this.deletionFails) {
-      this.paths.delete(filePath);
+      this.paths.delete(path.normalize(filePath));
     }
   }
 
   assertExists(filePath: string): void {
-    if (!this.paths.has(filePath)) {
+    if (!this.paths.has(path.normalize(filePath))) {
       throw new Error(`File does not exist: path=${filePath}`);
     }
   }

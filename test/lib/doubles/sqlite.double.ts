@@ -1,6 +1,7 @@
-import initSqlJs, { type Database, type ParamsObject } from 'sql.js';
+import initSqlJs, { type Database, type ParamsObject, type SqlJsStatic } from 'sql.js';
 import type { SqlValue } from '@/interfaces/sql.interface';
 import type * as SqlModule from '@/lib/sql.module';
+import { FileSystemDouble } from './file-system.double';
 import { type PlatformName, startNativeRuntime } from './native-runtime';
 
 interface NativeStatement {
@@ -12,17 +13,41 @@ type NativeCallback = (result: unknown) => void;
 
 const IOS_GENERIC_ERROR_CODE = 5;
 
+export const DATABASE_DIRECTORIES: Record<PlatformName, string> = {
+  android: '/app/databases',
+  ios: '/app/library/LocalDatabase',
+};
+
+const JOURNAL_SUFFIXES: Record<PlatformName, string[]> = {
+  android: ['-journal'],
+  ios: ['-wal', '-shm'],
+};
+
 /** Loads the SQL adapter over an empty database. */
 export async function loadSqlDriver(platform: PlatformName) {
   const sqlJs = await initSqlJs();
-  const nativeModule = createNativeModule(platform, new sqlJs.Database());
-  startNativeRuntime(platform, { SQLite: nativeModule });
+  const fileSystem = new FileSystemDouble();
+  const nativeModule = createNativeModule(platform, sqlJs, fileSystem);
+  startNativeRuntime(platform, { RNFSManager: fileSystem, SQLite: nativeModule });
   const { createSqlDriver } = jest.requireActual<typeof SqlModule>('@/lib/sql.module');
-  return { driver: createSqlDriver(), nativeModule };
+  return { driver: createSqlDriver(), fileSystem, nativeModule };
 }
 
-function createNativeModule(platform: PlatformName, database: Database) {
+function createNativeModule(
+  platform: PlatformName,
+  sqlJs: SqlJsStatic,
+  { paths }: FileSystemDouble
+) {
   const executeOnPlatform = platform === 'android' ? executeOnAndroid : executeOnIos;
+  let database: Database;
+
+  function createMissingDatabase(name: string): void {
+    const filePath = `${DATABASE_DIRECTORIES[platform]}/${name}`;
+    if (!paths.has(filePath)) {
+      database = new sqlJs.Database();
+      ['', ...JOURNAL_SUFFIXES[platform]].forEach(suffix => paths.add(filePath + suffix));
+    }
+  }
 
   function executeStatement(statement: NativeStatement) {
     try {
@@ -34,8 +59,14 @@ function createNativeModule(platform: PlatformName, database: Database) {
   }
 
   return {
-    open: jest.fn((_options: object, onSuccess: NativeCallback, _onError: NativeCallback) => {
-      setImmediate(onSuccess, 'Database opened');
+    open: jest.fn(
+      (options: { name: string }, onSuccess: NativeCallback, _onError: NativeCallback) => {
+        createMissingDatabase(options.name);
+        setImmediate(onSuccess, 'Database opened');
+      }
+    ),
+    close: jest.fn((_options: object, onSuccess: NativeCallback, _onError: NativeCallback) => {
+      setImmediate(onSuccess, 'DB closed');
     }),
     // A batch continues after a failed statement on both platforms.
     backgroundExecuteSqlBatch(batch: { executes: NativeStatement[] }, onSuccess: NativeCallback) {
