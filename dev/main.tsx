@@ -23,6 +23,8 @@ applyFontScale(options.fontScale);
 // A phone has its fonts before the first frame; a browser would request each on first use.
 await Promise.all([...document.fonts].map(font => font.load()));
 
+// benchmark/measures/screens.ts times the first render from this mark.
+performance.mark('render-start');
 createRoot(document.getElementById('root')!).render(
   <SafeAreaInsetsContext value={insets}>
     <App services={services} />

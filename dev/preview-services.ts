@@ -2,6 +2,7 @@ import { createTaskQueue } from '@/helpers/task-queue.helper';
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { getBundledContent } from './bundled-content';
 import { failPhotoImports, injectFault } from './faults';
 import type { PreviewOptions } from './preview-options';
 import { seedSampleData } from './sample-data';
@@ -38,11 +39,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     generateId: () => crypto.randomUUID(),
   };
 
-  const contentResult = loadContent();
-  if (contentResult.status === 'invalid') {
-    throw new Error(`Bundled content is invalid:\n${contentResult.errors.join('\n')}`);
-  }
-  const { content } = contentResult;
+  const content = getBundledContent();
   if (sampleCaseCount > 0) {
     await seedSampleData(services, content, sampleCaseCount);
   }

@@ -13,8 +13,8 @@ import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { getPreviewAnswers } from '@/stains/rules/preview.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 
 interface SampleCase {
@@ -94,18 +94,6 @@ function buildOlderCase(content: Content, index: number): SampleCase {
   };
 }
 
-function buildFreshAnswers(stainId: string, material: MaterialCode): TriageAnswers {
-  return {
-    stainId,
-    material,
-    dryCleanOnly: false,
-    delicate: false,
-    fresh: true,
-    treatedWith: null,
-    heatExposed: false,
-  };
-}
-
 function backdateServices(services: Services, ageMinutes: number): Services {
   const time = new Date(services.clock.getNow().getTime() - ageMinutes * 60 * 1000);
   return { ...services, clock: { getNow: () => time } };
@@ -151,7 +139,7 @@ async function seedCase(
 ): Promise<void> {
   await createCase(services, content, {
     id: caseId,
-    answers: buildFreshAnswers(stainId, material),
+    answers: getPreviewAnswers(stainId, material),
     humanExposure: false,
     previousCaseId: null,
   });
@@ -174,7 +162,7 @@ async function seedCase(
 
 async function seedFavourites(services: Services, content: Content): Promise<void> {
   for (const [index, { stainId, material }] of FAVOURITES.entries()) {
-    const result = evaluateTriage(content, buildFreshAnswers(stainId, material));
+    const result = evaluateTriage(content, getPreviewAnswers(stainId, material));
     if (result.kind === 'stop') {
       throw new Error(`Sample favourite has no guide: stainId=${stainId}, material=${material}`);
     }

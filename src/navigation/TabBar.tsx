@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { BottomInset } from '@/components/layout/BottomInset';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 
@@ -15,6 +16,7 @@ const TABS = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const openTriage = useOpenTriage();
 
   function renderTab(routeName: keyof typeof TABS) {
@@ -44,10 +46,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View className="border-t border-border bg-surface">
-      <View role="tablist" className="flex-row">
+      <View role="tablist" className="flex-row px-1">
         {renderTab('Home')}
         {renderTab('Library')}
-        <View className="w-[16%]" />
+        <View className={isCompact ? 'w-10' : 'w-16'} />
         {renderTab('History')}
         {renderTab('Favourites')}
       </View>

@@ -3,6 +3,7 @@ import typeScale from '@/constants/type-scale.json';
 
 const SIZE_CLASSES: Record<keyof typeof typeScale, string> = {
   display: 'text-display',
+  timer: 'text-timer',
   title: 'text-title',
   lead: 'text-lead',
   toolbar: 'text-toolbar',

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../common/AppText';
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   titleSize?: 'toolbar' | 'title';
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -15,6 +16,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   titleSize = 'toolbar',
   leading,
   trailing,
@@ -31,6 +33,11 @@ export function ScreenHeader({
           {title !== undefined && (
             <AppText role="heading" size={titleSize} weight="bold" color="on-header">
               {title}
+            </AppText>
+          )}
+          {subtitle !== undefined && (
+            <AppText size="label" color="on-header-muted">
+              {subtitle}
             </AppText>
           )}
         </View>

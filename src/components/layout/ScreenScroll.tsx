@@ -12,6 +12,7 @@ export function ScreenScroll({ ref, hero, children }: ScreenScrollProps) {
   return (
     <ScrollView
       ref={ref}
+      focusable
       keyboardShouldPersistTaps="handled"
       className="flex-1"
       contentContainerClassName="grow"

@@ -43,7 +43,11 @@ export function BottomSheet({
               </AppText>
               <IconButton variant="plain" icon="close" label={closeLabel} onPress={onClose} />
             </View>
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 px-4 py-2">
+            <ScrollView
+              focusable
+              alwaysBounceVertical={false}
+              contentContainerClassName="gap-3 px-4 py-2"
+            >
               {children}
             </ScrollView>
             <View className="gap-2 px-4 pt-2">

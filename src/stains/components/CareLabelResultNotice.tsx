@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
+import { joinPhrases } from '@/helpers/text.helper';
 import type { CareLabelResult } from '@/stains/interfaces/care-label.interface';
-import { getFabricLabels, joinPhrases } from './labels';
+import { getFabricLabels } from './labels';
 
 export function CareLabelResultNotice({ result }: { result: CareLabelResult }) {
   const { t } = useTranslation();

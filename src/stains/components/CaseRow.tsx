@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { formatDate } from '@/helpers/date.helper';
+import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import type { CaseSummary } from '@/stains/interfaces/case.interface';
 import { CaseStatusPill } from './CaseStatusPill';
-import { joinLabels, lowercaseFirst } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 interface CaseRowProps {

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Panel } from '@/components/common/Panel';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { joinPhrases } from '@/helpers/text.helper';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { getAgeLabel, getFabricLabels, getTreatedLabel, joinPhrases } from './labels';
+import { getAgeLabel, getFabricLabels, getTreatedLabel } from './labels';
 
 interface CleanerSummaryProps {
   stainTitle: string;
@@ -14,6 +16,7 @@ interface CleanerSummaryProps {
 
 export function CleanerSummary({ stainTitle, answers, usedAgents }: CleanerSummaryProps) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const products: string[] = usedAgents.map(agent => t(`agents.${agent}`));
   if (answers.treatedWith !== null) {
     products.unshift(getTreatedLabel(t, answers.treatedWith));
@@ -33,11 +36,15 @@ export function CleanerSummary({ stainTitle, answers, usedAgents }: CleanerSumma
         {t('summary.title')}
       </AppText>
       {rows.map(({ label, values }) => (
-        <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-4">
+        <View key={label} accessible className={isCompact ? '' : 'flex-row gap-4'}>
           <AppText size="secondary" color="muted">
             {label}
           </AppText>
-          <AppText size="secondary" weight="semibold" className="max-w-full">
+          <AppText
+            size="secondary"
+            weight="semibold"
+            className={isCompact ? '' : 'flex-1 text-right'}
+          >
             {joinPhrases(values)}
           </AppText>
         </View>

@@ -5,7 +5,6 @@ import { AppText } from '@/components/common/AppText';
 import { Overline } from '@/components/common/Overline';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -14,9 +13,8 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { AvoidPanel } from './AvoidPanel';
-import { BackButton } from './BackButton';
+import { CaseHeader } from './CaseHeader';
 import { ExposureQuestion } from './ExposureQuestion';
-import { formatCaseTitle } from './labels';
 import { SafetyReminders } from './SafetyReminders';
 import { FabricSwatch } from './swatch/FabricSwatch';
 import { WarningNotices } from './WarningNotices';
@@ -39,7 +37,7 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
   const result = evaluateTriage(content, { ...answers, stainId: stain.id });
 
   const hero = (
-    <View className="gap-2 pt-1">
+    <View className="gap-2 pt-2">
       {!isCompact && (
         <View className="mb-2 -rotate-6 self-center">
           <FabricSwatch edge="pinked" size={132} material={material} blot={stain.blot} />
@@ -54,11 +52,7 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
 
   return (
     <>
-      <ScreenHeader
-        aboveHero
-        leading={<BackButton />}
-        title={formatCaseTitle(t, stain.titles[language], material)}
-      />
+      <CaseHeader aboveHero stainTitles={stain.titles} material={material} />
       <ScreenScroll hero={hero}>
         {notice}
         {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { StepMarker } from '@/components/common/StepMarker';
+import { bindNumbersToUnits } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { formatDuration } from './labels';
@@ -62,7 +63,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
       </Pressable>
       {isExpanded && (
         <View className="gap-2 pb-3">
-          <AppText>{step.text[language]}</AppText>
+          <AppText>{bindNumbersToUnits(step.text[language])}</AppText>
           <StepWarnings step={step} />
           {step.stopConditions.map(condition => (
             <Notice

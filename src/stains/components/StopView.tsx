@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconDisc } from '@/components/common/IconDisc';
+import { IconTile } from '@/components/common/IconTile';
 import { Overline } from '@/components/common/Overline';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interface';
@@ -21,11 +22,10 @@ import {
   type StopAction,
 } from '@/stains/rules/stop-advice.rule';
 import { AvoidPanel } from './AvoidPanel';
-import { BackButton } from './BackButton';
+import { CaseHeader } from './CaseHeader';
 import { CleanerSummary } from './CleanerSummary';
 import { ExposureNotice } from './ExposureNotice';
 import { ExposureQuestion } from './ExposureQuestion';
-import { formatCaseTitle } from './labels';
 import { getStopTitle } from './stop-labels';
 
 interface StopViewProps {
@@ -60,23 +60,19 @@ export function StopView({
 
   return (
     <>
-      <ScreenHeader
-        leading={<BackButton variant="close" />}
-        title={formatCaseTitle(t, stain.titles[language], answers.material)}
-      />
+      <CaseHeader backVariant="close" stainTitles={stain.titles} material={answers.material} />
       <ScreenScroll key={reason}>
         {isChemical && <ExposureNotice />}
-        <View className="items-center gap-3 py-1">
-          {!isChemical && !isCompact && <IconDisc icon="hand-left" tone="danger" />}
-          <AppText
-            role="heading"
-            size={isCompact ? 'section' : 'title'}
-            weight="bold"
-            className="text-center"
-          >
-            {title}
-          </AppText>
-        </View>
+        {isChemical || isCompact ? (
+          <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={title} />
+        ) : (
+          <View className="items-center gap-3 py-1">
+            <IconDisc icon="hand-left" tone="danger" />
+            <AppText role="heading" size="title" weight="bold" className="text-center">
+              {title}
+            </AppText>
+          </View>
+        )}
         <View className="gap-2 rounded-card border border-header-control bg-header p-4">
           <Overline color="lime" text={t('firstAction.overline')} />
           <AppText size="lead" weight="bold" color="on-header">

@@ -1,26 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { MaterialCode, TreatedCode } from '@/stains/interfaces/codes.interface';
+import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { estimateMinutes } from '@/stains/rules/guide-steps.rule';
-
-export function joinLabels(labels: string[]): string {
-  // The no-break space keeps a wrapped line from starting with the separator.
-  return labels.join('\u00A0· ');
-}
-
-export function lowercaseFirst(text: string): string {
-  return text.charAt(0).toLowerCase() + text.slice(1);
-}
-
-/** Joins capitalised phrases into one sentence: "White cloth, dish soap". */
-export function joinPhrases(phrases: string[]): string {
-  return phrases.map((phrase, index) => (index === 0 ? phrase : lowercaseFirst(phrase))).join(', ');
-}
-
-export function formatCaseTitle(t: TFunction, stainTitle: string, material: MaterialCode): string {
-  return joinLabels([stainTitle, lowercaseFirst(t(`materials.${material}`))]);
-}
 
 export function formatDuration(t: TFunction, minutes: number): string {
   return minutes % 60 === 0

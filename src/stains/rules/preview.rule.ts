@@ -1,3 +1,4 @@
+import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
@@ -6,8 +7,11 @@ import { EMPTY_DRAFT, getDraftAnswers } from './triage-draft.rule';
 import { getAnswersForGuide } from './triage.rule';
 
 /** The answers for which the Library previews a guide until the user chooses others. */
-export function getPreviewAnswers(stainId: string): TriageAnswers {
-  return getDraftAnswers({ ...EMPTY_DRAFT, stainId, material: 'cotton' });
+export function getPreviewAnswers(
+  stainId: string,
+  material: MaterialCode = 'cotton'
+): TriageAnswers {
+  return getDraftAnswers({ ...EMPTY_DRAFT, stainId, material });
 }
 
 /** Returns a starred guide with answers that select it, or null if no answers select it any more. */

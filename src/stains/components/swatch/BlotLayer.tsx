@@ -7,10 +7,11 @@ function drawDroplets(droplets: [x: number, y: number, radius: number][]): strin
     .join('');
 }
 
-const SHAPES: Record<BlotShape, { bodyPath: string; dropletsPath: string }> = {
+const SHAPES: Record<BlotShape, { bodyPath: string; corePath?: string; dropletsPath: string }> = {
   spill: {
+    corePath: 'M38 44Q42 36 50 40Q58 38 61 46Q67 54 59 57Q52 64 45 60Q34 56 38 44Z',
     bodyPath:
-      'M33 30C41 23 52 29 60 33C68 37 78 46 75 56C72 66 60 66 51 70C42 74 31 73 28 64C26 58 29 53 28 47C27 40 28 34 33 30Z',
+      'M73 45Q80 50 76 57Q72 64 65 66Q58 68 52 72Q46 76 39 74Q32 72 31 64Q30 56 27 49Q24 42 27 34Q30 26 39 28Q48 30 54 29Q60 28 63 34Q66 40 73 45Z',
     dropletsPath: drawDroplets([
       [77, 26, 4],
       [84, 37, 1.8],
@@ -18,6 +19,7 @@ const SHAPES: Record<BlotShape, { bodyPath: string; dropletsPath: string }> = {
     ]),
   },
   smear: {
+    corePath: 'M31 60Q36 51 48 46Q62 38 63 42Q60 50 50 55Q34 69 31 60Z',
     bodyPath:
       'M22 60C22 50 34 45 43 39C53 32 66 26 74 30C80 33 74 39 76 43C79 49 70 53 63 57C53 62 46 72 35 72C28 72 22 67 22 60Z',
     dropletsPath: drawDroplets([
@@ -26,8 +28,9 @@ const SHAPES: Record<BlotShape, { bodyPath: string; dropletsPath: string }> = {
     ]),
   },
   splatter: {
+    corePath: 'M41 47Q42 39 50 42Q60 42 60 51Q61 60 52 58Q40 60 41 47Z',
     bodyPath:
-      'M47 27C53 25 53 37 58 38C63 39 70 32 73 37C76 42 66 47 67 52C68 57 76 61 72 66C68 71 61 63 56 66C52 68 51 77 45 75C39 73 43 65 38 62C34 59 25 62 25 55C25 49 34 50 35 45C36 41 29 35 34 32C38 30 42 36 44 34C45 32 44 28 47 27Z',
+      'M72 53Q78 58 74 62Q70 66 64 64Q58 62 56 71Q54 80 49 78Q44 76 42 70Q40 64 36 63Q32 62 32 58Q32 54 26 50Q20 46 24 42Q28 38 34 39Q40 40 41 33Q42 26 46 24Q50 22 53 29Q56 36 61 35Q66 34 67 38Q68 42 67 45Q66 48 72 53Z',
     dropletsPath: drawDroplets([
       [79, 23, 3.5],
       [19, 38, 2.4],
@@ -59,7 +62,7 @@ export interface BlotLayerProps {
 
 /** A faint halo, the body and a darker core, for a 100 × 100 viewBox. */
 export function BlotLayer({ blot, blotOpacity = 0.72, blotScale = 1 }: BlotLayerProps) {
-  const { bodyPath, dropletsPath } = SHAPES[blot.shape];
+  const { bodyPath, corePath, dropletsPath } = SHAPES[blot.shape];
   return (
     <G fill={blot.color} fillOpacity={blotOpacity} transform={scaleAroundCenter(blotScale)}>
       <Path
@@ -69,7 +72,7 @@ export function BlotLayer({ blot, blotOpacity = 0.72, blotScale = 1 }: BlotLayer
         strokeWidth={6}
         strokeLinejoin="round"
       />
-      {blot.shape !== 'stroke' && <Path d={bodyPath} transform={scaleAroundCenter(0.58)} />}
+      {corePath && <Path d={corePath} />}
       <Path d={dropletsPath} />
     </G>
   );

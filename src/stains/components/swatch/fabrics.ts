@@ -43,9 +43,9 @@ interface Fabric {
 export const FABRICS: Record<MaterialCode, Fabric> = {
   cotton: {
     color: '#F3EFE7',
-    threadColor: '#E6DFD1',
-    threadWidth: 0.9,
-    weavePath: drawRows(4) + drawColumns(4),
+    threadColor: '#E7E0D2',
+    threadWidth: 1.2,
+    weavePath: drawRows(6.25) + drawColumns(6.25),
   },
   linen: {
     color: '#E9DDC1',
@@ -77,7 +77,7 @@ export const FABRICS: Record<MaterialCode, Fabric> = {
     threadWidth: 7,
     weavePath: repeatPath(33, y => `M0 ${y + 7}C30 ${y - 22} 65 ${y + 22} 100 ${y - 7}`),
   },
-  denim: { color: '#6488B6', threadColor: '#82A1C9', threadWidth: 1.2, weavePath: drawTwill(5) },
+  denim: { color: '#6488B6', threadColor: '#82A1C9', threadWidth: 2, weavePath: drawTwill(10) },
   blend: {
     color: '#E4E2E9',
     threadColor: '#C9C5D5',

@@ -1,19 +1,16 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useScrollControl } from '@/components/hooks/useScrollControl';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { useLanguage } from '@/i18n/useLanguage';
 import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
-import { BackButton } from '@/stains/components/BackButton';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
+import { CaseHeader } from '@/stains/components/CaseHeader';
 import { ExposureQuestion } from '@/stains/components/ExposureQuestion';
 import { FavouriteButton } from '@/stains/components/FavouriteButton';
-import { formatCaseTitle } from '@/stains/components/labels';
 import { PastSteps } from '@/stains/components/PastSteps';
 import { StepRow } from '@/stains/components/StepRow';
 import { WarningNotices } from '@/stains/components/WarningNotices';
@@ -44,8 +41,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
   const { t } = useTranslation();
   const language = useLanguage();
   const scrollMargin = SCROLL_MARGINS[useCompactLayout() ? 'compact' : 'regular'];
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, scrollToOffset } = useScrollControl();
   const { currentStepIndex, usesAlternative } = stainCase;
   const step = findCurrentStep(stainCase);
   const stepCount = guide.steps.length;
@@ -57,15 +53,14 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
 
   function scrollToStep(event: LayoutChangeEvent) {
     // The first step stays below the warnings and supplies, so that those are seen.
-    const y = currentStepIndex === 0 ? 0 : event.nativeEvent.layout.y - scrollMargin;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    scrollToOffset(currentStepIndex === 0 ? 0 : event.nativeEvent.layout.y - scrollMargin);
   }
 
   return (
     <>
-      <ScreenHeader
-        leading={<BackButton />}
-        title={formatCaseTitle(t, stainCase.stainTitles[language], stainCase.material)}
+      <CaseHeader
+        stainTitles={stainCase.stainTitles}
+        material={stainCase.material}
         trailing={!usesAlternative && <FavouriteButton guideId={guide.id} />}
       >
         <SegmentedProgress
@@ -73,7 +68,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
           segmentCount={stepCount}
           currentIndex={currentStepIndex}
         />
-      </ScreenHeader>
+      </CaseHeader>
       <ScreenScroll ref={scrollRef}>
         {usesAlternative && <AlternativeNotice />}
         <WarningNotices warnings={stainCase.warnings} />
@@ -102,7 +97,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
               )
           )}
         </View>
-        <CareLabelHint guide={guide} material={stainCase.material} />
+        {!usesAlternative && <CareLabelHint guide={guide} material={stainCase.material} />}
         <View>
           <ExposureQuestion onConfirm={() => onStop('human_exposure')} />
           <CancelGuideButton onConfirm={() => onStop('user_stop')} />

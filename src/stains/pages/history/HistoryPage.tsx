@@ -15,7 +15,10 @@ import { QueryFallback } from '@/stains/components/QueryFallback';
 import { SwatchMessage } from '@/stains/components/SwatchMessage';
 import { useCaseHistory } from '@/stains/hooks/cases/useCaseHistory';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
-import { CASE_STATES, type CaseState, type CaseSummary } from '@/stains/interfaces/case.interface';
+import type { CaseState, CaseSummary } from '@/stains/interfaces/case.interface';
+
+/** Display order: the cases that need attention come first. */
+const STATE_FILTERS: CaseState[] = ['in_progress', 'paused', 'triage', 'completed', 'stopped'];
 
 export function HistoryPage() {
   const { t } = useTranslation();
@@ -77,7 +80,7 @@ export function HistoryPage() {
       {showsFilters && (
         <FilterBar
           label={t('history.stateFilter')}
-          options={CASE_STATES}
+          options={STATE_FILTERS}
           getOptionLabel={state => (state === null ? t('common.all') : t(`states.${state}`))}
           value={stateFilter}
           onChange={setStateFilter}

@@ -26,7 +26,8 @@ export function LibraryPage() {
   const search = useStainSearch();
   const { data: favourites } = useFavourites();
   const [filter, setFilter] = useState(NO_FILTER);
-  const openEntry = useOpenEntry(filter.material ?? undefined);
+  const material = filter.material ?? undefined;
+  const openEntry = useOpenEntry(material);
 
   const stainsByTitle = useMemo(() => {
     const collator = new Intl.Collator(language);
@@ -63,7 +64,12 @@ export function LibraryPage() {
         data={filterStains(content, search.results ?? stainsByTitle, filter)}
         keyExtractor={stain => stain.id}
         renderItem={({ item }) => (
-          <StainRow stain={item} starred={starredStainIds.has(item.id)} onPress={openEntry} />
+          <StainRow
+            stain={item}
+            material={material}
+            starred={starredStainIds.has(item.id)}
+            onPress={openEntry}
+          />
         )}
         ListEmptyComponent={emptyMessage}
       />

@@ -4,13 +4,11 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
-import { BackButton } from '@/stains/components/BackButton';
+import { CaseHeader } from '@/stains/components/CaseHeader';
 import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { HomeButton } from '@/stains/components/HomeButton';
-import { formatCaseTitle } from '@/stains/components/labels';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useCase } from '@/stains/hooks/cases/useCase';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
@@ -37,10 +35,11 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
 
   return (
     <>
-      <ScreenHeader
+      <CaseHeader
         aboveHero
-        leading={<BackButton variant="close" />}
-        title={formatCaseTitle(t, stainTitle, stainCase.material)}
+        backVariant="close"
+        stainTitles={stainCase.stainTitles}
+        material={stainCase.material}
       />
       <ScreenScroll
         hero={

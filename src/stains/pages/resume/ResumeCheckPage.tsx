@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ActionFooter } from '@/components/layout/ActionFooter';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
-import { useLanguage } from '@/i18n/useLanguage';
-import { BackButton } from '@/stains/components/BackButton';
-import { formatCaseTitle } from '@/stains/components/labels';
+import { CaseHeader } from '@/stains/components/CaseHeader';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
-import { SwatchPair } from '@/stains/components/swatch/SwatchPair';
+import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useConfirmAnswers } from '@/stains/hooks/cases/useConfirmAnswers';
 import { useRestartGuide } from '@/stains/hooks/cases/useRestartGuide';
 import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
@@ -26,7 +23,6 @@ interface ResumeCheckPageProps {
 
 export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const openTriage = useOpenTriage();
   const restartMutation = useRestartGuide();
   const startMutation = useStartGuide();
@@ -43,13 +39,17 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
 
   return (
     <>
-      <ScreenHeader
-        leading={<BackButton />}
-        title={formatCaseTitle(t, stainCase.stainTitles[language], stainCase.material)}
-      />
+      <CaseHeader stainTitles={stainCase.stainTitles} material={stainCase.material} />
       <ScreenScroll>
         <IllustratedMessage
-          illustration={<SwatchPair frontMaterial={stainCase.material} blot={stain.blot} />}
+          illustration={
+            <FabricSwatch
+              edge="pinked"
+              size={124}
+              material={stainCase.material}
+              blot={stain.blot}
+            />
+          }
           title={t(`resume.titles.${check}`)}
           text={t(`resume.texts.${check}`)}
         />

@@ -83,7 +83,13 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
                 className="grow"
                 onPress={() => setStepIndex(stepIndex - 1)}
               />
-              {step !== 'result' && (
+              {step === 'result' ? (
+                <ActionButton
+                  label={t('clues.useGeneralGuide')}
+                  className="shrink grow"
+                  onPress={() => selectStain('unknown_stain')}
+                />
+              ) : (
                 <ActionButton
                   variant="outline"
                   label={t('clues.skip')}

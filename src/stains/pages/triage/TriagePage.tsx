@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, type View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
+import { useScrollControl } from '@/components/hooks/useScrollControl';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -25,8 +26,8 @@ export function TriagePage() {
   const resolution = resolveDraft(useContent(), draft);
   const { submitDraft, submitExposure } = useSubmitDraft();
   const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const sectionOffsets = useRef<Partial<Record<TriageQuestion, number>>>({});
+  const { scrollRef, scrollToOffset } = useScrollControl();
+  const missingSectionRef = useRef<View>(null);
   const missingQuestion = resolution.status === 'incomplete' ? resolution.missingQuestion : null;
 
   function handleSubmit() {
@@ -36,16 +37,14 @@ export function TriagePage() {
       return;
     }
     setReportedQuestion(missingQuestion);
-    scrollRef.current?.scrollTo({ y: sectionOffsets.current[missingQuestion] });
+    missingSectionRef.current?.measure((_x, y) => scrollToOffset(y));
   }
 
   function getSectionProps(question: TriageQuestion) {
     const isReported = question === missingQuestion && question === reportedQuestion;
     return {
       error: isReported ? t(`triage.missing.${question}`) : null,
-      onOffsetChange: (offset: number) => {
-        sectionOffsets.current[question] = offset;
-      },
+      ref: question === missingQuestion ? missingSectionRef : null,
     };
   }
 

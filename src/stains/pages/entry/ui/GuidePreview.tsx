@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
-import { joinLabels } from '@/stains/components/labels';
 import { StepRow } from '@/stains/components/StepRow';
 import { getStopTitle } from '@/stains/components/stop-labels';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
-import type { Supply } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageResult } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findStopExplanation } from '@/stains/rules/stop-advice.rule';
+import { SupplyList } from './SupplyList';
 
 interface GuidePreviewProps {
   stain: StainEntry;
@@ -41,23 +38,11 @@ export function GuidePreview({ stain, material, result }: GuidePreviewProps) {
   }
 
   const { guide, warnings } = result;
-  const optionalSupplies = guide.supplies.filter(supply => supply.optional);
-  const formatSupplies = (supplies: Supply[]) =>
-    joinLabels(supplies.map(supply => supply[language]));
 
   return (
     <>
-      <View className="gap-1">
-        <SectionHeading title={t('entry.supplies')} />
-        <AppText size="secondary">
-          {formatSupplies(guide.supplies.filter(supply => !supply.optional))}
-        </AppText>
-        {optionalSupplies.length > 0 && (
-          <AppText size="secondary" color="muted">
-            {t('entry.optionalSupplies', { supplies: formatSupplies(optionalSupplies) })}
-          </AppText>
-        )}
-      </View>
+      <SectionHeading title={t('entry.supplies')} />
+      <SupplyList supplies={guide.supplies} />
       <SectionHeading title={t('entry.steps')} />
       <Notice tone="info" icon="information-circle-outline" text={t('entry.previewHint')} />
       <WarningNotices warnings={warnings} />

@@ -3,14 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { SwipeToRemoveRow } from '@/components/ui/SwipeToRemoveRow';
+import { joinLabels, joinPhrases, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import {
-  getAgeLabel,
-  getExtraConditionLabels,
-  joinLabels,
-  joinPhrases,
-  lowercaseFirst,
-} from '@/stains/components/labels';
+import { getAgeLabel, getExtraConditionLabels } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import { useContent } from '@/stains/providers/ContentProvider';

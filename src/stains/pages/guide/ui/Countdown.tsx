@@ -41,7 +41,7 @@ export function Countdown({ timer, durationSeconds }: CountdownProps) {
         ) : (
           <>
             <AppText
-              size={remainingSeconds >= SECONDS_PER_HOUR ? 'toolbar' : 'display'}
+              size={remainingSeconds >= SECONDS_PER_HOUR ? 'toolbar' : 'timer'}
               weight="bold"
               style={styles.digits}
             >
@@ -57,4 +57,6 @@ export function Countdown({ timer, durationSeconds }: CountdownProps) {
   );
 }
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'], letterSpacing: -1 } });
+const styles = StyleSheet.create({
+  digits: { fontVariant: ['tabular-nums'], letterSpacing: -1.5 },
+});

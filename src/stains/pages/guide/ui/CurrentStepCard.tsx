@@ -4,7 +4,9 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { StepMarker } from '@/components/common/StepMarker';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { SlideIn } from '@/components/ui/SlideIn';
+import { bindNumbersToUnits } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { StepWarnings } from '@/stains/components/StepWarnings';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
@@ -31,6 +33,7 @@ export function CurrentStepCard({
   onFirstLayout,
 }: CurrentStepCardProps) {
   const language = useLanguage();
+  const isCompact = useCompactLayout();
   const hasLayout = useRef(false);
 
   function handleLayout(event: LayoutChangeEvent) {
@@ -48,7 +51,9 @@ export function CurrentStepCard({
             leading={<StepMarker stepNumber={index + 1} status="current" />}
             title={step.title[language]}
           />
-          <AppText size="section">{step.text[language]}</AppText>
+          <AppText size={isCompact ? 'body' : 'section'}>
+            {bindNumbersToUnits(step.text[language])}
+          </AppText>
           <StepWarnings step={step} />
           {step.timerSeconds !== null && (
             <StepTimer

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
@@ -13,6 +14,12 @@ import { getTimerStatus } from '@/stains/rules/timer.rule';
 import { Countdown } from './Countdown';
 import { ReminderSwitch } from './ReminderSwitch';
 
+const TOGGLE_BUTTONS = {
+  idle: { icon: 'play', labelKey: 'timer.start' },
+  running: { icon: 'pause', labelKey: 'timer.pause' },
+  paused: { icon: 'play', labelKey: 'timer.resume' },
+} as const;
+
 interface StepTimerProps {
   target: TimerTarget;
   durationSeconds: number;
@@ -21,41 +28,36 @@ interface StepTimerProps {
 
 export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const startMutation = useStartTimer();
   const pauseMutation = usePauseTimer();
   const resetMutation = useResetTimer();
   const status = useClockValue(now => getTimerStatus(timer, durationSeconds, now));
+  const toggleMutation = status === 'running' ? pauseMutation : startMutation;
   useAnnouncement(status === 'ready' ? t('timer.finished') : null);
 
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-center gap-3">
         <Countdown timer={timer} durationSeconds={durationSeconds} />
-        <View className="min-w-[156px] max-w-full grow gap-2">
-          {status === 'running' && (
+        <View className={isCompact ? 'w-full flex-row flex-wrap gap-2' : 'flex-1 gap-2'}>
+          {status !== 'ready' && (
             <ActionButton
               variant="tonal"
               size="small"
-              icon="pause"
-              label={t('timer.pause')}
-              onPress={() => pauseMutation.mutate(target)}
-            />
-          )}
-          {(status === 'idle' || status === 'paused') && (
-            <ActionButton
-              variant="tonal"
-              size="small"
-              icon="play"
-              label={t(status === 'idle' ? 'timer.start' : 'timer.resume')}
-              onPress={() => startMutation.mutate(target)}
+              icon={isCompact ? undefined : TOGGLE_BUTTONS[status].icon}
+              label={t(TOGGLE_BUTTONS[status].labelKey)}
+              className="grow"
+              onPress={() => toggleMutation.mutate(target)}
             />
           )}
           <ActionButton
             variant="outline"
             size="small"
-            icon="refresh"
+            icon={isCompact ? undefined : 'refresh'}
             label={t('timer.reset')}
             disabled={status === 'idle'}
+            className="grow"
             onPress={() => resetMutation.mutate(target)}
           />
         </View>

@@ -6,7 +6,9 @@ import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { Icon } from '@/components/common/Icon';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { toggleItem } from '@/helpers/array.helper';
+import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Supply } from '@/stains/interfaces/guide.interface';
 
@@ -14,6 +16,7 @@ import type { Supply } from '@/stains/interfaces/guide.interface';
 export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCompact = useCompactLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const requiredSupplies = supplies.filter(supply => !supply.optional);
@@ -50,6 +53,11 @@ export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
       </Pressable>
+      {!isExpanded && !isCompact && requiredSupplies.length > 0 && (
+        <AppText size="secondary" color="muted" className="-mt-1 pb-3">
+          {joinLabels(requiredSupplies.map(supply => supply[language]))}
+        </AppText>
+      )}
       {isExpanded && (
         <View className="pb-2">
           {requiredSupplies.map(renderSupply)}

@@ -20,9 +20,11 @@ export function HomeHero() {
           <AppText size="title" weight="bold" color="on-header">
             {t('home.title')}
           </AppText>
-          <AppText size="secondary" color="on-header-muted">
-            {t('home.subtitle')}
-          </AppText>
+          {!isCompact && (
+            <AppText size="secondary" color="on-header-muted">
+              {t('home.subtitle')}
+            </AppText>
+          )}
         </View>
         {!isCompact && (
           <View className="mr-1 mt-2">

@@ -4,6 +4,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { InfoRow } from '@/components/common/InfoRow';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextButton } from '@/components/common/TextButton';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { CaseRow } from '@/stains/components/CaseRow';
 import { QueryFallback } from '@/stains/components/QueryFallback';
 import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
@@ -13,6 +14,7 @@ import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 export function LatestCases() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const isCompact = useCompactLayout();
   const formatDay = useDayFormatter();
   const { data: summaries, isError } = useLatestCases();
 
@@ -20,7 +22,8 @@ export function LatestCases() {
     return <QueryFallback isError={isError} />;
   }
   if (summaries.length === 0) {
-    return (
+    // The compact layout needs the space to show the safety line without scrolling.
+    return isCompact ? null : (
       <View className="mt-1 rounded-card border border-dashed border-outline p-3">
         <InfoRow
           leading={<IconTile icon="sparkles-outline" color="muted" />}

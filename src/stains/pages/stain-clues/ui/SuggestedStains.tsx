@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
 import { StainRow } from '@/stains/components/StainRow';
 import type { StainClues } from '@/stains/interfaces/stain-clues.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -18,17 +16,11 @@ export function SuggestedStains({ clues, onSelect }: SuggestedStainsProps) {
   return (
     <>
       <AppText size="secondary" color="muted">
-        {t('clues.resultHint')}
+        {t(stains.length > 0 ? 'clues.resultHint' : 'clues.noSuggestions')}
       </AppText>
       {stains.map(stain => (
         <StainRow key={stain.id} stain={stain} onPress={() => onSelect(stain.id)} />
       ))}
-      <ListRow
-        leading={<IconTile icon="shield-checkmark-outline" />}
-        title={t('clues.cautiousTitle')}
-        subtitle={t('clues.cautiousText')}
-        onPress={() => onSelect('unknown_stain')}
-      />
     </>
   );
 }

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import {
-  formatCaseTitle,
-  getAgeLabel,
-  joinLabels,
-  lowercaseFirst,
-} from '@/stains/components/labels';
+import { getAgeLabel } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -21,15 +17,20 @@ export function DraftSummary({ draft }: { draft: TriageDraft }) {
     return null;
   }
   const { titles, blot } = getStain(content, draft.stainId);
-  const title =
-    draft.material === null
-      ? titles[language]
-      : formatCaseTitle(t, titles[language], draft.material);
+  const fabricLabels: string[] = draft.material === null ? [] : [t(`materials.${draft.material}`)];
+  // The defaults are named, because the form can be submitted without scrolling to them.
+  const conditionLabels = [
+    getAgeLabel(t, draft.fresh),
+    t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated'),
+  ];
   return (
     <View className="flex-row items-center gap-2">
       <FabricSwatch size={30} material={draft.material ?? 'unknown'} blot={blot} />
-      <AppText size="secondary" color="muted" className="flex-1">
-        {joinLabels([title, lowercaseFirst(getAgeLabel(t, draft.fresh))])}
+      <AppText size="label" color="muted" className="flex-1">
+        {joinLabels([
+          titles[language],
+          ...fabricLabels.concat(conditionLabels).map(lowercaseFirst),
+        ])}
       </AppText>
     </View>
   );

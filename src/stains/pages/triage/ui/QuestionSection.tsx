@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { ErrorNotice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
@@ -9,7 +9,7 @@ interface QuestionSectionProps {
   title: string;
   isAnswered?: boolean;
   error: string | null;
-  onOffsetChange: (offset: number) => void;
+  ref: Ref<View>;
   children: ReactNode;
 }
 
@@ -18,11 +18,11 @@ export function QuestionSection({
   title,
   isAnswered = false,
   error,
-  onOffsetChange,
+  ref,
   children,
 }: QuestionSectionProps) {
   return (
-    <View className="gap-3 pt-2" onLayout={event => onOffsetChange(event.nativeEvent.layout.y)}>
+    <View className="gap-3 pt-2" ref={ref} collapsable={false}>
       <SectionHeading
         leading={<StepMarker stepNumber={stepNumber} status={isAnswered ? 'done' : 'current'} />}
         title={title}
