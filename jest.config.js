@@ -1,5 +1,5 @@
 const LOGIC_TEST_PATTERN =
-  '<rootDir>/test/(actions|content|faults|helpers|native|repository|rules|search)/';
+  '<rootDir>/test/(actions|content|faults|helpers|i18n|native|repository|rules|search)/';
 
 module.exports = {
   testTimeout: 60000,

@@ -1,0 +1,128 @@
+import { onlineManager } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+import { findSubmittedCase, launchOnCase, launchOnGuide } from '../support/app-cases';
+import {
+  advanceUntilButton,
+  fillTriage,
+  finishGuide,
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  typeText,
+  waitUntilIdle,
+} from '../support/app-driver';
+
+describe('check 5: heat-exposed guide filtering', () => {
+  async function startHeatExposedGuide() {
+    const services = await launchApp();
+    await fillTriage('Grease', 'Polyester');
+    await pressControl('switch', 'Dryer, iron or hot water used');
+    await pressButton('Show first action');
+    await pressButton('Start full guide');
+    return services;
+  }
+
+  test('shows the heat warning', async () => {
+    await startHeatExposedGuide();
+
+    expect(screen.getByText('Do not dry with heat until the stain is gone.')).toBeVisible();
+  });
+
+  test('has no step that mentions hot water or a dryer', async () => {
+    const stainCase = await findSubmittedCase(await startHeatExposedGuide());
+
+    expect(JSON.stringify(stainCase!.guide!.steps)).not.toMatch(/\b(hot|dryer|tumble)\b/i);
+  });
+});
+
+describe('check 6: failed spot test', () => {
+  async function failSpotTest() {
+    await advanceUntilButton('Failed');
+    await pressButton('Failed');
+  }
+
+  test('opens the safe alternative', async () => {
+    await launchOnGuide({ material: 'unknown' });
+
+    await failSpotTest();
+
+    expect(screen.getByText('Switched to a gentler method')).toBeVisible();
+  });
+
+  test('shows Stop when the guide has no alternative', async () => {
+    await launchOnGuide({ material: 'unknown' });
+    await failSpotTest();
+
+    await failSpotTest();
+
+    expect(screen.getByText('The fabric failed the spot test')).toBeVisible();
+  });
+});
+
+test('check 7: a 300 s timer has 240 s left after the app was closed for 60 s', async () => {
+  const services = await launchOnGuide({ material: 'unknown' });
+  await advanceUntilButton('Start timer');
+  await pressButton('Start timer');
+
+  screen.unmount();
+  services.fakes.clock.advanceSeconds(60);
+  await launchOnCase(services);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('4:00of 5:00');
+});
+
+describe('check 8: reminder with permission denied', () => {
+  async function turnOnDeniedReminder() {
+    const services = await launchOnGuide({ material: 'unknown' });
+    services.fakes.notifications.setGrantsPermission(false);
+    await advanceUntilButton('Start timer');
+    await pressButton('Start timer');
+    await pressControl('switch', 'Remind me');
+    return services;
+  }
+
+  test('leaves the switch off', async () => {
+    await turnOnDeniedReminder();
+
+    expect(getControl('switch', 'Remind me')).not.toBeChecked();
+  });
+
+  test('shows a note', async () => {
+    await turnOnDeniedReminder();
+
+    expect(screen.getByText(/Notifications are off for Unblot/)).toBeVisible();
+  });
+
+  test('keeps counting down', async () => {
+    const services = await turnOnDeniedReminder();
+
+    services.fakes.clock.advanceSeconds(10);
+    await waitUntilIdle();
+
+    expect(screen.getByText('4:50')).toBeVisible();
+  });
+});
+
+describe('check 9: offline use', () => {
+  beforeEach(() => onlineManager.setOnline(false));
+  afterEach(() => onlineManager.setOnline(true));
+
+  test('searches for coffee and completes its guide', async () => {
+    const services = await launchApp();
+
+    await typeText('Search stains', 'coffee');
+    await pressButton(/Espresso/);
+    await pressButton('Start case from this');
+    await pressControl('radio', 'Cotton');
+    await pressButton('Show first action');
+    await pressButton('Start full guide');
+    await finishGuide('Removed');
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      stainId: 'coffee',
+      state: 'completed',
+      outcome: 'removed',
+    });
+  });
+});

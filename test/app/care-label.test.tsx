@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+
+async function openCareLabel() {
+  await launchApp();
+  await pressButton('New stain');
+  await pressControl('radio', 'Drink');
+  await pressButton('Help me read the care label');
+}
+
+async function applyFibres(...fibreNames: RegExp[]) {
+  for (const name of fibreNames) {
+    await pressControl('checkbox', name);
+  }
+  await pressButton('Use these answers');
+}
+
+test('selects the fabric of a single ticked fibre', async () => {
+  await openCareLabel();
+
+  await applyFibres(/^Polyamide/);
+
+  expect(getControl('radio', 'Nylon')).toBeChecked();
+});
+
+test('says in Triage which fibre decided the result', async () => {
+  await openCareLabel();
+
+  await applyFibres(/^Cotton/, /^Viscose/);
+
+  expect(screen.getByText(/^Viscose.*strong removers can harm it/)).toBeVisible();
+});
+
+test.each([
+  ['checkbox', 'Suede'],
+  ['radio', 'Do not wash'],
+  ['radio', 'S: solvent only'],
+] as const)('leads to Stop for the %s "%s"', async (role, name) => {
+  await openCareLabel();
+
+  await pressControl(role, name);
+  await pressButton('Use these answers');
+  await pressButton('Show first action');
+
+  expect(screen.getByText('This one is for a dry cleaner')).toBeVisible();
+});
+
+test('offers no acetone guide for nail polish on a fabric with elastane', async () => {
+  await launchApp();
+  await pressButton('New stain');
+  await typeText('Search stains', 'nail polish');
+  fireEvent.press(screen.getByText('Nail polish'));
+  await pressButton('Help me read the care label');
+
+  await applyFibres(/^Cotton/, /^Elastane/);
+  await pressButton('Show first action');
+
+  expect(screen.getByText('No safe home method')).toBeVisible();
+});

@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addFavourite } from '@/stains/actions/add-favourite.action';
+import { launchOnGuide } from '../support/app-cases';
+import { launchApp, pressButton, pressControl, waitUntilIdle } from '../support/app-driver';
+import { createTestServices } from '../support/test-services';
+
+async function launchOnStarredGuide() {
+  await launchOnGuide({ material: 'wool', fresh: false });
+  await pressButton('Add to favourites');
+  await pressButton('Back');
+  await pressControl('tab', 'Favourites');
+}
+
+async function performRowAction(rowTitle: string, actionName: string) {
+  fireEvent(screen.getByText(rowTitle), 'accessibilityAction', { nativeEvent: { actionName } });
+  await waitUntilIdle();
+}
+
+test('names the fabric and condition of the starred guide', async () => {
+  await launchOnStarredGuide();
+
+  expect(screen.getByText('Wool · old')).toBeVisible();
+});
+
+test('previews the starred guide, not the default one', async () => {
+  await launchOnStarredGuide();
+
+  await performRowAction('Coffee', 'activate');
+
+  expect(screen.getByText('Shown for wool')).toBeVisible();
+});
+
+test('removes a favourite through its screen-reader action', async () => {
+  await launchOnStarredGuide();
+
+  await performRowAction('Coffee', 'remove');
+
+  expect(screen.getByText(/^No favourites yet/)).toBeVisible();
+});
+
+test('restores a removed favourite on Undo', async () => {
+  await launchOnStarredGuide();
+  await performRowAction('Coffee', 'remove');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Coffee')).toBeVisible();
+});
+
+test('lets the user remove a favourite whose guide is gone', async () => {
+  const services = createTestServices();
+  await addFavourite(services, { guideId: 'coffee.removed_variant' });
+  await launchApp(services);
+  await pressControl('tab', 'Favourites');
+
+  await performRowAction('No longer available', 'remove');
+
+  expect(await services.repositories.favourites.listFavourites()).toEqual([]);
+});

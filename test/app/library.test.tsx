@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+
+describe('the Library', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pressControl('tab', 'Library');
+  });
+
+  test('finds an entry by an alias', async () => {
+    await typeText('Search stains', 'Merlot 🍷');
+
+    expect(screen.getByText('Red wine')).toBeVisible();
+  });
+
+  test('lists the entries of the chosen cause', async () => {
+    await pressControl('radio', 'Wax');
+
+    expect(screen.getByText('Candle wax')).toBeVisible();
+  });
+
+  test('offers the general guides when nothing matches', async () => {
+    await typeText('Search stains', '12345');
+
+    expect(getControl('button', /Drink stain/)).toBeVisible();
+  });
+
+  test('offers to clear a filter that hides the matches', async () => {
+    await pressControl('radio', 'Wax');
+    await typeText('Search stains', 'merlot');
+
+    await pressButton('Clear filters');
+
+    expect(screen.getByText('Red wine')).toBeVisible();
+  });
+
+  test('refuses a 1 MB query', async () => {
+    await typeText('Search stains', 'coffee '.repeat(150_000));
+
+    expect(screen.getByText(/^That is too long to search/)).toBeVisible();
+  });
+
+  test('previews an entry for the fabric of the filter', async () => {
+    await pressButton('Any fabric');
+    await pressControl('radio', 'Wool');
+    await typeText('Search stains', 'merlot');
+
+    await pressButton(/Red wine/);
+
+    expect(screen.getByText('Shown for wool')).toBeVisible();
+  });
+});
+
+describe('a common stain on Home', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pressButton('Coffee');
+  });
+
+  test('shows its first action after one tap', () => {
+    expect(screen.getByText(/^Blot .* Do not rub\.$/)).toBeVisible();
+  });
+
+  test('pre-fills Triage with the stain', async () => {
+    await pressButton('Start case from this');
+
+    expect(getControl('radio', 'Coffee')).toBeChecked();
+  });
+
+  test('does not pre-fill the fabric that was previewed by default', async () => {
+    await pressButton('Start case from this');
+
+    expect(getControl('radio', 'Cotton')).not.toBeChecked();
+  });
+
+  test('pre-fills a fabric that the user chose', async () => {
+    await pressButton(/Shown for cotton/);
+    await pressControl('radio', 'Denim');
+
+    await pressButton('Start case from this');
+
+    expect(getControl('radio', 'Denim')).toBeChecked();
+  });
+});

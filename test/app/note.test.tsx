@@ -1,0 +1,119 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { findStoredCase, launchOnCaseDetail } from '../support/app-cases';
+import {
+  advanceTimers,
+  choosePhotoSource,
+  getControl,
+  pressButton,
+  setAppState,
+  typeText,
+} from '../support/app-driver';
+
+const NOTE = 'Left cuff ☕ "blue"; DROP TABLE cases';
+
+/** Unlike typeText, does not wait for the autosave. */
+function typeNote(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Note'), text);
+}
+
+test('saves after a pause in typing', async () => {
+  const services = await launchOnCaseDetail();
+
+  await typeText('Note', NOTE);
+
+  expect(await findStoredCase(services)).toMatchObject({ note: NOTE });
+});
+
+test('saves when the page is closed at once', async () => {
+  const services = await launchOnCaseDetail();
+
+  typeNote(NOTE);
+  fireEvent.press(getControl('button', 'Back'));
+  await advanceTimers(0);
+
+  expect(await findStoredCase(services)).toMatchObject({ note: NOTE });
+});
+
+test('closes the page once the note is saved', async () => {
+  await launchOnCaseDetail();
+
+  typeNote(NOTE);
+  await pressButton('Back');
+
+  expect(screen.getByText('Spilled something?')).toBeVisible();
+});
+
+test('saves when the app goes to the background', async () => {
+  const services = await launchOnCaseDetail();
+
+  typeNote(NOTE);
+  await setAppState('background');
+
+  expect(await findStoredCase(services)).toMatchObject({ note: NOTE });
+});
+
+test('saves before the photo picker opens', async () => {
+  const services = await launchOnCaseDetail();
+  let noteAtPickerLaunch: string | undefined;
+  jest.spyOn(services.photoStorage, 'importPhoto').mockImplementation(async () => {
+    noteAtPickerLaunch = (await findStoredCase(services))?.note;
+    return { status: 'cancelled' };
+  });
+  await pressButton('Add a photo');
+
+  typeNote(NOTE);
+  await choosePhotoSource('Take a photo');
+
+  expect(noteAtPickerLaunch).toBe(NOTE);
+});
+
+test('counts an emoji as one character', async () => {
+  await launchOnCaseDetail();
+
+  await typeText('Note', '🍷🍷');
+
+  expect(screen.getByText('2 / 1,000')).toBeVisible();
+});
+
+describe('a 1 MB paste', () => {
+  const PASTED_TEXT = 'x'.repeat(1_000_000);
+
+  beforeEach(async () => {
+    await launchOnCaseDetail();
+    await typeText('Note', PASTED_TEXT);
+  });
+
+  test('is refused with the excess length', () => {
+    expect(screen.getByText(/^The note is 999,000 characters too long/)).toBeVisible();
+  });
+
+  test('is not truncated', () => {
+    expect(screen.getByLabelText('Note').props.value).toHaveLength(PASTED_TEXT.length);
+  });
+
+  test('is not discarded without a question', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('Your note is not saved')).toBeVisible();
+  });
+
+  test('can be discarded to leave the page', async () => {
+    await pressButton('Back');
+
+    await pressButton('Discard changes');
+
+    expect(screen.getByText('Spilled something?')).toBeVisible();
+  });
+});
+
+test('keeps the text for a retry when the write fails', async () => {
+  const services = await launchOnCaseDetail();
+  jest
+    .spyOn(services.repositories.cases, 'updateNote')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await typeText('Note', NOTE);
+
+  await pressButton('Save note');
+
+  expect(await findStoredCase(services)).toMatchObject({ note: NOTE });
+});

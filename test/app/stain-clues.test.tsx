@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { findSubmittedCase } from '../support/app-cases';
+import { launchApp, pressButton, pressControl } from '../support/app-driver';
+
+async function openStainClues() {
+  const services = await launchApp();
+  await pressButton('New stain');
+  await pressButton(/I don’t know what it is/);
+  return services;
+}
+
+async function describeYellowCollar() {
+  await pressButton('None of these');
+  await pressControl('radio', 'Yellow');
+  await pressButton('Not sure');
+  await pressControl('radio', 'On the collar or underarms');
+}
+
+test.each([
+  [/holes/, 'unknown_chemical'],
+  [/fumes/, 'unknown_chemical'],
+  [/burned or stung/, 'human_exposure'],
+])('stops on the sign %s with the reason %s', async (signName, stopReason) => {
+  const services = await openStainClues();
+
+  await pressButton(signName);
+
+  expect(await findSubmittedCase(services)).toMatchObject({
+    cause: 'unknown_chemical',
+    stopReason,
+  });
+});
+
+test.each([
+  [/Perspiration/, 'sweat'],
+  [/Use the cautious guide/, 'unknown_stain'],
+])('continues Triage after %s with stainId=%s', async (buttonName, stainId) => {
+  const services = await openStainClues();
+  await describeYellowCollar();
+
+  await pressButton(buttonName);
+  await pressControl('radio', 'Cotton');
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject({ stainId });
+});
+
+test('calls its suggestions guesses', async () => {
+  await openStainClues();
+
+  await describeYellowCollar();
+
+  expect(screen.getByText(/^These are only guesses/)).toBeVisible();
+});

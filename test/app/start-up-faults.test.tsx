@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { createServicesWithCase, createServicesWithGuide } from '../support/app-cases';
+import { launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import { createTestServices } from '../support/test-services';
+
+describe('invalid content', () => {
+  beforeEach(async () => {
+    const services = await createServicesWithGuide();
+    services.loadContent = () => ({ status: 'invalid', errors: ['steps is empty'] });
+    await launchApp(services);
+  });
+
+  test('shows the error screen', () => {
+    expect(screen.getByText('The stain guides could not be loaded')).toBeVisible();
+  });
+
+  test('leaves the steps of a case readable', async () => {
+    await pressButton('History');
+    await pressButton(/Coffee/);
+
+    expect(screen.getByText('Rinse from the back')).toBeVisible();
+  });
+
+  test('offers no Resume', async () => {
+    await pressButton('History');
+    await pressButton(/Coffee/);
+
+    expect(screen.queryByRole('button', { name: 'Resume guide' })).toBeNull();
+  });
+});
+
+describe('a database that does not open', () => {
+  async function launchWithFailingRead() {
+    const services = await createServicesWithCase();
+    const failingRead = jest
+      .spyOn(services.repositories.cases, 'listCaseSummaries')
+      .mockRejectedValue(new Error('SQLITE_CANTOPEN'));
+    await launchApp(services);
+    return failingRead;
+  }
+
+  test('shows the error on Home', async () => {
+    await launchWithFailingRead();
+
+    expect(screen.getByText('Your saved data could not be opened')).toBeVisible();
+  });
+
+  test('leaves the Library working', async () => {
+    await launchWithFailingRead();
+
+    await pressControl('tab', 'Library');
+    await typeText('Search stains', 'merlot');
+
+    expect(screen.getByText('Red wine')).toBeVisible();
+  });
+
+  test('shows the cases after a successful retry', async () => {
+    const failingRead = await launchWithFailingRead();
+    failingRead.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Not started')).toBeVisible();
+  });
+
+  test('starts empty after a confirmed reset', async () => {
+    const failingRead = await launchWithFailingRead();
+    failingRead.mockRestore();
+
+    await pressButton('Erase and start over');
+    await pressButton('Delete everything');
+
+    expect(screen.getByText('Nothing spilled so far')).toBeVisible();
+  });
+});
+
+describe('a render error', () => {
+  // React logs each error that a boundary catches.
+  let errorLog: jest.SpyInstance;
+  beforeEach(() => {
+    errorLog = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => errorLog.mockRestore());
+
+  async function launchWithRenderError() {
+    const services = createTestServices();
+    const failingLoad = jest.spyOn(services, 'loadContent').mockImplementation(() => {
+      throw new Error('Render failed');
+    });
+    await launchApp(services);
+    return failingLoad;
+  }
+
+  test('shows the error screen', async () => {
+    await launchWithRenderError();
+
+    expect(screen.getByText('Something went wrong')).toBeVisible();
+  });
+
+  test('recovers to Home', async () => {
+    const failingLoad = await launchWithRenderError();
+    failingLoad.mockRestore();
+
+    await pressButton('Back to Home');
+
+    expect(screen.getByText('Spilled something?')).toBeVisible();
+  });
+});

@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { launchOnGuide } from '../support/app-cases';
+import {
+  advanceUntilButton,
+  pressButton,
+  pressControl,
+  waitUntilIdle,
+} from '../support/app-driver';
+
+/** The spot test of coffee on an unknown fabric lasts 300 s. */
+async function launchOnRunningTimer() {
+  const services = await launchOnGuide({ material: 'unknown' });
+  await advanceUntilButton('Start timer');
+  await pressButton('Start timer');
+  async function advanceClock(seconds: number) {
+    services.fakes.clock.advanceSeconds(seconds);
+    await waitUntilIdle();
+  }
+  return { ...services, advanceClock };
+}
+
+test('holds the remaining time while paused', async () => {
+  const { advanceClock } = await launchOnRunningTimer();
+  await advanceClock(20);
+
+  await pressButton('Pause');
+  await advanceClock(100);
+
+  expect(screen.getByText('4:40')).toBeVisible();
+});
+
+test('returns to the full duration on Reset', async () => {
+  const { advanceClock } = await launchOnRunningTimer();
+  await advanceClock(20);
+
+  await pressButton('Reset');
+
+  expect(screen.getByText('5:00')).toBeVisible();
+});
+
+test('stays on the step when the time is up', async () => {
+  const { advanceClock } = await launchOnRunningTimer();
+
+  await advanceClock(300);
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/Ready/);
+});
+
+test('announces the end but no tick', async () => {
+  const { advanceClock } = await launchOnRunningTimer();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await advanceClock(1);
+  await advanceClock(299);
+
+  expect(announce.mock.calls).toEqual([['Time is up. This step is ready.']]);
+});
+
+test('writes nothing on a tick', async () => {
+  const { advanceClock, writeQueue } = await launchOnRunningTimer();
+  const enqueue = jest.spyOn(writeQueue, 'enqueue');
+
+  await advanceClock(1);
+
+  expect(enqueue).not.toHaveBeenCalled();
+});
+
+test('re-renders only the countdown on a tick', async () => {
+  const { advanceClock } = await launchOnRunningTimer();
+  // A re-rendered element has a new props object.
+  const listTextProps = () => screen.getAllByText(/./).map(text => text.props);
+  const initialProps = listTextProps();
+
+  await advanceClock(1);
+
+  const changedProps = listTextProps().filter(props => !initialProps.includes(props));
+  expect(changedProps.map(props => props.children)).toEqual(['4:59', 'of 5:00']);
+});
+
+test.each(['Home', 'History'])('counts down on the row of the case in %s', async tabName => {
+  const { advanceClock } = await launchOnRunningTimer();
+  await pressButton('Back');
+  await pressControl('tab', tabName);
+
+  await advanceClock(62);
+
+  expect(screen.getByText('3:58')).toBeVisible();
+});
+
+describe('the reminder', () => {
+  test('requests no permission until it is turned on', async () => {
+    const { fakes } = await launchOnRunningTimer();
+
+    expect(fakes.notifications.getPermissionRequestCount()).toBe(0);
+  });
+
+  test('is scheduled for the end of the timer', async () => {
+    const { fakes } = await launchOnRunningTimer();
+
+    await pressControl('switch', 'Remind me');
+
+    expect(fakes.notifications.getScheduledReminders()).toMatchObject([
+      { fireAt: getTimeAfter(300) },
+    ]);
+  });
+
+  test('is cancelled when the step is left', async () => {
+    const { fakes } = await launchOnRunningTimer();
+    await pressControl('switch', 'Remind me');
+
+    await pressButton('Passed');
+
+    expect(fakes.notifications.getScheduledReminders()).toEqual([]);
+  });
+
+  test('says that it may be late without exact alarms', async () => {
+    const { notificationStatus } = await launchOnRunningTimer();
+    jest
+      .spyOn(notificationStatus, 'getStatus')
+      .mockResolvedValue({ permission: 'granted', exactAlarmsAllowed: false });
+
+    await pressControl('switch', 'Remind me');
+
+    expect(screen.getByText(/may deliver reminders late/)).toBeVisible();
+  });
+
+  test('says so when it cannot be scheduled', async () => {
+    const { scheduler } = await launchOnRunningTimer();
+    jest.spyOn(scheduler, 'schedule').mockRejectedValue(new Error('Alarm limit reached'));
+
+    await pressControl('switch', 'Remind me');
+
+    expect(screen.getByText(/^The reminder could not be set/)).toBeVisible();
+  });
+});

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { CASE_CLEANUP_COUNT, MAX_CASE_COUNT } from '@/constants/limits';
+import { fillTriage, getControl, launchApp, pressButton } from '../support/app-driver';
+import { buildCaseSeries } from '../support/case-builders';
+import { createTestServices } from '../support/test-services';
+
+describe('when the first write fails', () => {
+  async function submitWithFailingWrite(cause = 'Drink') {
+    const services = await launchApp();
+    jest
+      .spyOn(services.repositories.cases, 'insertCase')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await fillTriage(cause, 'Cotton');
+    await pressButton('Show first action');
+    return services;
+  }
+
+  test('shows the error', async () => {
+    await submitWithFailingWrite();
+
+    expect(screen.getByText('Not saved')).toBeVisible();
+  });
+
+  test('still shows the first action', async () => {
+    await submitWithFailingWrite();
+
+    expect(screen.getByText(/^Blot .* Do not rub\.$/)).toBeVisible();
+  });
+
+  test('still shows the stop advice', async () => {
+    await submitWithFailingWrite('Mold');
+
+    expect(screen.getByText('Leave mold to a professional')).toBeVisible();
+  });
+
+  test('keeps the answers in Triage', async () => {
+    await submitWithFailingWrite();
+
+    await pressButton('Back');
+
+    expect(getControl('radio', 'Cotton')).toBeChecked();
+  });
+
+  test('continues to the stored case on a retry', async () => {
+    await submitWithFailingWrite();
+
+    await pressButton('Try saving again');
+
+    expect(getControl('button', 'Start full guide')).toBeVisible();
+  });
+});
+
+describe('when History is full', () => {
+  async function submitAtLimit() {
+    const services = createTestServices();
+    for (const stainCase of buildCaseSeries(MAX_CASE_COUNT, {
+      state: 'stopped',
+      stopReason: 'user_stop',
+    })) {
+      await services.repositories.cases.insertCase(stainCase);
+    }
+    await launchApp(services);
+    await fillTriage('Drink', 'Cotton');
+    await pressButton('Show first action');
+    return services;
+  }
+
+  test('asks the user to delete old cases', async () => {
+    await submitAtLimit();
+
+    expect(screen.getByText(/^History is full: it holds 500 cases/)).toBeVisible();
+  });
+
+  test('deletes nothing before the confirmation', async () => {
+    const { repositories } = await submitAtLimit();
+
+    await pressButton('Delete old cases');
+
+    expect(await repositories.cases.countCases()).toMatchObject({ totalCount: MAX_CASE_COUNT });
+  });
+
+  test('replaces the oldest closed cases with the new one after the confirmation', async () => {
+    const { repositories } = await submitAtLimit();
+
+    await pressButton('Delete old cases');
+    await pressButton('Delete 50 cases');
+
+    const closedCount = MAX_CASE_COUNT - CASE_CLEANUP_COUNT;
+    expect(await repositories.cases.countCases()).toEqual({
+      closedCount,
+      totalCount: closedCount + 1,
+    });
+  });
+});

@@ -1,0 +1,57 @@
+import { createCase } from '@/stains/actions/create-case.action';
+import { startGuide } from '@/stains/actions/start-guide.action';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Services } from '@/stains/interfaces/services.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { getPreviewAnswers } from '@/stains/rules/preview.rule';
+import { getBundledContent } from '../../dev/bundled-content';
+import { launchApp, pressButton } from './app-driver';
+import { CASE_ID } from './case-builders';
+import { createTestServices, type TestServices } from './test-services';
+
+/** Stores the case CASE_ID: fresh coffee on cotton, unless answers says otherwise. */
+export async function createServicesWithCase(
+  answers: Partial<TriageAnswers> = {}
+): Promise<TestServices> {
+  const services = createTestServices();
+  await createCase(services, getBundledContent(), {
+    id: CASE_ID,
+    answers: { ...getPreviewAnswers('coffee'), ...answers },
+    humanExposure: false,
+    previousCaseId: null,
+  });
+  return services;
+}
+
+export async function createServicesWithGuide(
+  answers?: Partial<TriageAnswers>
+): Promise<TestServices> {
+  const services = await createServicesWithCase(answers);
+  await startGuide(services, getBundledContent(), CASE_ID);
+  return services;
+}
+
+/** Launches the app on the current page of CASE_ID, as a tap on its reminder does. */
+export function launchOnCase(services: TestServices): Promise<TestServices> {
+  services.fakes.notifications.tapReminder(CASE_ID);
+  return launchApp(services);
+}
+
+export async function launchOnGuide(answers?: Partial<TriageAnswers>): Promise<TestServices> {
+  return launchOnCase(await createServicesWithGuide(answers));
+}
+
+export async function launchOnCaseDetail(): Promise<TestServices> {
+  const services = await launchApp(await createServicesWithCase());
+  await pressButton(/Not started/);
+  return services;
+}
+
+export function findStoredCase(services: Services, caseId = CASE_ID): Promise<Case | null> {
+  return services.repositories.cases.findCase(caseId);
+}
+
+/** Finds the case of the first draft, whose id comes from the fake generateId. */
+export function findSubmittedCase(services: Services): Promise<Case | null> {
+  return findStoredCase(services, 'id-1');
+}

@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Modal, type AppStateStatus } from 'react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/DoubleTapGuard';
+import { App } from '../../App';
+import { createTestServices, type TestServices } from './test-services';
+
+type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+// Importing this module puts the test file on fake timers and a controllable AppState.
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+/** Advances JavaScript timers. The app's clock moves only through services.fakes.clock. */
+export function advanceTimers(milliseconds: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** React commits once per act call: the write, the page that it opens, then DoubleTapGuard. */
+export async function waitUntilIdle(): Promise<void> {
+  for (let commitIndex = 0; commitIndex < 3; commitIndex += 1) {
+    await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+  }
+}
+
+export async function launchApp(services = createTestServices()): Promise<TestServices> {
+  render(<App services={services} />);
+  await waitUntilIdle();
+  return services;
+}
+
+export async function setAppState(state: AppStateStatus): Promise<void> {
+  act(() => appStateListeners.forEach(listener => listener(state)));
+  await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+}
+
+/** The last match is the one in the open sheet, if there is one. */
+export function getControl(role: ControlRole, name: string | RegExp) {
+  return screen.getAllByRole(role, { name }).at(-1)!;
+}
+
+export async function pressControl(role: ControlRole, name: string | RegExp): Promise<void> {
+  fireEvent.press(getControl(role, name));
+  await waitUntilIdle();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function typeText(fieldLabel: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
+  await waitUntilIdle();
+}
+
+export async function fillTriage(cause: string, material: string): Promise<void> {
+  await pressButton('New stain');
+  await pressControl('radio', cause);
+  await pressControl('radio', material);
+}
+
+/** Passes each spot test and reports the stain as gone until a button matches name. */
+export async function advanceUntilButton(name: string): Promise<void> {
+  while (screen.queryByRole('button', { name }) === null) {
+    await pressButton(/^(Next step|Finish|Passed|Yes, it’s gone)$/);
+  }
+}
+
+export async function finishGuide(outcome: string): Promise<void> {
+  await advanceUntilButton('Save and close case');
+  await pressControl('radio', outcome);
+  await pressButton('Save and close case');
+}
+
+/** Jest runs as iOS, where the picker opens on the sheet's onDismiss. The Modal mock has none. */
+export async function choosePhotoSource(name: string): Promise<void> {
+  const sheet = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible)!;
+  fireEvent.press(getControl('button', name));
+  act(() => sheet.props.onDismiss());
+  await waitUntilIdle();
+}
