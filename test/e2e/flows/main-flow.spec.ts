@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+import { LANGUAGES } from '@/interfaces/locale.interface';
+import { test } from '../support/fixtures';
+
+for (const locale of LANGUAGES) {
+  test.describe(`browser language ${locale}`, () => {
+    test.use({ locale });
+
+    test('a completed case is on Home after a reload', async ({ app, page }) => {
+      await app.openApp();
+      await app.pressButton('common.newStain');
+      await app.selectRadio('causes.drink');
+      await app.selectRadio('materials.cotton');
+      await app.pressButton('triage.submit');
+      await app.pressButton('firstAction.start');
+      await app.finishGuide('removed');
+      await app.getVisibleText('result.titles.removed').waitFor();
+
+      await page.reload();
+
+      await expect(app.getRow(app.getStainTitle('general_drink'))).toContainText(
+        app.getText('outcomes.removed')
+      );
+    });
+  });
+}
+
+test('the phone frame passes its URL parameters to the app', async ({ page }) => {
+  await page.goto('/?lang=ru');
+
+  await expect(page.frameLocator('iframe').getByText('Что-то пролили?')).toBeVisible({
+    timeout: 90_000,
+  });
+});
+
+test('a whole guide works offline without a request', async ({ app, page, context }) => {
+  await app.openApp();
+  await context.setOffline(true);
+  const requestedUrls: string[] = [];
+  page.on('request', request => requestedUrls.push(request.url()));
+
+  await app.startGuide({ stainId: 'coffee', material: 'cotton' });
+  await app.finishGuide('removed');
+  await app.getVisibleText('result.titles.removed').waitFor();
+
+  expect(requestedUrls).toEqual([]);
+});
+
+test('submitting Triage too early scrolls to the missing answer', async ({ app }) => {
+  await app.openApp();
+
+  await app.submitTriage({ stainId: 'coffee' });
+
+  await expect(app.getVisibleText('triage.missing.material')).toBeInViewport();
+});
+
+test('a double tap on "Next step" advances one step', async ({ app, page }) => {
+  await app.openApp();
+  await app.startGuide({ stainId: 'coffee', material: 'cotton' });
+
+  await app.getControl('button', 'guide.next').dblclick({ delay: 80 });
+  await app.pressButton('timer.start');
+
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '1');
+});
+
+test('the safety line needs no scrolling on the first run', async ({ app }) => {
+  await app.openApp();
+
+  await expect(app.getVisibleText('home.safetyLine')).toBeInViewport({ ratio: 1 });
+});

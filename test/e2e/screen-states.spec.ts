@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { ALL_STATES } from './states/all-states';
+import { test } from './support/fixtures';
+import { findBrokenWords, findSmallTargets } from './support/layout-checks';
+
+const ENGLISH_LIGHT = {
+  locale: 'en',
+  colorScheme: 'light',
+  viewport: { width: 390, height: 844 },
+} as const;
+const RUSSIAN_DARK = {
+  locale: 'ru',
+  colorScheme: 'dark',
+  viewport: { width: 320, height: 568 },
+} as const;
+const MAIN_FLOW_STATES = ALL_STATES.filter(state => state.isMainFlow);
+
+const CONFIGURATIONS = [
+  { name: 'en-light', options: ENGLISH_LIGHT, fontScale: 1, states: ALL_STATES },
+  { name: 'ru-dark', options: RUSSIAN_DARK, fontScale: 1, states: ALL_STATES },
+  {
+    name: 'ru-large-text',
+    options: { ...ENGLISH_LIGHT, locale: 'ru' },
+    fontScale: 2,
+    states: MAIN_FLOW_STATES,
+  },
+];
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+test.use({ deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } });
+
+for (const { name, options, fontScale, states } of CONFIGURATIONS) {
+  test.describe(name, () => {
+    test.use(options);
+
+    for (const state of states) {
+      test(`${state.name} is accessible`, async ({ app, page }) => {
+        await page.clock.install({ time: '2027-01-08T14:30:00' });
+        await app.openApp(`fontScale=${fontScale}&${state.query ?? ''}`);
+        await state.reachState?.(app);
+        await app.getVisibleText(state.expectedText).waitFor();
+
+        const { violations } = await new AxeBuilder({ page })
+          .withTags(WCAG_TAGS)
+          .setLegacyMode()
+          .analyze();
+        await app.getVisibleText(state.expectedText).scrollIntoViewIfNeeded();
+        await page.screenshot({ path: `screenshots/${name}/${state.name}.png` });
+
+        expect({
+          axeViolations: violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          smallTargets: await page.evaluate(findSmallTargets),
+          brokenWords: await page.evaluate(findBrokenWords),
+        }).toEqual({ axeViolations: [], smallTargets: [], brokenWords: [] });
+      });
+    }
+  });
+}

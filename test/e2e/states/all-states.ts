@@ -1,0 +1,21 @@
+import { ATTACHMENT_STATES } from './attachment-states';
+import { GUIDE_STATES } from './guide-states';
+import { HISTORY_STATES } from './history-states';
+import { HOME_STATES } from './home-states';
+import { LIBRARY_STATES } from './library-states';
+import { RESULT_STATES } from './result-states';
+import { SETTINGS_STATES } from './settings-states';
+import { STOP_STATES } from './stop-states';
+import { TRIAGE_STATES } from './triage-states';
+
+export const ALL_STATES = [
+  ...HOME_STATES,
+  ...TRIAGE_STATES,
+  ...GUIDE_STATES,
+  ...RESULT_STATES,
+  ...STOP_STATES,
+  ...LIBRARY_STATES,
+  ...HISTORY_STATES,
+  ...ATTACHMENT_STATES,
+  ...SETTINGS_STATES,
+];

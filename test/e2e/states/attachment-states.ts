@@ -1,0 +1,99 @@
+import type { ScreenState } from './screen-state';
+
+export const ATTACHMENT_STATES: ScreenState[] = [
+  {
+    name: 'photo-source-sheet',
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.pressButton('photo.add');
+    },
+    expectedText: 'photo.private',
+  },
+  {
+    name: 'photo-attached',
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.addPhoto();
+    },
+    expectedText: 'photo.replace',
+  },
+  {
+    name: 'photo-full-screen',
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.addPhoto();
+      await app.pressButton('photo.view');
+    },
+    expectedText: 'photo.label',
+  },
+  {
+    name: 'photo-missing-file',
+    query: 'sample=6&fault=photo_file',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.addPhoto();
+    },
+    expectedText: 'photo.missing',
+  },
+  {
+    name: 'photo-permission-denied',
+    query: 'sample=6&deny=photos',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.pressButton('photo.add');
+      await app.pressRow('photo.sources.camera');
+    },
+    expectedText: 'common.openSettings',
+  },
+  {
+    name: 'note-editing',
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+    },
+    expectedText: 'note.saved',
+  },
+  {
+    name: 'note-too-long',
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app
+        .getControl('textbox', 'note.label')
+        .fill(app.getText('note.placeholder').repeat(40));
+    },
+    expectedText: 'note.private',
+  },
+  {
+    name: 'note-failed-write',
+    query: 'sample=6&fault=write',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+    },
+    expectedText: 'note.save',
+  },
+  {
+    name: 'note-unsaved-sheet',
+    query: 'sample=6&fault=write',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.pressStainRow('coffee');
+      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+      await app.pressButton('common.back');
+    },
+    expectedText: 'note.unsavedText',
+  },
+];

@@ -1,0 +1,160 @@
+import type { ScreenState } from './screen-state';
+
+export const TRIAGE_STATES: ScreenState[] = [
+  {
+    name: 'triage-empty',
+    isMainFlow: true,
+    reachState: app => app.pressButton('common.newStain'),
+    expectedText: 'triage.causeQuestion',
+  },
+  {
+    name: 'triage-prefilled',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.pressRow('home.commonStains.red_wine');
+      await app.pressButton('entry.start');
+    },
+    expectedText: 'triage.specificStain',
+  },
+  {
+    name: 'triage-searching',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.typeQuery(app.getText('home.commonStains.coffee'));
+      await app.getRow(app.getStainTitle('coffee')).waitFor();
+    },
+    expectedText: 'triage.causeQuestion',
+  },
+  {
+    name: 'triage-missing-answer',
+    isMainFlow: true,
+    reachState: app => app.submitTriage({ stainId: 'coffee' }),
+    expectedText: 'triage.missing.material',
+  },
+  {
+    name: 'triage-treated',
+    isMainFlow: true,
+    reachState: app =>
+      app.fillTriage({ stainId: 'coffee', material: 'cotton', treatedWith: 'bleach' }),
+    expectedText: 'triage.heatSwitch',
+  },
+  {
+    name: 'triage-exposure-notice',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressButton('exposure.question');
+    },
+    expectedText: 'exposure.notice',
+  },
+  {
+    name: 'triage-case-limit',
+    query: 'sample=500',
+    async reachState(app) {
+      await app.submitTriage({ stainId: 'coffee', material: 'cotton' });
+      await app.pressButton('unsaved.deleteOld');
+    },
+    expectedText: 'unsaved.confirmTitle',
+  },
+  {
+    name: 'care-label-empty',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressButton('triage.readLabel');
+    },
+    expectedText: 'careLabel.intro',
+  },
+  {
+    name: 'care-label-stop',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressButton('triage.readLabel');
+      await app.getControl('checkbox', 'careLabel.fibres.suede').click();
+    },
+    expectedText: 'careLabel.coverQuestion',
+  },
+  {
+    name: 'care-label-applied',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressButton('triage.readLabel');
+      await app.getControl('checkbox', 'careLabel.fibres.cotton').click();
+      await app.getControl('checkbox', 'careLabel.fibres.viscose').click();
+      await app.pressButton('careLabel.apply');
+    },
+    expectedText: 'triage.conditionQuestion',
+  },
+  {
+    name: 'clues-hazard',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressRow('triage.unknownStain');
+    },
+    expectedText: 'clues.questions.hazard',
+  },
+  {
+    name: 'clues-color',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressRow('triage.unknownStain');
+      await app.pressButton('clues.noHazard');
+    },
+    expectedText: 'clues.questions.color',
+  },
+  {
+    name: 'clues-texture',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressRow('triage.unknownStain');
+      await app.pressButton('clues.noHazard');
+      await app.selectRadio('clues.colors.yellow');
+    },
+    expectedText: 'clues.questions.texture',
+  },
+  {
+    name: 'clues-context',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressRow('triage.unknownStain');
+      await app.pressButton('clues.noHazard');
+      await app.selectRadio('clues.colors.yellow');
+      await app.selectRadio('clues.textures.flat');
+    },
+    expectedText: 'clues.questions.context',
+  },
+  {
+    name: 'clues-result',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.pressRow('triage.unknownStain');
+      await app.pressButton('clues.noHazard');
+      await app.selectRadio('clues.colors.yellow');
+      await app.selectRadio('clues.textures.flat');
+      await app.selectRadio('clues.contexts.collar_underarm');
+    },
+    expectedText: 'clues.questions.result',
+  },
+  {
+    name: 'first-action',
+    isMainFlow: true,
+    reachState: app => app.submitTriage({ stainId: 'red_wine', material: 'linen' }),
+    expectedText: 'firstAction.overline',
+  },
+  {
+    name: 'first-action-warnings',
+    reachState: app =>
+      app.submitTriage({
+        stainId: 'cooking_oil',
+        material: 'polyester',
+        switches: ['triage.heatSwitch'],
+        treatedWith: 'commercial_remover',
+      }),
+    expectedText: 'warnings.rinse_first',
+  },
+  {
+    name: 'first-action-not-saved',
+    query: 'fault=write',
+    reachState: app => app.submitTriage({ stainId: 'red_wine', material: 'linen' }),
+    expectedText: 'unsaved.failedText',
+  },
+];

@@ -1,0 +1,166 @@
+import path from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
+import { i18n } from '@/i18n/i18n';
+import type { Language } from '@/interfaces/locale.interface';
+import type { Outcome } from '@/stains/interfaces/case.interface';
+import type { MaterialCode, TreatedCode } from '@/stains/interfaces/codes.interface';
+import { getStain } from '@/stains/rules/stain.rule';
+import { getBundledContent } from '../../../dev/bundled-content';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+interface TriageInput {
+  stainId: string;
+  material?: MaterialCode;
+  switches?: ParseKeys[];
+  treatedWith?: TreatedCode;
+}
+
+const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../fixtures/stain-photo.jpg');
+
+/** Waits out DoubleTapGuard first, because a retried click scrolls the page. */
+async function pressControl(control: Locator): Promise<void> {
+  await expect(control).toHaveCSS('pointer-events', 'auto');
+  await control.click();
+}
+
+/** Operates the preview by the roles and labels that a user of the given language sees. */
+export class PreviewDriver {
+  constructor(readonly page: Page, readonly language: Language) {}
+
+  getText(key: ParseKeys): string {
+    return i18n.getResource(this.language, 'translation', key);
+  }
+
+  getStainTitle(stainId: string): string {
+    return getStain(getBundledContent(), stainId).titles[this.language];
+  }
+
+  /** The last match is the one in the open sheet, if there is one. */
+  getControl(role: Role, key: ParseKeys): Locator {
+    return this.page.getByRole(role, { name: this.getText(key), exact: true }).last();
+  }
+
+  getVisibleText(key: ParseKeys): Locator {
+    return this.page.getByText(this.getText(key), { exact: true }).filter({ visible: true }).last();
+  }
+
+  /** Finds a button that has title as one of its texts. */
+  getRow(title: string): Locator {
+    return this.page
+      .getByRole('button')
+      .filter({ has: this.page.getByText(title, { exact: true }) })
+      .first();
+  }
+
+  async openApp(query = ''): Promise<void> {
+    await this.page.goto(`/app.html?${query}`);
+    await this.page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+  }
+
+  pressButton(key: ParseKeys): Promise<void> {
+    return pressControl(this.getControl('button', key));
+  }
+
+  pressRow(key: ParseKeys): Promise<void> {
+    return pressControl(this.getRow(this.getText(key)));
+  }
+
+  pressStainRow(stainId: string): Promise<void> {
+    return pressControl(this.getRow(this.getStainTitle(stainId)));
+  }
+
+  selectRadio(key: ParseKeys): Promise<void> {
+    return pressControl(this.getControl('radio', key));
+  }
+
+  toggleSwitch(key: ParseKeys): Promise<void> {
+    return pressControl(this.getControl('switch', key));
+  }
+
+  openTab(key: ParseKeys): Promise<void> {
+    return pressControl(this.getControl('tab', key));
+  }
+
+  typeQuery(query: string): Promise<void> {
+    return this.getControl('textbox', 'search.label').fill(query);
+  }
+
+  scrollToText(key: ParseKeys): Promise<void> {
+    return this.getVisibleText(key).evaluate(element =>
+      element.scrollIntoView({ block: 'center' })
+    );
+  }
+
+  async searchAndSelect(stainId: string): Promise<void> {
+    await this.typeQuery(this.getStainTitle(stainId));
+    await this.pressStainRow(stainId);
+  }
+
+  async fillTriage({ stainId, material, switches = [], treatedWith }: TriageInput): Promise<void> {
+    await this.pressButton('common.newStain');
+    await this.searchAndSelect(stainId);
+    if (material) {
+      await this.selectRadio(`materials.${material}`);
+    }
+    for (const key of switches) {
+      await this.toggleSwitch(key);
+    }
+    if (treatedWith) {
+      await this.toggleSwitch('triage.treatedSwitch');
+      await pressControl(this.getControl('checkbox', `treated.${treatedWith}`));
+    }
+  }
+
+  async submitTriage(input: TriageInput): Promise<void> {
+    await this.fillTriage(input);
+    await this.pressButton('triage.submit');
+  }
+
+  async startGuide(input: TriageInput): Promise<void> {
+    await this.submitTriage(input);
+    await this.pressButton('firstAction.start');
+    await this.page.getByRole('progressbar').waitFor();
+  }
+
+  /** Passes each spot test and gives checkAnswer at each check, until the button with key appears. */
+  async advanceUntilButton(
+    key: ParseKeys,
+    checkAnswer: 'stain_gone' | 'stain_remains' = 'stain_gone'
+  ): Promise<void> {
+    const forwardButton = this.getControl('button', 'guide.next')
+      .or(this.getControl('button', 'guide.finish'))
+      .or(this.getControl('button', 'guide.answers.passed'))
+      .or(this.getControl('button', `guide.answers.${checkAnswer}`));
+    while (!(await this.getControl('button', key).isVisible())) {
+      const stepIndex = await this.page.getByRole('progressbar').getAttribute('aria-valuenow');
+      await pressControl(forwardButton);
+      await this.page.locator(`[aria-valuenow="${stepIndex}"]`).waitFor({ state: 'detached' });
+    }
+  }
+
+  async finishGuide(outcome: Outcome): Promise<void> {
+    await this.advanceUntilButton('guide.recordOutcome');
+    await this.selectRadio(`outcomes.${outcome}`);
+    await this.pressButton('outcome.save');
+  }
+
+  async addPhoto(): Promise<void> {
+    await this.pressButton('photo.add');
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressRow('photo.sources.gallery');
+    await (await fileChooser).setFiles(SAMPLE_PHOTO_PATH);
+    await this.getControl('button', 'photo.replace').waitFor();
+  }
+
+  /** Leaves the pointer down, so that the caller decides when the swipe ends. */
+  async dragRowLeft(stainId: string, distance: number): Promise<void> {
+    const box = (await this.getRow(this.getStainTitle(stainId)).boundingBox())!;
+    const startX = box.x + box.width - 20;
+    const y = box.y + box.height / 2;
+    await this.page.mouse.move(startX, y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(startX - distance, y, { steps: 10 });
+  }
+}
