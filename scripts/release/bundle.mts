@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { runReactNativeCli } from './react-native-cli.mjs';
 
-/** The libraries take 2.83 MB, which leaves 1 MB for the app and its content. */
+/** The libraries under the default Babel configuration (2.83 MB), plus 1 MB. */
 const MAX_BUNDLE_BYTES = 3_830_000;
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(sql\.js|react-native-web)\//;
