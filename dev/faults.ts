@@ -26,12 +26,13 @@ export async function injectFault(
     case 'content':
       services.loadContent = () => validateContent({ ...content, steps: {} });
       break;
-    case 'database':
-      services.repositories = createSqlRepositories({
-        ...driver,
-        openConnection: () => Promise.reject(new Error('Injected fault: fault=database')),
-      });
+    case 'database': {
+      // The app refuses to open a database whose version is newer than its own.
+      const connection = await driver.openConnection();
+      await connection.execute({ sql: 'PRAGMA user_version = 1000' });
+      services.repositories = createSqlRepositories(driver);
       break;
+    }
     case 'write': {
       // The first read runs the migrations, which need a writable database.
       await services.repositories.cases.countCases();

@@ -1,4 +1,5 @@
 const NO_BREAK_SPACE = '\u00A0';
+const NO_BREAK_PATTERN = /\d |[Dd]o not |Не /g;
 
 export function lowercaseFirst(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
@@ -18,7 +19,7 @@ export function joinPhrases(phrases: string[]): string {
   return uppercaseFirst(phrases.map(lowercaseFirst).join(', '));
 }
 
-/** Keeps a number on the same line as its unit, so that a dose is not misread. */
-export function bindNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+/** Keeps a number with its unit and a negation with its verb, so that a line break cannot mislead. */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(NO_BREAK_PATTERN, match => match.replaceAll(' ', NO_BREAK_SPACE));
 }

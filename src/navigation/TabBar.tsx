@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
@@ -14,6 +14,9 @@ const TABS = {
   Favourites: { icon: 'star', labelKey: 'tabs.favourites' },
 } as const;
 
+/** VoiceOver has no trait for the tab role and would not announce the tab as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
@@ -25,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     const color = isSelected ? 'foreground' : 'muted';
     return (
       <Pressable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={t(labelKey)}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(routeName)}

@@ -27,7 +27,7 @@ describe('check 11: Russian device language', () => {
   test.each(['Главная', 'Каталог', 'История', 'Избранное'])(
     'shows the tab %s in Russian',
     async tabName => {
-      await pressControl('tab', tabName);
+      await pressButton(tabName);
 
       expect(findEnglishTexts()).toEqual([]);
     }

@@ -20,7 +20,7 @@ describe('check 1: fresh install', () => {
   ])('%s shows its empty state and nothing else', async (tabName, expectedText) => {
     await launchApp();
 
-    await pressControl('tab', tabName);
+    await pressButton(tabName);
 
     const texts = screen.getAllByText(/\w/).map(text => text.props.children);
     expect(texts).toEqual([tabName, expectedText, ...TAB_LABELS]);
@@ -41,7 +41,7 @@ describe('check 10: delete a case with a photo', () => {
   test('removes the case from History', async () => {
     await deleteCaseWithPhoto();
 
-    await pressControl('tab', 'History');
+    await pressButton('History');
 
     expect(screen.getByText('No cases yet.')).toBeVisible();
   });
@@ -59,7 +59,7 @@ describe('check 12: favourites round trip', () => {
     await pressButton('Red wine');
     await pressButton('Add to favourites');
     await pressButton('Back');
-    await pressControl('tab', 'Favourites');
+    await pressButton('Favourites');
   });
 
   test('lists the starred guide', () => {

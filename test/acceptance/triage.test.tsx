@@ -22,7 +22,7 @@ describe('check 2: normal case creation', () => {
 
   test('lists the case in History in state triage', async () => {
     await pressButton('Back');
-    await pressControl('tab', 'History');
+    await pressButton('History');
     await pressControl('radio', 'Not started');
 
     expect(getControl('button', /Drink stain/)).toBeVisible();

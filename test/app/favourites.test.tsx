@@ -8,7 +8,7 @@ async function launchOnStarredGuide() {
   await launchOnGuide({ material: 'wool', fresh: false });
   await pressButton('Add to favourites');
   await pressButton('Back');
-  await pressControl('tab', 'Favourites');
+  await pressButton('Favourites');
 }
 
 async function performRowAction(rowTitle: string, actionName: string) {
@@ -51,7 +51,7 @@ test('lets the user remove a favourite whose guide is gone', async () => {
   const services = createTestServices();
   await addFavourite(services, { guideId: 'coffee.removed_variant' });
   await launchApp(services);
-  await pressControl('tab', 'Favourites');
+  await pressButton('Favourites');
 
   await performRowAction('No longer available', 'remove');
 

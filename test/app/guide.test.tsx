@@ -96,7 +96,7 @@ describe('stopping', () => {
     await pressButton('Stop this guide');
     await pressButton('Stop and close case');
 
-    expect(screen.getByText(/^Rinse off what you applied/)).toBeVisible();
+    expect(screen.getByText(/rinse off what you applied/)).toBeVisible();
   });
 });
 

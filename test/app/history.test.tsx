@@ -8,7 +8,7 @@ async function launchOnHistory(caseCount: number) {
   const services = createTestServices();
   await seedSampleData(services, getBundledContent(), caseCount);
   await launchApp(services);
-  await pressControl('tab', 'History');
+  await pressButton('History');
 }
 
 test('lists cases newest first under their days', async () => {

@@ -4,7 +4,7 @@ import { getControl, launchApp, pressButton, pressControl, typeText } from '../s
 describe('the Library', () => {
   beforeEach(async () => {
     await launchApp();
-    await pressControl('tab', 'Library');
+    await pressButton('Library');
   });
 
   test('finds an entry by an alias', async () => {

@@ -80,7 +80,7 @@ describe('a guide that an app update changed', () => {
   });
 
   test('asks for a rinse', () => {
-    expect(screen.getByText(/Rinse out anything that you applied/)).toBeVisible();
+    expect(screen.getByText(/rinse off what you applied/)).toBeVisible();
   });
 
   test('restarts on the first step', async () => {

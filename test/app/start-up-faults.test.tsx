@@ -48,7 +48,7 @@ describe('a database that does not open', () => {
   test('leaves the Library working', async () => {
     await launchWithFailingRead();
 
-    await pressControl('tab', 'Library');
+    await pressButton('Library');
     await typeText('Search stains', 'merlot');
 
     expect(screen.getByText('Red wine')).toBeVisible();

@@ -45,7 +45,7 @@ test('stays on the step when the time is up', async () => {
 
   await advanceClock(300);
 
-  expect(screen.getByRole('timer')).toHaveTextContent(/Ready/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/Time’s up/);
 });
 
 test('announces the end but no tick', async () => {
@@ -55,7 +55,7 @@ test('announces the end but no tick', async () => {
   await advanceClock(1);
   await advanceClock(299);
 
-  expect(announce.mock.calls).toEqual([['Time is up. This step is ready.']]);
+  expect(announce.mock.calls).toEqual([['Time is up. You can go on.']]);
 });
 
 test('writes nothing on a tick', async () => {
@@ -82,7 +82,7 @@ test('re-renders only the countdown on a tick', async () => {
 test.each(['Home', 'History'])('counts down on the row of the case in %s', async tabName => {
   const { advanceClock } = await launchOnRunningTimer();
   await pressButton('Back');
-  await pressControl('tab', tabName);
+  await pressButton(tabName);
 
   await advanceClock(62);
 

@@ -56,7 +56,7 @@ test('stores the highest-risk product of those ticked', async () => {
   await fillTriage('Drink', 'Cotton');
 
   await pressControl('switch', 'Already treated');
-  await pressControl('checkbox', 'Bleach');
+  await pressControl('checkbox', 'Chlorine bleach');
   await pressControl('checkbox', 'Water');
   await pressButton('Show first action');
 

@@ -4,7 +4,7 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/DoubleTapGuard';
 import { App } from '../../App';
 import { createTestServices, type TestServices } from './test-services';
 
-type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 

@@ -7,6 +7,7 @@ const SIZE_CLASSES: Record<keyof typeof typeScale, string> = {
   title: 'text-title',
   lead: 'text-lead',
   toolbar: 'text-toolbar',
+  subtitle: 'text-subtitle',
   section: 'text-section',
   body: 'text-body',
   secondary: 'text-secondary',

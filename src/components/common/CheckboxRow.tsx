@@ -15,7 +15,7 @@ export function CheckboxRow({ label, checked, onPress }: CheckboxRowProps) {
       aria-label={label}
       aria-checked={checked}
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+      className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-70"
     >
       <Icon
         name={checked ? 'checkbox' : 'square-outline'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from './Chip';
+import { Icon } from './Icon';
 
 interface FilterBarProps<Option> {
   label: string;
@@ -21,12 +22,12 @@ export function FilterBar<Option extends string>({
   leading,
 }: FilterBarProps<Option>) {
   return (
-    <View>
+    <View className="flex-row">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4 py-3"
+        contentContainerClassName="gap-2 py-3 pl-4"
       >
         {leading}
         <View role="radiogroup" aria-label={label} className="flex-row gap-2">
@@ -41,6 +42,10 @@ export function FilterBar<Option extends string>({
           ))}
         </View>
       </ScrollView>
+      {/* Chips that happen to end at the edge of the screen would give no sign of more. */}
+      <View className="justify-center pr-0.5">
+        <Icon name="chevron-forward" color="outline" size={16} />
+      </View>
     </View>
   );
 }

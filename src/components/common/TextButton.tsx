@@ -16,15 +16,10 @@ export function TextButton({ label, onPress, icon, color = 'accent' }: TextButto
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-12 min-w-12 flex-row items-center gap-3 active:opacity-60"
+      className="min-h-12 min-w-12 flex-row items-center justify-end gap-3 active:opacity-60"
     >
       {icon && <Icon name={icon} color={color} />}
-      <AppText
-        size="secondary"
-        weight="semibold"
-        color={color}
-        className={icon ? 'flex-1' : 'grow text-right'}
-      >
+      <AppText size="secondary" weight="semibold" color={color} className={icon ? 'flex-1' : ''}>
         {label}
       </AppText>
     </Pressable>

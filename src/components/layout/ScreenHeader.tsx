@@ -36,7 +36,7 @@ export function ScreenHeader({
             </AppText>
           )}
           {subtitle !== undefined && (
-            <AppText size="label" color="on-header-muted">
+            <AppText size="subtitle" color="on-header-muted">
               {subtitle}
             </AppText>
           )}

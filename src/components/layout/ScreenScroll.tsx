@@ -1,18 +1,20 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
-interface ScreenScrollProps {
+interface ScreenScrollProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ScrollView>;
   /** Navy content that continues the header and scrolls with the page. */
   hero?: ReactNode;
   children: ReactNode;
 }
 
-export function ScreenScroll({ ref, hero, children }: ScreenScrollProps) {
+export function ScreenScroll({ ref, hero, onScroll, children }: ScreenScrollProps) {
   return (
     <ScrollView
       ref={ref}
       focusable
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       className="flex-1"
       contentContainerClassName="grow"

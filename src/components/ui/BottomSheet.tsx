@@ -45,6 +45,8 @@ export function BottomSheet({
             </View>
             <ScrollView
               focusable
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
               alwaysBounceVertical={false}
               contentContainerClassName="gap-3 px-4 py-2"
             >

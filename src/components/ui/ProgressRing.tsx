@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
+import typeScale from '@/constants/type-scale.json';
 import { usePalette } from '../hooks/usePalette';
 
 const SIZE = 128;
@@ -21,12 +22,13 @@ interface ProgressRingProps {
 
 export function ProgressRing({ fraction, children }: ProgressRingProps) {
   const colors = usePalette();
+  const scaledSize = SIZE * Math.min(useWindowDimensions().fontScale, typeScale.timer.maxScale);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - fraction)),
   }));
   return (
     <View>
-      <Svg aria-hidden width={SIZE} height={SIZE}>
+      <Svg aria-hidden width={scaledSize} height={scaledSize} viewBox={`0 0 ${SIZE} ${SIZE}`}>
         <Circle {...CIRCLE_PROPS} stroke={colors.border} />
         <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
           <AnimatedCircle

@@ -23,7 +23,7 @@ function TimerPill({ timer }: { timer: Timer }) {
   const { t } = useTranslation();
   const remainingSeconds = useClockValue(now => getRemainingSeconds(timer, now));
   if (remainingSeconds === 0) {
-    return <StatusPill tone="accent" icon="alarm" label={t('timer.ready')} />;
+    return <StatusPill tone="warning" icon="alarm" label={t('timer.ready')} />;
   }
   return <StatusPill tone="info" icon="timer-outline" label={formatCountdown(remainingSeconds)} />;
 }

@@ -8,6 +8,7 @@ interface ConfirmSheetProps extends SheetControlProps {
   title: string;
   text: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
   /** The write that onConfirm starts. */
   mutation?: { isPending: boolean; isError: boolean };
@@ -17,6 +18,7 @@ interface ConfirmSheetProps extends SheetControlProps {
 export function ConfirmSheet({
   text,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   mutation,
   ...sheetProps
@@ -36,7 +38,7 @@ export function ConfirmSheet({
           <ActionButton
             variant="plain"
             size="small"
-            label={t('common.cancel')}
+            label={cancelLabel ?? t('common.cancel')}
             onPress={sheetProps.onClose}
           />
         </>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 
-export function ExposureNotice() {
+export function ExposureNotice({ isConfirmed = false }: { isConfirmed?: boolean }) {
   const { t } = useTranslation();
   return (
     <Notice
       tone="danger"
       icon="medkit"
-      title={t('exposure.noticeTitle')}
+      title={t(isConfirmed ? 'exposure.confirmedTitle' : 'exposure.noticeTitle')}
       text={t('exposure.notice')}
     />
   );

@@ -6,6 +6,7 @@ import { Overline } from '@/components/common/Overline';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
@@ -40,12 +41,12 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
     <View className="gap-2 pt-2">
       {!isCompact && (
         <View className="mb-2 -rotate-6 self-center">
-          <FabricSwatch edge="pinked" size={132} material={material} blot={stain.blot} />
+          <FabricSwatch edge="pinked" size={104} material={material} blot={stain.blot} />
         </View>
       )}
       <Overline color="lime" text={t('firstAction.overline')} />
       <AppText size={isCompact ? 'title' : 'display'} weight="bold" color="on-header">
-        {firstAid.immediateAction[language]}
+        {insertNoBreakSpaces(firstAid.immediateAction[language])}
       </AppText>
     </View>
   );
@@ -56,8 +57,8 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
       <ScreenScroll hero={hero}>
         {notice}
         {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}
-        <SafetyReminders />
         <AvoidPanel items={firstAid.avoid} />
+        <SafetyReminders />
         <TextPanel title={t('firstAction.about')} text={stain.advice[language]} />
         <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
         <ExposureQuestion onConfirm={onExposure} />

@@ -1,10 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, type BottomSheetProps } from '@/components/ui/BottomSheet';
 
 export type SheetControlProps = Pick<BottomSheetProps, 'visible' | 'onClose'>;
 
-/** BottomSheet with its localized close label. */
+/** BottomSheet for a page: localized, and hidden while a reminder has opened another page. */
 export function Sheet(props: Omit<BottomSheetProps, 'closeLabel'>) {
   const { t } = useTranslation();
-  return <BottomSheet closeLabel={t('common.close')} {...props} />;
+  const isFocused = useIsFocused();
+  return (
+    <BottomSheet {...props} closeLabel={t('common.close')} visible={props.visible && isFocused} />
+  );
 }

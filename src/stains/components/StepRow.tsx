@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { StepMarker } from '@/components/common/StepMarker';
-import { bindNumbersToUnits } from '@/helpers/text.helper';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { formatDuration } from './labels';
@@ -30,7 +30,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
       return t('guide.skipped');
     }
     if (status === 'current') {
-      return t('caseDetail.nextStep');
+      return t('caseDetail.currentStep');
     }
     if (status === 'done') {
       return step.requiresSpotTest ? t('guide.answers.passed') : null;
@@ -46,7 +46,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
         aria-expanded={isExpanded}
         accessibilityHint={status === 'done' ? t('guide.done') : undefined}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
       >
         <StepMarker stepNumber={index + 1} status={status === 'skipped' ? 'upcoming' : status} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
@@ -63,7 +63,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
       </Pressable>
       {isExpanded && (
         <View className="gap-2 pb-3">
-          <AppText>{bindNumbersToUnits(step.text[language])}</AppText>
+          <AppText>{insertNoBreakSpaces(step.text[language])}</AppText>
           <StepWarnings step={step} />
           {step.stopConditions.map(condition => (
             <Notice

@@ -10,6 +10,7 @@ import { TextPanel } from '@/components/common/TextPanel';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -56,13 +57,15 @@ export function StopView({
   const explanation = findStopExplanation(content, stain, reason);
   const isChemical = isChemicalStop(stain, reason);
   const title = getStopTitle(t, reason, stain);
+  const actionText =
+    action === 'first_action' ? firstAid.immediateAction[language] : t(`stop.actions.${action}`);
   useAnnouncement(title);
 
   return (
     <>
       <CaseHeader backVariant="close" stainTitles={stain.titles} material={answers.material} />
       <ScreenScroll key={reason}>
-        {isChemical && <ExposureNotice />}
+        {isChemical && <ExposureNotice isConfirmed={reason === 'human_exposure'} />}
         {isChemical || isCompact ? (
           <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={title} />
         ) : (
@@ -76,9 +79,7 @@ export function StopView({
         <View className="gap-2 rounded-card border border-header-control bg-header p-4">
           <Overline color="lime" text={t('firstAction.overline')} />
           <AppText size="lead" weight="bold" color="on-header">
-            {action === 'first_action'
-              ? firstAid.immediateAction[language]
-              : t(`stop.actions.${action}`)}
+            {insertNoBreakSpaces(actionText)}
           </AppText>
         </View>
         {notice}

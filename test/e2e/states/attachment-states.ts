@@ -1,5 +1,10 @@
 import type { ScreenState } from './screen-state';
 
+const NOTES = {
+  en: 'Work shirt, left cuff. Buy cotton pads. ',
+  ru: 'Рабочая рубашка, левый манжет. ',
+};
+
 export const ATTACHMENT_STATES: ScreenState[] = [
   {
     name: 'photo-source-sheet',
@@ -59,7 +64,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.pressStainRow('coffee');
-      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+      await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
     },
     expectedText: 'note.saved',
   },
@@ -69,9 +74,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.pressStainRow('coffee');
-      await app
-        .getControl('textbox', 'note.label')
-        .fill(app.getText('note.placeholder').repeat(40));
+      await app.getControl('textbox', 'note.label').fill(NOTES[app.language].repeat(40));
     },
     expectedText: 'note.private',
   },
@@ -81,7 +84,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.pressStainRow('coffee');
-      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+      await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
     },
     expectedText: 'note.save',
   },
@@ -91,7 +94,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.pressStainRow('coffee');
-      await app.getControl('textbox', 'note.label').fill(app.getText('note.placeholder'));
+      await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
       await app.pressButton('common.back');
     },
     expectedText: 'note.unsavedText',

@@ -49,6 +49,15 @@ export const GUIDE_STATES: ScreenState[] = [
     expectedText: 'timer.start',
   },
   {
+    name: 'guide-stop-conditions',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'red_wine', material: 'wool' });
+      await app.advanceUntilButton('guide.answers.passed');
+      await app.pressButton('guide.answers.passed');
+    },
+    expectedText: 'guide.next',
+  },
+  {
     name: 'guide-timer-running',
     query: 'sample=6&tap=sample-0',
     isMainFlow: true,

@@ -50,6 +50,12 @@ export const TRIAGE_STATES: ScreenState[] = [
   {
     name: 'triage-case-limit',
     query: 'sample=500',
+    reachState: app => app.submitTriage({ stainId: 'coffee', material: 'cotton' }),
+    expectedText: 'unsaved.deleteOld',
+  },
+  {
+    name: 'triage-case-limit-sheet',
+    query: 'sample=500',
     async reachState(app) {
       await app.submitTriage({ stainId: 'coffee', material: 'cotton' });
       await app.pressButton('unsaved.deleteOld');

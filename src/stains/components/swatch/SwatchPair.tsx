@@ -5,7 +5,7 @@ import type { Blot } from '@/stains/interfaces/stain.interface';
 import { FabricSwatch } from './FabricSwatch';
 
 interface SwatchPairProps {
-  size?: number;
+  size: number;
   frontMaterial?: MaterialCode;
   backMaterial?: MaterialCode;
   blot?: Blot;
@@ -15,7 +15,7 @@ interface SwatchPairProps {
 
 /** Two overlapping swatches: the illustration of Home and of the empty states. */
 export function SwatchPair({
-  size = 124,
+  size,
   frontMaterial = 'linen',
   backMaterial = 'polyester',
   blot,

@@ -12,9 +12,11 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { joinPhrases } from '@/helpers/text.helper';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
+import { getFabricLabels } from '@/stains/components/labels';
 import {
   COVER_CODES,
   FIBRE_CODES,
@@ -95,6 +97,11 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
       </ScreenScroll>
       <ActionFooter>
         {!isCompact && resultNotice}
+        {isCompact && result && (
+          <AppText size="label" weight="semibold" color={result.dryCleanOnly ? 'danger' : 'accent'}>
+            {joinPhrases(getFabricLabels(t, result))}
+          </AppText>
+        )}
         <ActionButton
           label={t('careLabel.apply')}
           disabled={result === null}

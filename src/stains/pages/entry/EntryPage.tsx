@@ -9,6 +9,7 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { RootPageProps } from '@/navigation/routes';
 import { AvoidPanel } from '@/stains/components/AvoidPanel';
@@ -27,11 +28,15 @@ import { EntryHero } from './ui/EntryHero';
 import { GuidePreview } from './ui/GuidePreview';
 import { PreviewControls } from './ui/PreviewControls';
 
+/** From this scroll offset the title of the hero is behind the header, which then repeats it. */
+const HERO_TITLE_OFFSET = 72;
+
 export function EntryPage({ route }: RootPageProps<'Entry'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
   const openTriage = useOpenTriage();
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
   const { stainId, guideId } = route.params;
 
   const [initialAnswers] = useState(() => {
@@ -52,14 +57,19 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
       <ScreenHeader
         aboveHero
         leading={<BackButton />}
+        title={isHeroHidden ? stain.titles[language] : undefined}
+        subtitle={isHeroHidden && !stain.stopCause ? t(`materials.${answers.material}`) : undefined}
         trailing={result.kind === 'guide' && <FavouriteButton guideId={result.guide.id} />}
       />
-      <ScreenScroll hero={<EntryHero stain={stain} material={answers.material} result={result} />}>
+      <ScreenScroll
+        onScroll={event => setIsHeroHidden(event.nativeEvent.contentOffset.y > HERO_TITLE_OFFSET)}
+        hero={<EntryHero stain={stain} material={answers.material} result={result} />}
+      >
         {result.kind === 'stop' && isChemicalStop(stain, result.reason) && <ExposureNotice />}
         <View className="gap-2 rounded-card bg-accent-fill p-4">
           <Overline color="accent" text={t('entry.overline')} />
           <AppText size="lead" weight="bold">
-            {firstAid.immediateAction[language]}
+            {insertNoBreakSpaces(firstAid.immediateAction[language])}
           </AppText>
         </View>
         <AppText>{stain.advice[language]}</AppText>
@@ -79,7 +89,7 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
       </ScreenScroll>
       <ActionFooter>
         <ActionButton
-          label={t('entry.start')}
+          label={t(result.kind === 'stop' ? 'entry.record' : 'entry.start')}
           onPress={() =>
             openTriage({ prefill: { ...buildDraft(answers), material: chosenMaterial } })
           }

@@ -27,7 +27,7 @@ import { GuideFooter } from './ui/GuideFooter';
 import { SuppliesChecklist } from './ui/SuppliesChecklist';
 
 /** Space above the current step after scrolling. The regular one shows the previous step's row. */
-const SCROLL_MARGINS = { regular: 56, compact: 4 };
+const SCROLL_MARGINS = { regular: 56, compact: 10 };
 
 interface GuidePageProps {
   stainCase: Case;

@@ -51,13 +51,13 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           />
         }
       >
+        {warnsOfIgnition && <WarningNotices warnings={['dryer_ignition']} />}
         {wasRinseOnly && !needsCleaner && (
           <Notice tone="info" icon="water-outline" text={t('result.rinseOnly')} />
         )}
         {next !== 'none' && (
           <Notice tone="warning" icon="thermometer-outline" text={t('result.keepFromHeat')} />
         )}
-        {warnsOfIgnition && <WarningNotices warnings={['dryer_ignition']} />}
         {needsCleaner && (
           <CleanerSummary
             stainTitle={stainTitle}

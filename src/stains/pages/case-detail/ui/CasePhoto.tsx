@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, View } from 'react-native';
@@ -12,6 +13,7 @@ import { useServices } from '@/stains/providers/ServicesProvider';
 export function CasePhoto({ fileName }: { fileName: string }) {
   const { t } = useTranslation();
   const source = { uri: useServices().photoStorage.getPhotoUri(fileName) };
+  const isFocused = useIsFocused();
   const [isMissing, setIsMissing] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const closeViewer = () => setIsFullScreen(false);
@@ -44,7 +46,11 @@ export function CasePhoto({ fileName }: { fileName: string }) {
           <Icon name="expand-outline" color="on-header" size={18} />
         </View>
       </Pressable>
-      <ModalOverlay visible={isFullScreen} label={t('photo.label')} onClose={closeViewer}>
+      <ModalOverlay
+        visible={isFullScreen && isFocused}
+        label={t('photo.label')}
+        onClose={closeViewer}
+      >
         <View className="flex-1 bg-header">
           <ScreenHeader
             leading={<IconButton icon="close" label={t('common.close')} onPress={closeViewer} />}

@@ -24,6 +24,7 @@ export function UnsavedNoteGuard({ draft }: { draft: NoteDraft }) {
       title={t('note.unsavedTitle')}
       text={t('note.unsavedText')}
       confirmLabel={t('note.discard')}
+      cancelLabel={t('note.keepEditing')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

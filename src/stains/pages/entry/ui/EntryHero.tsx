@@ -36,7 +36,12 @@ export function EntryHero({ stain, material, result }: EntryHeroProps) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-1">
-        <Overline color="lime" text={t(`causes.${stain.cause}`)} />
+        <Overline
+          color="lime"
+          text={
+            stain.stopCause ? t(`library.stopKinds.${stain.stopKind}`) : t(`causes.${stain.cause}`)
+          }
+        />
         <AppText
           role="heading"
           size={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}

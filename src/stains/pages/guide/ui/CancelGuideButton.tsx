@@ -19,6 +19,7 @@ export function CancelGuideButton({ onConfirm }: { onConfirm: () => void }) {
         title={t('guide.cancelTitle')}
         text={t('guide.cancelText')}
         confirmLabel={t('guide.cancelConfirm')}
+        cancelLabel={t('guide.keepGoing')}
         onConfirm={onConfirm}
         onClose={() => setIsConfirming(false)}
       />

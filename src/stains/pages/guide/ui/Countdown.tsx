@@ -47,7 +47,7 @@ export function Countdown({ timer, durationSeconds }: CountdownProps) {
             >
               {remainingText}
             </AppText>
-            <AppText size="tab" color="muted">
+            <AppText size="subtitle" color="muted">
               {t('timer.total', { duration: formatCountdown(durationSeconds) })}
             </AppText>
           </>

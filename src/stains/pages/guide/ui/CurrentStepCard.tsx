@@ -6,7 +6,7 @@ import { SectionHeading } from '@/components/common/SectionHeading';
 import { StepMarker } from '@/components/common/StepMarker';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { SlideIn } from '@/components/ui/SlideIn';
-import { bindNumbersToUnits } from '@/helpers/text.helper';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { StepWarnings } from '@/stains/components/StepWarnings';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
@@ -52,7 +52,7 @@ export function CurrentStepCard({
             title={step.title[language]}
           />
           <AppText size={isCompact ? 'body' : 'section'}>
-            {bindNumbersToUnits(step.text[language])}
+            {insertNoBreakSpaces(step.text[language])}
           </AppText>
           <StepWarnings step={step} />
           {step.timerSeconds !== null && (

@@ -65,11 +65,13 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
       {[startMutation, pauseMutation, resetMutation].some(mutation => mutation.isError) && (
         <SaveErrorNotice />
       )}
-      <ReminderSwitch
-        target={target}
-        isEnabled={timer?.reminderEnabled ?? false}
-        failedOnStart={startMutation.data === 'schedule_failed'}
-      />
+      {status !== 'ready' && (
+        <ReminderSwitch
+          target={target}
+          isEnabled={timer?.reminderEnabled ?? false}
+          failedOnStart={startMutation.data === 'schedule_failed'}
+        />
+      )}
     </View>
   );
 }

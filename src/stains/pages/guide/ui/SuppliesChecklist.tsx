@@ -62,7 +62,7 @@ export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
         <View className="pb-2">
           {requiredSupplies.map(renderSupply)}
           {optionalSupplies.length > 0 && (
-            <View className="pt-2">
+            <View className="pt-4">
               <Overline text={t('guide.optionalSupplies')} />
               {optionalSupplies.map(renderSupply)}
             </View>

@@ -31,8 +31,8 @@ export function FadingBlotSwatch({ material, blot, size }: FadingBlotSwatchProps
       <Animated.View style={[StyleSheet.absoluteFill, cleanStyle]}>
         <FabricSwatch edge="pinked" size={size} material={material} />
         <View className="absolute inset-0 items-center justify-center">
-          <View className="h-14 w-14 items-center justify-center rounded-full bg-header">
-            <Icon name="checkmark" color="lime" size={34} />
+          <View className="h-12 w-12 items-center justify-center rounded-full bg-header">
+            <Icon name="checkmark" color="lime" size={30} />
           </View>
         </View>
         <View className="absolute -right-9 top-0">

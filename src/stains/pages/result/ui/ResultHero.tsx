@@ -20,7 +20,7 @@ interface ResultHeroProps {
 
 export function ResultHero({ outcome, isFinalRound, material, blot }: ResultHeroProps) {
   const { t } = useTranslation();
-  const swatchProps = { material, blot, size: useCompactLayout() ? 88 : 148 };
+  const swatchProps = { material, blot, size: useCompactLayout() ? 72 : 148 };
   const messageKey = isFinalRound ? 'professional' : outcome;
   const title = t(`result.titles.${messageKey}`);
   useAnnouncement(title);
