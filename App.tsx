@@ -1,6 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TouchLockProvider } from '@/components/ui/DoubleTapGuard';
 import palette from '@/constants/palette.json';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -20,7 +21,9 @@ export function App({ services }: { services: Services }) {
           <ErrorBoundary FallbackComponent={RenderErrorPage}>
             <QueryProvider>
               <ContentProvider>
-                <RootNavigator />
+                <TouchLockProvider>
+                  <RootNavigator />
+                </TouchLockProvider>
               </ContentProvider>
             </QueryProvider>
           </ErrorBoundary>

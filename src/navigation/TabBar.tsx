@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { BottomInset } from '@/components/layout/BottomInset';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 
 const TABS = {
@@ -48,7 +49,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View className="border-t border-border bg-surface">
+    <DoubleTapGuard className="border-t border-border bg-surface">
       <View role="tablist" className="flex-row px-1">
         {renderTab('Home')}
         {renderTab('Library')}
@@ -65,6 +66,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       >
         <Icon name="add" color="on-primary" size={32} />
       </Pressable>
-    </View>
+    </DoubleTapGuard>
   );
 }

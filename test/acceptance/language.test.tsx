@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getBundledContent } from '../../dev/bundled-content';
 import { seedSampleData } from '../../dev/sample-data';
-import { launchApp, pressButton, pressControl } from '../support/app-driver';
+import { launchApp, pressButton } from '../support/app-driver';
 import { createTestServices } from '../support/test-services';
 
 /** The app's name is the same in both languages. */

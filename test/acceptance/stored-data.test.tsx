@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { launchOnCaseDetail } from '../support/app-cases';
-import {
-  choosePhotoSource,
-  launchApp,
-  pressButton,
-  pressControl,
-  waitUntilIdle,
-} from '../support/app-driver';
+import { choosePhotoSource, launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
 
 const EMPTY_FAVOURITES_TEXT = 'No favourites yet — tap the star on any guide.';
 

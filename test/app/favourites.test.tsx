@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addFavourite } from '@/stains/actions/add-favourite.action';
 import { launchOnGuide } from '../support/app-cases';
-import { launchApp, pressButton, pressControl, waitUntilIdle } from '../support/app-driver';
+import { launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
 import { createTestServices } from '../support/test-services';
 
 async function launchOnStarredGuide() {

@@ -76,3 +76,16 @@ test('advises a professional after two rounds without change', async () => {
 
   expect(screen.getByText('Time for a professional')).toBeVisible();
 });
+
+test('tells the cleaner about the bleach of an earlier round', async () => {
+  await launchOnGuide({ treatedWith: 'bleach' });
+  await finishGuide('Unchanged');
+  await pressButton('Try another round');
+  await pressButton('Yes, fully washed');
+  await pressButton('Show first action');
+  await pressButton('Start full guide');
+
+  await finishGuide('Worse');
+
+  expect(screen.getByText(/^Chlorine bleach, /)).toBeVisible();
+});

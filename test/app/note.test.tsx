@@ -97,6 +97,13 @@ describe('a 1 MB paste', () => {
     expect(screen.getByText('Your note is not saved')).toBeVisible();
   });
 
+  test('does not keep a deleted case on screen', async () => {
+    await pressButton('Delete case');
+    await pressButton('Delete');
+
+    expect(screen.getByText('Spilled something?')).toBeVisible();
+  });
+
   test('can be discarded to leave the page', async () => {
     await pressButton('Back');
 

@@ -57,6 +57,16 @@ describe('a fresh case after an idle hour', () => {
     expect(getControl('radio', 'Old')).toBeChecked();
   });
 
+  test('stays open when the new answers cannot be stored', async () => {
+    const services = await returnAfterIdleHour();
+    jest.spyOn(services.repositories.cases, 'insertCase').mockResolvedValue('limit_reached');
+
+    await pressButton('Answer again');
+    await pressButton('Show first action');
+
+    expect(await findStoredCase(services)).toMatchObject({ state: 'in_progress' });
+  });
+
   test('is closed when the new answers are submitted', async () => {
     const services = await returnAfterIdleHour();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createServicesWithCase, createServicesWithGuide } from '../support/app-cases';
-import { launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import { launchApp, pressButton, typeText } from '../support/app-driver';
 import { createTestServices } from '../support/test-services';
 
 describe('invalid content', () => {

@@ -48,6 +48,14 @@ test('stays on the step when the time is up', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent(/Time’s up/);
 });
 
+test('asks before a step back discards the running timer', async () => {
+  await launchOnRunningTimer();
+
+  await pressButton('Back a step');
+
+  expect(screen.getByText('Reset the timer?')).toBeVisible();
+});
+
 test('announces the end but no tick', async () => {
   const { advanceClock } = await launchOnRunningTimer();
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();

@@ -10,7 +10,7 @@ import {
   type CleaningAgent,
   type MaterialCode,
 } from '@/stains/interfaces/codes.interface';
-import { applyCareLabel, interpretCareLabel } from '@/stains/rules/care-label.rule';
+import { applyElastaneLimit, interpretCareLabel } from '@/stains/rules/care-label.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { buildCareLabel } from '../support/content-builders';
 import { content } from './support/bundled-content';
@@ -98,7 +98,7 @@ test('a label with elastane never leads to acetone, whatever the other answers a
   const label = buildCareLabel({ fibres: ['elastane'] });
 
   const violations = listViolations(deduplicateScenarios(scenarios), ({ answers }) => {
-    const result = evaluateTriage(content, applyCareLabel(content, answers, label));
+    const result = evaluateTriage(content, applyElastaneLimit(content, answers, label));
     const steps = result.kind === 'guide' ? result.guide.steps : [];
     return steps.some(step => step.cleaningAgent === 'acetone');
   });

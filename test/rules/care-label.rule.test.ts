@@ -1,6 +1,6 @@
 import type { CareLabel, FibreCode } from '@/stains/interfaces/care-label.interface';
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
-import { applyCareLabel, interpretCareLabel } from '@/stains/rules/care-label.rule';
+import { applyElastaneLimit, interpretCareLabel } from '@/stains/rules/care-label.rule';
 import {
   buildCareLabel,
   buildContent,
@@ -165,7 +165,7 @@ describe('cover code', () => {
   });
 });
 
-describe('applyCareLabel', () => {
+describe('applyElastaneLimit', () => {
   const stretchLabel = buildCareLabel({ fibres: ['cotton', 'elastane'] });
   const cottonAnswers = buildTriageAnswers({ material: 'cotton' });
   const contentWithAcetone = buildContentWithTreatment({
@@ -176,22 +176,26 @@ describe('applyCareLabel', () => {
   });
 
   test('treats elastane as a blend when the guide uses acetone', () => {
-    expect(applyCareLabel(contentWithAcetone, cottonAnswers, stretchLabel).material).toBe('blend');
+    expect(applyElastaneLimit(contentWithAcetone, cottonAnswers, stretchLabel).material).toBe(
+      'blend'
+    );
   });
 
   test('keeps the material when the treatment uses no acetone', () => {
-    expect(applyCareLabel(buildContent(), cottonAnswers, stretchLabel).material).toBe('cotton');
+    expect(applyElastaneLimit(buildContent(), cottonAnswers, stretchLabel).material).toBe('cotton');
   });
 
   test('keeps a material whose own guide uses no acetone', () => {
     const denimAnswers = buildTriageAnswers({ material: 'denim' });
 
-    expect(applyCareLabel(contentWithAcetone, denimAnswers, stretchLabel).material).toBe('denim');
+    expect(applyElastaneLimit(contentWithAcetone, denimAnswers, stretchLabel).material).toBe(
+      'denim'
+    );
   });
 
   test('keeps the material when the label has no elastane', () => {
     const label = buildCareLabel({ fibres: ['cotton'] });
 
-    expect(applyCareLabel(contentWithAcetone, cottonAnswers, label).material).toBe('cotton');
+    expect(applyElastaneLimit(contentWithAcetone, cottonAnswers, label).material).toBe('cotton');
   });
 });

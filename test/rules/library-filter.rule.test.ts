@@ -1,4 +1,4 @@
-import { filterStains } from '@/stains/rules/library-filter.rule';
+import { filterSearchResults, filterStains } from '@/stains/rules/library-filter.rule';
 import {
   buildContentWithTreatment,
   buildStain,
@@ -8,7 +8,7 @@ import {
 
 const content = buildContentWithTreatment({ variants: [buildVariant({ materials: ['cotton'] })] });
 const drink = buildStain({ cause: 'drink' });
-const hazard = buildStopStain({ cause: 'grease' });
+const hazard = buildStopStain({ cause: 'grease', stopKind: 'hazard' });
 
 test('keeps the entries of the cause', () => {
   expect(filterStains(content, [drink, hazard], { cause: 'drink', material: null })).toEqual([
@@ -22,4 +22,10 @@ test('drops an entry that has no guide for the material', () => {
 
 test('keeps a stop entry for every material', () => {
   expect(filterStains(content, [hazard], { cause: null, material: 'silk' })).toEqual([hazard]);
+});
+
+test('keeps a hazard of another cause among search results', () => {
+  expect(filterSearchResults(content, [hazard, drink], { cause: 'ink', material: null })).toEqual([
+    hazard,
+  ]);
 });

@@ -90,21 +90,39 @@ describe('getOutcomeAdvice', () => {
   ])(
     'advises %s for %s when the previous outcome is %s',
     (expectedNext, outcome, previousOutcome) => {
-      const previousCase = previousOutcome && buildCase({ outcome: previousOutcome });
+      const earlierRounds = [buildCase({ outcome: previousOutcome })];
 
-      expect(getOutcomeAdvice(buildCase({ outcome }), previousCase).next).toBe(expectedNext);
+      expect(getOutcomeAdvice(buildCase({ outcome }), earlierRounds).next).toBe(expectedNext);
     }
   );
+
+  test('does not count a rinse-only round as a round without change', () => {
+    const { guide } = buildCaseAtStep(null);
+    const rinseOnlyRound = buildCase({
+      outcome: 'unchanged',
+      guide: { ...guide!, conditions: { treated: ['bleach'] } },
+    });
+
+    expect(getOutcomeAdvice(buildCase({ outcome: 'unchanged' }), [rinseOnlyRound]).next).toBe(
+      'another_round'
+    );
+  });
+
+  test('advises a professional after the safe alternative', () => {
+    const stainCase = buildCase({ outcome: 'improved', usesAlternative: true });
+
+    expect(getOutcomeAdvice(stainCase, []).next).toBe('professional');
+  });
 
   test.each(OUTCOMES)('warns of ignition for a flammable residue and the outcome %s', outcome => {
     const stainCase = buildCase({ outcome, warnings: ['dryer_ignition'] });
 
-    expect(getOutcomeAdvice(stainCase, null).warnsOfIgnition).toBe(true);
+    expect(getOutcomeAdvice(stainCase, []).warnsOfIgnition).toBe(true);
   });
 
   test('does not warn of ignition for other warnings', () => {
     const stainCase = buildCase({ outcome: 'removed', warnings: ['no_heat_drying'] });
 
-    expect(getOutcomeAdvice(stainCase, null).warnsOfIgnition).toBe(false);
+    expect(getOutcomeAdvice(stainCase, []).warnsOfIgnition).toBe(false);
   });
 });

@@ -9,11 +9,12 @@ interface SwitchRowProps {
   icon: IconName;
   label: string;
   value: boolean;
+  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is one switch, so that the target is 48 dp and has one accessible name. */
-export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ icon, label, value, disabled = false, onChange }: SwitchRowProps) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -22,6 +23,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
       role="switch"
       aria-label={label}
       aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
@@ -32,7 +34,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
       <View
         className={`w-[50px] items-start rounded-full p-0.5 ${
           value ? 'bg-lime-dark' : 'bg-outline'
-        }`}
+        } ${disabled ? 'opacity-50' : ''}`}
       >
         <Animated.View style={thumbStyle}>
           <View className="h-[26px] w-[26px] rounded-full bg-on-header" />

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 
 /**
  * Under edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
@@ -8,7 +9,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 export function Screen({ children }: PropsWithChildren) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
-      <View className="flex-1 bg-background">{children}</View>
+      <DoubleTapGuard className="flex-1 bg-background">{children}</DoubleTapGuard>
     </KeyboardAvoidingView>
   );
 }

@@ -1,29 +1,56 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-interface DoubleTapGuardProps {
-  /** Identifies the content. Mounting or changing it restarts the timeout. */
-  contentKey: string;
-  children: ReactNode;
-}
+const IsLockedContext = createContext(false);
+const LockTouchesContext = createContext(() => {});
 
-/** Keeps the second tap of a double tap from reaching a control that the first tap revealed. */
-export function DoubleTapGuard({ contentKey, children }: DoubleTapGuardProps) {
-  const [enabledKey, setEnabledKey] = useState<string | null>(null);
+export function TouchLockProvider({ children }: PropsWithChildren) {
+  // 0 means unlocked. A count, so that locking again restarts the timeout.
+  const [lockCount, setLockCount] = useState(0);
+  const lockTouches = useCallback(() => setLockCount(count => count + 1), []);
+
   useEffect(() => {
-    const timeout = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, [contentKey]);
+    if (lockCount > 0) {
+      const timeout = setTimeout(() => setLockCount(0), DOUBLE_TAP_TIMEOUT_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [lockCount]);
+
   return (
-    <View collapsable={false} style={enabledKey === contentKey ? styles.enabled : styles.blocked}>
-      {children}
-    </View>
+    <LockTouchesContext value={lockTouches}>
+      <IsLockedContext value={lockCount > 0}>{children}</IsLockedContext>
+    </LockTouchesContext>
   );
 }
 
-const styles = StyleSheet.create({
-  enabled: { flex: 1 },
-  blocked: { flex: 1, pointerEvents: 'box-only' },
-});
+/**
+ * Returns a function that blocks touches for DOUBLE_TAP_TIMEOUT_MS. Call it when a tap changes
+ * what is under the finger, so that the second tap of a double tap does nothing.
+ */
+export function useLockTouches(): () => void {
+  return useContext(LockTouchesContext);
+}
+
+/** Locks touches on mount and each time contentKey changes. */
+export function useTouchLockOnChange(contentKey: string): void {
+  const lockTouches = useLockTouches();
+  useLayoutEffect(lockTouches, [lockTouches, contentKey]);
+}
+
+/** A view whose children receive no touches during a lock. */
+export function DoubleTapGuard(props: PropsWithChildren<{ className: string }>) {
+  const isLocked = useContext(IsLockedContext);
+  return <View collapsable={false} style={isLocked && styles.locked} {...props} />;
+}
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

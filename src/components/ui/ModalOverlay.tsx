@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard, useLockTouches } from './DoubleTapGuard';
 
 interface ModalOverlayProps {
   visible: boolean;
@@ -15,6 +15,16 @@ interface ModalOverlayProps {
 
 export function ModalOverlay({ visible, label, onClose, onDismiss, children }: ModalOverlayProps) {
   const isMotionReduced = useReducedMotion();
+  const lockTouches = useLockTouches();
+
+  // Locks on opening, and on closing or unmounting while open.
+  useLayoutEffect(() => {
+    if (visible) {
+      lockTouches();
+      return lockTouches;
+    }
+  }, [visible, lockTouches]);
+
   return (
     <Modal
       transparent
@@ -26,7 +36,7 @@ export function ModalOverlay({ visible, label, onClose, onDismiss, children }: M
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <DoubleTapGuard contentKey={label}>{children}</DoubleTapGuard>
+      <DoubleTapGuard className="flex-1">{children}</DoubleTapGuard>
     </Modal>
   );
 }

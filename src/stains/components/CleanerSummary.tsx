@@ -4,30 +4,32 @@ import { AppText } from '@/components/common/AppText';
 import { Panel } from '@/components/common/Panel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinPhrases } from '@/helpers/text.helper';
-import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getAgeLabel, getFabricLabels, getTreatedLabel } from './labels';
 
-interface CleanerSummaryProps {
-  stainTitle: string;
-  answers: TriageAnswers;
-  usedAgents: CleaningAgent[];
-}
+/** A stored case, or a draft that could not be stored. */
+export type Round = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
 
-export function CleanerSummary({ stainTitle, answers, usedAgents }: CleanerSummaryProps) {
+export function CleanerSummary({ stainTitle, round }: { stainTitle: string; round: Round }) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const products: string[] = usedAgents.map(agent => t(`agents.${agent}`));
-  if (answers.treatedWith !== null) {
-    products.unshift(getTreatedLabel(t, answers.treatedWith));
+  const rounds = [...useEarlierRounds(round.previousCaseId), round];
+
+  function listProducts({ treatedWith, usedAgents }: Round): string[] {
+    const agentLabels = usedAgents.map(agent => t(`agents.${agent}`));
+    return treatedWith === null ? agentLabels : [getTreatedLabel(t, treatedWith), ...agentLabels];
   }
+
+  const products = [...new Set(rounds.flatMap(listProducts))];
   const rows = [
-    { label: t('summary.stain'), values: [stainTitle, getAgeLabel(t, answers.fresh)] },
-    { label: t('summary.fabric'), values: getFabricLabels(t, answers) },
+    { label: t('summary.stain'), values: [stainTitle, getAgeLabel(t, round.fresh)] },
+    { label: t('summary.fabric'), values: getFabricLabels(t, round) },
     { label: t('summary.used'), values: products.length > 0 ? products : [t('summary.nothing')] },
     {
       label: t('summary.heat'),
-      values: [t(answers.heatExposed ? 'summary.heated' : 'summary.notHeated')],
+      values: [t(round.heatExposed ? 'summary.heated' : 'summary.notHeated')],
     },
   ];
   return (

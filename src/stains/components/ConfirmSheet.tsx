@@ -11,7 +11,7 @@ interface ConfirmSheetProps extends SheetControlProps {
   cancelLabel?: string;
   onConfirm: () => void;
   /** The write that onConfirm starts. */
-  mutation?: { isPending: boolean; isError: boolean };
+  mutation?: { isPending: boolean; isError: boolean; reset(): void };
 }
 
 /** Confirms an action that cannot be undone. */
@@ -21,12 +21,22 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   mutation,
+  onClose,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+
+  function closeSheet() {
+    if (mutation?.isError) {
+      mutation.reset();
+    }
+    onClose();
+  }
+
   return (
     <Sheet
       {...sheetProps}
+      onClose={closeSheet}
       footer={
         <>
           <ActionButton
@@ -39,7 +49,7 @@ export function ConfirmSheet({
             variant="plain"
             size="small"
             label={cancelLabel ?? t('common.cancel')}
-            onPress={sheetProps.onClose}
+            onPress={closeSheet}
           />
         </>
       }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
+import { useLockTouches } from '@/components/ui/DoubleTapGuard';
 import { useAddFavourite } from '@/stains/hooks/favourites/useAddFavourite';
 import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
 import { useRemoveFavourite } from '@/stains/hooks/favourites/useRemoveFavourite';
@@ -11,7 +12,17 @@ export function FavouriteButton({ guideId }: { guideId: string }) {
   const { data: favourites = [] } = useFavourites();
   const addition = useAddFavourite();
   const removal = useRemoveFavourite();
+  const lockTouches = useLockTouches();
   const isStarred = favourites.some(favourite => favourite.guideId === guideId);
+
+  function toggleFavourite() {
+    lockTouches();
+    if (isStarred) {
+      removal.mutate(guideId);
+    } else {
+      addition.mutate({ guideId });
+    }
+  }
 
   function dismissError() {
     addition.reset();
@@ -23,7 +34,7 @@ export function FavouriteButton({ guideId }: { guideId: string }) {
       <IconButton
         icon={isStarred ? 'star' : 'star-outline'}
         label={t(isStarred ? 'favourites.remove' : 'favourites.add')}
-        onPress={() => (isStarred ? removal.mutate(guideId) : addition.mutate({ guideId }))}
+        onPress={toggleFavourite}
       />
       <Sheet
         visible={addition.isError || removal.isError}

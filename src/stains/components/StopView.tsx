@@ -12,9 +12,8 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import {
@@ -24,15 +23,14 @@ import {
 } from '@/stains/rules/stop-advice.rule';
 import { AvoidPanel } from './AvoidPanel';
 import { CaseHeader } from './CaseHeader';
-import { CleanerSummary } from './CleanerSummary';
+import { CleanerSummary, type Round } from './CleanerSummary';
 import { ExposureNotice } from './ExposureNotice';
 import { ExposureQuestion } from './ExposureQuestion';
 import { getStopTitle } from './stop-labels';
 
 interface StopViewProps {
   stain: StainEntry;
-  answers: TriageAnswers;
-  usedAgents: CleaningAgent[];
+  round: Round;
   reason: StopReason;
   action: StopAction;
   onExposure: () => void;
@@ -40,15 +38,7 @@ interface StopViewProps {
   notice?: ReactNode;
 }
 
-export function StopView({
-  stain,
-  answers,
-  usedAgents,
-  reason,
-  action,
-  onExposure,
-  notice,
-}: StopViewProps) {
+export function StopView({ stain, round, reason, action, onExposure, notice }: StopViewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
@@ -63,7 +53,7 @@ export function StopView({
 
   return (
     <>
-      <CaseHeader backVariant="close" stainTitles={stain.titles} material={answers.material} />
+      <CaseHeader backVariant="close" stainTitles={stain.titles} material={round.material} />
       <ScreenScroll key={reason}>
         {isChemical && <ExposureNotice isConfirmed={reason === 'human_exposure'} />}
         {isChemical || isCompact ? (
@@ -93,11 +83,7 @@ export function StopView({
         {stain.stopCause && (
           <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
         )}
-        <CleanerSummary
-          stainTitle={stain.titles[language]}
-          answers={answers}
-          usedAgents={usedAgents}
-        />
+        <CleanerSummary stainTitle={stain.titles[language]} round={round} />
         <AvoidPanel items={firstAid.avoid} />
         {!isChemical && <ExposureQuestion onConfirm={onExposure} />}
       </ScreenScroll>

@@ -10,7 +10,13 @@ export const QUERY_KEYS = {
   notificationStatus: ['notificationStatus'],
 };
 
-export const getCaseKey = (caseId: string | null) => [...QUERY_KEYS.cases, 'detail', caseId];
+export const getCaseKey = (caseId: string) => [...QUERY_KEYS.cases, 'detail', caseId];
+
+export const getRoundsKey = (lastCaseId: string | null) => [
+  ...QUERY_KEYS.cases,
+  'rounds',
+  lastCaseId,
+];
 
 export const getHistoryKey = (state: CaseState | null) => [...QUERY_KEYS.cases, 'history', state];
 

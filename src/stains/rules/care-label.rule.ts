@@ -22,7 +22,7 @@ const SOLVENT_SENSITIVE_FIBRES: FibreCode[] = ['acetate', 'viscose', 'lyocell', 
 
 /**
  * Most sensitive first: the guides of each material are safe for all later fibres. Elastane is
- * absent: it follows the fibre that it is spun with, and applyCareLabel keeps acetone off it.
+ * absent: it follows the fibre that it is spun with, and applyElastaneLimit keeps acetone off it.
  */
 const FIBRE_MATERIALS: { fibre: FibreCode; material: MaterialCode }[] = [
   { fibre: 'silk', material: 'silk' },
@@ -113,11 +113,11 @@ export function interpretCareLabel(label: CareLabel): CareLabelResult | null {
 }
 
 /**
- * Applies the one limit of label that depends on the stain, so it runs when Triage is submitted.
+ * Applies the one limit of label that depends on the stain.
  * Of the agents in use only acetone harms elastane. Stretch fabric therefore counts as a blend for
  * a stain that is treated with acetone, and keeps the stronger guides for every other stain.
  */
-export function applyCareLabel(
+export function applyElastaneLimit(
   content: Content,
   answers: TriageAnswers,
   label: CareLabel

@@ -1,6 +1,7 @@
 import type { CauseCode, MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { isHazard } from './stain.rule';
 import { hasGuideForMaterial } from './triage.rule';
 
 /** A null field matches every entry. */
@@ -20,4 +21,14 @@ export function filterStains(
       (cause === null || stain.cause === cause) &&
       (material === null || stain.stopCause || hasGuideForMaterial(content, stain, material))
   );
+}
+
+/** Like filterStains, but keeps every hazard: hiding one would leave a harmless look-alike first. */
+export function filterSearchResults(
+  content: Content,
+  results: StainEntry[],
+  filter: LibraryFilter
+): StainEntry[] {
+  const matches = filterStains(content, results, filter);
+  return results.filter(stain => isHazard(stain) || matches.includes(stain));
 }

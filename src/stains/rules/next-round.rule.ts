@@ -1,6 +1,7 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { isRinseOnlyGuide } from './guide-kind.rule';
 import { getResidueCode } from './residue.rule';
 import { buildDraft } from './triage-draft.rule';
 import { isReactiveResidue } from './triage.rule';
@@ -29,23 +30,30 @@ export function buildRevisedDraft(stainCase: Case): TriageDraft {
   return buildOldStainDraft(stainCase, getResidueCode(stainCase));
 }
 
-function getNextAction(stainCase: Case, previousCase: Case | null): OutcomeAdvice['next'] {
-  switch (stainCase.outcome) {
-    case 'improved':
-      return 'another_round';
-    case 'unchanged':
-      return previousCase?.outcome === 'unchanged' ? 'professional' : 'another_round';
-    case 'worse':
-      return 'stop';
-    case 'removed':
-    case null:
-      return 'none';
-  }
+/** False for a round that was cut short or only rinsed an earlier product out. */
+function isFullTreatment({ outcome, guide }: Case): boolean {
+  return outcome !== null && !(guide !== null && isRinseOnlyGuide(guide));
 }
 
-export function getOutcomeAdvice(stainCase: Case, previousCase: Case | null): OutcomeAdvice {
+function getNextAction(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice['next'] {
+  const { outcome } = stainCase;
+  if (outcome === null || outcome === 'removed') {
+    return 'none';
+  }
+  if (outcome === 'worse') {
+    return 'stop';
+  }
+  const previousOutcome = earlierRounds.filter(isFullTreatment).at(-1)?.outcome;
+  const isUnchangedTwice =
+    isFullTreatment(stainCase) && outcome === 'unchanged' && previousOutcome === 'unchanged';
+  // After a failed spot test, another round would offer the agent that failed it.
+  return isUnchangedTwice || stainCase.usesAlternative ? 'professional' : 'another_round';
+}
+
+/** earlierRounds is ordered oldest first. */
+export function getOutcomeAdvice(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice {
   return {
-    next: getNextAction(stainCase, previousCase),
+    next: getNextAction(stainCase, earlierRounds),
     warnsOfIgnition: stainCase.warnings.includes('dryer_ignition'),
   };
 }

@@ -42,3 +42,7 @@ export function getFirstAid(content: Content, stain: StainEntry): FirstAid {
     noGuideAdvice: treatment.noGuideAdvice ?? null,
   };
 }
+
+export function isHazard(stain: StainEntry): boolean {
+  return stain.stopCause && stain.stopKind === 'hazard';
+}

@@ -4,7 +4,7 @@ import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interf
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { getFirstAid } from './stain.rule';
+import { getFirstAid, isHazard } from './stain.rule';
 
 /** 'first_action' stands for the entry's own immediate action. */
 export type StopAction = 'help_person' | 'rinse_off' | 'blot_dry' | 'first_action';
@@ -47,11 +47,7 @@ export function getStopAction(reason: StopReason, progress: GuideProgress | null
 
 /** A chemical stop shows the exposure notice first, without being asked. */
 export function isChemicalStop(stain: StainEntry, reason: StopReason): boolean {
-  return (
-    reason === 'human_exposure' ||
-    reason === 'unknown_chemical' ||
-    (stain.stopCause && stain.stopKind === 'hazard')
-  );
+  return reason === 'human_exposure' || reason === 'unknown_chemical' || isHazard(stain);
 }
 
 /** Returns the content's own explanation, or null when the general text for reason applies. */

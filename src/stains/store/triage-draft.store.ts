@@ -18,11 +18,13 @@ interface TriageDraftState {
   caseId: string;
   previousCaseId: string | null;
   replacedCaseId: string | null;
+  /** The user's own answers. useLabelledDraft combines them with careLabel. */
   draft: TriageDraft;
   careLabel: CareLabel;
   beginDraft(caseId: string, origin: DraftOrigin): void;
   updateDraft(changes: Partial<TriageDraft>): void;
   updateCareLabel(changes: Partial<CareLabel>): void;
+  clearCareLabel(): void;
 }
 
 export const useTriageDraftStore = create<TriageDraftState>(set => ({
@@ -40,5 +42,6 @@ export const useTriageDraftStore = create<TriageDraftState>(set => ({
       careLabel: EMPTY_CARE_LABEL,
     }),
   updateDraft: changes => set(({ draft }) => ({ draft: { ...draft, ...changes } })),
+  clearCareLabel: () => set({ careLabel: EMPTY_CARE_LABEL }),
   updateCareLabel: changes => set(({ careLabel }) => ({ careLabel: { ...careLabel, ...changes } })),
 }));

@@ -156,7 +156,9 @@ export class PreviewDriver {
 
   /** Leaves the pointer down, so that the caller decides when the swipe ends. */
   async dragRowLeft(stainId: string, distance: number): Promise<void> {
-    const box = (await this.getRow(this.getStainTitle(stainId)).boundingBox())!;
+    const row = this.getRow(this.getStainTitle(stainId));
+    await row.hover();
+    const box = (await row.boundingBox())!;
     const startX = box.x + box.width - 20;
     const y = box.y + box.height / 2;
     await this.page.mouse.move(startX, y);

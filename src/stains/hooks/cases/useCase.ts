@@ -18,12 +18,12 @@ async function findCaseWithTimer(
   return stainCase && { stainCase, timer };
 }
 
-/** data is null when caseId is null or no case has it. */
-export function useCase(caseId: string | null) {
+/** data is null when no case has caseId. */
+export function useCase(caseId: string) {
   const { repositories } = useServices();
   return useQuery({
     queryKey: getCaseKey(caseId),
-    queryFn: () => (caseId === null ? null : findCaseWithTimer(repositories, caseId)),
+    queryFn: () => findCaseWithTimer(repositories, caseId),
     // A cached copy would show the guide of a deleted case until the refetch completes.
     gcTime: 0,
   });

@@ -18,9 +18,10 @@ export interface NoteDraft {
 /** Holds the typed note, and saves it after a pause in typing and when the app is backgrounded. */
 export function useNoteDraft(stainCase: Case): NoteDraft {
   const { mutateAsync, isError, data: saveResult } = useSaveNote();
-  const [text, setText] = useState(stainCase.note);
-  const [savedText, setSavedText] = useState(stainCase.note);
-  const isDirty = text !== savedText;
+  // Null while the stored note is shown.
+  const [unsavedText, setUnsavedText] = useState<string | null>(null);
+  const text = unsavedText ?? stainCase.note;
+  const isDirty = unsavedText !== null;
 
   async function saveText(): Promise<boolean> {
     if (!isDirty) {
@@ -29,7 +30,8 @@ export function useNoteDraft(stainCase: Case): NoteDraft {
     // hasSaveError reports the rejection.
     const result = await mutateAsync({ caseId: stainCase.id, note: text }).catch(() => null);
     if (result === 'saved') {
-      setSavedText(text);
+      // Text that was typed during the write stays unsaved.
+      setUnsavedText(latestText => (latestText === text ? null : latestText));
     }
     return result === 'saved';
   }
@@ -50,7 +52,7 @@ export function useNoteDraft(stainCase: Case): NoteDraft {
     isDirty,
     isSaved: !isDirty && saveResult === 'saved',
     hasSaveError: isDirty && isError,
-    setText,
+    setText: setUnsavedText,
     saveText,
   };
 }

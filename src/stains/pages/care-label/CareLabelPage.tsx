@@ -17,13 +17,13 @@ import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { getFabricLabels } from '@/stains/components/labels';
+import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
 import {
   COVER_CODES,
   FIBRE_CODES,
   WASH_INSTRUCTIONS,
   type WashInstruction,
 } from '@/stains/interfaces/care-label.interface';
-import { interpretCareLabel } from '@/stains/rules/care-label.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 /** General icons: the care symbols are trademarks, so the page describes them in words. */
@@ -38,8 +38,8 @@ const WASH_ICONS: Record<WashInstruction, IconName> = {
 export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const { careLabel, updateCareLabel, updateDraft } = useTriageDraftStore();
-  const result = interpretCareLabel(careLabel);
+  const { careLabel, updateCareLabel } = useTriageDraftStore();
+  const result = useLabelledDraft().labelResult;
   const resultNotice = result && <CareLabelResultNotice result={result} />;
   const washOptions = WASH_INSTRUCTIONS.map(instruction => ({
     value: instruction,
@@ -47,14 +47,6 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
     label: t(`careLabel.washInstructions.${instruction}`),
     hint: t(`careLabel.washSymbols.${instruction}`),
   }));
-
-  function applyResult() {
-    if (result !== null) {
-      const { material, delicate, dryCleanOnly } = result;
-      updateDraft({ material, delicate, dryCleanOnly });
-      navigation.goBack();
-    }
-  }
 
   return (
     <Screen>
@@ -105,7 +97,7 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
         <ActionButton
           label={t('careLabel.apply')}
           disabled={result === null}
-          onPress={applyResult}
+          onPress={navigation.goBack}
         />
       </ActionFooter>
     </Screen>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { useKeyboardScroll } from '@/components/hooks/useKeyboardScroll';
@@ -24,12 +26,22 @@ function CaseDetail({ stainCase, timer }: CaseWithTimer) {
   const hasContent = useOptionalContent() !== null;
   const noteDraft = useNoteDraft(stainCase);
   const scrollRef = useKeyboardScroll();
+  const navigation = useNavigation();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Runs after UnsavedNoteGuard has unmounted, so that the note of a deleted case cannot block it.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
   return (
     <Screen>
       <ScreenHeader
         leading={<BackButton />}
         title={t('caseDetail.title')}
-        trailing={<DeleteCaseButton caseId={stainCase.id} />}
+        trailing={<DeleteCaseButton caseId={stainCase.id} onDeleted={() => setIsDeleted(true)} />}
       />
       <ScreenScroll ref={scrollRef}>
         <CaseOverview stainCase={stainCase} timer={timer} />
@@ -43,7 +55,7 @@ function CaseDetail({ stainCase, timer }: CaseWithTimer) {
       ) : (
         <BottomInset />
       )}
-      <UnsavedNoteGuard draft={noteDraft} />
+      {!isDeleted && <UnsavedNoteGuard draft={noteDraft} />}
     </Screen>
   );
 }

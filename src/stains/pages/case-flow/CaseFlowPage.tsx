@@ -1,5 +1,5 @@
 import { Screen } from '@/components/layout/Screen';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { useTouchLockOnChange } from '@/components/ui/DoubleTapGuard';
 import type { RootPageProps } from '@/navigation/routes';
 import { CaseLoader } from '@/stains/components/CaseLoader';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
@@ -26,6 +26,7 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
   const stopReason = stopMutation.variables?.reason ?? stainCase.stopReason;
   const stopCase = (reason: StopReason) => stopMutation.mutate({ caseId: stainCase.id, reason });
   const pageProps = { stainCase, stain };
+  useTouchLockOnChange([stopReason, resumeCheck, guide?.id, stainCase.currentStepIndex].join());
 
   function renderPage() {
     if (stopReason !== null) {
@@ -52,12 +53,7 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
     return <FirstActionPage {...pageProps} onStop={stopCase} />;
   }
 
-  const contentKey = [stainCase.state, resumeCheck, guide?.id, stainCase.currentStepIndex].join();
-  return (
-    <Screen>
-      <DoubleTapGuard contentKey={contentKey}>{renderPage()}</DoubleTapGuard>
-    </Screen>
-  );
+  return <Screen>{renderPage()}</Screen>;
 }
 
 /** Derives the page from the stored case, so that Back or an old reminder cannot reopen a guide. */

@@ -22,16 +22,24 @@ export function FavouritesPage() {
   const removal = useRemoveFavourite();
   const restoration = useAddFavourite();
   const [removedFavourite, setRemovedFavourite] = useState<Favourite | null>(null);
-  // Undo has no time limit; it lasts until the user leaves the page.
-  useFocusEffect(useCallback(() => setRemovedFavourite(null), []));
+  const [hasSaveError, setHasSaveError] = useState(false);
+
+  // Undo and the error have no time limit; they last until the user leaves the page.
+  const clearMessages = useCallback(() => {
+    setRemovedFavourite(null);
+    setHasSaveError(false);
+  }, []);
+  useFocusEffect(clearMessages);
+  const showSaveError = () => setHasSaveError(true);
 
   async function removeFavourite(favourite: Favourite) {
-    await removal.mutateAsync(favourite.guideId);
+    clearMessages();
+    await removal.mutateAsync(favourite.guideId, { onError: showSaveError });
     setRemovedFavourite(favourite);
   }
 
   function restoreFavourite(favourite: Favourite) {
-    restoration.mutate(favourite, { onSuccess: () => setRemovedFavourite(null) });
+    restoration.mutate(favourite, { onSuccess: clearMessages, onError: showSaveError });
   }
 
   const swipeHint = (
@@ -58,7 +66,7 @@ export function FavouritesPage() {
           )
         }
       />
-      {(removal.isError || restoration.isError) && (
+      {hasSaveError && (
         <View className="px-4 pb-9">
           <SaveErrorNotice />
         </View>

@@ -103,7 +103,12 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
           <CancelGuideButton onConfirm={() => onStop('user_stop')} />
         </View>
       </ScreenScroll>
-      <GuideFooter stainCase={stainCase} guide={guide} blot={stain.blot} />
+      <GuideFooter
+        stainCase={stainCase}
+        guide={guide}
+        blot={stain.blot}
+        isTimerRunning={timer?.running ?? false}
+      />
     </>
   );
 }

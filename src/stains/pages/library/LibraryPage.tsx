@@ -14,7 +14,11 @@ import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findGuide } from '@/stains/rules/guide-builder.rule';
-import { filterStains, type LibraryFilter } from '@/stains/rules/library-filter.rule';
+import {
+  filterSearchResults,
+  filterStains,
+  type LibraryFilter,
+} from '@/stains/rules/library-filter.rule';
 import { LibraryFilters } from './ui/LibraryFilters';
 
 const NO_FILTER: LibraryFilter = { cause: null, material: null };
@@ -40,6 +44,11 @@ export function LibraryPage() {
     [content, favourites]
   );
 
+  const stains =
+    search.results === null
+      ? filterStains(content, stainsByTitle, filter)
+      : filterSearchResults(content, search.results, filter);
+
   const emptyMessage =
     search.results?.length === 0 ? (
       <NoSearchResults isQueryTooLong={search.isTooLong} onSelect={openEntry} />
@@ -61,7 +70,7 @@ export function LibraryPage() {
       <LibraryFilters filter={filter} onChange={setFilter} />
       <CardList
         scrollResetKey={[search.query, filter.cause, filter.material].join()}
-        data={filterStains(content, search.results ?? stainsByTitle, filter)}
+        data={stains}
         keyExtractor={stain => stain.id}
         renderItem={({ item }) => (
           <StainRow

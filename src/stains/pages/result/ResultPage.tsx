@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -10,7 +9,8 @@ import { CaseHeader } from '@/stains/components/CaseHeader';
 import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { HomeButton } from '@/stains/components/HomeButton';
 import { WarningNotices } from '@/stains/components/WarningNotices';
-import { useCase } from '@/stains/hooks/cases/useCase';
+import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
+import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { isRinseOnlyGuide } from '@/stains/rules/guide-kind.rule';
@@ -26,10 +26,10 @@ interface ResultPageProps {
 
 export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const stainTitle = stainCase.stainTitles[useLanguage()];
-  const previousCase = useCase(stainCase.previousCaseId).data?.stainCase ?? null;
-  const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, previousCase);
+  const earlierRounds = useEarlierRounds(stainCase.previousCaseId);
+  const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, earlierRounds);
   const needsCleaner = next === 'professional' || next === 'stop';
   const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
 
@@ -58,18 +58,12 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         {next !== 'none' && (
           <Notice tone="warning" icon="thermometer-outline" text={t('result.keepFromHeat')} />
         )}
-        {needsCleaner && (
-          <CleanerSummary
-            stainTitle={stainTitle}
-            answers={stainCase}
-            usedAgents={stainCase.usedAgents}
-          />
-        )}
+        {needsCleaner && <CleanerSummary stainTitle={stainTitle} round={stainCase} />}
         <ListRow
           leading={<IconTile icon="camera-outline" />}
           title={t('result.addNote')}
           subtitle={t('note.private')}
-          onPress={() => navigation.navigate('CaseDetail', { caseId: stainCase.id }, { pop: true })}
+          onPress={openCaseDetail}
         />
       </ScreenScroll>
       <ActionFooter>

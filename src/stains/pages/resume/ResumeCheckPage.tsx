@@ -32,7 +32,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
   function answerAgain() {
     openTriage({
       prefill: buildRevisedDraft(stainCase),
-      previousCaseId: stainCase.previousCaseId,
+      previousCaseId: stainCase.id,
       replacedCaseId: stainCase.id,
     });
   }

@@ -8,7 +8,7 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { useTouchLockOnChange } from '@/components/ui/DoubleTapGuard';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
@@ -29,6 +29,7 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
   const step = STEPS[stepIndex];
   const question = t(`clues.questions.${step}`);
   useAnnouncement(question);
+  useTouchLockOnChange(step);
 
   function answerQuestion(changes: Partial<StainClues>) {
     setClues({ ...clues, ...changes });
@@ -49,58 +50,51 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
           currentIndex={stepIndex}
         />
       </ScreenHeader>
-      <DoubleTapGuard contentKey={step}>
-        <ScreenScroll key={step}>
-          <AppText role="heading" size="lead" weight="bold">
-            {question}
-          </AppText>
-          {step === 'hazard' && <HazardSigns />}
-          {step === 'color' && (
-            <ColorOptions value={clues.color} onChange={color => answerQuestion({ color })} />
-          )}
-          {step === 'texture' && (
-            <TextureOptions
-              value={clues.texture}
-              onChange={texture => answerQuestion({ texture })}
+
+      <ScreenScroll key={step}>
+        <AppText role="heading" size="lead" weight="bold">
+          {question}
+        </AppText>
+        {step === 'hazard' && <HazardSigns />}
+        {step === 'color' && (
+          <ColorOptions value={clues.color} onChange={color => answerQuestion({ color })} />
+        )}
+        {step === 'texture' && (
+          <TextureOptions value={clues.texture} onChange={texture => answerQuestion({ texture })} />
+        )}
+        {step === 'context' && (
+          <ContextOptions value={clues.context} onChange={context => answerQuestion({ context })} />
+        )}
+        {step === 'result' && <SuggestedStains clues={clues} onSelect={selectStain} />}
+      </ScreenScroll>
+      <ActionFooter>
+        {step === 'hazard' ? (
+          <ActionButton label={t('clues.noHazard')} onPress={() => answerQuestion({})} />
+        ) : (
+          <View className="flex-row gap-2">
+            <ActionButton
+              variant="plain"
+              label={t('common.back')}
+              className="grow"
+              onPress={() => setStepIndex(stepIndex - 1)}
             />
-          )}
-          {step === 'context' && (
-            <ContextOptions
-              value={clues.context}
-              onChange={context => answerQuestion({ context })}
-            />
-          )}
-          {step === 'result' && <SuggestedStains clues={clues} onSelect={selectStain} />}
-        </ScreenScroll>
-        <ActionFooter>
-          {step === 'hazard' ? (
-            <ActionButton label={t('clues.noHazard')} onPress={() => answerQuestion({})} />
-          ) : (
-            <View className="flex-row gap-2">
+            {step === 'result' ? (
               <ActionButton
-                variant="plain"
-                label={t('common.back')}
-                className="grow"
-                onPress={() => setStepIndex(stepIndex - 1)}
+                label={t('clues.useGeneralGuide')}
+                className="shrink grow"
+                onPress={() => selectStain('unknown_stain')}
               />
-              {step === 'result' ? (
-                <ActionButton
-                  label={t('clues.useGeneralGuide')}
-                  className="shrink grow"
-                  onPress={() => selectStain('unknown_stain')}
-                />
-              ) : (
-                <ActionButton
-                  variant="outline"
-                  label={t('clues.skip')}
-                  className="grow"
-                  onPress={() => answerQuestion({ [step]: null })}
-                />
-              )}
-            </View>
-          )}
-        </ActionFooter>
-      </DoubleTapGuard>
+            ) : (
+              <ActionButton
+                variant="outline"
+                label={t('clues.skip')}
+                className="grow"
+                onPress={() => answerQuestion({ [step]: null })}
+              />
+            )}
+          </View>
+        )}
+      </ActionFooter>
     </Screen>
   );
 }

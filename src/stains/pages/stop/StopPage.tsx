@@ -23,8 +23,7 @@ export function StopPage({ stainCase, stain, reason, isUnsaved, onStop }: StopPa
     <>
       <StopView
         stain={stain}
-        answers={stainCase}
-        usedAgents={stainCase.usedAgents}
+        round={stainCase}
         reason={reason}
         action={getStopAction(reason, stainCase)}
         onExposure={() => onStop('human_exposure')}

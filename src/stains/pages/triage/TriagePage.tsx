@@ -9,11 +9,11 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { BackButton } from '@/stains/components/BackButton';
 import { ExposureQuestion } from '@/stains/components/ExposureQuestion';
-import { useSubmitDraft } from '@/stains/hooks/cases/useSubmitDraft';
+import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import type { TriageQuestion } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { resolveDraft } from '@/stains/rules/triage-draft.rule';
-import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { CauseFields } from './ui/CauseFields';
 import { ConditionFields } from './ui/ConditionFields';
 import { DraftSummary } from './ui/DraftSummary';
@@ -22,7 +22,7 @@ import { QuestionSection } from './ui/QuestionSection';
 
 export function TriagePage() {
   const { t } = useTranslation();
-  const draft = useTriageDraftStore(state => state.draft);
+  const { draft } = useLabelledDraft();
   const resolution = resolveDraft(useContent(), draft);
   const { submitDraft, submitExposure } = useSubmitDraft();
   const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);

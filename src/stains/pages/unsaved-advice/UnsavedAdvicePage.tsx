@@ -8,9 +8,9 @@ import type { RootPageProps } from '@/navigation/routes';
 import { FirstActionView } from '@/stains/components/FirstActionView';
 import { StopView } from '@/stains/components/StopView';
 import { useCaseCounts } from '@/stains/hooks/cases/useCaseCounts';
-import { useSubmitDraft } from '@/stains/hooks/cases/useSubmitDraft';
+import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { applyCareLabel } from '@/stains/rules/care-label.rule';
 import { findInitialStopReason } from '@/stains/rules/new-case.rule';
 import { getStain } from '@/stains/rules/stain.rule';
 import { getStopAction } from '@/stains/rules/stop-advice.rule';
@@ -23,11 +23,12 @@ import { CaseLimitActions } from './ui/CaseLimitActions';
 export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
   const { t } = useTranslation();
   const content = useContent();
-  const { draft, careLabel } = useTriageDraftStore();
+  const { draft } = useLabelledDraft();
+  const previousCaseId = useTriageDraftStore(state => state.previousCaseId);
   const { data: counts } = useCaseCounts();
   const { submitDraft, submitExposure } = useSubmitDraft();
 
-  const answers = applyCareLabel(content, getDraftAnswers(draft), careLabel);
+  const answers = getDraftAnswers(draft);
   const stopReason = findInitialStopReason(evaluateTriage(content, answers), draft.humanExposure);
   const retrySave = draft.humanExposure ? submitExposure : submitDraft;
   // The user may have made room in History since the draft was refused.
@@ -36,7 +37,6 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
     (counts?.totalCount ?? MAX_CASE_COUNT) >= MAX_CASE_COUNT;
   const viewProps = {
     stain: getStain(content, answers.stainId),
-    answers,
     onExposure: submitExposure,
     notice: (
       <ErrorNotice
@@ -51,11 +51,11 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
   return (
     <Screen>
       {stopReason === null ? (
-        <FirstActionView {...viewProps} />
+        <FirstActionView {...viewProps} answers={answers} />
       ) : (
         <StopView
           {...viewProps}
-          usedAgents={[]}
+          round={{ ...answers, usedAgents: [], previousCaseId }}
           reason={stopReason}
           action={getStopAction(stopReason, null)}
         />

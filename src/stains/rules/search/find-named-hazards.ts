@@ -1,8 +1,9 @@
+import { isHazard } from '../stain.rule';
 import { getQueryWords, isContiguous, isSubstanceMatch, type NameMatch } from './match-names';
 import { scoreMatch } from './score-match';
 
 function isHazardMatch({ name: { stain } }: NameMatch): boolean {
-  return stain.stopCause && stain.stopKind === 'hazard';
+  return isHazard(stain);
 }
 
 function isWholeName({ name, wordMatches }: NameMatch): boolean {

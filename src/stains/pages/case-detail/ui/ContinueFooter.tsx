@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ActionFooter } from '@/components/layout/ActionFooter';
@@ -6,6 +5,7 @@ import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { useResumeCheck } from '@/stains/hooks/cases/useResumeCheck';
 import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
+import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import { isFinalState } from '@/stains/rules/case-transition.rule';
 
 interface ContinueFooterProps extends CaseWithTimer {
@@ -15,11 +15,10 @@ interface ContinueFooterProps extends CaseWithTimer {
 
 export function ContinueFooter({ stainCase, timer, onBeforeLeave }: ContinueFooterProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const startMutation = useStartGuide();
   const resumeCheck = useResumeCheck(stainCase, timer);
   const { id: caseId, state } = stainCase;
-  const openCase = () => navigation.navigate('CaseFlow', { caseId }, { pop: true });
+  const openCase = useOpenCasePage('CaseFlow', caseId);
 
   async function continueCase() {
     if (!(await onBeforeLeave())) {

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
 import { useDeleteCase } from '@/stains/hooks/cases/useDeleteCase';
 
-export function DeleteCaseButton({ caseId }: { caseId: string }) {
+export function DeleteCaseButton({ caseId, onDeleted }: { caseId: string; onDeleted: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deletion = useDeleteCase(() => navigation.goBack());
+  const deletion = useDeleteCase(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

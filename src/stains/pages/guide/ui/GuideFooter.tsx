@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/common/IconButton';
 import { ErrorNotice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
@@ -11,15 +10,17 @@ import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { OutcomePrompt } from './OutcomePrompt';
+import { PreviousStepButton } from './PreviousStepButton';
 import { StepAnswerButtons } from './StepAnswerButtons';
 
 interface GuideFooterProps {
   stainCase: Case;
   guide: Guide;
   blot: Blot;
+  isTimerRunning: boolean;
 }
 
-export function GuideFooter({ stainCase, guide, blot }: GuideFooterProps) {
+export function GuideFooter({ stainCase, guide, blot, isTimerRunning }: GuideFooterProps) {
   const { t } = useTranslation();
   const answerMutation = useAnswerStep();
   const backMutation = useReopenPreviousStep();
@@ -40,10 +41,8 @@ export function GuideFooter({ stainCase, guide, blot }: GuideFooterProps) {
       {renderError()}
       <View className="flex-row items-end gap-2">
         {currentStepIndex > 0 && (
-          <IconButton
-            variant="outline"
-            icon="arrow-undo-outline"
-            label={t('guide.previous')}
+          <PreviousStepButton
+            isTimerRunning={isTimerRunning}
             onPress={() => backMutation.mutate({ caseId, fromStepIndex: currentStepIndex })}
           />
         )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { useLockTouches } from '@/components/ui/DoubleTapGuard';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
@@ -32,9 +33,17 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
   const startMutation = useStartTimer();
   const pauseMutation = usePauseTimer();
   const resetMutation = useResetTimer();
+  const mutations = [startMutation, pauseMutation, resetMutation];
+  const lockTouches = useLockTouches();
   const status = useClockValue(now => getTimerStatus(timer, durationSeconds, now));
   const toggleMutation = status === 'running' ? pauseMutation : startMutation;
   useAnnouncement(status === 'ready' ? t('timer.finished') : null);
+
+  function runMutation(mutation: (typeof mutations)[number]) {
+    lockTouches();
+    mutations.forEach(earlierMutation => earlierMutation.reset());
+    mutation.mutate(target);
+  }
 
   return (
     <View className="gap-2">
@@ -48,7 +57,7 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
               icon={isCompact ? undefined : TOGGLE_BUTTONS[status].icon}
               label={t(TOGGLE_BUTTONS[status].labelKey)}
               className="grow"
-              onPress={() => toggleMutation.mutate(target)}
+              onPress={() => runMutation(toggleMutation)}
             />
           )}
           <ActionButton
@@ -58,13 +67,11 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
             label={t('timer.reset')}
             disabled={status === 'idle'}
             className="grow"
-            onPress={() => resetMutation.mutate(target)}
+            onPress={() => runMutation(resetMutation)}
           />
         </View>
       </View>
-      {[startMutation, pauseMutation, resetMutation].some(mutation => mutation.isError) && (
-        <SaveErrorNotice />
-      )}
+      {mutations.some(mutation => mutation.isError) && <SaveErrorNotice />}
       {status !== 'ready' && (
         <ReminderSwitch
           target={target}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
-import { useSubmitDraft } from '@/stains/hooks/cases/useSubmitDraft';
+import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import { getGeneralStainId } from '@/stains/rules/stain.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 

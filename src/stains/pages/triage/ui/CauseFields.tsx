@@ -21,6 +21,14 @@ export function CauseFields() {
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
   const stain = stainId === null ? null : getStain(content, stainId);
 
+  // A typed name that is never picked must not be submitted as the cause that was chosen before.
+  function changeQuery(query: string) {
+    search.setQuery(query);
+    if (stainId !== null) {
+      updateDraft({ stainId: null });
+    }
+  }
+
   function selectStain(selectedStainId: string) {
     Keyboard.dismiss();
     search.setQuery('');
@@ -29,7 +37,7 @@ export function CauseFields() {
 
   return (
     <>
-      <StainSearchField search={search} />
+      <StainSearchField search={{ ...search, setQuery: changeQuery }} />
       {search.results === null ? (
         <>
           <CausePicker

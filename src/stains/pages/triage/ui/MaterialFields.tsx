@@ -1,47 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
 import { Panel } from '@/components/common/Panel';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextButton } from '@/components/common/TextButton';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
-import { interpretCareLabel } from '@/stains/rules/care-label.rule';
+import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 export function MaterialFields() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft, careLabel, updateDraft } = useTriageDraftStore();
-  const labelResult = interpretCareLabel(careLabel);
-  const matchesLabel =
-    labelResult !== null &&
-    labelResult.material === draft.material &&
-    labelResult.delicate === draft.delicate &&
-    labelResult.dryCleanOnly === draft.dryCleanOnly;
+  const { draft: ownAnswers, updateDraft, clearCareLabel } = useTriageDraftStore();
+  const { draft, labelResult } = useLabelledDraft();
+
+  function getSwitchProps(field: 'dryCleanOnly' | 'delicate') {
+    const isSetByLabel = draft[field] && !ownAnswers[field];
+    return {
+      label: t(`condition.${field}`),
+      value: draft[field],
+      disabled: isSetByLabel,
+      onChange: (value: boolean) => updateDraft({ [field]: value }),
+    };
+  }
 
   return (
     <>
-      <MaterialPicker value={draft.material} onChange={material => updateDraft({ material })} />
+      {labelResult === null ? (
+        <MaterialPicker value={draft.material} onChange={material => updateDraft({ material })} />
+      ) : (
+        <CareLabelResultNotice result={labelResult}>
+          <ActionButton
+            variant="outline"
+            size="small"
+            label={t('careLabel.clear')}
+            onPress={clearCareLabel}
+          />
+        </CareLabelResultNotice>
+      )}
       <Panel className="px-4 py-1">
-        <SwitchRow
-          icon="shirt-outline"
-          label={t('condition.dryCleanOnly')}
-          value={draft.dryCleanOnly}
-          onChange={dryCleanOnly => updateDraft({ dryCleanOnly })}
-        />
-        <SwitchRow
-          icon="flower-outline"
-          label={t('condition.delicate')}
-          value={draft.delicate}
-          onChange={delicate => updateDraft({ delicate })}
-        />
+        <SwitchRow icon="shirt-outline" {...getSwitchProps('dryCleanOnly')} />
+        <SwitchRow icon="flower-outline" {...getSwitchProps('delicate')} />
         <TextButton
           icon="pricetag-outline"
-          label={t('triage.readLabel')}
+          label={t(labelResult === null ? 'triage.readLabel' : 'careLabel.edit')}
           onPress={() => navigation.navigate('CareLabel')}
         />
       </Panel>
-      {matchesLabel && <CareLabelResultNotice result={labelResult} />}
     </>
   );
 }

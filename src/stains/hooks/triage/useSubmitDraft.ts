@@ -4,7 +4,7 @@ import { stopCase } from '@/stains/actions/stop-case.action';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { applyCareLabel } from '@/stains/rules/care-label.rule';
+import { applyCareLabel } from '@/stains/rules/labelled-draft.rule';
 import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { QUERY_KEYS } from '../query-keys';
@@ -13,16 +13,19 @@ import { useActionMutation } from '../useActionMutation';
 async function saveDraft(services: Services, content: Content) {
   const { caseId, draft, careLabel, previousCaseId, replacedCaseId } =
     useTriageDraftStore.getState();
-  // createCase is the last write, so a rejection always means that no case has caseId.
-  if (replacedCaseId !== null) {
-    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' });
-  }
-  return createCase(services, content, {
+  const result = await createCase(services, content, {
     id: caseId,
-    answers: applyCareLabel(content, getDraftAnswers(draft), careLabel),
+    answers: getDraftAnswers(applyCareLabel(content, draft, careLabel).draft),
     humanExposure: draft.humanExposure,
     previousCaseId,
   });
+  if (result === 'created' && replacedCaseId !== null) {
+    // The new case is stored, so a failure here only leaves the replaced case open.
+    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' }).catch(
+      () => undefined
+    );
+  }
+  return result;
 }
 
 /**
