@@ -11,6 +11,8 @@ import {
   type MaterialCode,
 } from '@/stains/interfaces/codes.interface';
 import { applyElastaneLimit, interpretCareLabel } from '@/stains/rules/care-label.rule';
+import { applyCareLabel } from '@/stains/rules/labelled-draft.rule';
+import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { buildCareLabel } from '../support/content-builders';
 import { content } from './support/bundled-content';
@@ -65,12 +67,17 @@ function getFabricKey({ material, delicate, dryCleanOnly }: FabricAnswers): stri
   return `${material} ${delicate} ${dryCleanOnly}`;
 }
 
-/** Returns every guide that some label for which isMatch is true can lead to. */
-function listLabelScenarios(isMatch: (label: CareLabel) => boolean): Scenario[] {
-  const results = labels.filter(isMatch).flatMap(label => interpretCareLabel(label) ?? []);
-  const fabricKeys = new Set(results.map(getFabricKey));
+function listFabricScenarios(fabrics: FabricAnswers[]): Scenario[] {
+  const fabricKeys = new Set(fabrics.map(getFabricKey));
   return deduplicateScenarios(
     scenarios.filter(({ answers }) => fabricKeys.has(getFabricKey(answers)))
+  );
+}
+
+/** Returns every guide that some label for which isMatch is true can lead to. */
+function listLabelScenarios(isMatch: (label: CareLabel) => boolean): Scenario[] {
+  return listFabricScenarios(
+    labels.filter(isMatch).flatMap(label => interpretCareLabel(label) ?? [])
   );
 }
 
@@ -105,6 +112,22 @@ test('a label with elastane never leads to acetone, whatever the other answers a
 
   expect(violations).toEqual([]);
 });
+
+test.each<MaterialCode>(['denim', 'upholstery_removable_cover'])(
+  'no label with up to 2 fibres leads to an agent that is rated N for the draft material %s',
+  material => {
+    const draft = { ...EMPTY_DRAFT, material };
+    const fabrics = labels
+      .filter(label => label.fibres.length <= 2)
+      .map(label => getDraftAnswers(applyCareLabel(content, draft, label).draft));
+
+    const violations = listStepViolations(listFabricScenarios(fabrics), step =>
+      listForbiddenAgents(material).some(agent => agent === step.cleaningAgent)
+    );
+
+    expect(violations).toEqual([]);
+  }
+);
 
 test.each<FibreCode>(['leather', 'suede', 'fur'])('a label with %s leads to no guide', fibre => {
   expect(listFibreScenarios(fibre).length).toBe(0);

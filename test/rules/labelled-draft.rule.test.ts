@@ -19,7 +19,7 @@ test.each(['dryCleanOnly', 'delicate'] as const)('never turns %s off', field => 
   expect(combineAnswers({ [field]: true }, { fibres: ['wool'] }).draft[field]).toBe(true);
 });
 
-test('replaces the picked fabric when a ticked fibre is more sensitive', () => {
+test('replaces the material of the draft when the label lists a more sensitive fibre', () => {
   const { draft } = combineAnswers({ material: 'cotton' }, { fibres: ['cotton', 'acetate'] });
 
   expect(draft.material).toBe('blend');
@@ -34,7 +34,20 @@ test.each(['denim', 'upholstery_removable_cover'] as const)(
   }
 );
 
-test('keeps the picked fabric when no fibre is ticked', () => {
+test('treats denim with polyamide as a blend', () => {
+  const { labelResult } = combineAnswers(
+    { material: 'denim' },
+    { fibres: ['cotton', 'polyamide'] }
+  );
+
+  expect(labelResult).toMatchObject({
+    material: 'blend',
+    reason: 'sensitive_fibre',
+    decidingFibre: 'polyamide',
+  });
+});
+
+test('keeps the material of the draft when the label lists no fibre', () => {
   const { draft } = combineAnswers({ material: 'silk' }, { washInstruction: 'hand_wash' });
 
   expect(draft.material).toBe('silk');

@@ -39,7 +39,7 @@ function findFibre(label: CareLabel, candidates: FibreCode[]): FibreCode | null 
   return candidates.find(fibre => label.fibres.includes(fibre)) ?? null;
 }
 
-function findStopExplanation(label: CareLabel): Explanation | null {
+function findLabelStop(label: CareLabel): Explanation | null {
   const specialistFibre = findFibre(label, SPECIALIST_FIBRES);
   if (specialistFibre !== null) {
     return { reason: 'specialist_material', decidingFibre: specialistFibre };
@@ -88,15 +88,19 @@ function chooseFabric(label: CareLabel): FabricChoice {
     : chooseCoverFabric(label);
 }
 
+export function isLabelEmpty(label: CareLabel): boolean {
+  return label.fibres.length === 0 && label.washInstruction === null && label.coverCode === null;
+}
+
 /** Returns the fabric answers for the most sensitive fibre on label, or null if label is empty. */
 export function interpretCareLabel(label: CareLabel): CareLabelResult | null {
-  if (label.fibres.length === 0 && label.washInstruction === null && label.coverCode === null) {
+  if (isLabelEmpty(label)) {
     return null;
   }
   const fabric = chooseFabric(label);
-  const stopExplanation = findStopExplanation(label);
-  if (stopExplanation !== null) {
-    return { ...fabric, ...stopExplanation, dryCleanOnly: true };
+  const labelStop = findLabelStop(label);
+  if (labelStop !== null) {
+    return { ...fabric, ...labelStop, dryCleanOnly: true };
   }
   // Wool and silk guides already wash by hand, and delicate would turn them into a stop.
   const hasHandWashGuide = fabric.material === 'wool' || fabric.material === 'silk';
@@ -113,9 +117,8 @@ export function interpretCareLabel(label: CareLabel): CareLabelResult | null {
 }
 
 /**
- * Applies the one limit of label that depends on the stain.
- * Of the agents in use only acetone harms elastane. Stretch fabric therefore counts as a blend for
- * a stain that is treated with acetone, and keeps the stronger guides for every other stain.
+ * Changes the material to 'blend' when label lists elastane and a guide for answers.stainId and
+ * answers.material uses acetone, the only CleaningAgent that harms elastane.
  */
 export function applyElastaneLimit(
   content: Content,

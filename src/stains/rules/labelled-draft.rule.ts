@@ -6,13 +6,13 @@ import type {
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { applyElastaneLimit, interpretCareLabel } from './care-label.rule';
+import { applyElastaneLimit, interpretCareLabel, isLabelEmpty } from './care-label.rule';
 import { getDraftAnswers } from './triage-draft.rule';
 
 export interface LabelledDraft {
   /** The answers to show and submit. */
   draft: TriageDraft;
-  /** Null when nothing is ticked on the label. */
+  /** Null when the label is empty. */
   labelResult: CareLabelResult | null;
 }
 
@@ -29,10 +29,10 @@ const FIBRES_BY_MATERIAL: Record<MaterialCode, FibreCode[]> = {
   unknown: [],
 };
 
-/** A label names these for denim, whose own limits are stricter. */
+/** The denim guides are at least as strict as the guides of these materials. */
 const DENIM_FIBRE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester'];
 
-/** Fills what label leaves open from the fabric that the user picked. */
+/** Derives the fibres and the cover code from material where label has none. */
 function completeLabel(label: CareLabel, material: MaterialCode): CareLabel {
   const isCover = material === 'upholstery_removable_cover';
   return {
@@ -43,37 +43,49 @@ function completeLabel(label: CareLabel, material: MaterialCode): CareLabel {
   };
 }
 
-/** Combines the user's own answers with label. The label never turns off a switch of draft. */
+function fallBackToBlend(result: CareLabelResult, decidingFibre: FibreCode): CareLabelResult {
+  // A stop keeps its own reason.
+  return result.dryCleanOnly
+    ? { ...result, material: 'blend' }
+    : { ...result, material: 'blend', reason: 'sensitive_fibre', decidingFibre };
+}
+
+/** A label lists the fibres of denim, but not the limits that come from its dye and rivets. */
+function applyDenimLimit(result: CareLabelResult): CareLabelResult {
+  // Nylon and denim each allow an agent that the other forbids.
+  if (result.material === 'nylon') {
+    return fallBackToBlend(result, 'polyamide');
+  }
+  return DENIM_FIBRE_MATERIALS.includes(result.material)
+    ? { ...result, material: 'denim' }
+    : result;
+}
+
+/** Combines draft with label. The label never clears draft.delicate or draft.dryCleanOnly. */
 export function applyCareLabel(
   content: Content,
   draft: TriageDraft,
   label: CareLabel
 ): LabelledDraft {
-  const result =
-    interpretCareLabel(label) &&
-    interpretCareLabel(completeLabel(label, draft.material ?? 'unknown'));
+  let result = isLabelEmpty(label)
+    ? null
+    : interpretCareLabel(completeLabel(label, draft.material ?? 'unknown'));
   if (result === null) {
     return { draft, labelResult: null };
   }
 
-  const fibreMaterial =
-    draft.material === 'denim' && DENIM_FIBRE_MATERIALS.includes(result.material)
-      ? 'denim'
-      : result.material;
-  const { material } = applyElastaneLimit(
-    content,
-    getDraftAnswers({ ...draft, material: fibreMaterial }),
-    label
-  );
+  if (draft.material === 'denim') {
+    result = applyDenimLimit(result);
+  }
+  const answers = getDraftAnswers({ ...draft, material: result.material });
+  if (applyElastaneLimit(content, answers, label).material !== answers.material) {
+    result = fallBackToBlend(result, 'elastane');
+  }
+
   const fabric = {
-    material,
+    material: result.material,
     delicate: draft.delicate || result.delicate,
     dryCleanOnly: draft.dryCleanOnly || result.dryCleanOnly,
   };
-  const labelResult = { ...result, ...fabric };
-  if (material !== fibreMaterial && !result.dryCleanOnly) {
-    labelResult.reason = 'sensitive_fibre';
-    labelResult.decidingFibre = 'elastane';
-  }
-  return { draft: { ...draft, ...fabric }, labelResult };
+  return { draft: { ...draft, ...fabric }, labelResult: { ...result, ...fabric } };
 }
