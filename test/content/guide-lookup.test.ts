@@ -1,5 +1,5 @@
 import { findGuide } from '@/stains/rules/guide-builder.rule';
-import { getAnswersForGuide } from '@/stains/rules/triage.rule';
+import { findAnswersForGuide } from '@/stains/rules/preview.rule';
 import { content } from './support/bundled-content';
 import { listScenarios } from './support/scenarios';
 import { listViolations } from './support/violations';
@@ -11,7 +11,7 @@ test('every guide that Triage can select can be previewed again from its id', ()
 
   const violations = listViolations(
     Array.from(new Set(guideIds), id => ({ id, guide: findGuide(content, id) })),
-    ({ guide }) => guide === null || getAnswersForGuide(content, guide) === null
+    ({ guide }) => guide === null || findAnswersForGuide(content, guide) === null
   );
 
   expect(violations).toEqual([]);

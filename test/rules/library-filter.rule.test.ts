@@ -16,7 +16,11 @@ test('keeps the entries of the cause', () => {
   ]);
 });
 
-test('drops an entry that has no guide for the material', () => {
+test('keeps an entry whose treatment lists the material', () => {
+  expect(filterStains(content, [drink], { cause: null, material: 'cotton' })).toEqual([drink]);
+});
+
+test('drops an entry that has only a rinse-only guide for the material', () => {
   expect(filterStains(content, [drink], { cause: null, material: 'silk' })).toEqual([]);
 });
 

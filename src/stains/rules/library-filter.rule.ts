@@ -1,13 +1,22 @@
 import type { CauseCode, MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { isHazard } from './stain.rule';
-import { hasGuideForMaterial } from './triage.rule';
 
 /** A null field matches every entry. */
 export interface LibraryFilter {
   cause: CauseCode | null;
   material: MaterialCode | null;
+}
+
+/** The shared rinse-only variants do not count, because they do not treat the stain. */
+function hasGuideForMaterial(
+  content: Content,
+  stain: TreatableStainEntry,
+  material: MaterialCode
+): boolean {
+  const { variants } = content.treatments[stain.treatmentId];
+  return variants.some(variant => variant.materials.includes(material));
 }
 
 /** Keeps the order of stains. A stop entry applies to every fabric, so no material hides it. */
@@ -23,7 +32,10 @@ export function filterStains(
   );
 }
 
-/** Like filterStains, but keeps every hazard: hiding one would leave a harmless look-alike first. */
+/**
+ * Like filterStains, but keeps every hazard. Without it, a harmless entry with a similar name would
+ * rank first.
+ */
 export function filterSearchResults(
   content: Content,
   results: StainEntry[],

@@ -1,17 +1,11 @@
 import type { Variant } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { buildGuide } from '@/stains/rules/guide-builder.rule';
-import {
-  getAnswersForGuide,
-  hasGuideForMaterial,
-  selectAlternativeGuide,
-} from '@/stains/rules/triage.rule';
+import { selectAlternativeGuide } from '@/stains/rules/triage.rule';
 import {
   buildContent,
-  buildContentWithTreatment,
   buildSharedVariants,
   buildStain,
-  buildStopStain,
   buildTriageAnswers,
   buildVariant,
 } from '../support/content-builders';
@@ -79,66 +73,5 @@ describe('selectAlternativeGuide', () => {
     );
 
     expect(alternative?.steps.map(step => step.id)).toEqual(['water_test', 'dry']);
-  });
-});
-
-describe('hasGuideForMaterial', () => {
-  const content = buildContentWithTreatment({
-    variants: [buildVariant({ materials: ['cotton'] })],
-  });
-
-  test('is true for a material that a variant lists', () => {
-    expect(hasGuideForMaterial(content, buildStain(), 'cotton')).toBe(true);
-  });
-
-  test('is false for a material with only a rinse-only guide', () => {
-    expect(hasGuideForMaterial(content, buildStain(), 'silk')).toBe(false);
-  });
-
-  test('is false for a stop entry', () => {
-    expect(hasGuideForMaterial(content, buildStopStain(), 'cotton')).toBe(false);
-  });
-});
-
-describe('getAnswersForGuide', () => {
-  const strong = buildVariant({ id: 'strong', stepIds: ['vinegar', 'rinse', 'dry'] });
-
-  function getAnswersForVariant(variant: Variant, earlierVariants: Variant[] = []) {
-    const content = buildContentWithTreatment({ variants: [...earlierVariants, variant] });
-    return getAnswersForGuide(content, buildGuide(content, buildStain(), variant));
-  }
-
-  test('returns the default answers and the first material for an unconditional guide', () => {
-    const variant = buildVariant({ materials: ['linen', 'cotton'] });
-
-    expect(getAnswersForVariant(variant)).toEqual(buildTriageAnswers({ material: 'linen' }));
-  });
-
-  test.each<[Variant['conditions'], Partial<TriageAnswers>]>([
-    [{ fresh: false }, { fresh: false }],
-    [{ heat: true }, { heatExposed: true }],
-    [{ treated: ['soap'] }, { treatedWith: 'soap' }],
-  ])('changes only the answer that conditions %j require', (conditions, expected) => {
-    expect(getAnswersForVariant(buildVariant({ conditions }))).toEqual(
-      buildTriageAnswers(expected)
-    );
-  });
-
-  test('sets delicate when a stronger variant wins on every material', () => {
-    expect(getAnswersForVariant(buildVariant(), [strong])).toEqual(
-      buildTriageAnswers({ delicate: true })
-    );
-  });
-
-  test('prefers another material to setting delicate', () => {
-    const gentle = buildVariant({ materials: ['cotton', 'silk'] });
-
-    expect(getAnswersForVariant(gentle, [{ ...strong, materials: ['cotton'] }])).toEqual(
-      buildTriageAnswers({ material: 'silk' })
-    );
-  });
-
-  test('returns null for a guide that no answers select', () => {
-    expect(getAnswersForVariant(buildVariant({ id: 'shadowed' }), [buildVariant()])).toBeNull();
   });
 });
