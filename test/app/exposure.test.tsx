@@ -62,6 +62,21 @@ test('puts the person first even when the stop cannot be saved', async () => {
   expect(screen.getByText('Help the person first')).toBeVisible();
 });
 
+test('keeps a confirmed exposure when Triage is submitted again after a failed write', async () => {
+  const services = await launchApp();
+  jest
+    .spyOn(services.repositories.cases, 'insertCase')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await pressButton('New stain');
+  await pressButton(QUESTION);
+  await pressButton('Yes, someone was exposed');
+  await pressButton('Close');
+
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject({ stopReason: 'human_exposure' });
+});
+
 test('shows the notice unasked on the Stop page of a named hazard', async () => {
   await launchOnCase(await createServicesWithCase({ stainId: 'petrol' }));
 

@@ -47,8 +47,7 @@ export function useSubmitDraft() {
     navigation.navigate('CaseFlow', { caseId });
   }
 
-  function submitWithExposure(humanExposure: boolean) {
-    updateDraft({ humanExposure });
+  function submitDraft() {
     mutate(undefined, {
       onSuccess: result =>
         result === 'created'
@@ -58,8 +57,10 @@ export function useSubmitDraft() {
     });
   }
 
-  return {
-    submitDraft: () => submitWithExposure(false),
-    submitExposure: () => submitWithExposure(true),
-  };
+  function submitExposure() {
+    updateDraft({ humanExposure: true });
+    submitDraft();
+  }
+
+  return { submitDraft, submitExposure };
 }

@@ -30,7 +30,6 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
 
   const answers = getDraftAnswers(draft);
   const stopReason = findInitialStopReason(evaluateTriage(content, answers), draft.humanExposure);
-  const retrySave = draft.humanExposure ? submitExposure : submitDraft;
   // The user may have made room in History since the draft was refused.
   const isAtLimit =
     route.params.failure === 'limit_reached' &&
@@ -62,9 +61,9 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
       )}
       <ActionFooter>
         {isAtLimit ? (
-          <CaseLimitActions closedCount={counts?.closedCount ?? 0} onDeleted={retrySave} />
+          <CaseLimitActions closedCount={counts?.closedCount ?? 0} onDeleted={submitDraft} />
         ) : (
-          <ActionButton label={t('unsaved.retry')} onPress={retrySave} />
+          <ActionButton label={t('unsaved.retry')} onPress={submitDraft} />
         )}
       </ActionFooter>
     </Screen>
