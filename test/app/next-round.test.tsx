@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { findSubmittedCase, launchOnGuide } from '../support/app-cases';
 import { finishGuide, pressButton } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
@@ -75,6 +76,19 @@ test('advises a professional after two rounds without change', async () => {
   await finishGuide('Unchanged');
 
   expect(screen.getByText('Time for a professional')).toBeVisible();
+});
+
+test('announces no other result while the earlier rounds load', async () => {
+  await launchOnGuide();
+  await finishGuide('Unchanged');
+  await pressButton('Try another round');
+  await pressButton('Show first action');
+  await pressButton('Start full guide');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await finishGuide('Unchanged');
+
+  expect(announce).not.toHaveBeenCalledWith('This one is stubborn');
 });
 
 test('tells the cleaner about the bleach of an earlier round', async () => {

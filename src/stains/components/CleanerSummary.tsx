@@ -15,7 +15,8 @@ export type Round = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
 export function CleanerSummary({ stainTitle, round }: { stainTitle: string; round: Round }) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const rounds = [...useEarlierRounds(round.previousCaseId), round];
+  const { data: earlierRounds = [] } = useEarlierRounds(round.previousCaseId);
+  const rounds = [...earlierRounds, round];
 
   function listProducts({ treatedWith, usedAgents }: Round): string[] {
     const agentLabels = usedAgents.map(agent => t(`agents.${agent}`));

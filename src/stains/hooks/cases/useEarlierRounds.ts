@@ -9,12 +9,13 @@ async function listRounds(cases: CaseRepository, lastCaseId: string | null): Pro
   return lastCase === null ? [] : [...(await listRounds(cases, lastCase.previousCaseId)), lastCase];
 }
 
-/** Returns the case previousCaseId and the cases before it, oldest first; [] while loading. */
-export function useEarlierRounds(previousCaseId: string | null): Case[] {
+/** data holds the case previousCaseId and the cases before it, oldest first. */
+export function useEarlierRounds(previousCaseId: string | null) {
   const { cases } = useServices().repositories;
-  const { data } = useQuery({
+  return useQuery({
     queryKey: getRoundsKey(previousCaseId),
     queryFn: () => listRounds(cases, previousCaseId),
+    // A first round has nothing to load.
+    initialData: previousCaseId === null ? [] : undefined,
   });
-  return data ?? [];
 }

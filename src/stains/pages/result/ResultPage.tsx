@@ -8,6 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { CaseHeader } from '@/stains/components/CaseHeader';
 import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { HomeButton } from '@/stains/components/HomeButton';
+import { QueryFallback } from '@/stains/components/QueryFallback';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
 import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
@@ -24,23 +25,20 @@ interface ResultPageProps {
   outcome: Outcome;
 }
 
-export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
+interface ResultAdviceProps extends ResultPageProps {
+  earlierRounds: Case[];
+}
+
+function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdviceProps) {
   const { t } = useTranslation();
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const stainTitle = stainCase.stainTitles[useLanguage()];
-  const earlierRounds = useEarlierRounds(stainCase.previousCaseId);
   const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, earlierRounds);
   const needsCleaner = next === 'professional' || next === 'stop';
   const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
 
   return (
     <>
-      <CaseHeader
-        aboveHero
-        backVariant="close"
-        stainTitles={stainCase.stainTitles}
-        material={stainCase.material}
-      />
       <ScreenScroll
         hero={
           <ResultHero
@@ -70,6 +68,33 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         {next === 'another_round' && <AnotherRoundButton stainCase={stainCase} />}
         <HomeButton variant={next === 'another_round' ? 'plain' : 'primary'} />
       </ActionFooter>
+    </>
+  );
+}
+
+/** The advice depends on the earlier rounds, so none is shown until they are loaded. */
+export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
+  const { data: earlierRounds, isError } = useEarlierRounds(stainCase.previousCaseId);
+  return (
+    <>
+      <CaseHeader
+        aboveHero
+        backVariant="close"
+        stainTitles={stainCase.stainTitles}
+        material={stainCase.material}
+      />
+      {earlierRounds === undefined ? (
+        <ScreenScroll>
+          <QueryFallback isError={isError} />
+        </ScreenScroll>
+      ) : (
+        <ResultAdvice
+          stainCase={stainCase}
+          stain={stain}
+          outcome={outcome}
+          earlierRounds={earlierRounds}
+        />
+      )}
     </>
   );
 }
