@@ -21,7 +21,7 @@ interface SampleCase {
   stainId: string;
   material: MaterialCode;
   ageMinutes: number;
-  /** How far the case is taken. A stop rule ends it at creation instead. */
+  /** The state or outcome in which seeding leaves the case, unless Triage stops it. */
   target: 'created' | 'paused' | 'timer_running' | Outcome;
   note?: LocalText;
 }
@@ -78,7 +78,7 @@ const OLDER_CASE_OUTCOMES: Outcome[] = [
   'worse',
 ];
 
-const FAVOURITES: Array<Pick<SampleCase, 'stainId' | 'material'>> = [
+const FAVOURITES: Pick<SampleCase, 'stainId' | 'material'>[] = [
   { stainId: 'red_wine', material: 'cotton' },
   { stainId: 'coffee', material: 'wool' },
   { stainId: 'blood', material: 'cotton' },
@@ -107,7 +107,7 @@ function chooseAnswer(step: Step, target: SampleCase['target']): StepAnswer {
 }
 
 /** Answers every step, or for 'timer_running' those before the first timed treatment step. */
-async function followGuide(
+async function answerSteps(
   services: Services,
   content: Content,
   caseId: string,
@@ -128,7 +128,7 @@ async function followGuide(
     stepId: step.id,
     answer: chooseAnswer(step, target),
   });
-  await followGuide(services, content, caseId, target);
+  await answerSteps(services, content, caseId, target);
 }
 
 async function seedCase(
@@ -154,7 +154,7 @@ async function seedCase(
     return;
   }
   await startGuide(services, content, caseId);
-  await followGuide(services, content, caseId, target);
+  await answerSteps(services, content, caseId, target);
   if (target !== 'timer_running') {
     await recordOutcome(services, { caseId, outcome: target });
   }

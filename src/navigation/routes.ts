@@ -15,7 +15,7 @@ export type RootStackParamList = {
   CareLabel: undefined;
   StainClues: undefined;
   UnsavedAdvice: { failure: 'limit_reached' | 'write_failed' };
-  /** Immediate Action, Guide, Result or Stop, as the stored state of the case decides. */
+  /** First action, Resume check, Guide, Result or Stop, as the stored case decides. */
   CaseFlow: { caseId: string };
   CaseDetail: { caseId: string };
   /** material is a fabric that the user chose; guideId is a favourite to preview. */

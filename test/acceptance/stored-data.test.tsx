@@ -56,7 +56,7 @@ describe('check 12: favourites round trip', () => {
     await pressButton('Favourites');
   });
 
-  test('lists the starred guide', () => {
+  test('lists the added guide', () => {
     expect(screen.getByText('Red wine')).toBeVisible();
   });
 

@@ -32,7 +32,7 @@ test('stores an empty Triage form as stopped when an exposure is confirmed', asy
 });
 
 test.each([
-  ['Immediate Action', () => createServicesWithCase()],
+  ['First action', () => createServicesWithCase()],
   ['Guide', () => createServicesWithGuide()],
 ])('stops the case when an exposure is confirmed on %s', async (_pageName, createServices) => {
   const services = await launchOnCase(await createServices());

@@ -4,7 +4,7 @@ import { launchOnGuide } from '../support/app-cases';
 import { launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
 import { createTestServices } from '../support/test-services';
 
-async function launchOnStarredGuide() {
+async function launchOnFavourites() {
   await launchOnGuide({ material: 'wool', fresh: false });
   await pressButton('Add to favourites');
   await pressButton('Back');
@@ -16,14 +16,14 @@ async function performRowAction(rowTitle: string, actionName: string) {
   await waitUntilIdle();
 }
 
-test('names the fabric and condition of the starred guide', async () => {
-  await launchOnStarredGuide();
+test('names the fabric and condition of the favourite guide', async () => {
+  await launchOnFavourites();
 
   expect(screen.getByText('Wool · old')).toBeVisible();
 });
 
-test('previews the starred guide, not the default one', async () => {
-  await launchOnStarredGuide();
+test('previews the favourite guide, not the default one', async () => {
+  await launchOnFavourites();
 
   await performRowAction('Coffee', 'activate');
 
@@ -31,7 +31,7 @@ test('previews the starred guide, not the default one', async () => {
 });
 
 test('removes a favourite through its screen-reader action', async () => {
-  await launchOnStarredGuide();
+  await launchOnFavourites();
 
   await performRowAction('Coffee', 'remove');
 
@@ -39,7 +39,7 @@ test('removes a favourite through its screen-reader action', async () => {
 });
 
 test('restores a removed favourite on Undo', async () => {
-  await launchOnStarredGuide();
+  await launchOnFavourites();
   await performRowAction('Coffee', 'remove');
 
   await pressButton('Undo');

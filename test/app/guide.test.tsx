@@ -79,7 +79,7 @@ describe('stopping', () => {
     expect(await findStoredCase(services)).toMatchObject({ stopReason: 'dry_clean_only' });
   });
 
-  test('advises a rinse when the guide is cancelled after an agent was applied', async () => {
+  test('advises a rinse when the guide is stopped after an agent was applied', async () => {
     await launchOnGuide();
     await advanceUntilButton('Start timer');
 

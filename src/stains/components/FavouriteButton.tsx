@@ -10,34 +10,34 @@ import { Sheet } from './Sheet';
 export function FavouriteButton({ guideId }: { guideId: string }) {
   const { t } = useTranslation();
   const { data: favourites = [] } = useFavourites();
-  const addition = useAddFavourite();
-  const removal = useRemoveFavourite();
+  const addMutation = useAddFavourite();
+  const removeMutation = useRemoveFavourite();
   const lockTouches = useLockTouches();
-  const isStarred = favourites.some(favourite => favourite.guideId === guideId);
+  const isFavourite = favourites.some(favourite => favourite.guideId === guideId);
 
   function toggleFavourite() {
     lockTouches();
-    if (isStarred) {
-      removal.mutate(guideId);
+    if (isFavourite) {
+      removeMutation.mutate(guideId);
     } else {
-      addition.mutate({ guideId });
+      addMutation.mutate({ guideId });
     }
   }
 
   function dismissError() {
-    addition.reset();
-    removal.reset();
+    addMutation.reset();
+    removeMutation.reset();
   }
 
   return (
     <>
       <IconButton
-        icon={isStarred ? 'star' : 'star-outline'}
-        label={t(isStarred ? 'favourites.remove' : 'favourites.add')}
+        icon={isFavourite ? 'star' : 'star-outline'}
+        label={t(isFavourite ? 'favourites.remove' : 'favourites.add')}
         onPress={toggleFavourite}
       />
       <Sheet
-        visible={addition.isError || removal.isError}
+        visible={addMutation.isError || removeMutation.isError}
         title={t('common.notSaved')}
         onClose={dismissError}
       >

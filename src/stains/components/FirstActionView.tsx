@@ -16,7 +16,7 @@ import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { AvoidPanel } from './AvoidPanel';
 import { CaseHeader } from './CaseHeader';
 import { ExposureQuestion } from './ExposureQuestion';
-import { SafetyReminders } from './SafetyReminders';
+import { SafetyPanel } from './SafetyPanel';
 import { FabricSwatch } from './swatch/FabricSwatch';
 import { WarningNotices } from './WarningNotices';
 
@@ -58,7 +58,7 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
         {notice}
         {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}
         <AvoidPanel items={firstAid.avoid} />
-        <SafetyReminders />
+        <SafetyPanel />
         <TextPanel title={t('firstAction.about')} text={stain.advice[language]} />
         <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
         <ExposureQuestion onConfirm={onExposure} />

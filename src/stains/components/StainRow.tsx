@@ -20,11 +20,11 @@ interface StainRowProps {
   stain: StainEntry;
   /** The fabric of the swatch and the time estimate. */
   material?: MaterialCode;
-  starred?: boolean;
+  isFavourite?: boolean;
   onPress: (stain: StainEntry) => void;
 }
 
-function StainRowComponent({ stain, material, starred = false, onPress }: StainRowProps) {
+function StainRowComponent({ stain, material, isFavourite = false, onPress }: StainRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const preview = evaluateTriage(useContent(), getPreviewAnswers(stain.id, material));
@@ -49,8 +49,8 @@ function StainRowComponent({ stain, material, starred = false, onPress }: StainR
         )
       }
       trailing={
-        starred ? (
-          <View role="img" aria-label={t('library.starred')}>
+        isFavourite ? (
+          <View role="img" aria-label={t('library.inFavourites')}>
             <Icon name="star" color="star" />
           </View>
         ) : null

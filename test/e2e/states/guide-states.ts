@@ -132,10 +132,10 @@ export const GUIDE_STATES: ScreenState[] = [
     expectedText: 'common.saveFailed',
   },
   {
-    name: 'guide-cancel-sheet',
+    name: 'guide-stop-sheet',
     query: 'sample=6&tap=sample-0',
-    reachState: app => app.pressButton('guide.cancel'),
-    expectedText: 'guide.cancelText',
+    reachState: app => app.pressButton('guide.stop'),
+    expectedText: 'guide.stopText',
   },
   {
     name: 'guide-outcome-sheet',

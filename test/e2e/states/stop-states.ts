@@ -46,8 +46,8 @@ export const STOP_STATES: ScreenState[] = [
     name: 'stop-user-stop',
     query: 'sample=6&tap=sample-0',
     async reachState(app) {
-      await app.pressButton('guide.cancel');
-      await app.pressButton('guide.cancelConfirm');
+      await app.pressButton('guide.stop');
+      await app.pressButton('guide.stopConfirm');
     },
     expectedText: 'stop.titles.user_stop',
   },

@@ -8,7 +8,7 @@ import { getSearchIndexKey } from '../query-keys';
 
 export interface StainSearch {
   query: string;
-  isTooLong: boolean;
+  isQueryTooLong: boolean;
   /** Null while query is blank or the index is being built. */
   results: StainEntry[] | null;
   setQuery(query: string): void;
@@ -37,7 +37,7 @@ export function useStainSearch(): StainSearch {
 
   return {
     query,
-    isTooLong: isQueryTooLong(query),
+    isQueryTooLong: isQueryTooLong(query),
     results,
     setQuery,
     prepareIndex: () => setIsIndexRequested(true),

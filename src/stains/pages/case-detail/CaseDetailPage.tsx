@@ -18,7 +18,7 @@ import { ContinueFooter } from './ui/ContinueFooter';
 import { DeleteCaseButton } from './ui/DeleteCaseButton';
 import { NoteEditor } from './ui/NoteEditor';
 import { PhotoSection } from './ui/PhotoSection';
-import { StepsDone } from './ui/StepsDone';
+import { ProgressSection } from './ui/ProgressSection';
 import { UnsavedNoteGuard } from './ui/UnsavedNoteGuard';
 
 function CaseDetail({ stainCase, timer }: CaseWithTimer) {
@@ -45,7 +45,7 @@ function CaseDetail({ stainCase, timer }: CaseWithTimer) {
       />
       <ScreenScroll ref={scrollRef}>
         <CaseOverview stainCase={stainCase} timer={timer} />
-        {stainCase.guide && <StepsDone stainCase={stainCase} guide={stainCase.guide} />}
+        {stainCase.guide && <ProgressSection stainCase={stainCase} guide={stainCase.guide} />}
         <SectionHeading title={t('caseDetail.photoAndNote')} />
         <PhotoSection stainCase={stainCase} onBeforePick={noteDraft.saveText} />
         <NoteEditor draft={noteDraft} />

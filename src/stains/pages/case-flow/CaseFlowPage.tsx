@@ -34,7 +34,7 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
         <StopPage
           {...pageProps}
           reason={stopReason}
-          isUnsaved={stopMutation.isError}
+          hasSaveError={stopMutation.isError}
           onStop={stopCase}
         />
       );

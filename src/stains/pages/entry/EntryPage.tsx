@@ -16,7 +16,7 @@ import { AvoidPanel } from '@/stains/components/AvoidPanel';
 import { BackButton } from '@/stains/components/BackButton';
 import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import { FavouriteButton } from '@/stains/components/FavouriteButton';
-import { SafetyReminders } from '@/stains/components/SafetyReminders';
+import { SafetyPanel } from '@/stains/components/SafetyPanel';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findFavouritePreview, getPreviewAnswers } from '@/stains/rules/preview.rule';
@@ -85,7 +85,7 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
         )}
         <AvoidPanel items={firstAid.avoid} />
         <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
-        <SafetyReminders />
+        <SafetyPanel />
       </ScreenScroll>
       <ActionFooter>
         <ActionButton

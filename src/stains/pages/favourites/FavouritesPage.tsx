@@ -19,8 +19,8 @@ import { FavouriteRow } from './ui/FavouriteRow';
 export function FavouritesPage() {
   const { t } = useTranslation();
   const { data: favourites, isError } = useFavourites();
-  const removal = useRemoveFavourite();
-  const restoration = useAddFavourite();
+  const removeMutation = useRemoveFavourite();
+  const addMutation = useAddFavourite();
   const [removedFavourite, setRemovedFavourite] = useState<Favourite | null>(null);
   const [hasSaveError, setHasSaveError] = useState(false);
 
@@ -34,12 +34,12 @@ export function FavouritesPage() {
 
   async function removeFavourite(favourite: Favourite) {
     clearMessages();
-    await removal.mutateAsync(favourite.guideId, { onError: showSaveError });
+    await removeMutation.mutateAsync(favourite.guideId, { onError: showSaveError });
     setRemovedFavourite(favourite);
   }
 
   function restoreFavourite(favourite: Favourite) {
-    restoration.mutate(favourite, { onSuccess: clearMessages, onError: showSaveError });
+    addMutation.mutate(favourite, { onSuccess: clearMessages, onError: showSaveError });
   }
 
   const swipeHint = (

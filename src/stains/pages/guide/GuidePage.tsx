@@ -21,9 +21,9 @@ import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
-import { CancelGuideButton } from './ui/CancelGuideButton';
 import { CurrentStepCard } from './ui/CurrentStepCard';
 import { GuideFooter } from './ui/GuideFooter';
+import { StopGuideButton } from './ui/StopGuideButton';
 import { SuppliesChecklist } from './ui/SuppliesChecklist';
 
 /** Space above the current step after scrolling. The regular one shows the previous step's row. */
@@ -100,7 +100,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
         {!usesAlternative && <CareLabelHint guide={guide} material={stainCase.material} />}
         <View>
           <ExposureQuestion onConfirm={() => onStop('human_exposure')} />
-          <CancelGuideButton onConfirm={() => onStop('user_stop')} />
+          <StopGuideButton onConfirm={() => onStop('user_stop')} />
         </View>
       </ScreenScroll>
       <GuideFooter

@@ -25,13 +25,14 @@ export function HistoryPage() {
   const isStacked = useRoute().name === 'StackedHistory';
   const formatDay = useDayFormatter();
   const [stateFilter, setStateFilter] = useState<CaseState | null>(null);
-  const history = useCaseHistory(stateFilter);
-  const summaries = history.data?.pages.flat() ?? [];
-  const showsFilters = stateFilter !== null || summaries.length > 0 || history.isPlaceholderData;
+  const historyQuery = useCaseHistory(stateFilter);
+  const summaries = historyQuery.data?.pages.flat() ?? [];
+  const showsFilters =
+    stateFilter !== null || summaries.length > 0 || historyQuery.isPlaceholderData;
 
   function loadNextPage() {
-    if (history.hasNextPage && !history.isFetching) {
-      history.fetchNextPage();
+    if (historyQuery.hasNextPage && !historyQuery.isFetching) {
+      historyQuery.fetchNextPage();
     }
   }
 
@@ -53,8 +54,8 @@ export function HistoryPage() {
   }
 
   function renderEmptyMessage() {
-    if (history.data === undefined || history.isPlaceholderData) {
-      return <QueryFallback isError={history.isError} />;
+    if (historyQuery.data === undefined || historyQuery.isPlaceholderData) {
+      return <QueryFallback isError={historyQuery.isError} />;
     }
     if (stateFilter === null) {
       return <SwatchMessage icon="time" title={t('history.empty')} />;

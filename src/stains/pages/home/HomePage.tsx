@@ -49,7 +49,7 @@ export function HomePage() {
         ) : (
           <TopSearchResults
             results={search.results}
-            isQueryTooLong={search.isTooLong}
+            isQueryTooLong={search.isQueryTooLong}
             onSelect={openEntry}
           />
         )}

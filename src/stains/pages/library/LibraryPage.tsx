@@ -39,7 +39,7 @@ export function LibraryPage() {
       collator.compare(a.titles[language], b.titles[language])
     );
   }, [content, language]);
-  const starredStainIds = useMemo(
+  const favouriteStainIds = useMemo(
     () => new Set(favourites?.map(({ guideId }) => findGuide(content, guideId)?.stainId)),
     [content, favourites]
   );
@@ -51,7 +51,7 @@ export function LibraryPage() {
 
   const emptyMessage =
     search.results?.length === 0 ? (
-      <NoSearchResults isQueryTooLong={search.isTooLong} onSelect={openEntry} />
+      <NoSearchResults isQueryTooLong={search.isQueryTooLong} onSelect={openEntry} />
     ) : (
       <SwatchMessage icon="options" title={t('library.noMatchTitle')}>
         <ActionButton
@@ -76,7 +76,7 @@ export function LibraryPage() {
           <StainRow
             stain={item}
             material={material}
-            starred={starredStainIds.has(item.id)}
+            isFavourite={favouriteStainIds.has(item.id)}
             onPress={openEntry}
           />
         )}

@@ -34,7 +34,7 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const stainTitle = stainCase.stainTitles[useLanguage()];
   const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, earlierRounds);
-  const needsCleaner = next === 'professional' || next === 'stop';
+  const needsProfessional = next === 'professional' || next === 'stop';
   const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
 
   return (
@@ -50,13 +50,13 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
         }
       >
         {warnsOfIgnition && <WarningNotices warnings={['dryer_ignition']} />}
-        {wasRinseOnly && !needsCleaner && (
+        {wasRinseOnly && !needsProfessional && (
           <Notice tone="info" icon="water-outline" text={t('result.rinseOnly')} />
         )}
         {next !== 'none' && (
           <Notice tone="warning" icon="thermometer-outline" text={t('result.keepFromHeat')} />
         )}
-        {needsCleaner && <CleanerSummary stainTitle={stainTitle} round={stainCase} />}
+        {needsProfessional && <CleanerSummary stainTitle={stainTitle} round={stainCase} />}
         <ListRow
           leading={<IconTile icon="camera-outline" />}
           title={t('result.addNote')}

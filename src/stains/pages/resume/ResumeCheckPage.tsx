@@ -29,7 +29,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
   const confirmMutation = useConfirmAnswers();
   const continueMutation = stainCase.state === 'paused' ? startMutation : confirmMutation;
 
-  function answerAgain() {
+  function reviseAnswers() {
     openTriage({
       prefill: buildRevisedDraft(stainCase),
       previousCaseId: stainCase.id,
@@ -63,7 +63,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
           />
         ) : (
           <>
-            <ActionButton label={t('resume.answerAgain')} onPress={answerAgain} />
+            <ActionButton label={t('resume.answerAgain')} onPress={reviseAnswers} />
             <ActionButton
               variant="outline"
               label={t('resume.continue')}

@@ -80,7 +80,7 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
             />
             {step === 'result' ? (
               <ActionButton
-                label={t('clues.useGeneralGuide')}
+                label={t('clues.useCautiousGuide')}
                 className="shrink grow"
                 onPress={() => selectStain('unknown_stain')}
               />

@@ -13,11 +13,11 @@ interface StopPageProps {
   stainCase: Case;
   stain: StainEntry;
   reason: StopReason;
-  isUnsaved: boolean;
+  hasSaveError: boolean;
   onStop: (reason: StopReason) => void;
 }
 
-export function StopPage({ stainCase, stain, reason, isUnsaved, onStop }: StopPageProps) {
+export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: StopPageProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,11 +28,13 @@ export function StopPage({ stainCase, stain, reason, isUnsaved, onStop }: StopPa
         action={getStopAction(reason, stainCase)}
         onExposure={() => onStop('human_exposure')}
         notice={
-          isUnsaved && <ErrorNotice title={t('common.notSaved')} text={t('unsaved.failedText')} />
+          hasSaveError && (
+            <ErrorNotice title={t('common.notSaved')} text={t('unsaved.failedText')} />
+          )
         }
       />
       <ActionFooter>
-        {isUnsaved ? (
+        {hasSaveError ? (
           <ActionButton label={t('unsaved.retry')} onPress={() => onStop(reason)} />
         ) : (
           <HomeButton />

@@ -6,7 +6,7 @@ import { useDeleteCase } from '@/stains/hooks/cases/useDeleteCase';
 
 export function DeleteCaseButton({ caseId, onDeleted }: { caseId: string; onDeleted: () => void }) {
   const { t } = useTranslation();
-  const deletion = useDeleteCase(onDeleted);
+  const deleteMutation = useDeleteCase(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -20,8 +20,8 @@ export function DeleteCaseButton({ caseId, onDeleted }: { caseId: string; onDele
         title={t('caseDetail.deleteTitle')}
         text={t('caseDetail.deleteText')}
         confirmLabel={t('caseDetail.deleteConfirm')}
-        mutation={deletion}
-        onConfirm={() => deletion.mutate(caseId)}
+        mutation={deleteMutation}
+        onConfirm={() => deleteMutation.mutate(caseId)}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -21,21 +21,21 @@ interface PhotoSectionProps {
 
 export function PhotoSection({ stainCase, onBeforePick }: PhotoSectionProps) {
   const { t } = useTranslation();
-  const attachment = useAttachPhoto();
-  const removal = useRemovePhoto();
+  const attachMutation = useAttachPhoto();
+  const removeMutation = useRemovePhoto();
   const [openSheet, setOpenSheet] = useState<'source' | 'removal' | null>(null);
   const { id: caseId, photoUri } = stainCase;
-  const failure = attachment.data?.status === 'failed' ? attachment.data.failure : null;
+  const failure = attachMutation.data?.status === 'failed' ? attachMutation.data.failure : null;
   const closeSheet = () => setOpenSheet(null);
   const pickButtonProps = {
     icon: 'camera-outline',
-    disabled: attachment.isPending,
+    disabled: attachMutation.isPending,
     onPress: () => setOpenSheet('source'),
   } as const;
 
   async function pickPhoto(source: PhotoSource) {
     await onBeforePick();
-    attachment.mutate({ caseId, source });
+    attachMutation.mutate({ caseId, source });
   }
 
   return (
@@ -69,7 +69,7 @@ export function PhotoSection({ stainCase, onBeforePick }: PhotoSectionProps) {
           {failure === 'permission_denied' && <SystemSettingsButton />}
         </ErrorNotice>
       )}
-      {attachment.isError && <SaveErrorNotice />}
+      {attachMutation.isError && <SaveErrorNotice />}
       <PhotoSourceSheet
         visible={openSheet === 'source'}
         onClose={closeSheet}
@@ -80,8 +80,8 @@ export function PhotoSection({ stainCase, onBeforePick }: PhotoSectionProps) {
         title={t('photo.removeTitle')}
         text={t('photo.removeText')}
         confirmLabel={t('photo.removeConfirm')}
-        mutation={removal}
-        onConfirm={() => removal.mutate(caseId, { onSuccess: closeSheet })}
+        mutation={removeMutation}
+        onConfirm={() => removeMutation.mutate(caseId, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
     </>

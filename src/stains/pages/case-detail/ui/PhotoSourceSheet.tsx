@@ -13,22 +13,22 @@ interface PhotoSourceSheetProps extends SheetControlProps {
 
 export function PhotoSourceSheet({ visible, onClose, onSelect }: PhotoSourceSheetProps) {
   const { t } = useTranslation();
-  const pendingSource = useRef<PhotoSource | null>(null);
+  const pendingSourceRef = useRef<PhotoSource | null>(null);
 
   function selectSource(source: PhotoSource) {
     onClose();
     // iOS presents the picker from this sheet and would dismiss both, so it waits for onDismiss.
     if (Platform.OS === 'ios') {
-      pendingSource.current = source;
+      pendingSourceRef.current = source;
     } else {
       onSelect(source);
     }
   }
 
   function reportPendingSource() {
-    if (pendingSource.current !== null) {
-      onSelect(pendingSource.current);
-      pendingSource.current = null;
+    if (pendingSourceRef.current !== null) {
+      onSelect(pendingSourceRef.current);
+      pendingSourceRef.current = null;
     }
   }
 

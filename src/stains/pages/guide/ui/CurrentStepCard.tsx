@@ -34,11 +34,11 @@ export function CurrentStepCard({
 }: CurrentStepCardProps) {
   const language = useLanguage();
   const isCompact = useCompactLayout();
-  const hasLayout = useRef(false);
+  const hasLayoutRef = useRef(false);
 
   function handleLayout(event: LayoutChangeEvent) {
-    if (!hasLayout.current) {
-      hasLayout.current = true;
+    if (!hasLayoutRef.current) {
+      hasLayoutRef.current = true;
       onFirstLayout(event);
     }
   }

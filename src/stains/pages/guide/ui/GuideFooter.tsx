@@ -23,7 +23,7 @@ interface GuideFooterProps {
 export function GuideFooter({ stainCase, guide, blot, isTimerRunning }: GuideFooterProps) {
   const { t } = useTranslation();
   const answerMutation = useAnswerStep();
-  const backMutation = useReopenPreviousStep();
+  const reopenMutation = useReopenPreviousStep();
   const { id: caseId, currentStepIndex } = stainCase;
   const step = findCurrentStep(stainCase);
 
@@ -31,9 +31,9 @@ export function GuideFooter({ stainCase, guide, blot, isTimerRunning }: GuideFoo
     if (answerMutation.isError && answerMutation.variables.answer === 'failed') {
       return <ErrorNotice text={t('guide.failedNotSaved')} />;
     }
-    const isBackUnsaved =
-      backMutation.isError && backMutation.variables.fromStepIndex === currentStepIndex;
-    return (answerMutation.isError || isBackUnsaved) && <SaveErrorNotice />;
+    const hasReopenError =
+      reopenMutation.isError && reopenMutation.variables.fromStepIndex === currentStepIndex;
+    return (answerMutation.isError || hasReopenError) && <SaveErrorNotice />;
   }
 
   return (
@@ -43,7 +43,7 @@ export function GuideFooter({ stainCase, guide, blot, isTimerRunning }: GuideFoo
         {currentStepIndex > 0 && (
           <PreviousStepButton
             isTimerRunning={isTimerRunning}
-            onPress={() => backMutation.mutate({ caseId, fromStepIndex: currentStepIndex })}
+            onPress={() => reopenMutation.mutate({ caseId, fromStepIndex: currentStepIndex })}
           />
         )}
         <View className="flex-1">

@@ -41,7 +41,7 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
 
   function runMutation(mutation: (typeof mutations)[number]) {
     lockTouches();
-    mutations.forEach(earlierMutation => earlierMutation.reset());
+    mutations.forEach(timerMutation => timerMutation.reset());
     mutation.mutate(target);
   }
 

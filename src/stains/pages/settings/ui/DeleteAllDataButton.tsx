@@ -8,13 +8,13 @@ import { useDeleteAllData } from '@/stains/hooks/cases/useDeleteAllData';
 
 export function DeleteAllDataButton() {
   const { t } = useTranslation();
-  const deletion = useDeleteAllData();
+  const deleteMutation = useDeleteAllData();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = () => setIsConfirming(false);
-  useAnnouncement(deletion.isSuccess ? t('settings.deleted') : null);
+  useAnnouncement(deleteMutation.isSuccess ? t('settings.deleted') : null);
   return (
     <>
-      {deletion.isSuccess ? (
+      {deleteMutation.isSuccess ? (
         <Notice tone="success" icon="checkmark-circle-outline" text={t('settings.deleted')} />
       ) : (
         <ActionButton
@@ -29,8 +29,8 @@ export function DeleteAllDataButton() {
         title={t('settings.deleteTitle')}
         text={t('settings.deleteText')}
         confirmLabel={t('settings.deleteConfirm')}
-        mutation={deletion}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: closeSheet })}
+        mutation={deleteMutation}
+        onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
     </>

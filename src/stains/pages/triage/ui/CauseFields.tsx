@@ -49,7 +49,7 @@ export function CauseFields() {
       ) : (
         <TopSearchResults
           results={search.results}
-          isQueryTooLong={search.isTooLong}
+          isQueryTooLong={search.isQueryTooLong}
           onSelect={result => selectStain(result.id)}
         />
       )}

@@ -12,11 +12,11 @@ import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 export function MaterialFields() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft: ownAnswers, updateDraft, clearCareLabel } = useTriageDraftStore();
+  const { draft: unlabelledDraft, updateDraft, clearCareLabel } = useTriageDraftStore();
   const { draft, labelResult } = useLabelledDraft();
 
   function getSwitchProps(field: 'dryCleanOnly' | 'delicate') {
-    const isSetByLabel = draft[field] && !ownAnswers[field];
+    const isSetByLabel = draft[field] && !unlabelledDraft[field];
     return {
       label: t(`condition.${field}`),
       value: draft[field],

@@ -14,7 +14,7 @@ interface CaseLimitActionsProps {
 export function CaseLimitActions({ closedCount, onDeleted }: CaseLimitActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deletion = useDeleteOldestClosedCases(onDeleted);
+  const deleteMutation = useDeleteOldestClosedCases(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -32,8 +32,8 @@ export function CaseLimitActions({ closedCount, onDeleted }: CaseLimitActionsPro
         title={t('unsaved.confirmTitle')}
         text={t('unsaved.confirmText')}
         confirmLabel={t('unsaved.confirm', { count: Math.min(closedCount, CASE_CLEANUP_COUNT) })}
-        mutation={deletion}
-        onConfirm={() => deletion.mutate()}
+        mutation={deleteMutation}
+        onConfirm={() => deleteMutation.mutate()}
         onClose={() => setIsConfirming(false)}
       />
     </>

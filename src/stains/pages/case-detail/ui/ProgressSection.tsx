@@ -9,26 +9,26 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 
-export function StepsDone({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
+export function ProgressSection({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
   const { t } = useTranslation();
-  const nextStep = findCurrentStep(stainCase);
-  const doneCount = stainCase.completedStepIds.length;
+  const currentStep = findCurrentStep(stainCase);
+  const completedCount = stainCase.completedStepIds.length;
   return (
     <>
       <SectionHeading
         title={t('caseDetail.stepsDone')}
         trailing={
           <AppText size="secondary" weight="semibold" color="accent">
-            {t('guide.countOfTotal', { done: doneCount, total: guide.steps.length })}
+            {t('guide.countOfTotal', { done: completedCount, total: guide.steps.length })}
           </AppText>
         }
       />
       {stainCase.usesAlternative && <AlternativeNotice />}
-      {(doneCount > 0 || nextStep) && (
+      {(completedCount > 0 || currentStep) && (
         <Panel className="py-1">
           <PastSteps stainCase={stainCase} guide={guide} />
-          {nextStep && (
-            <StepRow step={nextStep} index={stainCase.currentStepIndex} status="current" />
+          {currentStep && (
+            <StepRow step={currentStep} index={stainCase.currentStepIndex} status="current" />
           )}
         </Panel>
       )}

@@ -3,7 +3,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { InfoRow } from '@/components/common/InfoRow';
 import { Panel } from '@/components/common/Panel';
 
-export function SafetyReminders() {
+export function SafetyPanel() {
   const { t } = useTranslation();
   return (
     <Panel className="gap-3 p-4">

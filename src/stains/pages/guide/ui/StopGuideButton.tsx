@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/common/TextButton';
 import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
 
-export function CancelGuideButton({ onConfirm }: { onConfirm: () => void }) {
+export function StopGuideButton({ onConfirm }: { onConfirm: () => void }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -11,14 +11,14 @@ export function CancelGuideButton({ onConfirm }: { onConfirm: () => void }) {
       <TextButton
         icon="stop-circle-outline"
         color="muted"
-        label={t('guide.cancel')}
+        label={t('guide.stop')}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         visible={isConfirming}
-        title={t('guide.cancelTitle')}
-        text={t('guide.cancelText')}
-        confirmLabel={t('guide.cancelConfirm')}
+        title={t('guide.stopTitle')}
+        text={t('guide.stopText')}
+        confirmLabel={t('guide.stopConfirm')}
         cancelLabel={t('guide.keepGoing')}
         onConfirm={onConfirm}
         onClose={() => setIsConfirming(false)}
