@@ -1,3 +1,4 @@
+// Used as a glob in testMatch and as a regular expression in testPathIgnorePatterns.
 const LOGIC_TEST_PATTERN =
   '<rootDir>/test/(actions|content|faults|helpers|i18n|native|repository|rules|search)/';
 

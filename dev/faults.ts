@@ -55,7 +55,8 @@ export async function injectFault(
       services.photoStorage.getPhotoUri = () => 'data:,';
       break;
     case 'update':
-      // An app update that changed every treatment and removed a starred guide.
+      // An app update that changed every treatment and removed a favourite guide. The app sees the
+      // new versions because loadContent returns these same treatment objects.
       for (const treatment of Object.values(content.treatments)) {
         treatment.version += 1;
       }

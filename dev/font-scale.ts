@@ -5,11 +5,12 @@ import typeScale from '@/constants/type-scale.json';
 export function applyFontScale(fontScale: number): void {
   const rules = Object.entries(typeScale).map(([name, { fontSize, lineHeight, maxScale }]) => {
     const scale = Math.min(fontScale, maxScale);
-    return `body .text-${name} { font-size: ${fontSize * scale}px; line-height: ${
-      lineHeight * scale
-    }px }`;
+    const declarations = `font-size: ${fontSize * scale}px; line-height: ${lineHeight * scale}px`;
+    return `body .text-${name} { ${declarations} }`;
   });
-  document.head.appendChild(document.createElement('style')).textContent = rules.join('\n');
+  const styleElement = document.createElement('style');
+  styleElement.textContent = rules.join('\n');
+  document.head.appendChild(styleElement);
 
   // react-native-web creates a new window object with fontScale 1 on each resize.
   const overrideFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });

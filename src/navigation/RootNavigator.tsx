@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { usePalette } from '@/components/hooks/usePalette';
-import { useLockTouches } from '@/components/ui/DoubleTapGuard';
+import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { useDeviceSync } from '@/stains/hooks/device/useDeviceSync';
 import { CareLabelPage } from '@/stains/pages/care-label/CareLabelPage';
 import { CaseDetailPage } from '@/stains/pages/case-detail/CaseDetailPage';

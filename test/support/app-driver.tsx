@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Modal, type AppStateStatus } from 'react-native';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/DoubleTapGuard';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/TouchLockProvider';
 import { App } from '../../App';
 import { createTestServices, type TestServices } from './test-services';
 

@@ -42,7 +42,7 @@ export function FilterBar<Option extends string>({
           ))}
         </View>
       </ScrollView>
-      {/* Chips that happen to end at the edge of the screen would give no sign of more. */}
+      {/* Indicates overflow even when a chip ends exactly at the edge of the screen. */}
       <View className="justify-center pr-0.5">
         <Icon name="chevron-forward" color="outline" size={16} />
       </View>

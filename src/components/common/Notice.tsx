@@ -35,7 +35,7 @@ export function Notice({ tone, icon, text, title, children }: NoticeProps) {
   );
 }
 
-/** A danger Notice that the screen reader speaks when it appears. */
+/** A danger Notice that the screen reader announces when it appears. */
 export function ErrorNotice(props: Omit<NoticeProps, 'tone' | 'icon'>) {
   useAnnouncement(props.text);
   return <Notice tone="danger" icon="alert-circle-outline" {...props} />;

@@ -3,39 +3,64 @@ import { useWindowDimensions, View } from 'react-native';
 import { getColumnCount } from '@/helpers/column-count.helper';
 import { RadioCard } from './RadioCard';
 
+interface RadioGridOption<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  illustration: ReactNode;
+  /** Shows the option as a full row below the tiles. */
+  spansRow?: boolean;
+}
+
 interface RadioGridProps<Value> {
+  label: string;
   maxColumnCount: number;
-  options: { value: Value; label: string; hint?: string; illustration: ReactNode }[];
+  options: RadioGridOption<Value>[];
   value: Value | null;
+  /** Also called for the option that is already selected. */
   onChange: (value: Value) => void;
 }
 
 /** Spans the window between its gutters, with as many columns as the longest word allows. */
 export function RadioGrid<Value extends string>({
+  label,
   maxColumnCount,
   options,
   value,
   onChange,
 }: RadioGridProps<Value>) {
   const { width, fontScale } = useWindowDimensions();
-  const labels = options.map(option => option.label);
+  const tileOptions = options.filter(option => !option.spansRow);
+  const rowOptions = options.filter(option => option.spansRow);
+  const labels = tileOptions.map(option => option.label);
   const columnCount = getColumnCount({ labels, maxColumnCount, windowWidth: width, fontScale });
-  // Rounding down keeps floating-point error from wrapping the last tile of a row.
+  // A row totals at most 99.99%, so that floating-point error cannot wrap its last tile.
   const widthPercent = Math.floor(9999 / columnCount) / 100;
+
+  function renderCard(option: RadioGridOption<Value>) {
+    return (
+      <RadioCard
+        key={option.value}
+        layout={option.spansRow ? 'row' : 'tile'}
+        illustration={option.illustration}
+        label={option.label}
+        hint={option.hint}
+        selected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    );
+  }
+
   return (
-    <View className="-m-1 flex-row flex-wrap">
-      {options.map(option => (
-        <View key={option.value} className="p-1" style={{ width: `${widthPercent}%` }}>
-          <RadioCard
-            layout="tile"
-            illustration={option.illustration}
-            label={option.label}
-            hint={option.hint}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        </View>
-      ))}
+    <View role="radiogroup" aria-label={label} className="gap-2">
+      <View className="-m-1 flex-row flex-wrap">
+        {tileOptions.map(option => (
+          <View key={option.value} className="p-1" style={{ width: `${widthPercent}%` }}>
+            {renderCard(option)}
+          </View>
+        ))}
+      </View>
+      {rowOptions.map(renderCard)}
     </View>
   );
 }

@@ -8,13 +8,12 @@ const STATUS_CLASSES = {
   upcoming: 'bg-muted-fill',
 };
 
-export type StepStatus = keyof typeof STATUS_CLASSES;
-
 interface StepMarkerProps {
   stepNumber: number;
-  status: StepStatus;
+  status: keyof typeof STATUS_CLASSES;
 }
 
+/** The circle has a fixed size, so the number uses the one text size that does not scale. */
 export function StepMarker({ stepNumber, status }: StepMarkerProps) {
   return (
     <View

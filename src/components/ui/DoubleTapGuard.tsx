@@ -1,55 +1,10 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTouchLocked } from './TouchLockProvider';
 
-export const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-const IsLockedContext = createContext(false);
-const LockTouchesContext = createContext(() => {});
-
-export function TouchLockProvider({ children }: PropsWithChildren) {
-  // 0 means unlocked. A count, so that locking again restarts the timeout.
-  const [lockCount, setLockCount] = useState(0);
-  const lockTouches = useCallback(() => setLockCount(count => count + 1), []);
-
-  useEffect(() => {
-    if (lockCount > 0) {
-      const timeout = setTimeout(() => setLockCount(0), DOUBLE_TAP_TIMEOUT_MS);
-      return () => clearTimeout(timeout);
-    }
-  }, [lockCount]);
-
-  return (
-    <LockTouchesContext value={lockTouches}>
-      <IsLockedContext value={lockCount > 0}>{children}</IsLockedContext>
-    </LockTouchesContext>
-  );
-}
-
-/**
- * Returns a function that blocks touches for DOUBLE_TAP_TIMEOUT_MS. Call it when a tap changes
- * what is under the finger, so that the second tap of a double tap does nothing.
- */
-export function useLockTouches(): () => void {
-  return useContext(LockTouchesContext);
-}
-
-/** Locks touches on mount and each time contentKey changes. */
-export function useTouchLockOnChange(contentKey: string): void {
-  const lockTouches = useLockTouches();
-  useLayoutEffect(lockTouches, [lockTouches, contentKey]);
-}
-
-/** A view whose children receive no touches during a lock. */
+/** A view whose children receive no touches while TouchLockProvider is locked. */
 export function DoubleTapGuard(props: PropsWithChildren<{ className: string }>) {
-  const isLocked = useContext(IsLockedContext);
+  const isLocked = useIsTouchLocked();
   return <View collapsable={false} style={isLocked && styles.locked} {...props} />;
 }
 

@@ -1,7 +1,8 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DoubleTapGuard, useLockTouches } from './DoubleTapGuard';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { useLockTouches } from './TouchLockProvider';
 
 interface ModalOverlayProps {
   visible: boolean;

@@ -23,7 +23,7 @@ function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
   const stain = useOptionalStain(summary.stainId);
   const { state, stepCount, material } = summary;
 
-  function getDetail(): string {
+  function getProgressOrTimeLabel(): string {
     if (state === 'in_progress') {
       const stepNumber = Math.min(summary.currentStepIndex + 1, stepCount);
       return lowercaseFirst(t('guide.progress', { stepNumber, stepCount }));
@@ -35,7 +35,7 @@ function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
     <ListRow
       leading={<FabricSwatch material={material} blot={stain?.blot} />}
       title={summary.stainTitles[language]}
-      subtitle={joinLabels([t(`materials.${material}`), getDetail()])}
+      subtitle={joinLabels([t(`materials.${material}`), getProgressOrTimeLabel()])}
       badge={<CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />}
       onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}
     />

@@ -12,6 +12,7 @@ import { getAgeLabel, getFabricLabels, getTreatedLabel } from './labels';
 /** A stored case, or a draft that could not be stored. */
 export type Round = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
 
+/** The facts for a professional cleaner, including the products of earlier rounds. */
 export function CleanerSummary({ stainTitle, round }: { stainTitle: string; round: Round }) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { useLockTouches } from '@/components/ui/DoubleTapGuard';
+import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { useAddFavourite } from '@/stains/hooks/favourites/useAddFavourite';
 import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
 import { useRemoveFavourite } from '@/stains/hooks/favourites/useRemoveFavourite';

@@ -2,7 +2,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { StepRow } from './StepRow';
 
-/** The steps before the current one. A step that a check step jumped over is marked as skipped. */
+/** The steps before currentStepIndex. Those not in completedStepIds were skipped after a check. */
 export function PastSteps({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
   return guide.steps
     .slice(0, stainCase.currentStepIndex)

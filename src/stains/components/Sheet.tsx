@@ -4,7 +4,7 @@ import { BottomSheet, type BottomSheetProps } from '@/components/ui/BottomSheet'
 
 export type SheetControlProps = Pick<BottomSheetProps, 'visible' | 'onClose'>;
 
-/** BottomSheet for a page: localized, and hidden while a reminder has opened another page. */
+/** BottomSheet for a page: localized, and hidden while the page is not focused. */
 export function Sheet(props: Omit<BottomSheetProps, 'closeLabel'>) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();

@@ -11,12 +11,10 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 import { formatDuration } from './labels';
 import { StepWarnings } from './StepWarnings';
 
-export type StepRowStatus = 'done' | 'skipped' | 'current' | 'upcoming';
-
 interface StepRowProps {
   step: Step;
   index: number;
-  status: StepRowStatus;
+  status: 'done' | 'skipped' | 'current' | 'upcoming';
 }
 
 /** A step's title that expands to its read-only text. */
@@ -25,7 +23,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  function getDetail(): string | null {
+  function getStatusLabel(): string | null {
     if (status === 'skipped') {
       return t('guide.skipped');
     }
@@ -37,7 +35,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
     }
     return step.timerSeconds === null ? null : formatDuration(t, step.timerSeconds / 60);
   }
-  const detail = getDetail();
+  const statusLabel = getStatusLabel();
 
   return (
     <View className="px-4">
@@ -53,9 +51,9 @@ export function StepRow({ step, index, status }: StepRowProps) {
           <AppText color={isExpanded ? 'foreground' : 'muted'} className="max-w-full">
             {step.title[language]}
           </AppText>
-          {detail !== null && (
+          {statusLabel !== null && (
             <AppText size="label" color="muted">
-              {detail}
+              {statusLabel}
             </AppText>
           )}
         </View>

@@ -12,15 +12,12 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useStopExplanation } from '@/stains/hooks/content/useStopExplanation';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import {
-  findStopExplanation,
-  isChemicalStop,
-  type StopAction,
-} from '@/stains/rules/stop-advice.rule';
+import { isChemicalStop, type StopAction } from '@/stains/rules/stop-advice.rule';
 import { AvoidPanel } from './AvoidPanel';
 import { CaseHeader } from './CaseHeader';
 import { CleanerSummary, type Round } from './CleanerSummary';
@@ -44,7 +41,7 @@ export function StopView({ stain, round, reason, action, onExposure, notice }: S
   const isCompact = useCompactLayout();
   const content = useContent();
   const firstAid = getFirstAid(content, stain);
-  const explanation = findStopExplanation(content, stain, reason);
+  const explanation = useStopExplanation(stain, reason);
   const isChemical = isChemicalStop(stain, reason);
   const title = getStopTitle(t, reason, stain);
   const actionText =
@@ -76,10 +73,7 @@ export function StopView({ stain, round, reason, action, onExposure, notice }: S
         {action === 'help_person' && stain.stopCause && (
           <TextPanel title={t('stop.itemAction')} text={firstAid.immediateAction[language]} />
         )}
-        <TextPanel
-          title={t('stop.why')}
-          text={explanation?.[language] ?? t(`stop.reasons.${reason}`)}
-        />
+        <TextPanel title={t('stop.why')} text={explanation} />
         {stain.stopCause && (
           <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
         )}

@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import type { Language } from '@/interfaces/locale.interface';
 import type { CaseState } from '@/stains/interfaces/case.interface';
 
@@ -10,14 +11,18 @@ export const QUERY_KEYS = {
   notificationStatus: ['notificationStatus'],
 };
 
-export const getCaseKey = (caseId: string) => [...QUERY_KEYS.cases, 'detail', caseId];
+export function getCaseKey(caseId: string): QueryKey {
+  return [...QUERY_KEYS.cases, 'detail', caseId];
+}
 
-export const getRoundsKey = (lastCaseId: string | null) => [
-  ...QUERY_KEYS.cases,
-  'rounds',
-  lastCaseId,
-];
+export function getRoundsKey(lastCaseId: string | null): QueryKey {
+  return [...QUERY_KEYS.cases, 'rounds', lastCaseId];
+}
 
-export const getHistoryKey = (state: CaseState | null) => [...QUERY_KEYS.cases, 'history', state];
+export function getHistoryKey(state: CaseState | null): QueryKey {
+  return [...QUERY_KEYS.cases, 'history', state];
+}
 
-export const getSearchIndexKey = (language: Language) => ['searchIndex', language];
+export function getSearchIndexKey(language: Language): QueryKey {
+  return ['searchIndex', language];
+}

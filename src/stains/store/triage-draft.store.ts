@@ -8,13 +8,13 @@ const EMPTY_CARE_LABEL: CareLabel = { fibres: [], washInstruction: null, coverCo
 export interface DraftOrigin {
   prefill?: Partial<TriageDraft>;
   /** The previous round on the same stain. */
-  previousCaseId?: string | null;
+  previousCaseId?: string;
   /** The open case whose stale answers this draft replaces. */
-  replacedCaseId?: string | null;
+  replacedCaseId?: string;
 }
 
 interface TriageDraftState {
-  /** Fixed for the life of a draft, so that submitting it twice creates one case. */
+  /** Generated once per draft, so that submitting it twice creates one case. */
   caseId: string;
   previousCaseId: string | null;
   replacedCaseId: string | null;

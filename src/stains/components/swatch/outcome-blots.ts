@@ -1,6 +1,6 @@
 import type { Outcome } from '@/stains/interfaces/case.interface';
 
-/** FabricSwatch props that picture each outcome. */
+/** FabricSwatch props that illustrate each outcome. */
 export const OUTCOME_BLOT_PROPS: Record<Outcome, { blotOpacity?: number; blotScale?: number }> = {
   removed: { blotOpacity: 0 },
   improved: { blotOpacity: 0.2 },

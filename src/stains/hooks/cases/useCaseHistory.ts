@@ -17,7 +17,7 @@ export function useCaseHistory(state: CaseState | null) {
     getNextPageParam: (lastPage, pages) =>
       lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     placeholderData: keepPreviousData,
-    // While another page is in front, a write must not refetch every page that was scrolled to.
+    // While History is not focused, a write must not refetch every loaded page.
     subscribed: isFocused,
   });
 }

@@ -6,7 +6,11 @@ import { getRoundsKey } from '../query-keys';
 
 async function listRounds(cases: CaseRepository, lastCaseId: string | null): Promise<Case[]> {
   const lastCase = lastCaseId === null ? null : await cases.findCase(lastCaseId);
-  return lastCase === null ? [] : [...(await listRounds(cases, lastCase.previousCaseId)), lastCase];
+  if (lastCase === null) {
+    return [];
+  }
+  const earlierRounds = await listRounds(cases, lastCase.previousCaseId);
+  return [...earlierRounds, lastCase];
 }
 
 /** data holds the case previousCaseId and the cases before it, oldest first. */

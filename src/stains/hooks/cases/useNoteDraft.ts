@@ -15,7 +15,7 @@ export interface NoteDraft {
   saveText(): Promise<boolean>;
 }
 
-/** Holds the typed note, and saves it after a pause in typing and when the app is backgrounded. */
+/** Holds the typed note, and saves it after a pause in typing and on each AppState change. */
 export function useNoteDraft(stainCase: Case): NoteDraft {
   const { mutateAsync, isError, data: saveResult } = useSaveNote();
   // Null while the stored note is shown.

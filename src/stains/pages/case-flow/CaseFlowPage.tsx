@@ -1,5 +1,5 @@
 import { Screen } from '@/components/layout/Screen';
-import { useTouchLockOnChange } from '@/components/ui/DoubleTapGuard';
+import { useTouchLockOnChange } from '@/components/ui/TouchLockProvider';
 import type { RootPageProps } from '@/navigation/routes';
 import { CaseLoader } from '@/stains/components/CaseLoader';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';

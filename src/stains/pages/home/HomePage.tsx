@@ -20,7 +20,7 @@ export function HomePage() {
   const navigation = useNavigation();
   const search = useStainSearch();
   const openEntry = useOpenEntry();
-  // The hero gives way to the results, which would otherwise be behind the keyboard.
+  // Below the hero, the search results would be behind the keyboard.
   const showsHero = search.results === null;
 
   return (

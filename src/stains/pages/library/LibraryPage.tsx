@@ -35,8 +35,8 @@ export function LibraryPage() {
 
   const stainsByTitle = useMemo(() => {
     const collator = new Intl.Collator(language);
-    return [...content.stains].sort((a, b) =>
-      collator.compare(a.titles[language], b.titles[language])
+    return [...content.stains].sort((first, second) =>
+      collator.compare(first.titles[language], second.titles[language])
     );
   }, [content, language]);
   const favouriteStainIds = useMemo(

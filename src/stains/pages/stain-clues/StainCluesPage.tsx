@@ -8,8 +8,8 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
-import { useTouchLockOnChange } from '@/components/ui/DoubleTapGuard';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
+import { useTouchLockOnChange } from '@/components/ui/TouchLockProvider';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import type { StainClues } from '@/stains/interfaces/stain-clues.interface';
@@ -20,6 +20,9 @@ import { HazardSigns } from './ui/HazardSigns';
 import { SuggestedStains } from './ui/SuggestedStains';
 
 const STEPS = ['hazard', 'color', 'texture', 'context', 'result'] as const;
+
+/** The entry whose guide is written for an unidentified stain. */
+const UNKNOWN_STAIN_ID = 'unknown_stain';
 
 export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
   const { t } = useTranslation();
@@ -82,7 +85,7 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
               <ActionButton
                 label={t('clues.useCautiousGuide')}
                 className="shrink grow"
-                onPress={() => selectStain('unknown_stain')}
+                onPress={() => selectStain(UNKNOWN_STAIN_ID)}
               />
             ) : (
               <ActionButton

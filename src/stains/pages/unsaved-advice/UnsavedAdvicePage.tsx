@@ -30,10 +30,9 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
 
   const answers = getDraftAnswers(draft);
   const stopReason = findInitialStopReason(evaluateTriage(content, answers), draft.humanExposure);
-  // The user may have made room in History since the draft was refused.
-  const isAtLimit =
-    route.params.failure === 'limit_reached' &&
-    (counts?.totalCount ?? MAX_CASE_COUNT) >= MAX_CASE_COUNT;
+  // The user may have deleted cases in History since the draft was refused.
+  const isBelowLimit = counts !== undefined && counts.totalCount < MAX_CASE_COUNT;
+  const isAtLimit = route.params.failure === 'limit_reached' && !isBelowLimit;
   const viewProps = {
     stain: getStain(content, answers.stainId),
     onExposure: submitExposure,

@@ -2,17 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { useLanguage } from '@/i18n/useLanguage';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
 import { StepRow } from '@/stains/components/StepRow';
 import { getStopTitle } from '@/stains/components/stop-labels';
 import { WarningNotices } from '@/stains/components/WarningNotices';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import { useStopExplanation } from '@/stains/hooks/content/useStopExplanation';
+import type { MaterialCode, StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageResult } from '@/stains/interfaces/triage.interface';
-import { useContent } from '@/stains/providers/ContentProvider';
-import { findStopExplanation } from '@/stains/rules/stop-advice.rule';
 import { SupplyList } from './SupplyList';
+
+function StopNotice({ stain, reason }: { stain: StainEntry; reason: StopReason }) {
+  const { t } = useTranslation();
+  const explanation = useStopExplanation(stain, reason);
+  return (
+    <Notice
+      tone="danger"
+      icon="hand-left-outline"
+      title={getStopTitle(t, reason, stain)}
+      text={explanation}
+    />
+  );
+}
 
 interface GuidePreviewProps {
   stain: StainEntry;
@@ -22,21 +33,9 @@ interface GuidePreviewProps {
 
 export function GuidePreview({ stain, material, result }: GuidePreviewProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const content = useContent();
-
   if (result.kind === 'stop') {
-    const explanation = findStopExplanation(content, stain, result.reason);
-    return (
-      <Notice
-        tone="danger"
-        icon="hand-left-outline"
-        title={getStopTitle(t, result.reason, stain)}
-        text={explanation?.[language] ?? t(`stop.reasons.${result.reason}`)}
-      />
-    );
+    return <StopNotice stain={stain} reason={result.reason} />;
   }
-
   const { guide, warnings } = result;
 
   return (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { RadioGrid } from '@/components/common/RadioGrid';
@@ -59,9 +58,13 @@ export function OutcomePrompt({ stainCase, blot }: { stainCase: Case; blot: Blot
           </>
         }
       >
-        <View role="radiogroup" aria-label={t('outcome.question')}>
-          <RadioGrid maxColumnCount={2} options={options} value={outcome} onChange={setOutcome} />
-        </View>
+        <RadioGrid
+          label={t('outcome.question')}
+          maxColumnCount={2}
+          options={options}
+          value={outcome}
+          onChange={setOutcome}
+        />
         <Notice tone="warning" icon="thermometer-outline" text={t('outcome.airDry')} />
       </Sheet>
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useLockTouches } from '@/components/ui/DoubleTapGuard';
+import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { LateReminderNotice } from '@/stains/components/LateReminderNotice';
 import { SystemSettingsButton } from '@/stains/components/SystemSettingsButton';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { useLockTouches } from '@/components/ui/DoubleTapGuard';
+import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';

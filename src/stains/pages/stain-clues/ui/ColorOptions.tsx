@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RadioGrid } from '@/components/common/RadioGrid';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { CLUE_COLORS, type ClueColor } from '@/stains/interfaces/stain-clues.interface';
@@ -17,7 +16,7 @@ const BLOT_COLORS: Record<ClueColor, string> = {
   faded: '#C2D3E8',
 };
 
-/** These are invisible on pale cloth. */
+/** These have too little contrast on the cotton swatch. */
 const COLORS_ON_DENIM: ClueColor[] = ['white', 'colorless', 'faded'];
 
 interface ColorOptionsProps {
@@ -39,8 +38,12 @@ export function ColorOptions({ value, onChange }: ColorOptionsProps) {
     ),
   }));
   return (
-    <View role="radiogroup" aria-label={t('clues.questions.color')}>
-      <RadioGrid maxColumnCount={3} options={options} value={value} onChange={onChange} />
-    </View>
+    <RadioGrid
+      label={t('clues.questions.color')}
+      maxColumnCount={3}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

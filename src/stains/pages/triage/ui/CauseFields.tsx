@@ -21,7 +21,7 @@ export function CauseFields() {
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
   const stain = stainId === null ? null : getStain(content, stainId);
 
-  // A typed name that is never picked must not be submitted as the cause that was chosen before.
+  // Typing clears stainId, so that a query with no selected result cannot submit the previous stain.
   function changeQuery(query: string) {
     search.setQuery(query);
     if (stainId !== null) {

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { RadioCard } from '@/components/common/RadioCard';
 import { RadioGrid } from '@/components/common/RadioGrid';
 import type { ColorName } from '@/components/hooks/usePalette';
 import { CAUSE_CODES, type CauseCode } from '@/stains/interfaces/codes.interface';
@@ -31,14 +29,13 @@ interface CausePickerProps {
 
 export function CausePicker({ value, onChange }: CausePickerProps) {
   const { t } = useTranslation();
-
-  function getCardProps(cause: CauseCode) {
-    return {
-      label: t(`causes.${cause}`),
-      hint: t(`causeExamples.${cause}`),
-      illustration: <IconTile {...CAUSE_ICONS[cause]} />,
-    };
-  }
+  const options = CAUSE_CODES.map(cause => ({
+    value: cause,
+    label: t(`causes.${cause}`),
+    hint: t(`causeExamples.${cause}`),
+    illustration: <IconTile {...CAUSE_ICONS[cause]} />,
+    spansRow: cause === 'unknown_chemical',
+  }));
 
   function selectCause(cause: CauseCode) {
     if (cause !== value) {
@@ -46,20 +43,13 @@ export function CausePicker({ value, onChange }: CausePickerProps) {
     }
   }
 
-  const tileOptions = CAUSE_CODES.filter(cause => cause !== 'unknown_chemical').map(cause => ({
-    value: cause,
-    ...getCardProps(cause),
-  }));
-
   return (
-    <View role="radiogroup" aria-label={t('triage.causeQuestion')} className="gap-2">
-      <RadioGrid maxColumnCount={4} options={tileOptions} value={value} onChange={selectCause} />
-      <RadioCard
-        layout="row"
-        {...getCardProps('unknown_chemical')}
-        selected={value === 'unknown_chemical'}
-        onPress={() => selectCause('unknown_chemical')}
-      />
-    </View>
+    <RadioGrid
+      label={t('triage.causeQuestion')}
+      maxColumnCount={4}
+      options={options}
+      value={value}
+      onChange={selectCause}
+    />
   );
 }

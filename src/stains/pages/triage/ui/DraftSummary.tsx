@@ -17,20 +17,18 @@ export function DraftSummary({ draft }: { draft: TriageDraft }) {
     return null;
   }
   const { titles, blot } = getStain(content, draft.stainId);
-  const fabricLabels: string[] = draft.material === null ? [] : [t(`materials.${draft.material}`)];
+  const materialLabels = draft.material === null ? [] : [t(`materials.${draft.material}`)];
   // The defaults are named, because the form can be submitted without scrolling to them.
   const conditionLabels = [
     getAgeLabel(t, draft.fresh),
     t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated'),
   ];
+  const answerLabels = [...materialLabels, ...conditionLabels].map(lowercaseFirst);
   return (
     <View className="flex-row items-center gap-2">
       <FabricSwatch size={30} material={draft.material ?? 'unknown'} blot={blot} />
       <AppText size="label" color="muted" className="flex-1">
-        {joinLabels([
-          titles[language],
-          ...fabricLabels.concat(conditionLabels).map(lowercaseFirst),
-        ])}
+        {joinLabels([titles[language], ...answerLabels])}
       </AppText>
     </View>
   );
