@@ -5,8 +5,7 @@ import { deleteAllData } from '@/stains/actions/delete-all-data.action';
 import { deleteCase } from '@/stains/actions/delete-case.action';
 import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
 import type { FakeServices } from '../fakes/fake-services';
-import { insertCases } from '../repository/implementations';
-import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
+import { EMPTY_DATA, insertCases, readStoredData } from '../repository/stored-data';
 import { buildCaseSeries, CASE_ID } from '../support/case-builders';
 import { createServicesWithReminder } from './action-setup';
 

@@ -1,15 +1,11 @@
 import { createTaskQueue } from '@/helpers/task-queue.helper';
 import type { ScreenWakeLock, SystemSettings } from '@/interfaces/system.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
-import { createFakeNotifications } from '../../dev/stand-ins/notifications';
-import type { FakeNotifications } from '../../dev/stand-ins/notifications';
-import { createFakeClock } from './fake-clock';
-import type { FakeClock } from './fake-clock';
+import { createFakeNotifications, type FakeNotifications } from '../../dev/stand-ins/notifications';
+import { createFakeClock, type FakeClock } from './fake-clock';
 import { FAKE_CONTENT } from './fake-content';
-import { createFakeLocale } from './fake-locale';
-import type { FakeLocale } from './fake-locale';
-import { createFakePhotoStorage } from './fake-photo-storage';
-import type { FakePhotoStorage } from './fake-photo-storage';
+import { createFakeLocale, type FakeLocale } from './fake-locale';
+import { createFakePhotoStorage, type FakePhotoStorage } from './fake-photo-storage';
 import { createInMemoryRepositories } from './in-memory-repositories';
 
 export interface FakeServices extends Services {

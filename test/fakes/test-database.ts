@@ -1,5 +1,7 @@
 import initSqlJs, { type Database } from 'sql.js';
 import type { SqlDriver, SqlStatement } from '@/interfaces/sql.interface';
+import type { Repositories } from '@/stains/interfaces/repository.interface';
+import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createSqlJsDriver } from '../../dev/stand-ins/sql-js-driver';
 
 /** Fails inside SQLite, so that an enclosing transaction really rolls back. */
@@ -32,6 +34,10 @@ export function createTestDriver(
       };
     },
   };
+}
+
+export async function createSqliteRepositories(): Promise<Repositories> {
+  return createSqlRepositories(createTestDriver(await createTestDatabase()));
 }
 
 /** Returns a driver that appends each statement to statements. */

@@ -3,7 +3,8 @@ import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-c
 import type { Services } from '@/stains/interfaces/services.interface';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { createFakeServices } from '../fakes/fake-services';
-import { createSqliteRepositories, insertCases } from '../repository/implementations';
+import { createSqliteRepositories } from '../fakes/test-database';
+import { insertCases } from '../repository/stored-data';
 import { buildCaseSeries, buildNewCaseInput } from '../support/case-builders';
 
 async function createServicesWithClosedCases(caseCount: number): Promise<Services> {

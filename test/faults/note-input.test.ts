@@ -2,7 +2,7 @@ import { saveNote } from '@/stains/actions/save-note.action';
 import { findStoredCase } from '../actions/action-setup';
 import { getTimeAfter, START_TIME } from '../fakes/fake-clock';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
-import { createSqliteRepositories } from '../repository/implementations';
+import { createSqliteRepositories } from '../fakes/test-database';
 import { buildCase, CASE_ID } from '../support/case-builders';
 
 let services: FakeServices;

@@ -3,7 +3,7 @@ import { attachPhoto } from '@/stains/actions/attach-photo.action';
 import { saveNote } from '@/stains/actions/save-note.action';
 import { setReminder } from '@/stains/actions/set-reminder.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
-import { insertCases } from '../repository/implementations';
+import { insertCases } from '../repository/stored-data';
 import { buildCase, buildCaseAtStep } from '../support/case-builders';
 import { createFaultyDevice, type FaultyDevice } from './faulty-device';
 

@@ -1,10 +1,11 @@
-// Runs the repository contract suite through the SQL adapter, with each platform's binding rules.
-import '../repository/case-contract.test';
-import '../repository/favourite-contract.test';
-import '../repository/maintenance-contract.test';
-import '../repository/timer-contract.test';
+import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { defineContractTests } from '../repository/contract/repository-contract';
+import { PLATFORMS } from './doubles/native-runtime';
+import { loadSqlDriver } from './doubles/sqlite.double';
 
-jest.mock('../repository/implementations', () => ({
-  ...jest.requireActual('../repository/implementations'),
-  IMPLEMENTATIONS: jest.requireActual('./device-implementations').DEVICE_IMPLEMENTATIONS,
-}));
+describe.each(PLATFORMS)('the SQL repositories on the %s adapter', platform => {
+  defineContractTests(async () => {
+    const { driver } = await loadSqlDriver(platform);
+    return createSqlRepositories(driver);
+  });
+});

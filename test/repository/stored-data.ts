@@ -26,3 +26,9 @@ export async function readStoredData({ cases, favourites }: Repositories): Promi
     favourites: await favourites.listFavourites(),
   };
 }
+
+export async function insertCases({ cases }: Repositories, stainCases: Case[]): Promise<void> {
+  for (const stainCase of stainCases) {
+    await cases.insertCase(stainCase);
+  }
+}

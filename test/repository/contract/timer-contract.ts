@@ -1,10 +1,13 @@
-import type { CaseRepository, TimerRepository } from '@/stains/interfaces/repository.interface';
-import { buildCase, buildPausedTimer, buildTimer, CASE_ID } from '../support/case-builders';
-import { IMPLEMENTATIONS } from './implementations';
+import type {
+  CaseRepository,
+  Repositories,
+  TimerRepository,
+} from '@/stains/interfaces/repository.interface';
+import { buildCase, buildPausedTimer, buildTimer, CASE_ID } from '../../support/case-builders';
 
 const STORED_TIMER = buildTimer({ reminderEnabled: true, reminderId: 'reminder' });
 
-describe.each(IMPLEMENTATIONS)('TimerRepository on %s', (_name, createRepositories) => {
+export function defineTimerTests(createRepositories: () => Promise<Repositories>): void {
   let cases: CaseRepository;
   let timers: TimerRepository;
 
@@ -59,4 +62,4 @@ describe.each(IMPLEMENTATIONS)('TimerRepository on %s', (_name, createRepositori
 
     expect(await timers.findTimer(CASE_ID)).toEqual(STORED_TIMER);
   });
-});
+}

@@ -1,12 +1,11 @@
 import type { Repositories } from '@/stains/interfaces/repository.interface';
-import { START_TIME } from '../fakes/fake-clock';
-import { buildCase, buildTimer } from '../support/case-builders';
-import { IMPLEMENTATIONS } from './implementations';
-import { EMPTY_DATA, readStoredData } from './stored-data';
+import { START_TIME } from '../../fakes/fake-clock';
+import { buildCase, buildTimer } from '../../support/case-builders';
+import { EMPTY_DATA, readStoredData } from '../stored-data';
 
 const FAVOURITE = { guideId: 'coffee.standard', addedAt: START_TIME };
 
-describe.each(IMPLEMENTATIONS)('MaintenanceRepository on %s', (_name, createRepositories) => {
+export function defineMaintenanceTests(createRepositories: () => Promise<Repositories>): void {
   let repositories: Repositories;
 
   beforeEach(async () => {
@@ -55,4 +54,4 @@ describe.each(IMPLEMENTATIONS)('MaintenanceRepository on %s', (_name, createRepo
       favourites: [FAVOURITE],
     });
   });
-});
+}

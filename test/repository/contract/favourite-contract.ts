@@ -1,10 +1,9 @@
-import type { FavouriteRepository } from '@/stains/interfaces/repository.interface';
-import { IMPLEMENTATIONS } from './implementations';
+import type { FavouriteRepository, Repositories } from '@/stains/interfaces/repository.interface';
 
 const OLDER_FAVOURITE = { guideId: 'tea.standard', addedAt: '2027-01-07T10:00:00.000Z' };
 const NEWER_FAVOURITE = { guideId: 'coffee.standard', addedAt: '2027-01-08T10:00:00.000Z' };
 
-describe.each(IMPLEMENTATIONS)('FavouriteRepository on %s', (_name, createRepositories) => {
+export function defineFavouriteTests(createRepositories: () => Promise<Repositories>): void {
   let favourites: FavouriteRepository;
 
   beforeEach(async () => {
@@ -34,4 +33,4 @@ describe.each(IMPLEMENTATIONS)('FavouriteRepository on %s', (_name, createReposi
 
     expect(await favourites.listFavourites()).toHaveLength(2);
   });
-});
+}

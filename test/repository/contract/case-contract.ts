@@ -5,16 +5,16 @@ import type {
   CaseRepository,
   Repositories,
 } from '@/stains/interfaces/repository.interface';
-import { getTimeAfter, START_TIME } from '../fakes/fake-clock';
+import { getTimeAfter, START_TIME } from '../../fakes/fake-clock';
 import {
   buildCase,
   buildCaseAtStep,
   buildCaseSeries,
   buildTimer,
   CASE_ID,
-} from '../support/case-builders';
-import { buildLocalText } from '../support/content-builders';
-import { IMPLEMENTATIONS, insertCases } from './implementations';
+} from '../../support/case-builders';
+import { buildLocalText } from '../../support/content-builders';
+import { insertCases } from '../stored-data';
 
 const LATER_TIME = getTimeAfter(60).toISOString();
 
@@ -29,7 +29,7 @@ const PROGRESSED_CASE: Case = {
   outcome: 'worse',
 };
 
-describe.each(IMPLEMENTATIONS)('CaseRepository on %s', (_name, createRepositories) => {
+export function defineCaseTests(createRepositories: () => Promise<Repositories>): void {
   let repositories: Repositories;
   let cases: CaseRepository;
 
@@ -227,4 +227,4 @@ describe.each(IMPLEMENTATIONS)('CaseRepository on %s', (_name, createRepositorie
       expect(await cases.findCase(CASE_ID)).toEqual(buildCase());
     });
   });
-});
+}

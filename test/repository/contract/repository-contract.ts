@@ -1,0 +1,13 @@
+import type { Repositories } from '@/stains/interfaces/repository.interface';
+import { defineCaseTests } from './case-contract';
+import { defineFavouriteTests } from './favourite-contract';
+import { defineMaintenanceTests } from './maintenance-contract';
+import { defineTimerTests } from './timer-contract';
+
+/** Defines the tests that every implementation must pass. createRepositories returns empty ones. */
+export function defineContractTests(createRepositories: () => Promise<Repositories>): void {
+  describe('CaseRepository', () => defineCaseTests(createRepositories));
+  describe('TimerRepository', () => defineTimerTests(createRepositories));
+  describe('FavouriteRepository', () => defineFavouriteTests(createRepositories));
+  describe('MaintenanceRepository', () => defineMaintenanceTests(createRepositories));
+}
