@@ -34,6 +34,12 @@ function failScheduling(): void {
   jest.spyOn(services.scheduler, 'schedule').mockRejectedValue(new Error('Scheduler unavailable'));
 }
 
+function failProgressWrite(): void {
+  jest
+    .spyOn(services.repositories.cases, 'updateProgress')
+    .mockRejectedValue(new Error('Disk full'));
+}
+
 test('a timer without a reminder requests no permission', async () => {
   await startTimer(services, TIMER_TARGET);
 
@@ -123,9 +129,7 @@ describe('startTimer with the reminder enabled', () => {
   });
 
   test('leaves none scheduled when the write fails', async () => {
-    jest
-      .spyOn(services.repositories.cases, 'updateProgress')
-      .mockRejectedValue(new Error('Disk full'));
+    failProgressWrite();
 
     await expect(startTimer(services, TIMER_TARGET)).rejects.toThrow('Disk full');
 
@@ -158,9 +162,7 @@ describe('a scheduled reminder', () => {
   });
 
   test('is kept when the write of a pause fails', async () => {
-    jest
-      .spyOn(services.repositories.cases, 'updateProgress')
-      .mockRejectedValue(new Error('Disk full'));
+    failProgressWrite();
 
     await expect(pauseTimer(services, TIMER_TARGET)).rejects.toThrow('Disk full');
 

@@ -1,21 +1,17 @@
-import type { Content } from '@/stains/interfaces/content.interface';
 import { isCountingDown } from '@/stains/rules/timer.rule';
+import { getBundledContent } from '../../dev/bundled-content';
 import { seedSampleData } from '../../dev/sample-data';
 import { readStoredData } from '../repository/stored-data';
 import { createTestServices, type TestServices } from '../support/test-services';
 
 const CASE_COUNT = 40;
 
+const content = getBundledContent();
+
 let services: TestServices;
-let content: Content;
 
 beforeEach(async () => {
   services = createTestServices();
-  const result = services.loadContent();
-  if (result.status === 'invalid') {
-    throw new Error(`Invalid content: ${result.errors.join('; ')}`);
-  }
-  content = result.content;
   await seedSampleData(services, content, CASE_COUNT);
 });
 

@@ -46,7 +46,8 @@ function listCollisions(records: { id: string; key: string }[]): string[] {
 describe.each(TABLES)('$name', ({ name, usedIds }) => {
   const records = Object.entries(content[name]).map(([id, record]) => ({
     id,
-    key: JSON.stringify(record),
+    // A treatment contains its own id, which would make every key unique.
+    key: JSON.stringify({ ...record, id: undefined }),
   }));
 
   test('has no unused record', () => {

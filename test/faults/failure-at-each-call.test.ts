@@ -49,11 +49,16 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
     test('stores either the whole change or nothing', () => {
       for (const { result } of runs) {
         expectNoChangeAfterRejection(result);
-        expectTimersOnCurrentSteps(result);
       }
       for (const { result } of runs.filter(run => !run.result.rejected)) {
         expect(result.after.cases).toEqual(faultlessResult.after.cases);
         expect(result.after.favourites).toEqual(faultlessResult.after.favourites);
+      }
+    });
+
+    test('keeps each timer on the current step of its case', () => {
+      for (const { result } of runs) {
+        expectTimersOnCurrentSteps(result);
       }
     });
 

@@ -29,9 +29,8 @@ export function expectNoDataLoss(
   { command, before, after }: CommandResult,
   device: FaultyDevice
 ): void {
-  for (const previous of before.cases.filter(
-    stainCase => !isDeletionRequested(command, stainCase)
-  )) {
+  const retainedCases = before.cases.filter(stainCase => !isDeletionRequested(command, stainCase));
+  for (const previous of retainedCases) {
     const current = findCase(after, previous.id);
     expect(current).toBeDefined();
     if (!isRequested(command, previous, ['saveNote'])) {

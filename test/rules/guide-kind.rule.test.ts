@@ -1,19 +1,16 @@
-import type { Guide } from '@/stains/interfaces/guide.interface';
 import { isLimitedByUnknownFibres } from '@/stains/rules/guide-kind.rule';
-import { buildCaseAtStep } from '../support/case-builders';
-
-const guide = buildCaseAtStep(null).guide!;
+import { buildStoredGuide } from '../support/case-builders';
 
 test.each([
   ['blend', true],
   ['unknown', true],
   ['wool', false],
 ] as const)('isLimitedByUnknownFibres for material=%s is %s', (material, expected) => {
-  expect(isLimitedByUnknownFibres(guide, material)).toBe(expected);
+  expect(isLimitedByUnknownFibres(buildStoredGuide(), material)).toBe(expected);
 });
 
 test('a rinse-only guide is not limited by unknown fibres', () => {
-  const rinseOnlyGuide: Guide = { ...guide, conditions: { treated: ['bleach', 'unknown'] } };
+  const rinseOnlyGuide = buildStoredGuide({ conditions: { treated: ['bleach', 'unknown'] } });
 
   expect(isLimitedByUnknownFibres(rinseOnlyGuide, 'unknown')).toBe(false);
 });

@@ -1,22 +1,7 @@
 import type { StepKind } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { estimateMinutes, getClosingStepIndex } from '@/stains/rules/guide-steps.rule';
-import { buildLocalText } from '../support/content-builders';
-
-function buildStep(kind: StepKind, timerSeconds: number | null = null): Step {
-  return {
-    id: kind,
-    title: buildLocalText('Title'),
-    text: buildLocalText('Text'),
-    kind,
-    cleaningAgent: null,
-    usesHeat: false,
-    warnings: [],
-    stopConditions: [],
-    timerSeconds,
-    requiresSpotTest: kind === 'spot_test',
-  };
-}
+import { buildStep } from '../support/case-builders';
 
 function buildSteps(...kinds: StepKind[]): Step[] {
   return kinds.map(kind => buildStep(kind));
@@ -42,23 +27,35 @@ describe('getClosingStepIndex', () => {
 
 describe('estimateMinutes', () => {
   test('adds one minute per step to the timers', () => {
-    const steps = [...buildSteps('prepare', 'apply', 'rinse', 'apply'), buildStep('rinse', 600)];
+    const steps = [
+      ...buildSteps('prepare', 'apply', 'rinse', 'apply'),
+      buildStep('rinse', { timerSeconds: 600 }),
+    ];
 
     expect(estimateMinutes(steps)).toBe(15);
   });
 
   test('leaves out the steps after the first check', () => {
-    const steps = [buildStep('apply', 480), buildStep('check'), buildStep('apply', 3600)];
+    const steps = [
+      buildStep('apply', { timerSeconds: 480 }),
+      buildStep('check'),
+      buildStep('apply', { timerSeconds: 3600 }),
+    ];
 
     expect(estimateMinutes(steps)).toBe(10);
   });
 
   test('leaves out the closing steps', () => {
-    expect(estimateMinutes([buildStep('apply', 540), buildStep('wash', 3600)])).toBe(10);
+    expect(
+      estimateMinutes([
+        buildStep('apply', { timerSeconds: 540 }),
+        buildStep('wash', { timerSeconds: 3600 }),
+      ])
+    ).toBe(10);
   });
 
   test('rounds to the nearest 5 minutes', () => {
-    expect(estimateMinutes([buildStep('apply', 1800)])).toBe(30);
+    expect(estimateMinutes([buildStep('apply', { timerSeconds: 1800 })])).toBe(30);
   });
 
   test('returns at least 5 minutes', () => {

@@ -6,7 +6,7 @@ import {
   getOutcomeAdvice,
   needsWashConfirmation,
 } from '@/stains/rules/next-round.rule';
-import { buildCase, buildCaseAtStep } from '../support/case-builders';
+import { buildCase, buildCaseAtStep, buildStoredGuide } from '../support/case-builders';
 
 const REACTIVE_CODES: TreatedCode[] = ['bleach', 'unknown'];
 
@@ -97,10 +97,9 @@ describe('getOutcomeAdvice', () => {
   );
 
   test('does not count a rinse-only round as a round without change', () => {
-    const { guide } = buildCaseAtStep(null);
     const rinseOnlyRound = buildCase({
       outcome: 'unchanged',
-      guide: { ...guide!, conditions: { treated: ['bleach'] } },
+      guide: buildStoredGuide({ conditions: { treated: ['bleach'] } }),
     });
 
     expect(getOutcomeAdvice(buildCase({ outcome: 'unchanged' }), [rinseOnlyRound]).next).toBe(

@@ -1,19 +1,24 @@
 import type { CleaningAgent, StepKind } from '@/stains/interfaces/codes.interface';
-import { getStopAction, isChemicalStop } from '@/stains/rules/stop-advice.rule';
-import { buildCaseAtStep } from '../support/case-builders';
-import { buildStain, buildStopStain } from '../support/content-builders';
+import {
+  findStopExplanation,
+  getStopAction,
+  isChemicalStop,
+} from '@/stains/rules/stop-advice.rule';
+import { buildStep, buildStoredGuide } from '../support/case-builders';
+import {
+  buildContentWithTreatment,
+  buildLocalText,
+  buildStain,
+  buildStopStain,
+} from '../support/content-builders';
 
 /** Returns progress whose current step is the last of stepTypes; the others are completed. */
 function buildProgress(...stepTypes: [StepKind, CleaningAgent | null][]) {
-  const guide = buildCaseAtStep(null).guide!;
-  const steps = stepTypes.map(([kind, cleaningAgent], index) => ({
-    ...guide.steps[0],
-    id: `step_${index}`,
-    kind,
-    cleaningAgent,
-  }));
+  const steps = stepTypes.map(([kind, cleaningAgent], index) =>
+    buildStep(kind, { id: `step_${index}`, cleaningAgent })
+  );
   return {
-    guide: { ...guide, steps },
+    guide: buildStoredGuide({ steps }),
     currentStepIndex: steps.length - 1,
     completedStepIds: steps.slice(0, -1).map(step => step.id),
     usedAgents: [],
@@ -21,7 +26,7 @@ function buildProgress(...stepTypes: [StepKind, CleaningAgent | null][]) {
 }
 
 describe('getStopAction', () => {
-  test('puts the person first even when an agent is on the fabric', () => {
+  test('returns help_person for human_exposure even when an agent is on the fabric', () => {
     expect(getStopAction('human_exposure', buildProgress(['apply', 'alcohol']))).toBe(
       'help_person'
     );
@@ -45,8 +50,10 @@ describe('getStopAction', () => {
     expect(getStopAction('user_stop', buildProgress(['apply', 'absorbent']))).toBe('first_action');
   });
 
-  test('advises no water when the label turns out to forbid it', () => {
-    expect(getStopAction('dry_clean_only', buildProgress(['prepare', null]))).toBe('first_action');
+  test('advises no rinse for dry_clean_only even when an agent is on the fabric', () => {
+    const progress = buildProgress(['apply', 'dish_soap']);
+
+    expect(getStopAction('dry_clean_only', progress)).toBe('first_action');
   });
 
   test('advises blotting after only water', () => {
@@ -70,5 +77,24 @@ describe('isChemicalStop', () => {
 
   test('is true for an exposure during an ordinary stain', () => {
     expect(isChemicalStop(buildStain(), 'human_exposure')).toBe(true);
+  });
+});
+
+describe('findStopExplanation', () => {
+  const noGuideAdvice = buildLocalText('Take it to a cleaner');
+  const content = buildContentWithTreatment({ noGuideAdvice });
+
+  test('returns the advice of a stop entry', () => {
+    const stain = buildStopStain();
+
+    expect(findStopExplanation(content, stain, stain.stopReason)).toBe(stain.advice);
+  });
+
+  test('returns the noGuideAdvice of the treatment for no_safe_guide', () => {
+    expect(findStopExplanation(content, buildStain(), 'no_safe_guide')).toBe(noGuideAdvice);
+  });
+
+  test('returns null for a treatable entry and any other reason', () => {
+    expect(findStopExplanation(content, buildStain(), 'user_stop')).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '@/interfaces/locale.interface';
+import { isHazard } from '@/stains/rules/stain.rule';
 import { content } from '../content/support/bundled-content';
 import heldOutGroups from '../fixtures/search-queries-held-out.json';
 import developmentGroups from '../fixtures/search-queries.json';
@@ -62,7 +63,7 @@ describe.each(LANGUAGES)('%s names', language => {
 
   test('each alias of a hazard ranks that hazard first', () => {
     const outrankedAliases = content.stains
-      .filter(stain => stain.stopCause && stain.stopKind === 'hazard')
+      .filter(isHazard)
       .flatMap(({ id, aliases }) =>
         aliases[language].filter(alias => searchIds(alias, language)[0] !== id)
       );

@@ -142,7 +142,7 @@ describe('typos', () => {
   });
 
   test('does not replace the first letter', () => {
-    expect(searchTitles(['Lime'], 'time')).toEqual([]);
+    expect(searchTitles(['Lime'], 'dime')).toEqual([]);
   });
 });
 

@@ -1,13 +1,15 @@
 import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
-import type { Step } from '@/stains/interfaces/guide.interface';
+import type { StepKind } from '@/stains/interfaces/codes.interface';
+import type { Guide, Step } from '@/stains/interfaces/guide.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { buildGuide } from '@/stains/rules/guide-builder.rule';
 import { applyGuideStart } from '@/stains/rules/guide-start.rule';
 import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
 import { applyStepEvent } from '@/stains/rules/step-progress.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildTriageAnswers } from './content-builders';
+import { buildLocalText, buildStain, buildTriageAnswers, buildVariant } from './content-builders';
 
 export const CASE_ID = 'case-1';
 
@@ -24,6 +26,27 @@ export function buildNewCaseInput(overrides: Partial<NewCaseInput> = {}): NewCas
 /** Fresh coffee on cotton in state 'triage', created at START_TIME. */
 export function buildCase(overrides: Partial<Case> = {}): Case {
   return { ...buildNewCase(FAKE_CONTENT, buildNewCaseInput(), getTimeAfter(0)), ...overrides };
+}
+
+export function buildStep(kind: StepKind, overrides: Partial<Step> = {}): Step {
+  return {
+    id: kind,
+    title: buildLocalText('Title'),
+    text: buildLocalText('Text'),
+    kind,
+    cleaningAgent: null,
+    usesHeat: false,
+    warnings: [],
+    stopConditions: [],
+    timerSeconds: null,
+    requiresSpotTest: kind === 'spot_test',
+    ...overrides,
+  };
+}
+
+/** A guide for coffee without conditions or an alternative. */
+export function buildStoredGuide(overrides: Partial<Guide> = {}): Guide {
+  return { ...buildGuide(FAKE_CONTENT, buildStain(), buildVariant()), ...overrides };
 }
 
 /** Returns the answer that leads to the following step. */

@@ -1,7 +1,6 @@
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
-import { createFakeServices } from '../fakes/fake-services';
-import type { FakeServices } from '../fakes/fake-services';
+import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 
 export type TestServices = FakeServices;
 
