@@ -1,7 +1,7 @@
 import { LANGUAGES, type LocalText } from '@/interfaces/locale.interface';
-import { loadContent } from '@/stains/content/load-content';
 import type { Content, Treatment, Variant } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { getBundledContent } from '../dev/bundled-content';
 
 const USAGE = 'Usage: npm run content:print -- <treatment id | shared | stops>';
 
@@ -106,18 +106,10 @@ function formatSection(content: Content, section: string): string[] {
   }
   const treatmentIds = Object.keys(content.treatments);
   if (!treatmentIds.includes(section)) {
-    exitWithError(`${USAGE}\nTreatment ids: ${treatmentIds.join(', ')}`);
+    console.error(`${USAGE}\nTreatment ids: ${treatmentIds.join(', ')}`);
+    process.exit(1);
   }
   return formatTreatment(content, content.treatments[section]);
 }
 
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-const result = loadContent();
-if (result.status === 'invalid') {
-  exitWithError(`Invalid content:\n${result.errors.join('\n')}`);
-}
-console.log(formatSection(result.content, process.argv[2]).join('\n'));
+console.log(formatSection(getBundledContent(), process.argv[2]).join('\n'));

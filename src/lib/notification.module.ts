@@ -58,7 +58,7 @@ export function createNotificationScheduler(getText: () => ReminderText): Notifi
   return {
     requestPermission() {
       // Android keeps one callback, so a concurrent native request would never settle the first.
-      pendingRequest ??= requestPermission().finally(() => {
+      pendingRequest ??= requestNativePermission().finally(() => {
         pendingRequest = null;
       });
       return pendingRequest;
@@ -68,7 +68,7 @@ export function createNotificationScheduler(getText: () => ReminderText): Notifi
   };
 }
 
-async function requestPermission(): Promise<boolean> {
+async function requestNativePermission(): Promise<boolean> {
   const settings = await notifee.requestPermission({ badge: false, carPlay: false });
   const { permission } = await convertSettings(settings);
   return permission === 'granted';

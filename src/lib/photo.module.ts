@@ -45,17 +45,17 @@ export function createPhotoStorage(): PhotoStorage {
       }
       isImporting = true;
       try {
-        return await importPhoto(source);
+        return await pickAndStorePhoto(source);
       } finally {
         // A failed cleanup must not discard the result. The next cleanup deletes the same files.
-        await deletePickerCopies().catch(() => undefined);
+        await deleteAllPickerCopies().catch(() => undefined);
         isImporting = false;
       }
     },
     async deletePickerCopies() {
       // A running import still needs its copy, and deletes all copies when it ends.
       if (!isImporting) {
-        await deletePickerCopies();
+        await deleteAllPickerCopies();
       }
     },
     getPhotoUri: fileName => `file://${PHOTO_DIRECTORY}/${fileName}`,
@@ -64,7 +64,7 @@ export function createPhotoStorage(): PhotoStorage {
   };
 }
 
-async function importPhoto(source: PhotoSource): Promise<PhotoImportResult> {
+async function pickAndStorePhoto(source: PhotoSource): Promise<PhotoImportResult> {
   // The Android picker crashes when it cannot create the camera's output file.
   if (await isDiskFull()) {
     return { status: 'failed', failure: 'disk_full' };
@@ -120,7 +120,7 @@ async function isDiskFull(): Promise<boolean> {
 }
 
 /** Scans the directory, because Android makes a second copy whose path it never returns. */
-async function deletePickerCopies(): Promise<void> {
+async function deleteAllPickerCopies(): Promise<void> {
   const fileNames = await listFileNames(RNFS.TemporaryDirectoryPath);
   await Promise.all(
     fileNames

@@ -3,7 +3,7 @@ import { findTimerSeconds } from '@/stains/rules/current-step.rule';
 import { setReminderEnabled } from '@/stains/rules/timer.rule';
 import { commitTimerChange, type TimerTarget } from './shared/timer-change';
 
-export type ReminderResult = 'enabled' | 'disabled' | 'denied' | 'schedule_failed';
+type ReminderResult = 'enabled' | 'disabled' | 'denied' | 'schedule_failed';
 
 async function disableReminder(services: Services, target: TimerTarget): Promise<void> {
   await commitTimerChange(services, target, timer => setReminderEnabled(timer, false));

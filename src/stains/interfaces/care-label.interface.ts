@@ -36,34 +36,32 @@ export type WashInstruction = (typeof WASH_INSTRUCTIONS)[number];
 
 /** Upholstery cleaning codes. W: water. WS: water or solvent. S: solvent only. X: vacuum only. */
 export const COVER_CODES = ['W', 'WS', 'S', 'X'] as const;
-export type CoverCode = (typeof COVER_CODES)[number];
+type CoverCode = (typeof COVER_CODES)[number];
 
 /** decidingFibre is non-null exactly for the reasons whose comment names it. */
-export const CARE_LABEL_REASONS = [
+type CareLabelReason =
   /** Stop: decidingFibre is leather, suede or fur, which only a specialist can clean. */
-  'specialist_material',
+  | 'specialist_material'
   /** Stop: the label forbids washing, and every guide uses water. */
-  'do_not_wash',
+  | 'do_not_wash'
   /** Stop: the label allows dry cleaning only. */
-  'dry_clean_only',
+  | 'dry_clean_only'
   /** Stop: cover code S or X allows no water. */
-  'cover_no_water',
+  | 'cover_no_water'
   /** Cover code W or WS allows water, so the cover guide applies. */
-  'cover_washable',
+  | 'cover_washable'
   /** The cover guide could harm decidingFibre, so delicate is set. */
-  'cover_sensitive_fibre',
+  | 'cover_sensitive_fibre'
   /** The label allows hand washing only, so delicate is set. */
-  'hand_wash',
+  | 'hand_wash'
   /** decidingFibre is the only fibre, elastane aside, and has a guide of its own. */
-  'main_fibre',
+  | 'main_fibre'
   /** decidingFibre is the most sensitive of several fibres; its guide is safe for the others. */
-  'most_sensitive_fibre',
+  | 'most_sensitive_fibre'
   /** Strong removers can harm decidingFibre, so the cautious blend or unknown guide applies. */
-  'sensitive_fibre',
-  /** 'other' or no fibre is ticked, so a guide that is safe for any washable fibre applies. */
-  'unknown_fibre',
-] as const;
-export type CareLabelReason = (typeof CARE_LABEL_REASONS)[number];
+  | 'sensitive_fibre'
+  /** fibres has 'other' or is empty, so a guide that is safe for any washable fibre applies. */
+  | 'unknown_fibre';
 
 export interface CareLabel {
   fibres: FibreCode[];

@@ -10,7 +10,8 @@ export type CaseState = (typeof CASE_STATES)[number];
 export const OUTCOMES = ['removed', 'improved', 'unchanged', 'worse'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export type SpotTestResult = 'none' | 'passed' | 'failed';
+export const SPOT_TEST_RESULTS = ['none', 'passed', 'failed'] as const;
+type SpotTestResult = (typeof SPOT_TEST_RESULTS)[number];
 
 /**
  * How the user leaves a step. A spot_test step accepts 'passed' and 'failed', a check step

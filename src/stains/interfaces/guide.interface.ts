@@ -7,7 +7,7 @@ import type {
   TreatedCode,
 } from './codes.interface';
 
-export interface StopCondition {
+interface StopCondition {
   id: string;
   /** The whole button label, starting with "Stop if". */
   text: LocalText;

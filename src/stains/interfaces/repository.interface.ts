@@ -9,7 +9,7 @@ export interface CaseQuery {
   offset: number;
 }
 
-export interface CaseCounts {
+interface CaseCounts {
   totalCount: number;
   /** Cases whose state is 'completed' or 'stopped'. */
   closedCount: number;

@@ -16,7 +16,7 @@ export interface Blot {
  * professional: a cleaner or restorer can treat it.
  */
 export const STOP_KINDS = ['hazard', 'damage', 'professional'] as const;
-export type StopKind = (typeof STOP_KINDS)[number];
+type StopKind = (typeof STOP_KINDS)[number];
 
 interface StainEntryBase {
   /** The general entry of a cause has the id `general_<cause>`. */

@@ -2,6 +2,7 @@ import type { SqlRow } from '@/interfaces/sql.interface';
 import {
   CASE_STATES,
   OUTCOMES,
+  SPOT_TEST_RESULTS,
   type Case,
   type CaseSummary,
 } from '@/stains/interfaces/case.interface';
@@ -65,7 +66,7 @@ export function readCase(row: SqlRow): Case {
     warnings: readJson(row, 'warnings_json'),
     completedStepIds: readJson(row, 'completed_step_ids_json'),
     usedAgents: readJson(row, 'used_agents_json'),
-    spotTest: readCode(row, 'spot_test', ['none', 'passed', 'failed']),
+    spotTest: readCode(row, 'spot_test', SPOT_TEST_RESULTS),
     stopReason: readNullableCode(row, 'stop_reason', STOP_REASONS),
     note: readText(row, 'note'),
     photoUri: readNullableText(row, 'photo_file_name'),

@@ -61,7 +61,7 @@ export function buildGuide(content: Content, stain: TreatableStainEntry, variant
     steps,
     safeAlternativeGuideId:
       variant.alternativeId === null ? null : getGuideId(stain.id, variant.alternativeId),
-    // A guide draws on both files, and the sum increases when either version does.
+    // A guide depends on both records, and the sum increases when either version does.
     version: content.treatments[stain.treatmentId].version + content.sharedVariants.version,
   };
 }

@@ -6,7 +6,7 @@ import { getResidueCode } from './residue.rule';
 import { buildDraft } from './triage-draft.rule';
 import { isReactiveResidue } from './triage.rule';
 
-export interface OutcomeAdvice {
+interface OutcomeAdvice {
   next: 'none' | 'another_round' | 'professional' | 'stop';
   warnsOfIgnition: boolean;
 }
@@ -30,9 +30,10 @@ export function buildRevisedDraft(stainCase: Case): TriageDraft {
   return buildOldStainDraft(stainCase, getResidueCode(stainCase));
 }
 
-/** False for a round that was cut short or only rinsed an earlier product out. */
+/** False for a round without an outcome or with a rinse-only guide. */
 function isFullTreatment({ outcome, guide }: Case): boolean {
-  return outcome !== null && !(guide !== null && isRinseOnlyGuide(guide));
+  const isRinseOnly = guide !== null && isRinseOnlyGuide(guide);
+  return outcome !== null && !isRinseOnly;
 }
 
 function getNextAction(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice['next'] {

@@ -33,7 +33,9 @@ function listConditionAnswers(): ConditionAnswers[] {
       }
     }
   }
-  return combinations.sort((a, b) => countNonDefaultAnswers(a) - countNonDefaultAnswers(b));
+  return combinations.sort(
+    (first, second) => countNonDefaultAnswers(first) - countNonDefaultAnswers(second)
+  );
 }
 
 /** Returns the simplest answers for which evaluateTriage selects guide, or null if none does. */

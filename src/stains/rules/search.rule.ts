@@ -7,7 +7,7 @@ import { parseQuery } from './search/parse-query';
 import { rankStains } from './search/rank-stains';
 import { createVocabulary, type Vocabulary } from './search/vocabulary';
 
-export interface SearchIndex {
+interface SearchIndex {
   lexicon: Lexicon;
   vocabulary: Vocabulary;
 }

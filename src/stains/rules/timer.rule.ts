@@ -6,7 +6,7 @@ function getEndTime(remainingSeconds: number, now: Date): Date {
   return new Date(now.getTime() + remainingSeconds * 1000);
 }
 
-function haltCountdown(timer: Timer, remainingSeconds: number): Timer {
+function stopCountdown(timer: Timer, remainingSeconds: number): Timer {
   return { ...timer, running: false, endsAt: null, remainingSeconds, reminderId: null };
 }
 
@@ -60,12 +60,12 @@ export function startCountdown(timer: Timer, now: Date): Timer {
 }
 
 export function pauseCountdown(timer: Timer, now: Date): Timer {
-  return isCountingDown(timer, now) ? haltCountdown(timer, getRemainingSeconds(timer, now)) : timer;
+  return isCountingDown(timer, now) ? stopCountdown(timer, getRemainingSeconds(timer, now)) : timer;
 }
 
 export function resetCountdown(timer: Timer, now: Date, durationSeconds: number): Timer {
   const isIdle = getTimerStatus(timer, durationSeconds, now) === 'idle';
-  return isIdle ? timer : haltCountdown(timer, durationSeconds);
+  return isIdle ? timer : stopCountdown(timer, durationSeconds);
 }
 
 export function setReminderEnabled(timer: Timer, reminderEnabled: boolean): Timer {
@@ -75,7 +75,7 @@ export function setReminderEnabled(timer: Timer, reminderEnabled: boolean): Time
   return { ...timer, reminderEnabled, reminderId: null };
 }
 
-/** Rewrites endsAt when now precedes the last start, so that the soak does not grow. */
+/** Rewrites endsAt when now precedes the last start, so that the countdown does not grow. */
 export function correctClockRollback(timer: Timer, now: Date): Timer {
   const latestEndTime = getEndTime(timer.remainingSeconds, now);
   if (timer.endsAt === null || Date.parse(timer.endsAt) <= latestEndTime.getTime()) {

@@ -23,7 +23,7 @@ export const EMPTY_DRAFT: TriageDraft = {
 
 export function getHighestRiskCode(codes: TreatedCode[]): TreatedCode | null {
   const codesByRisk = TREATED_CODES.filter(code => codes.includes(code));
-  return codesByRisk.pop() ?? null;
+  return codesByRisk.at(-1) ?? null;
 }
 
 /** Returns the first unanswered question in form order. */

@@ -23,8 +23,11 @@ export function commitTimerChange(
   const { cases, timers } = services.repositories;
   return services.writeQueue.enqueue(async () => {
     const stainCase = await cases.findCase(caseId);
-    const durationSeconds = stainCase && findTimerSeconds(stainCase, stepId);
-    if (stainCase === null || durationSeconds === null) {
+    if (stainCase === null) {
+      return 'outdated';
+    }
+    const durationSeconds = findTimerSeconds(stainCase, stepId);
+    if (durationSeconds === null) {
       return 'outdated';
     }
     const previousTimer =

@@ -20,7 +20,7 @@ function isExactMatch({ wordMatches }: NameMatch): boolean {
 
 /**
  * True when other uses the query words of hazard in a longer name ("paraffin wax", not
- * "paraffin") or in the very form that was typed ("bleached", not "bleach").
+ * "paraffin") or matches the typed form exactly ("bleached", not "bleach").
  */
 function isSupersededBy(hazard: NameMatch, other: NameMatch): boolean {
   const otherWords = getQueryWords(other);
@@ -31,7 +31,7 @@ function isSupersededBy(hazard: NameMatch, other: NameMatch): boolean {
   );
 }
 
-/** Returns the matches in which the query spells out a whole name of a hazard, best first. */
+/** Returns the matches in which the query contains a whole name of a hazard, best first. */
 export function findNamedHazards(matches: NameMatch[]): NameMatch[] {
   const wholeNames = matches.filter(isWholeName);
   const harmlessNames = wholeNames.filter(match => !isHazardMatch(match));

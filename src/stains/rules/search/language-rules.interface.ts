@@ -1,7 +1,7 @@
-export type Rewrite = [pattern: RegExp, replacement: string];
+type Rewrite = [pattern: RegExp, replacement: string];
 
 /**
- * What search knows about a language. A word list is separated by white space. stopWords lists
+ * The search configuration of one language. Word lists are whitespace-separated. stopWords lists
  * every form of a word; the other lists are compared by stem and need only one.
  */
 export interface LanguageRules {

@@ -20,7 +20,7 @@ export function getQueryWords({ wordMatches }: NameMatch): QueryWord[] {
   return wordMatches.map(({ queryWord }) => queryWord);
 }
 
-/** True when only stop words stand between the matched words. */
+/** True when only stop words are between the matched words. */
 export function isContiguous({ wordMatches }: NameMatch): boolean {
   const firstIndex = wordMatches[0].queryWord.index;
   return wordMatches.every(({ queryWord }, index) => queryWord.index === firstIndex + index);

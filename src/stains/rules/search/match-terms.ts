@@ -58,7 +58,7 @@ function findHomophones({ stem }: Word, vocabulary: Vocabulary, lexicon: Lexicon
   return key.length < MIN_APPROXIMATE_LENGTH ? [] : vocabulary.termsByPhoneticKey.get(key) ?? [];
 }
 
-/** A different first letter is rarely a typo: "time" is not "lime", and "start" is not "tart". */
+/** A different first letter is rarely a typo: "dime" is not "lime", and "cart" is not "tart". */
 function findWithinDistance({ text }: Word, vocabulary: Vocabulary, maxDistance: number): Term[] {
   return [...vocabulary.termsByText.fuzzyGet(text, maxDistance).values()]
     .map(([term]) => term)

@@ -23,7 +23,7 @@ function isSubjectWord(word: QueryWord): boolean {
   );
 }
 
-/** A remedy ("ammonia for blood"), a colour ("on a petrol blue dress") or a guess ("feel", fuel). */
+/** A remedy ("ammonia for blood"), a colour ("on a petrol blue dress") or a typo ("feel", fuel). */
 function isAmbiguousWord(word: QueryWord): boolean {
   const isTypo = word.termMatches[0].kind === 'typo';
   return word.isRemedy || (word.isIncidental && word.isLocation) || isTypo;
@@ -42,8 +42,8 @@ function isOffTopic(queryWords: QueryWord[]): boolean {
 }
 
 /**
- * Once the query names a stain, drops the matches that rest on remedies, incidental words, typos
- * or prefixes alone, and those that share only a part of its words: "apple juice" for "beet juice".
+ * Once the query names a stain, drops the matches that contain only remedies, incidental words,
+ * typos or prefixes, and those that share only a part of its words: "apple juice" for "beet juice".
  */
 function selectCandidates(matches: NameMatch[]): NameMatch[] {
   const subjectMatches = matches.filter(match => getQueryWords(match).some(isSubjectWord));
@@ -76,7 +76,7 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
 
 /**
  * Returns each matching stain once: named hazards first, then the others by score. A hazard that
- * rests on ambiguous words alone is listed last if the query names another stain.
+ * matches only ambiguous words is listed last if the query names another stain.
  */
 export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): StainEntry[] {
   const candidates = selectCandidates(matches);
