@@ -61,3 +61,12 @@ test('names elastane when it rules out an acetone guide', () => {
 
   expect(labelResult).toMatchObject({ material: 'blend', decidingFibre: 'elastane' });
 });
+
+test('keeps the reason of a stop when the material falls back to blend', () => {
+  const { labelResult } = combineAnswers(
+    { material: 'denim' },
+    { fibres: ['polyamide'], washInstruction: 'do_not_wash' }
+  );
+
+  expect(labelResult).toMatchObject({ material: 'blend', reason: 'do_not_wash' });
+});

@@ -1,4 +1,5 @@
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
+import { tokenizeText } from '@/stains/rules/search/tokenize-text';
 import { isQueryTooLong } from '@/stains/rules/search.rule';
 import { buildStain } from '../support/content-builders';
 import { buildEntry, searchTitles } from './literal-search';
@@ -33,8 +34,8 @@ describe('normalization', () => {
     expect(searchTitles(['Purée'], 'puree')).toEqual(['Purée']);
   });
 
-  test('ignores apostrophes', () => {
-    expect(searchTitles(["L'Oreal"], 'l’oreal')).toEqual(["L'Oreal"]);
+  test.each(['l’oreal', 'loreal'])('ignores the apostrophe of a name for "%s"', query => {
+    expect(searchTitles(["L'Oreal"], query)).toEqual(["L'Oreal"]);
   });
 
   test('separates digits from letters', () => {
@@ -43,6 +44,10 @@ describe('normalization', () => {
 
   test('treats е as ё', () => {
     expect(searchTitles(['Мёд', 'Мел'], 'мед', 'ru')).toEqual(['Мёд']);
+  });
+
+  test('does not reduce й to и', () => {
+    expect(tokenizeText('чайный')).toEqual(['чайный']);
   });
 
   test('composes a decomposed й', () => {
