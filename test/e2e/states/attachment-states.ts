@@ -1,3 +1,5 @@
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import { i18n } from '@/i18n/i18n';
 import type { ScreenState } from './screen-state';
 
 const NOTES = {
@@ -10,8 +12,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'photo-source-sheet',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.pressButton('photo.add');
     },
     expectedText: 'photo.private',
@@ -20,8 +21,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'photo-attached',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.addPhoto();
     },
     expectedText: 'photo.replace',
@@ -30,8 +30,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'photo-full-screen',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.addPhoto();
       await app.pressButton('photo.view');
     },
@@ -41,8 +40,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'photo-missing-file',
     query: 'sample=6&fault=photo_file',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.addPhoto();
     },
     expectedText: 'photo.missing',
@@ -51,8 +49,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'photo-permission-denied',
     query: 'sample=6&deny=photos',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.pressButton('photo.add');
       await app.pressRow('photo.sources.camera');
     },
@@ -62,8 +59,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'note-editing',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
     },
     expectedText: 'note.saved',
@@ -72,9 +68,11 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'note-too-long',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
-      await app.getControl('textbox', 'note.label').fill(NOTES[app.language].repeat(40));
+      await app.openCaseDetail('coffee');
+      const note = NOTES[app.language].repeat(40);
+      await app.getControl('textbox', 'note.label').fill(note);
+      const count = note.length - MAX_NOTE_LENGTH;
+      await app.page.getByText(i18n.t('note.tooLong', { count, lng: app.language })).waitFor();
     },
     expectedText: 'note.private',
   },
@@ -82,8 +80,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'note-failed-write',
     query: 'sample=6&fault=write',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
     },
     expectedText: 'note.save',
@@ -92,8 +89,7 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     name: 'note-unsaved-sheet',
     query: 'sample=6&fault=write',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.getControl('textbox', 'note.label').fill(NOTES[app.language]);
       await app.pressButton('common.back');
     },

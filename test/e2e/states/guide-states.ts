@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { ScreenState } from './screen-state';
 
 export const GUIDE_STATES: ScreenState[] = [
@@ -78,7 +79,10 @@ export const GUIDE_STATES: ScreenState[] = [
   {
     name: 'guide-reminder-on',
     query: 'sample=6&tap=sample-0',
-    reachState: app => app.toggleSwitch('reminder.toggle'),
+    async reachState(app) {
+      await app.toggleSwitch('reminder.toggle');
+      await expect(app.getControl('switch', 'reminder.toggle')).toBeChecked();
+    },
     expectedText: 'reminder.toggle',
   },
   {

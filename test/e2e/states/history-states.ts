@@ -1,4 +1,19 @@
+import { expect } from '@playwright/test';
+import { CASE_STATES, type CaseState } from '@/stains/interfaces/case.interface';
 import type { ScreenState } from './screen-state';
+
+function buildFilterState(caseState: CaseState): ScreenState {
+  return {
+    name: `history-filter-${caseState.replace('_', '-')}`,
+    query: 'sample=6',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.selectRadio(`states.${caseState}`);
+      await expect(app.getControl('radio', `states.${caseState}`)).toBeChecked();
+    },
+    expectedText: 'tabs.history',
+  };
+}
 
 export const HISTORY_STATES: ScreenState[] = [
   {
@@ -13,51 +28,7 @@ export const HISTORY_STATES: ScreenState[] = [
     reachState: app => app.openTab('tabs.history'),
     expectedText: 'common.all',
   },
-  {
-    name: 'history-filter-triage',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.selectRadio('states.triage');
-    },
-    expectedText: 'tabs.history',
-  },
-  {
-    name: 'history-filter-paused',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.selectRadio('states.paused');
-    },
-    expectedText: 'tabs.history',
-  },
-  {
-    name: 'history-filter-in-progress',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.selectRadio('states.in_progress');
-    },
-    expectedText: 'tabs.history',
-  },
-  {
-    name: 'history-filter-completed',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.selectRadio('states.completed');
-    },
-    expectedText: 'tabs.history',
-  },
-  {
-    name: 'history-filter-stopped',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.selectRadio('states.stopped');
-    },
-    expectedText: 'tabs.history',
-  },
+  ...CASE_STATES.map(buildFilterState),
   {
     name: 'history-no-match',
     query: 'sample=1',
@@ -71,54 +42,38 @@ export const HISTORY_STATES: ScreenState[] = [
     name: 'case-in-progress',
     query: 'sample=6',
     isMainFlow: true,
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('red_wine');
-    },
+    reachState: app => app.openCaseDetail('red_wine'),
     expectedText: 'caseDetail.resume',
   },
   {
     name: 'case-triage',
     query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
-    },
+    reachState: app => app.openCaseDetail('coffee'),
     expectedText: 'triage.submit',
   },
   {
     name: 'case-paused',
     query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('ballpoint_ink');
-    },
+    reachState: app => app.openCaseDetail('ballpoint_ink'),
     expectedText: 'caseDetail.resume',
   },
   {
     name: 'case-completed',
     query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('cooking_oil');
-    },
+    reachState: app => app.openCaseDetail('cooking_oil'),
     expectedText: 'caseDetail.advice',
   },
   {
     name: 'case-stopped',
     query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('general_mold');
-    },
+    reachState: app => app.openCaseDetail('general_mold'),
     expectedText: 'stop.titles.mold',
   },
   {
     name: 'case-delete-sheet',
     query: 'sample=6',
     async reachState(app) {
-      await app.openTab('tabs.history');
-      await app.pressStainRow('coffee');
+      await app.openCaseDetail('coffee');
       await app.pressButton('caseDetail.delete');
     },
     expectedText: 'caseDetail.deleteText',

@@ -61,7 +61,7 @@ export const LIBRARY_STATES: ScreenState[] = [
   {
     name: 'entry-no-guide',
     async reachState(app) {
-      await app.searchAndSelect('ballpoint_ink');
+      await app.selectSearchResult('ballpoint_ink');
       await app.pressRow('entry.change');
       await app.selectRadio('materials.silk');
     },
@@ -69,7 +69,7 @@ export const LIBRARY_STATES: ScreenState[] = [
   },
   {
     name: 'entry-stop',
-    reachState: app => app.searchAndSelect('petrol'),
+    reachState: app => app.selectSearchResult('petrol'),
     expectedText: 'exposure.notice',
   },
   {

@@ -75,7 +75,7 @@ export const TRIAGE_STATES: ScreenState[] = [
     async reachState(app) {
       await app.pressButton('common.newStain');
       await app.pressButton('triage.readLabel');
-      await app.getControl('checkbox', 'careLabel.fibres.suede').click();
+      await app.toggleCheckbox('careLabel.fibres.suede');
     },
     expectedText: 'careLabel.coverQuestion',
   },
@@ -84,8 +84,8 @@ export const TRIAGE_STATES: ScreenState[] = [
     async reachState(app) {
       await app.pressButton('common.newStain');
       await app.pressButton('triage.readLabel');
-      await app.getControl('checkbox', 'careLabel.fibres.cotton').click();
-      await app.getControl('checkbox', 'careLabel.fibres.viscose').click();
+      await app.toggleCheckbox('careLabel.fibres.cotton');
+      await app.toggleCheckbox('careLabel.fibres.viscose');
       await app.pressButton('careLabel.apply');
     },
     expectedText: 'triage.conditionQuestion',

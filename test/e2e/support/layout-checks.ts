@@ -18,9 +18,10 @@ export function findBrokenWords(): string[] {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   while (walker.nextNode()) {
-    for (const { 0: word, index } of walker.currentNode.textContent!.matchAll(/\p{L}+/gu)) {
-      range.setStart(walker.currentNode, index);
-      range.setEnd(walker.currentNode, index + word.length);
+    for (const match of walker.currentNode.textContent!.matchAll(/\p{L}+/gu)) {
+      const [word] = match;
+      range.setStart(walker.currentNode, match.index);
+      range.setEnd(walker.currentNode, match.index + word.length);
       if (range.getClientRects().length > 1) {
         brokenWords.push(word);
       }

@@ -19,7 +19,7 @@ interface TriageInput {
 
 const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../fixtures/stain-photo.jpg');
 
-/** Waits out DoubleTapGuard first, because a retried click scrolls the page. */
+/** Waits for the touch lock to end, because a retried click scrolls the page. */
 async function pressControl(control: Locator): Promise<void> {
   await expect(control).toHaveCSS('pointer-events', 'auto');
   await control.click();
@@ -75,6 +75,10 @@ export class PreviewDriver {
     return pressControl(this.getControl('radio', key));
   }
 
+  toggleCheckbox(key: ParseKeys): Promise<void> {
+    return pressControl(this.getControl('checkbox', key));
+  }
+
   toggleSwitch(key: ParseKeys): Promise<void> {
     return pressControl(this.getControl('switch', key));
   }
@@ -93,14 +97,19 @@ export class PreviewDriver {
     );
   }
 
-  async searchAndSelect(stainId: string): Promise<void> {
+  async selectSearchResult(stainId: string): Promise<void> {
     await this.typeQuery(this.getStainTitle(stainId));
+    await this.pressStainRow(stainId);
+  }
+
+  async openCaseDetail(stainId: string): Promise<void> {
+    await this.openTab('tabs.history');
     await this.pressStainRow(stainId);
   }
 
   async fillTriage({ stainId, material, switches = [], treatedWith }: TriageInput): Promise<void> {
     await this.pressButton('common.newStain');
-    await this.searchAndSelect(stainId);
+    await this.selectSearchResult(stainId);
     if (material) {
       await this.selectRadio(`materials.${material}`);
     }
@@ -109,7 +118,7 @@ export class PreviewDriver {
     }
     if (treatedWith) {
       await this.toggleSwitch('triage.treatedSwitch');
-      await pressControl(this.getControl('checkbox', `treated.${treatedWith}`));
+      await this.toggleCheckbox(`treated.${treatedWith}`);
     }
   }
 
