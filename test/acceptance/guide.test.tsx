@@ -1,7 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { findSubmittedCase, launchOnCase, launchOnGuide } from '../support/app-cases';
 import {
+  findSubmittedCase,
+  launchOnCase,
+  launchOnGuide,
+  launchOnRunningTimer,
+} from '../support/app-cases';
+import {
+  advanceClock,
   advanceUntilButton,
   fillTriage,
   finishGuide,
@@ -10,7 +16,6 @@ import {
   pressButton,
   pressControl,
   typeText,
-  waitUntilIdle,
 } from '../support/app-driver';
 
 describe('check 5: heat-exposed guide filtering', () => {
@@ -61,9 +66,7 @@ describe('check 6: failed spot test', () => {
 });
 
 test('check 7: a 300 s timer has 240 s left after the app was closed for 60 s', async () => {
-  const services = await launchOnGuide({ material: 'unknown' });
-  await advanceUntilButton('Start timer');
-  await pressButton('Start timer');
+  const services = await launchOnRunningTimer();
 
   screen.unmount();
   services.fakes.clock.advanceSeconds(60);
@@ -74,10 +77,8 @@ test('check 7: a 300 s timer has 240 s left after the app was closed for 60 s', 
 
 describe('check 8: reminder with permission denied', () => {
   async function turnOnDeniedReminder() {
-    const services = await launchOnGuide({ material: 'unknown' });
+    const services = await launchOnRunningTimer();
     services.fakes.notifications.setGrantsPermission(false);
-    await advanceUntilButton('Start timer');
-    await pressButton('Start timer');
     await pressControl('switch', 'Remind me');
     return services;
   }
@@ -97,8 +98,7 @@ describe('check 8: reminder with permission denied', () => {
   test('keeps counting down', async () => {
     const services = await turnOnDeniedReminder();
 
-    services.fakes.clock.advanceSeconds(10);
-    await waitUntilIdle();
+    await advanceClock(services, 10);
 
     expect(screen.getByText('4:50')).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { launchOnCaseDetail } from '../support/app-cases';
-import { choosePhotoSource, launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
+import { launchOnCaseWithPhoto } from '../support/app-cases';
+import { launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
 
 const EMPTY_FAVOURITES_TEXT = 'No favourites yet — tap the star on any guide.';
 
@@ -23,10 +23,8 @@ describe('check 1: fresh install', () => {
 
 describe('check 10: delete a case with a photo', () => {
   async function deleteCaseWithPhoto() {
-    const services = await launchOnCaseDetail();
-    await pressButton('Add a photo');
-    await choosePhotoSource('Choose from gallery');
-    screen.getByRole('button', { name: 'View photo full screen' });
+    const services = await launchOnCaseWithPhoto();
+    expect(screen.getByRole('button', { name: 'View photo full screen' })).toBeVisible();
     await pressButton('Delete case');
     await pressButton('Delete');
     return services;

@@ -15,7 +15,7 @@ async function applyFibres(...fibreNames: RegExp[]) {
   await pressButton('Use these answers');
 }
 
-test('selects the fabric of a single ticked fibre', async () => {
+test('selects the fabric of a single checked fibre', async () => {
   await openCareLabel();
 
   await applyFibres(/^Polyamide/);
@@ -23,7 +23,7 @@ test('selects the fabric of a single ticked fibre', async () => {
   expect(screen.getByText('Nylon')).toBeVisible();
 });
 
-test('says in Triage which fibre decided the result', async () => {
+test('shows the deciding fibre in Triage', async () => {
   await openCareLabel();
 
   await applyFibres(/^Cotton/, /^Viscose/);
@@ -58,7 +58,7 @@ test('offers no acetone guide for nail polish on a fabric with elastane', async 
   expect(screen.getByText('No safe home method')).toBeVisible();
 });
 
-test('keeps the ticked answers when the page is left with Back', async () => {
+test('keeps the checked answers when the page is left with Back', async () => {
   await openCareLabel();
   await pressControl('checkbox', 'Suede');
 

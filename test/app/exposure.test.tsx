@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   createServicesWithCase,
   createServicesWithGuide,
+  failNextInsert,
+  failProgressWrites,
   findStoredCase,
   findSubmittedCase,
   launchOnCase,
@@ -11,6 +13,11 @@ import { launchApp, pressButton } from '../support/app-driver';
 
 const QUESTION = 'Chemical on skin, in eyes, swallowed or inhaled?';
 const NOTICE_PATTERN = /Contact your local emergency or poison-control service/;
+
+async function confirmExposure() {
+  await pressButton(QUESTION);
+  await pressButton('Yes, someone was exposed');
+}
 
 test('shows the notice as soon as the question is pressed', async () => {
   await launchApp();
@@ -25,8 +32,7 @@ test('stores an empty Triage form as stopped when an exposure is confirmed', asy
   const services = await launchApp();
   await pressButton('New stain');
 
-  await pressButton(QUESTION);
-  await pressButton('Yes, someone was exposed');
+  await confirmExposure();
 
   expect(await findSubmittedCase(services)).toMatchObject({ stopReason: 'human_exposure' });
 });
@@ -37,8 +43,7 @@ test.each([
 ])('stops the case when an exposure is confirmed on %s', async (_pageName, createServices) => {
   const services = await launchOnCase(await createServices());
 
-  await pressButton(QUESTION);
-  await pressButton('Yes, someone was exposed');
+  await confirmExposure();
 
   expect(await findStoredCase(services)).toMatchObject({ stopReason: 'human_exposure' });
 });
@@ -52,24 +57,20 @@ test('keeps the case open when nobody was exposed', async () => {
   expect(await findStoredCase(services)).toMatchObject({ state: 'in_progress' });
 });
 
-test('puts the person first even when the stop cannot be saved', async () => {
-  const { repositories } = await launchOnGuide();
-  jest.spyOn(repositories.cases, 'updateProgress').mockRejectedValue(new Error('SQLITE_FULL'));
+test('shows the exposure advice even when the stop cannot be saved', async () => {
+  const services = await launchOnGuide();
+  failProgressWrites(services);
 
-  await pressButton(QUESTION);
-  await pressButton('Yes, someone was exposed');
+  await confirmExposure();
 
   expect(screen.getByText('Help the person first')).toBeVisible();
 });
 
 test('keeps a confirmed exposure when Triage is submitted again after a failed write', async () => {
   const services = await launchApp();
-  jest
-    .spyOn(services.repositories.cases, 'insertCase')
-    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  failNextInsert(services);
   await pressButton('New stain');
-  await pressButton(QUESTION);
-  await pressButton('Yes, someone was exposed');
+  await confirmExposure();
   await pressButton('Close');
 
   await pressButton('Show first action');
@@ -77,7 +78,7 @@ test('keeps a confirmed exposure when Triage is submitted again after a failed w
   expect(await findSubmittedCase(services)).toMatchObject({ stopReason: 'human_exposure' });
 });
 
-test('shows the notice unasked on the Stop page of a named hazard', async () => {
+test('shows the notice without a press on the Stop page of a named hazard', async () => {
   await launchOnCase(await createServicesWithCase({ stainId: 'petrol' }));
 
   expect(screen.getByText(NOTICE_PATTERN)).toBeVisible();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { findStoredCase, launchOnGuide } from '../support/app-cases';
+import { failProgressWrites, findStoredCase, launchOnGuide } from '../support/app-cases';
 import { advanceUntilButton, getControl, pressButton } from '../support/app-driver';
 
 describe('steps', () => {
@@ -42,8 +42,8 @@ describe('steps', () => {
   });
 
   test('shows an error when a step cannot be saved', async () => {
-    const { repositories } = await launchOnGuide();
-    jest.spyOn(repositories.cases, 'updateProgress').mockRejectedValue(new Error('SQLITE_FULL'));
+    const services = await launchOnGuide();
+    failProgressWrites(services);
 
     await pressButton('Next step');
 
@@ -51,9 +51,9 @@ describe('steps', () => {
   });
 
   test('warns against the product when a failed spot test cannot be saved', async () => {
-    const { repositories } = await launchOnGuide({ material: 'unknown' });
+    const services = await launchOnGuide({ material: 'unknown' });
     await advanceUntilButton('Failed');
-    jest.spyOn(repositories.cases, 'updateProgress').mockRejectedValue(new Error('SQLITE_FULL'));
+    failProgressWrites(services);
 
     await pressButton('Failed');
 
@@ -61,7 +61,7 @@ describe('steps', () => {
   });
 });
 
-test('counts the ticked supplies', async () => {
+test('counts the checked supplies', async () => {
   await launchOnGuide();
   await pressButton(/Supplies/);
 

@@ -29,7 +29,8 @@ test('lists only the cases in the chosen state', async () => {
 
   await pressControl('radio', 'Stopped');
 
-  expect(screen.getByText(/^(Red wine|Cooking oil|Mold)$/)).toHaveTextContent('Mold');
+  const titles = screen.getAllByText(/^(Red wine|Cooking oil|Mold)$/);
+  expect(titles.map(title => title.props.children)).toEqual(['Mold']);
 });
 
 test('offers all cases when a filter has no match', async () => {
@@ -41,7 +42,7 @@ test('offers all cases when a filter has no match', async () => {
   expect(screen.getByText('Red wine')).toBeVisible();
 });
 
-test('shows a case that was created while another page was in front', async () => {
+test('shows a case that was created while History was not focused', async () => {
   await launchOnHistory(1);
 
   await fillTriage('Drink', 'Cotton');

@@ -50,35 +50,3 @@ describe('the Library', () => {
     expect(screen.getByText('Shown for wool')).toBeVisible();
   });
 });
-
-describe('a common stain on Home', () => {
-  beforeEach(async () => {
-    await launchApp();
-    await pressButton('Coffee');
-  });
-
-  test('shows its first action after one tap', () => {
-    expect(screen.getByText(/^Blot .* Do not rub\.$/)).toBeVisible();
-  });
-
-  test('pre-fills Triage with the stain', async () => {
-    await pressButton('Start case from this');
-
-    expect(getControl('radio', 'Coffee')).toBeChecked();
-  });
-
-  test('does not pre-fill the fabric that was previewed by default', async () => {
-    await pressButton('Start case from this');
-
-    expect(getControl('radio', 'Cotton')).not.toBeChecked();
-  });
-
-  test('pre-fills a fabric that the user chose', async () => {
-    await pressButton(/Shown for cotton/);
-    await pressControl('radio', 'Denim');
-
-    await pressButton('Start case from this');
-
-    expect(getControl('radio', 'Denim')).toBeChecked();
-  });
-});

@@ -4,52 +4,24 @@ import { findSubmittedCase, launchOnGuide } from '../support/app-cases';
 import { finishGuide, pressButton } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
 
-const IGNITION_PATTERN = /residue can ignite in a dryer/;
+async function startNextRound() {
+  await pressButton('Try another round');
+  await pressButton('Show first action');
+  await pressButton('Start full guide');
+}
 
-test('celebrates a removed stain', async () => {
-  await launchOnGuide();
-
-  await finishGuide('Removed');
-
-  expect(screen.getByText('It’s gone. Nicely done!')).toBeVisible();
-});
-
-test('warns of dryer ignition after an oil stain is removed', async () => {
-  await launchOnGuide({ stainId: 'cooking_oil' });
-
-  await finishGuide('Removed');
-
-  expect(screen.getByText(IGNITION_PATTERN)).toBeVisible();
-});
-
-test('says to keep an improved stain away from heat', async () => {
-  await launchOnGuide();
-
-  await finishGuide('Improved');
-
-  expect(screen.getByText(/^Keep it away from heat/)).toBeVisible();
-});
-
-test('shows the summary for the cleaner when the stain is worse', async () => {
-  await launchOnGuide();
-
-  await finishGuide('Worse');
-
-  expect(screen.getByText('What to tell the cleaner')).toBeVisible();
-});
-
-test('stores another round as a linked, old case with the same heat answer', async () => {
+test.each([
+  ['links to the previous case', { previousCaseId: CASE_ID }],
+  ['is stored as an old stain', { fresh: false }],
+  ['keeps the heat answer', { heatExposed: true }],
+])('the next round %s', async (_behaviour, expectedFields) => {
   const services = await launchOnGuide({ heatExposed: true });
   await finishGuide('Improved');
 
   await pressButton('Try another round');
   await pressButton('Show first action');
 
-  expect(await findSubmittedCase(services)).toMatchObject({
-    previousCaseId: CASE_ID,
-    fresh: false,
-    heatExposed: true,
-  });
+  expect(await findSubmittedCase(services)).toMatchObject(expectedFields);
 });
 
 test.each([
@@ -69,9 +41,7 @@ test.each([
 test('advises a professional after two rounds without change', async () => {
   await launchOnGuide();
   await finishGuide('Unchanged');
-  await pressButton('Try another round');
-  await pressButton('Show first action');
-  await pressButton('Start full guide');
+  await startNextRound();
 
   await finishGuide('Unchanged');
 
@@ -81,9 +51,7 @@ test('advises a professional after two rounds without change', async () => {
 test('announces no other result while the earlier rounds load', async () => {
   await launchOnGuide();
   await finishGuide('Unchanged');
-  await pressButton('Try another round');
-  await pressButton('Show first action');
-  await pressButton('Start full guide');
+  await startNextRound();
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   await finishGuide('Unchanged');
@@ -91,7 +59,7 @@ test('announces no other result while the earlier rounds load', async () => {
   expect(announce).not.toHaveBeenCalledWith('This one is stubborn');
 });
 
-test('tells the cleaner about the bleach of an earlier round', async () => {
+test('lists the bleach of an earlier round in the summary', async () => {
   await launchOnGuide({ treatedWith: 'bleach' });
   await finishGuide('Unchanged');
   await pressButton('Try another round');

@@ -24,7 +24,7 @@ test('saves after a pause in typing', async () => {
   expect(await findStoredCase(services)).toMatchObject({ note: NOTE });
 });
 
-test('saves when the page is closed at once', async () => {
+test('saves when the page is closed before the autosave', async () => {
   const services = await launchOnCaseDetail();
 
   typeNote(NOTE);
@@ -91,7 +91,7 @@ describe('a 1 MB paste', () => {
     expect(screen.getByLabelText('Note').props.value).toHaveLength(PASTED_TEXT.length);
   });
 
-  test('is not discarded without a question', async () => {
+  test('is not discarded without a confirmation', async () => {
     await pressButton('Back');
 
     expect(screen.getByText('Your note is not saved')).toBeVisible();

@@ -1,18 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import type { PhotoImportResult } from '@/interfaces/photo.interface';
-import { launchOnCaseDetail } from '../support/app-cases';
+import { launchOnCaseWithPhoto } from '../support/app-cases';
 import { choosePhotoSource, pressButton } from '../support/app-driver';
 
-async function launchWithPhoto() {
-  const services = await launchOnCaseDetail();
-  await pressButton('Add a photo');
-  await choosePhotoSource('Choose from gallery');
-  return services;
-}
-
 async function replacePhoto(importResult: PhotoImportResult) {
-  const services = await launchWithPhoto();
+  const services = await launchOnCaseWithPhoto();
   services.fakes.photoStorage.setNextImportResult(importResult);
   await pressButton('Replace');
   await choosePhotoSource('Take a photo');
@@ -58,7 +51,7 @@ test('opens system settings after a denied permission', async () => {
 });
 
 test('deletes the file of a removed photo', async () => {
-  const { fakes } = await launchWithPhoto();
+  const { fakes } = await launchOnCaseWithPhoto();
 
   await pressButton('Remove');
   await pressButton('Remove photo');
@@ -67,7 +60,7 @@ test('deletes the file of a removed photo', async () => {
 });
 
 test('shows a placeholder for a missing file', async () => {
-  await launchWithPhoto();
+  await launchOnCaseWithPhoto();
 
   fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
@@ -75,7 +68,7 @@ test('shows a placeholder for a missing file', async () => {
 });
 
 test('opens the photo full screen', async () => {
-  await launchWithPhoto();
+  await launchOnCaseWithPhoto();
 
   await pressButton('View photo full screen');
 

@@ -9,7 +9,7 @@ async function openStainClues() {
   return services;
 }
 
-async function describeYellowCollar() {
+async function enterYellowCollarClues() {
   await pressButton('None of these');
   await pressControl('radio', 'Yellow');
   await pressButton('Not sure');
@@ -36,7 +36,7 @@ test.each([
   [/Use the cautious guide/, 'unknown_stain'],
 ])('continues Triage after %s with stainId=%s', async (buttonName, stainId) => {
   const services = await openStainClues();
-  await describeYellowCollar();
+  await enterYellowCollarClues();
 
   await pressButton(buttonName);
   await pressControl('radio', 'Cotton');
@@ -45,10 +45,10 @@ test.each([
   expect(await findSubmittedCase(services)).toMatchObject({ stainId });
 });
 
-test('calls its suggestions guesses', async () => {
+test('labels the suggestions as guesses', async () => {
   await openStainClues();
 
-  await describeYellowCollar();
+  await enterYellowCollarClues();
 
   expect(screen.getByText(/^These are only guesses/)).toBeVisible();
 });

@@ -29,7 +29,7 @@ describe('invalid content', () => {
   });
 });
 
-describe('a database that does not open', () => {
+describe('a database that cannot be read', () => {
   async function launchWithFailingRead() {
     const services = await createServicesWithCase();
     const failingRead = jest

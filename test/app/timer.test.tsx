@@ -1,39 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getTimeAfter } from '../fakes/fake-clock';
-import { launchOnGuide } from '../support/app-cases';
-import {
-  advanceUntilButton,
-  pressButton,
-  pressControl,
-  waitUntilIdle,
-} from '../support/app-driver';
+import { launchOnRunningTimer } from '../support/app-cases';
+import { advanceClock, pressButton, pressControl } from '../support/app-driver';
 
-/** The spot test of coffee on an unknown fabric lasts 300 s. */
-async function launchOnRunningTimer() {
-  const services = await launchOnGuide({ material: 'unknown' });
-  await advanceUntilButton('Start timer');
-  await pressButton('Start timer');
-  async function advanceClock(seconds: number) {
-    services.fakes.clock.advanceSeconds(seconds);
-    await waitUntilIdle();
-  }
-  return { ...services, advanceClock };
-}
-
-test('holds the remaining time while paused', async () => {
-  const { advanceClock } = await launchOnRunningTimer();
-  await advanceClock(20);
+test('keeps the remaining time while paused', async () => {
+  const services = await launchOnRunningTimer();
+  await advanceClock(services, 20);
 
   await pressButton('Pause');
-  await advanceClock(100);
+  await advanceClock(services, 100);
 
   expect(screen.getByText('4:40')).toBeVisible();
 });
 
 test('returns to the full duration on Reset', async () => {
-  const { advanceClock } = await launchOnRunningTimer();
-  await advanceClock(20);
+  const services = await launchOnRunningTimer();
+  await advanceClock(services, 20);
 
   await pressButton('Reset');
 
@@ -41,9 +24,9 @@ test('returns to the full duration on Reset', async () => {
 });
 
 test('stays on the step when the time is up', async () => {
-  const { advanceClock } = await launchOnRunningTimer();
+  const services = await launchOnRunningTimer();
 
-  await advanceClock(300);
+  await advanceClock(services, 300);
 
   expect(screen.getByRole('timer')).toHaveTextContent(/Time’s up/);
 });
@@ -56,43 +39,51 @@ test('asks before a step back discards the running timer', async () => {
   expect(screen.getByText('Reset the timer?')).toBeVisible();
 });
 
-test('announces the end but no tick', async () => {
-  const { advanceClock } = await launchOnRunningTimer();
+test('announces the end of the timer once', async () => {
+  const services = await launchOnRunningTimer();
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-  await advanceClock(1);
-  await advanceClock(299);
+  await advanceClock(services, 300);
 
   expect(announce.mock.calls).toEqual([['Time is up. You can go on.']]);
 });
 
-test('writes nothing on a tick', async () => {
-  const { advanceClock, writeQueue } = await launchOnRunningTimer();
-  const enqueue = jest.spyOn(writeQueue, 'enqueue');
+test('announces nothing on a tick', async () => {
+  const services = await launchOnRunningTimer();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-  await advanceClock(1);
+  await advanceClock(services, 1);
+
+  expect(announce).not.toHaveBeenCalled();
+});
+
+test('writes nothing on a tick', async () => {
+  const services = await launchOnRunningTimer();
+  const enqueue = jest.spyOn(services.writeQueue, 'enqueue');
+
+  await advanceClock(services, 1);
 
   expect(enqueue).not.toHaveBeenCalled();
 });
 
 test('re-renders only the countdown on a tick', async () => {
-  const { advanceClock } = await launchOnRunningTimer();
+  const services = await launchOnRunningTimer();
   // A re-rendered element has a new props object.
   const listTextProps = () => screen.getAllByText(/./).map(text => text.props);
   const initialProps = listTextProps();
 
-  await advanceClock(1);
+  await advanceClock(services, 1);
 
   const changedProps = listTextProps().filter(props => !initialProps.includes(props));
   expect(changedProps.map(props => props.children)).toEqual(['4:59', 'of 5:00']);
 });
 
 test.each(['Home', 'History'])('counts down on the row of the case in %s', async tabName => {
-  const { advanceClock } = await launchOnRunningTimer();
+  const services = await launchOnRunningTimer();
   await pressButton('Back');
   await pressButton(tabName);
 
-  await advanceClock(62);
+  await advanceClock(services, 62);
 
   expect(screen.getByText('3:58')).toBeVisible();
 });
@@ -123,7 +114,7 @@ describe('the reminder', () => {
     expect(fakes.notifications.getScheduledReminders()).toEqual([]);
   });
 
-  test('says that it may be late without exact alarms', async () => {
+  test('shows a delay notice when exact alarms are not allowed', async () => {
     const { notificationStatus } = await launchOnRunningTimer();
     jest
       .spyOn(notificationStatus, 'getStatus')
@@ -134,7 +125,7 @@ describe('the reminder', () => {
     expect(screen.getByText(/may deliver reminders late/)).toBeVisible();
   });
 
-  test('says so when it cannot be scheduled', async () => {
+  test('shows an error when it cannot be scheduled', async () => {
     const { scheduler } = await launchOnRunningTimer();
     jest.spyOn(scheduler, 'schedule').mockRejectedValue(new Error('Alarm limit reached'));
 

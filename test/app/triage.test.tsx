@@ -41,7 +41,7 @@ describe('a missing answer', () => {
   });
 });
 
-test('selects the cause of a stain that is picked in search', async () => {
+test('selects the cause of a stain that is selected in search', async () => {
   await launchApp();
   await pressButton('New stain');
 
@@ -51,7 +51,7 @@ test('selects the cause of a stain that is picked in search', async () => {
   expect(getControl('radio', 'Protein')).toBeChecked();
 });
 
-test('stores the highest-risk product of those ticked', async () => {
+test('stores the highest-risk product of those checked', async () => {
   const services = await launchApp();
   await fillTriage('Drink', 'Cotton');
 

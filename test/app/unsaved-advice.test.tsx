@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CASE_CLEANUP_COUNT, MAX_CASE_COUNT } from '@/constants/limits';
+import { failNextInsert } from '../support/app-cases';
 import { fillTriage, getControl, launchApp, pressButton } from '../support/app-driver';
 import { buildCaseSeries } from '../support/case-builders';
 import { createTestServices } from '../support/test-services';
@@ -7,9 +8,7 @@ import { createTestServices } from '../support/test-services';
 describe('when the first write fails', () => {
   async function submitWithFailingWrite(cause = 'Drink') {
     const services = await launchApp();
-    jest
-      .spyOn(services.repositories.cases, 'insertCase')
-      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextInsert(services);
     await fillTriage(cause, 'Cotton');
     await pressButton('Show first action');
     return services;
@@ -53,10 +52,11 @@ describe('when the first write fails', () => {
 describe('when History is full', () => {
   async function submitAtLimit() {
     const services = createTestServices();
-    for (const stainCase of buildCaseSeries(MAX_CASE_COUNT, {
+    const closedCases = buildCaseSeries(MAX_CASE_COUNT, {
       state: 'stopped',
       stopReason: 'user_stop',
-    })) {
+    });
+    for (const stainCase of closedCases) {
       await services.repositories.cases.insertCase(stainCase);
     }
     await launchApp(services);

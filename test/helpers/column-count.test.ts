@@ -7,9 +7,9 @@ test.each([
   { label: 'Косметика', windowWidth: 150, fontScale: 2, expectedCount: 1 },
 ])(
   'fits $expectedCount columns of $label at $windowWidth dp and fontScale=$fontScale',
-  ({ label, expectedCount, ...window }) => {
-    expect(getColumnCount({ labels: ['Ink', label], maxColumnCount: 4, ...window })).toBe(
-      expectedCount
-    );
+  ({ label, windowWidth, fontScale, expectedCount }) => {
+    const options = { labels: ['Ink', label], maxColumnCount: 4, windowWidth, fontScale };
+
+    expect(getColumnCount(options)).toBe(expectedCount);
   }
 );

@@ -5,7 +5,7 @@ import type { Services } from '@/stains/interfaces/services.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getPreviewAnswers } from '@/stains/rules/preview.rule';
 import { getBundledContent } from '../../dev/bundled-content';
-import { launchApp, pressButton } from './app-driver';
+import { advanceUntilButton, choosePhotoSource, launchApp, pressButton } from './app-driver';
 import { CASE_ID } from './case-builders';
 import { createTestServices, type TestServices } from './test-services';
 
@@ -41,17 +41,40 @@ export async function launchOnGuide(answers?: Partial<TriageAnswers>): Promise<T
   return launchOnCase(await createServicesWithGuide(answers));
 }
 
+/** Starts the 300 s timer of the spot test for coffee on an unknown fabric. */
+export async function launchOnRunningTimer(): Promise<TestServices> {
+  const services = await launchOnGuide({ material: 'unknown' });
+  await advanceUntilButton('Start timer');
+  await pressButton('Start timer');
+  return services;
+}
+
 export async function launchOnCaseDetail(): Promise<TestServices> {
   const services = await launchApp(await createServicesWithCase());
   await pressButton(/Not started/);
   return services;
 }
 
-export function findStoredCase(services: Services, caseId = CASE_ID): Promise<Case | null> {
-  return services.repositories.cases.findCase(caseId);
+export async function launchOnCaseWithPhoto(): Promise<TestServices> {
+  const services = await launchOnCaseDetail();
+  await pressButton('Add a photo');
+  await choosePhotoSource('Choose from gallery');
+  return services;
+}
+
+export function failProgressWrites({ repositories }: Services): void {
+  jest.spyOn(repositories.cases, 'updateProgress').mockRejectedValue(new Error('SQLITE_FULL'));
+}
+
+export function failNextInsert({ repositories }: Services): void {
+  jest.spyOn(repositories.cases, 'insertCase').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+}
+
+export function findStoredCase(services: Services): Promise<Case | null> {
+  return services.repositories.cases.findCase(CASE_ID);
 }
 
 /** Finds the case of the first draft, whose id comes from the fake generateId. */
 export function findSubmittedCase(services: Services): Promise<Case | null> {
-  return findStoredCase(services, 'id-1');
+  return services.repositories.cases.findCase('id-1');
 }

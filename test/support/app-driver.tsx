@@ -17,16 +17,23 @@ beforeEach(() => {
   });
 });
 
-/** Advances JavaScript timers. The app's clock moves only through services.fakes.clock. */
+/** Advances JavaScript timers. services.clock does not move with them. */
 export function advanceTimers(milliseconds: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** React commits once per act call: the write, the page that it opens, then DoubleTapGuard. */
+/** React commits once per act call: the write, the page that it opens, then the touch unlock. */
+const COMMITS_PER_INTERACTION = 3;
+
 export async function waitUntilIdle(): Promise<void> {
-  for (let commitIndex = 0; commitIndex < 3; commitIndex += 1) {
+  for (let commitIndex = 0; commitIndex < COMMITS_PER_INTERACTION; commitIndex += 1) {
     await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
   }
+}
+
+export async function advanceClock(services: TestServices, seconds: number): Promise<void> {
+  services.fakes.clock.advanceSeconds(seconds);
+  await waitUntilIdle();
 }
 
 export async function launchApp(services = createTestServices()): Promise<TestServices> {
