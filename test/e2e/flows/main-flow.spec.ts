@@ -54,6 +54,18 @@ test('submitting Triage too early scrolls to the missing answer', async ({ app }
   await expect(app.getVisibleText('triage.missing.material')).toBeInViewport();
 });
 
+test('the result of the care label is in view on returning to Triage', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp();
+  await app.pressButton('common.newStain');
+  await app.pressButton('triage.readLabel');
+  await app.toggleCheckbox('careLabel.fibres.viscose');
+
+  await app.pressButton('careLabel.apply');
+
+  await expect(app.getVisibleText('triage.materialQuestion')).toBeInViewport();
+});
+
 test('a double tap on "Next step" advances one step', async ({ app, page }) => {
   await app.openApp();
   await app.startGuide({ stainId: 'coffee', material: 'cotton' });

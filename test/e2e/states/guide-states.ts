@@ -52,7 +52,7 @@ export const GUIDE_STATES: ScreenState[] = [
   {
     name: 'guide-stop-conditions',
     async reachState(app) {
-      await app.startGuide({ stainId: 'red_wine', material: 'wool' });
+      await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
       await app.advanceUntilButton('guide.answers.passed');
       await app.pressButton('guide.answers.passed');
     },

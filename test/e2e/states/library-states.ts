@@ -32,7 +32,7 @@ export const LIBRARY_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.library');
       await app.selectRadio('causes.food');
-      await app.typeQuery(app.getStainTitle('general_mold'));
+      await app.typeQuery(app.getStainTitle('lipstick'));
     },
     expectedText: 'library.clearFilters',
   },

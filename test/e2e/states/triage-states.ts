@@ -88,7 +88,7 @@ export const TRIAGE_STATES: ScreenState[] = [
       await app.toggleCheckbox('careLabel.fibres.viscose');
       await app.pressButton('careLabel.apply');
     },
-    expectedText: 'triage.conditionQuestion',
+    expectedText: 'careLabel.clear',
   },
   {
     name: 'clues-hazard',

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -22,13 +23,27 @@ import { QuestionSection } from './ui/QuestionSection';
 
 export function TriagePage() {
   const { t } = useTranslation();
-  const { draft } = useLabelledDraft();
+  const { draft, labelResult } = useLabelledDraft();
   const resolution = resolveDraft(useContent(), draft);
   const { submitDraft, submitExposure } = useSubmitDraft();
   const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);
-  const { scrollRef, scrollToOffset } = useScrollControl();
-  const missingSectionRef = useRef<View>(null);
+  const { scrollRef, scrollToChild } = useScrollControl();
+  const causeRef = useRef<View>(null);
+  const materialRef = useRef<View>(null);
+  const treatedRef = useRef<View>(null);
+  const sectionRefs = { cause: causeRef, material: materialRef, treated: treatedRef };
   const missingQuestion = resolution.status === 'incomplete' ? resolution.missingQuestion : null;
+
+  const hasLabelResult = labelResult !== null;
+
+  // The label's result replaces the taller fabric picker, which would leave it above the viewport.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasLabelResult) {
+        scrollToChild(materialRef.current);
+      }
+    }, [hasLabelResult, scrollToChild])
+  );
 
   function handleSubmit() {
     Keyboard.dismiss();
@@ -37,14 +52,14 @@ export function TriagePage() {
       return;
     }
     setReportedQuestion(missingQuestion);
-    missingSectionRef.current?.measure((_x, y) => scrollToOffset(y));
+    scrollToChild(sectionRefs[missingQuestion].current);
   }
 
   function getSectionProps(question: TriageQuestion) {
     const isReported = question === missingQuestion && question === reportedQuestion;
     return {
       error: isReported ? t(`triage.missing.${question}`) : null,
-      ref: question === missingQuestion ? missingSectionRef : null,
+      ref: sectionRefs[question],
     };
   }
 
