@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
@@ -23,6 +24,7 @@ interface ResumeCheckPageProps {
 
 export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProps) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const openTriage = useOpenTriage();
   const restartMutation = useRestartGuide();
   const startMutation = useStartGuide();
@@ -45,7 +47,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
           illustration={
             <FabricSwatch
               edge="pinked"
-              size={124}
+              size={isCompact ? 72 : 124}
               material={stainCase.material}
               blot={stain.blot}
             />
