@@ -2,6 +2,7 @@ import { LANGUAGES, type Language } from '@/interfaces/locale.interface';
 import { isHazard } from '@/stains/rules/stain.rule';
 import { content } from '../content/support/bundled-content';
 import heldOutGroups from '../fixtures/search-queries-held-out.json';
+import independentGroups from '../fixtures/search-queries-independent.json';
 import developmentGroups from '../fixtures/search-queries.json';
 import { searchIds } from './bundled-search';
 
@@ -35,8 +36,11 @@ describe.each(LANGUAGES)('%s queries', language => {
     }
   );
 
-  test('at least 95% of the held-out queries have the expected top 3', () => {
-    const queries = heldOutGroups
+  test.each([
+    ['held-out', heldOutGroups],
+    ['independent', independentGroups],
+  ])('at least 95 in 100 %s queries have the expected top 3', (_setName, groups) => {
+    const queries = groups
       .filter(group => group.language === language)
       .flatMap(group => group.queries);
 
