@@ -1,5 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import {
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  typeText,
+  waitUntilIdle,
+} from '../support/app-driver';
 
 async function openCareLabel() {
   await launchApp();
@@ -50,6 +57,7 @@ test('offers no acetone guide for nail polish on a fabric with elastane', async 
   await pressButton('New stain');
   await typeText('Search stains', 'nail polish');
   fireEvent.press(screen.getByText('Nail polish'));
+  await waitUntilIdle();
   await pressButton('Help me read the care label');
 
   await applyFibres(/^Cotton/, /^Elastane/);
@@ -74,4 +82,13 @@ test('offers the fabrics again once the label answers are cleared', async () => 
   await pressButton('Pick the fabric myself');
 
   expect(getControl('radio', 'Cotton')).toBeVisible();
+});
+
+test('keeps "Dry-clean only" on when the label answers are cleared', async () => {
+  await openCareLabel();
+  await applyFibres(/^Suede/);
+
+  await pressButton('Pick the fabric myself');
+
+  expect(getControl('switch', 'Dry-clean only')).toBeChecked();
 });

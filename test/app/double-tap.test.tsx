@@ -8,6 +8,7 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  typeText,
 } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
 
@@ -73,4 +74,25 @@ test('does not remove the favourite that it adds', async () => {
   await performDoubleTap('Add to favourites', 'Remove from favourites');
 
   expect(await services.repositories.favourites.listFavourites()).toHaveLength(1);
+});
+
+test('does not turn off the switch that it turns on', async () => {
+  await launchApp();
+  await pressButton('New stain');
+
+  fireEvent.press(getControl('switch', 'Dry-clean only'));
+  await pressControl('switch', 'Dry-clean only');
+
+  expect(getControl('switch', 'Dry-clean only')).toBeChecked();
+});
+
+test('does not replace the hazard that it picks in search with a cause', async () => {
+  await launchApp();
+  await pressButton('New stain');
+  await typeText('Search stains', 'mercury');
+
+  fireEvent.press(getControl('button', /^Mercury/));
+  await pressControl('radio', 'Drink');
+
+  expect(getControl('radio', 'Mercury')).toBeChecked();
 });

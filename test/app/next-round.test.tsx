@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { findSubmittedCase, launchOnGuide } from '../support/app-cases';
+import { findSubmittedCase, launchOnCase, launchOnGuide } from '../support/app-cases';
 import { finishGuide, pressButton } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
 
@@ -70,4 +70,16 @@ test('lists the bleach of an earlier round in the summary', async () => {
   await finishGuide('Worse');
 
   expect(screen.getByText(/^Chlorine bleach, /)).toBeVisible();
+});
+
+test('offers no further round from a case that already has a later one', async () => {
+  const services = await launchOnGuide();
+  await finishGuide('Improved');
+  await pressButton('Try another round');
+  await pressButton('Show first action');
+
+  screen.unmount();
+  await launchOnCase(services);
+
+  expect(screen.queryByRole('button', { name: 'Try another round' })).toBeNull();
 });

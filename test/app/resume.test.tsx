@@ -125,3 +125,14 @@ describe('a tap on a reminder', () => {
     expect(screen.getByText('This case no longer exists')).toBeVisible();
   });
 });
+
+test('resumes a safe alternative after an idle hour without new answers', async () => {
+  const services = await launchOnGuide({ material: 'unknown' });
+  await pressButton('Next step');
+  await pressButton('Failed');
+
+  services.fakes.clock.advanceSeconds(SECONDS_PER_HOUR);
+  await setAppState('active');
+
+  expect(screen.getByText('Switched to a gentler method')).toBeVisible();
+});

@@ -65,6 +65,8 @@ function createCaseRepository(
         .filter(stainCase => state === null || stainCase.state === state)
         .slice(offset, offset + limit)
         .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
+    hasLaterRound: async caseId =>
+      [...cases.values()].some(({ previousCaseId }) => previousCaseId === caseId),
     countCases: async () => ({ totalCount: cases.size, closedCount: listClosedCases().length }),
     listOldestClosedCases: async limit =>
       listClosedCases()

@@ -36,6 +36,7 @@ function buildMethodCalls({
       await cases.listCaseSummaries({ state: null, limit: 3, offset: 0 });
       await cases.listCaseSummaries({ state: 'paused', limit: 3, offset: 0 });
     },
+    hasLaterRound: () => cases.hasLaterRound(CASE_ID),
     countCases: () => cases.countCases(),
     listOldestClosedCases: () => cases.listOldestClosedCases(3),
     listPhotoFileNames: () => cases.listPhotoFileNames(),

@@ -70,3 +70,13 @@ test('keeps the reason of a stop when the material falls back to blend', () => {
 
   expect(labelResult).toMatchObject({ material: 'blend', reason: 'do_not_wash' });
 });
+
+test.each(['silk', 'wool'] as const)('keeps picked %s when only a lining is ticked', material => {
+  expect(combineAnswers({ material }, { fibres: ['polyester'] }).draft.material).toBe(material);
+});
+
+test('keeps the stop of delicate wool when the label would give a blend', () => {
+  const { draft } = combineAnswers({ material: 'wool', delicate: true }, { fibres: ['acrylic'] });
+
+  expect(draft).toMatchObject({ material: 'wool', delicate: true });
+});

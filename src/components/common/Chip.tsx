@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { useSinglePress } from '../hooks/useSinglePress';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,12 +14,13 @@ interface ChipProps {
 export function Chip({ label, role, selected, onPress, icon }: ChipProps) {
   const color = selected ? 'on-primary' : 'foreground';
   const stateClasses = selected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  const handlePress = useSinglePress(onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={onPress}
+      onPress={handlePress}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-4 py-1 active:opacity-70 ${stateClasses}`}
     >
       {(icon || selected) && <Icon name={icon ?? 'checkmark'} color={color} size={16} />}

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSinglePress } from '../hooks/useSinglePress';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -18,13 +19,14 @@ export function SwitchRow({ icon, label, value, disabled = false, onChange }: Sw
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
+  const handlePress = useSinglePress(() => onChange(!value));
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={handlePress}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
       <Icon name={icon} />

@@ -26,3 +26,7 @@ export function getHistoryKey(state: CaseState | null): QueryKey {
 export function getSearchIndexKey(language: Language): QueryKey {
   return ['searchIndex', language];
 }
+
+export function getLaterRoundKey(caseId: string): QueryKey {
+  return [...QUERY_KEYS.cases, 'laterRound', caseId];
+}

@@ -22,6 +22,8 @@ export interface CaseRepository {
   findCase(caseId: string): Promise<Case | null>;
   /** Newest first. */
   listCaseSummaries(query: CaseQuery): Promise<CaseSummary[]>;
+  /** True when a case has caseId as its previousCaseId. */
+  hasLaterRound(caseId: string): Promise<boolean>;
   countCases(): Promise<CaseCounts>;
   /** Oldest first. */
   listOldestClosedCases(limit: number): Promise<CaseReference[]>;

@@ -67,6 +67,14 @@ export function createCaseRepository(connection: SqlConnection): CaseRepository 
       return rows.map(readCaseSummary);
     },
 
+    async hasLaterRound(caseId) {
+      const { rows } = await connection.execute({
+        sql: 'SELECT 1 FROM cases WHERE previous_case_id = ? LIMIT 1',
+        parameters: [caseId],
+      });
+      return rows.length > 0;
+    },
+
     async countCases() {
       const { rows } = await connection.execute({
         sql: `SELECT (SELECT COUNT(*) FROM cases) AS total_count,

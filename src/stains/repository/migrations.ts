@@ -40,6 +40,7 @@ export const MIGRATIONS: readonly Migration[] = [
     )`,
     'CREATE INDEX cases_by_created_at ON cases (created_at)',
     'CREATE INDEX cases_by_state ON cases (state, created_at)',
+    'CREATE INDEX cases_by_previous_case_id ON cases (previous_case_id)',
     `CREATE TABLE timers (
       case_id TEXT PRIMARY KEY NOT NULL REFERENCES cases (id),
       step_id TEXT NOT NULL,

@@ -8,6 +8,7 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { applyElastaneLimit, interpretCareLabel, isLabelEmpty } from './care-label.rule';
 import { getDraftAnswers } from './triage-draft.rule';
+import { findFabricStopReason } from './triage.rule';
 
 export interface LabelledDraft {
   /** The answers to show and submit. */
@@ -32,12 +33,16 @@ const FIBRES_BY_MATERIAL: Record<MaterialCode, FibreCode[]> = {
 /** The denim guides are at least as strict as the guides of these materials. */
 const DENIM_FIBRE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester'];
 
-/** Derives the fibres and the cover code from material where label has none. */
+/** Adds what the picked material says: a cover, wool or silk, or any fibre if none is ticked. */
 function completeLabel(label: CareLabel, material: MaterialCode): CareLabel {
   const isCover = material === 'upholstery_removable_cover';
+  // The ticked fibres may be only those of a lining.
+  const keepsPickedFibre = label.fibres.length === 0 || material === 'wool' || material === 'silk';
   return {
     ...label,
-    fibres: label.fibres.length > 0 ? label.fibres : FIBRES_BY_MATERIAL[material],
+    fibres: keepsPickedFibre
+      ? [...new Set([...label.fibres, ...FIBRES_BY_MATERIAL[material]])]
+      : label.fibres,
     // W selects the cover guide, whose first step checks that the label allows water.
     coverCode: label.coverCode ?? (isCover ? 'W' : null),
   };
@@ -61,7 +66,7 @@ function applyDenimLimit(result: CareLabelResult): CareLabelResult {
     : result;
 }
 
-/** Combines draft with label. The label never clears draft.delicate or draft.dryCleanOnly. */
+/** Combines draft with label. The label never clears a switch or a stop of draft. */
 export function applyCareLabel(
   content: Content,
   draft: TriageDraft,
@@ -82,8 +87,10 @@ export function applyCareLabel(
     result = fallBackToBlend(result, 'elastane');
   }
 
+  const ownAnswers = getDraftAnswers(draft);
+  const isDelicateStop = findFabricStopReason(ownAnswers) === 'delicate';
   const fabric = {
-    material: result.material,
+    material: isDelicateStop ? ownAnswers.material : result.material,
     delicate: draft.delicate || result.delicate,
     dryCleanOnly: draft.dryCleanOnly || result.dryCleanOnly,
   };

@@ -22,7 +22,8 @@ export function needsGuideRestart(content: Content, stainCase: Case): boolean {
 
 function hasStaleAnswers(stainCase: Case, timer: Timer | null, now: Date): boolean {
   const { guide } = stainCase;
-  if (!stainCase.fresh || isFinalState(stainCase.state)) {
+  // A safe alternative uses only water, and new answers would lead back to the agent that failed.
+  if (!stainCase.fresh || stainCase.usesAlternative || isFinalState(stainCase.state)) {
     return false;
   }
   // Washing and drying take hours, and no later step depends on the answers.

@@ -153,6 +153,15 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
       expect(await listCaseIds({ state: 'paused' })).toEqual(['paused']);
     });
 
+    test.each([
+      ['completed', true],
+      ['stopped', false],
+    ])('hasLaterRound for caseId=%s is %s', async (caseId, expected) => {
+      await cases.insertCase(buildCase({ id: 'later', previousCaseId: 'completed' }));
+
+      expect(await cases.hasLaterRound(caseId)).toBe(expected);
+    });
+
     test('countCases counts completed and stopped cases as closed', async () => {
       expect(await cases.countCases()).toEqual({ totalCount: 5, closedCount: 2 });
     });

@@ -11,6 +11,7 @@ import { HomeButton } from '@/stains/components/HomeButton';
 import { QueryFallback } from '@/stains/components/QueryFallback';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
+import { useHasLaterRound } from '@/stains/hooks/cases/useHasLaterRound';
 import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -34,6 +35,9 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const stainTitle = stainCase.stainTitles[useLanguage()];
   const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, earlierRounds);
+  // Only the latest round knows what is on the fabric now.
+  const isLatestRound = useHasLaterRound(stainCase.id).data === false;
+  const offersAnotherRound = next === 'another_round' && isLatestRound;
   const needsProfessional = next === 'professional' || next === 'stop';
   const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
 
@@ -65,8 +69,8 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
         />
       </ScreenScroll>
       <ActionFooter>
-        {next === 'another_round' && <AnotherRoundButton stainCase={stainCase} />}
-        <HomeButton variant={next === 'another_round' ? 'plain' : 'primary'} />
+        {offersAnotherRound && <AnotherRoundButton stainCase={stainCase} />}
+        <HomeButton variant={offersAnotherRound ? 'plain' : 'primary'} />
       </ActionFooter>
     </>
   );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { LateReminderNotice } from '@/stains/components/LateReminderNotice';
 import { SystemSettingsButton } from '@/stains/components/SystemSettingsButton';
@@ -19,14 +18,8 @@ export function ReminderSwitch({ target, isEnabled, failedOnStart }: ReminderSwi
   const { t } = useTranslation();
   const { data: notificationStatus } = useNotificationStatus();
   const { mutate, data: result, isError } = useSetReminder();
-  const lockTouches = useLockTouches();
   const isDenied = result === 'denied' && notificationStatus?.permission !== 'granted';
   const hasFailed = isError || result === 'schedule_failed' || (failedOnStart && !isEnabled);
-
-  function changeReminder(enabled: boolean) {
-    lockTouches();
-    mutate({ ...target, enabled });
-  }
 
   return (
     <>
@@ -34,7 +27,7 @@ export function ReminderSwitch({ target, isEnabled, failedOnStart }: ReminderSwi
         icon="notifications-outline"
         label={t('reminder.toggle')}
         value={isEnabled}
-        onChange={changeReminder}
+        onChange={enabled => mutate({ ...target, enabled })}
       />
       {isDenied && (
         <ErrorNotice text={t('reminder.denied')}>

@@ -56,7 +56,7 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
               size="small"
               icon={isCompact ? undefined : TOGGLE_BUTTONS[status].icon}
               label={t(TOGGLE_BUTTONS[status].labelKey)}
-              className="grow"
+              className={isCompact ? 'grow' : ''}
               onPress={() => runMutation(toggleMutation)}
             />
           )}
@@ -66,7 +66,7 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
             icon={isCompact ? undefined : 'refresh'}
             label={t('timer.reset')}
             disabled={status === 'idle'}
-            className="grow"
+            className={isCompact ? 'grow' : ''}
             onPress={() => runMutation(resetMutation)}
           />
         </View>

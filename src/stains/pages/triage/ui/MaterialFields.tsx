@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Panel } from '@/components/common/Panel';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextButton } from '@/components/common/TextButton';
+import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
 import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
@@ -14,6 +15,14 @@ export function MaterialFields() {
   const navigation = useNavigation();
   const { draft: unlabelledDraft, updateDraft, clearCareLabel } = useTriageDraftStore();
   const { draft, labelResult } = useLabelledDraft();
+  const lockTouches = useLockTouches();
+
+  /** The switches that the label turned on stay on until the user turns them off. */
+  function showMaterialPicker() {
+    lockTouches();
+    updateDraft({ dryCleanOnly: draft.dryCleanOnly, delicate: draft.delicate });
+    clearCareLabel();
+  }
 
   function getSwitchProps(field: 'dryCleanOnly' | 'delicate') {
     const isSetByLabel = draft[field] && !unlabelledDraft[field];
@@ -35,7 +44,7 @@ export function MaterialFields() {
             variant="outline"
             size="small"
             label={t('careLabel.clear')}
-            onPress={clearCareLabel}
+            onPress={showMaterialPicker}
           />
         </CareLabelResultNotice>
       )}
