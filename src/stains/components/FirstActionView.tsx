@@ -57,8 +57,8 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
       <ScreenScroll hero={hero}>
         {notice}
         {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}
-        <AvoidPanel items={firstAid.avoid} />
         <SafetyPanel />
+        <AvoidPanel items={firstAid.avoid} />
         <TextPanel title={t('firstAction.about')} text={stain.advice[language]} />
         <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
         <ExposureQuestion onConfirm={onExposure} />
