@@ -1,4 +1,4 @@
-import type { CleaningAgent, StepKind } from '@/stains/interfaces/codes.interface';
+import type { CleaningAgent, StepKind, WarningCode } from '@/stains/interfaces/codes.interface';
 import {
   findStopExplanation,
   getStopAction,
@@ -22,6 +22,7 @@ function buildProgress(...stepTypes: [StepKind, CleaningAgent | null][]) {
     currentStepIndex: steps.length - 1,
     completedStepIds: steps.slice(0, -1).map(step => step.id),
     usedAgents: [],
+    warnings: [],
   };
 }
 
@@ -64,6 +65,31 @@ describe('getStopAction', () => {
     const progress = buildProgress(['apply', 'dish_soap'], ['spot_test', null]);
 
     expect(getStopAction('spot_test_failed', progress)).toBe('blot_dry');
+  });
+});
+
+describe('getStopAction after an earlier product', () => {
+  const warnings: WarningCode[] = ['rinse_first'];
+
+  test.each<StepKind>(['prepare', 'rinse'])('returns rinse_off during the first %s step', kind => {
+    const progress = { ...buildProgress([kind, null]), warnings };
+
+    expect(getStopAction('user_stop', progress)).toBe('rinse_off');
+  });
+
+  test('returns blot_dry once a rinse step is completed', () => {
+    const progress = { ...buildProgress(['rinse', null], ['dry', null]), warnings };
+
+    expect(getStopAction('user_stop', progress)).toBe('blot_dry');
+  });
+
+  test('returns first_action while the label may still forbid water', () => {
+    const progress = { ...buildProgress(['prepare', null]), warnings };
+    progress.guide.steps[0].stopConditions = [
+      { id: 'cover_label', text: buildLocalText('Stop'), reason: 'dry_clean_only' },
+    ];
+
+    expect(getStopAction('user_stop', progress)).toBe('first_action');
   });
 });
 

@@ -9,7 +9,10 @@ import { getFirstAid, isHazard } from './stain.rule';
 /** 'first_action' stands for the entry's own immediate action. */
 export type StopAction = 'help_person' | 'rinse_off' | 'blot_dry' | 'first_action';
 
-type GuideProgress = Pick<Case, 'guide' | 'currentStepIndex' | 'completedStepIds' | 'usedAgents'>;
+type GuideProgress = Pick<
+  Case,
+  'guide' | 'currentStepIndex' | 'completedStepIds' | 'usedAgents' | 'warnings'
+>;
 
 function isLiquidAgent(agent: CleaningAgent | null): boolean {
   return agent !== null && agent !== 'absorbent' && agent !== 'ice';
@@ -27,7 +30,21 @@ function getStartedSteps({ guide, currentStepIndex, completedStepIds }: GuidePro
   );
 }
 
-/** Advises a rinse only when there is an agent to rinse off and water is safe for the item. */
+/** True while a product from before the case is on the fabric and the guide allows rinsing it. */
+function needsEarlierProductRinse(progress: GuideProgress): boolean {
+  const { guide, currentStepIndex, completedStepIds, warnings } = progress;
+  if (guide === null || !warnings.includes('rinse_first')) {
+    return false;
+  }
+  const isRinsed = guide.steps.some(
+    step => step.kind === 'rinse' && completedStepIds.includes(step.id)
+  );
+  const stopConditions = guide.steps.at(currentStepIndex)?.stopConditions ?? [];
+  const isLabelCheckPending = stopConditions.some(({ reason }) => reason === 'dry_clean_only');
+  return !isRinsed && !isLabelCheckPending;
+}
+
+/** Advises a rinse only when there is a product to rinse off and water is safe for the item. */
 export function getStopAction(reason: StopReason, progress: GuideProgress | null): StopAction {
   if (reason === 'human_exposure') {
     return 'help_person';
@@ -39,7 +56,7 @@ export function getStopAction(reason: StopReason, progress: GuideProgress | null
   const failedWaterTest =
     reason === 'spot_test_failed' && startedSteps.at(-1)?.cleaningAgent === null;
   const agents = [...progress.usedAgents, ...startedSteps.map(step => step.cleaningAgent)];
-  if (!failedWaterTest && agents.some(isLiquidAgent)) {
+  if (!failedWaterTest && (agents.some(isLiquidAgent) || needsEarlierProductRinse(progress))) {
     return 'rinse_off';
   }
   return startedSteps.some(usesPlainWater) ? 'blot_dry' : 'first_action';
