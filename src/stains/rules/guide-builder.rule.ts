@@ -66,27 +66,32 @@ export function buildGuide(content: Content, stain: TreatableStainEntry, variant
   };
 }
 
-/**
- * Returns every guide of stain: the rinse-only guides, those of its treatment, then the safe
- * alternatives that they refer to. A stop entry has none.
- */
-export function buildGuides(content: Content, stain: StainEntry): Guide[] {
-  if (stain.stopCause) {
-    return [];
-  }
+/** The rinse-only variants, those of the treatment, then the safe alternatives that they refer to. */
+function listVariants(content: Content, stain: TreatableStainEntry): Variant[] {
   const variants = getSelectableVariants(content, stain);
   const alternatives = content.sharedVariants.alternatives.filter(alternative =>
     variants.some(variant => variant.alternativeId === alternative.id)
   );
-  return [...variants, ...alternatives].map(variant => buildGuide(content, stain, variant));
+  return [...variants, ...alternatives];
+}
+
+/** Returns every guide of stain. A stop entry has none. */
+export function buildGuides(content: Content, stain: StainEntry): Guide[] {
+  if (stain.stopCause) {
+    return [];
+  }
+  return listVariants(content, stain).map(variant => buildGuide(content, stain, variant));
 }
 
 /** Returns null if the stain or the variant of guideId is no longer in content. */
 export function findGuide(content: Content, guideId: string): Guide | null {
   const [stainId] = guideId.split(ID_SEPARATOR);
   const stain = findStain(content, stainId);
-  if (stain === null) {
+  if (stain === null || stain.stopCause) {
     return null;
   }
-  return buildGuides(content, stain).find(guide => guide.id === guideId) ?? null;
+  const variant = listVariants(content, stain).find(
+    ({ id }) => getGuideId(stainId, id) === guideId
+  );
+  return variant === undefined ? null : buildGuide(content, stain, variant);
 }
