@@ -1,4 +1,30 @@
+import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
+
+async function openHazardQuestion(app: PreviewDriver) {
+  await app.pressButton('common.newStain');
+  await app.pressRow('triage.unknownStain');
+}
+
+async function openColorQuestion(app: PreviewDriver) {
+  await openHazardQuestion(app);
+  await app.pressButton('clues.noHazard');
+}
+
+async function openTextureQuestion(app: PreviewDriver) {
+  await openColorQuestion(app);
+  await app.selectRadio('clues.colors.yellow');
+}
+
+async function openContextQuestion(app: PreviewDriver) {
+  await openTextureQuestion(app);
+  await app.selectRadio('clues.textures.flat');
+}
+
+async function openSuggestions(app: PreviewDriver) {
+  await openContextQuestion(app);
+  await app.selectRadio('clues.contexts.collar_underarm');
+}
 
 export const TRIAGE_STATES: ScreenState[] = [
   {
@@ -90,56 +116,19 @@ export const TRIAGE_STATES: ScreenState[] = [
     },
     expectedText: 'careLabel.clear',
   },
-  {
-    name: 'clues-hazard',
-    async reachState(app) {
-      await app.pressButton('common.newStain');
-      await app.pressRow('triage.unknownStain');
-    },
-    expectedText: 'clues.questions.hazard',
-  },
-  {
-    name: 'clues-color',
-    async reachState(app) {
-      await app.pressButton('common.newStain');
-      await app.pressRow('triage.unknownStain');
-      await app.pressButton('clues.noHazard');
-    },
-    expectedText: 'clues.questions.color',
-  },
+  { name: 'clues-hazard', reachState: openHazardQuestion, expectedText: 'clues.questions.hazard' },
+  { name: 'clues-color', reachState: openColorQuestion, expectedText: 'clues.questions.color' },
   {
     name: 'clues-texture',
-    async reachState(app) {
-      await app.pressButton('common.newStain');
-      await app.pressRow('triage.unknownStain');
-      await app.pressButton('clues.noHazard');
-      await app.selectRadio('clues.colors.yellow');
-    },
+    reachState: openTextureQuestion,
     expectedText: 'clues.questions.texture',
   },
   {
     name: 'clues-context',
-    async reachState(app) {
-      await app.pressButton('common.newStain');
-      await app.pressRow('triage.unknownStain');
-      await app.pressButton('clues.noHazard');
-      await app.selectRadio('clues.colors.yellow');
-      await app.selectRadio('clues.textures.flat');
-    },
+    reachState: openContextQuestion,
     expectedText: 'clues.questions.context',
   },
-  {
-    name: 'clues-result',
-    async reachState(app) {
-      await app.pressButton('common.newStain');
-      await app.pressRow('triage.unknownStain');
-      await app.pressButton('clues.noHazard');
-      await app.selectRadio('clues.colors.yellow');
-      await app.selectRadio('clues.textures.flat');
-      await app.selectRadio('clues.contexts.collar_underarm');
-    },
-    expectedText: 'clues.questions.result',
-  },
+  { name: 'clues-result', reachState: openSuggestions, expectedText: 'clues.questions.result' },
   {
     name: 'first-action',
     isMainFlow: true,
