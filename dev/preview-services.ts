@@ -24,7 +24,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     repositories: createSqlRepositories(driver),
     writeQueue: createTaskQueue(),
     scheduler: notifications.scheduler,
-    notificationCleaner: notifications.notificationCleaner,
+    reminderCanceller: notifications.reminderCanceller,
     notificationStatus: notifications.notificationStatus,
     notificationTaps: notifications.notificationTaps,
     photoStorage: await createBrowserPhotoStorage(isTemporary ? 'temporary-photos' : 'photos'),

@@ -94,7 +94,7 @@ function buildOlderCase(content: Content, index: number): SampleCase {
   };
 }
 
-function backdateServices(services: Services, ageMinutes: number): Services {
+function offsetServicesClock(services: Services, ageMinutes: number): Services {
   const time = new Date(services.clock.getNow().getTime() - ageMinutes * 60 * 1000);
   return { ...services, clock: { getNow: () => time } };
 }
@@ -166,7 +166,7 @@ async function seedFavourites(services: Services, content: Content): Promise<voi
     if (result.kind === 'stop') {
       throw new Error(`Sample favourite has no guide: stainId=${stainId}, material=${material}`);
     }
-    await addFavourite(backdateServices(services, index * MINUTES_PER_DAY), {
+    await addFavourite(offsetServicesClock(services, index * MINUTES_PER_DAY), {
       guideId: result.guide.id,
     });
   }
@@ -185,7 +185,7 @@ export async function seedSampleData(
     const caseId = `sample-${index}`;
     if ((await services.repositories.cases.findCase(caseId)) === null) {
       const sample = RECENT_CASES[index] ?? buildOlderCase(content, index);
-      await seedCase(backdateServices(services, sample.ageMinutes), content, caseId, sample);
+      await seedCase(offsetServicesClock(services, sample.ageMinutes), content, caseId, sample);
     }
   }
   await seedFavourites(services, content);

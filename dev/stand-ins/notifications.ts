@@ -17,7 +17,7 @@ interface ScheduledReminder {
 export interface FakeNotifications
   extends Pick<
     Services,
-    'scheduler' | 'notificationCleaner' | 'notificationStatus' | 'notificationTaps'
+    'scheduler' | 'reminderCanceller' | 'notificationStatus' | 'notificationTaps'
   > {
   getScheduledReminders(): ScheduledReminder[];
   getPermissionRequestCount(): number;
@@ -57,7 +57,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
         reminders.delete(id);
       },
     },
-    notificationCleaner: {
+    reminderCanceller: {
       async cancelAll() {
         reminders.clear();
       },

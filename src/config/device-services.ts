@@ -5,7 +5,7 @@ import { localeSource } from '@/lib/locale.module';
 import { createNotificationTapSource } from '@/lib/notification-tap.module';
 import {
   createNotificationScheduler,
-  notificationCleaner,
+  reminderCanceller,
   notificationStatusSource,
   type ReminderText,
 } from '@/lib/notification.module';
@@ -26,7 +26,7 @@ export function createDeviceServices(): Services {
     repositories: createSqlRepositories(createSqlDriver()),
     writeQueue: createTaskQueue(),
     scheduler: createNotificationScheduler(getReminderText),
-    notificationCleaner,
+    reminderCanceller,
     notificationStatus: notificationStatusSource,
     notificationTaps: createNotificationTapSource(),
     photoStorage: createPhotoStorage(),

@@ -1,6 +1,6 @@
 export const MAX_CASE_COUNT = 500;
 
-/** Number of closed cases that the storage-limit prompt offers to delete. */
+/** Number of final cases that the storage-limit prompt offers to delete. */
 export const CASE_CLEANUP_COUNT = 50;
 
 /** Measured in Unicode code points. */

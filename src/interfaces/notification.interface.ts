@@ -7,7 +7,7 @@ export interface NotificationScheduler {
   cancel(id: string): Promise<void>;
 }
 
-export interface NotificationCleaner {
+export interface ReminderCanceller {
   /** Removes every pending and displayed reminder. */
   cancelAll(): Promise<void>;
 }

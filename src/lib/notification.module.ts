@@ -10,7 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { getReminderId } from '@/helpers/reminder-id.helper';
 import type {
-  NotificationCleaner,
+  ReminderCanceller,
   NotificationScheduler,
   NotificationStatus,
   NotificationStatusSource,
@@ -47,7 +47,7 @@ export const notificationStatusSource: NotificationStatusSource = {
   getStatus: async () => convertSettings(await notifee.getNotificationSettings()),
 };
 
-export const notificationCleaner: NotificationCleaner = {
+export const reminderCanceller: ReminderCanceller = {
   cancelAll: () => notifee.cancelAllNotifications(),
 };
 

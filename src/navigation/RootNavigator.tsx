@@ -15,7 +15,7 @@ import { EntryPage } from '@/stains/pages/entry/EntryPage';
 import { ContentErrorPage } from '@/stains/pages/errors/ContentErrorPage';
 import { HistoryPage } from '@/stains/pages/history/HistoryPage';
 import { SettingsPage } from '@/stains/pages/settings/SettingsPage';
-import { StainCluesPage } from '@/stains/pages/stain-clues/StainCluesPage';
+import { StainObservationsPage } from '@/stains/pages/stain-observations/StainObservationsPage';
 import { TriagePage } from '@/stains/pages/triage/TriagePage';
 import { UnsavedAdvicePage } from '@/stains/pages/unsaved-advice/UnsavedAdvicePage';
 import { useOptionalContent } from '@/stains/providers/ContentProvider';
@@ -58,7 +58,7 @@ export function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Triage" component={TriagePage} />
             <Stack.Screen name="CareLabel" component={CareLabelPage} />
-            <Stack.Screen name="StainClues" component={StainCluesPage} />
+            <Stack.Screen name="StainObservations" component={StainObservationsPage} />
             <Stack.Screen name="UnsavedAdvice" component={UnsavedAdvicePage} />
             <Stack.Screen name="CaseFlow" component={CaseFlowPage} />
             <Stack.Screen name="Entry" component={EntryPage} />

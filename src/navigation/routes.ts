@@ -13,7 +13,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Triage: undefined;
   CareLabel: undefined;
-  StainClues: undefined;
+  StainObservations: undefined;
   UnsavedAdvice: { failure: 'limit_reached' | 'write_failed' };
   /** First action, Resume check, Guide, Result or Stop, as the stored case decides. */
   CaseFlow: { caseId: string };

@@ -3,7 +3,7 @@ import { addFavourite } from '@/stains/actions/add-favourite.action';
 import { attachPhoto } from '@/stains/actions/attach-photo.action';
 import { deleteAllData } from '@/stains/actions/delete-all-data.action';
 import { deleteCase } from '@/stains/actions/delete-case.action';
-import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
+import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
 import type { FakeServices } from '../fakes/fake-services';
 import { EMPTY_DATA, insertCases, readStoredData } from '../repository/stored-data';
 import { buildCaseSeries, CASE_ID } from '../support/case-builders';
@@ -51,7 +51,7 @@ describe('deleteCase', () => {
   });
 });
 
-describe('deleteOldestClosedCases', () => {
+describe('deleteOldestFinalCases', () => {
   beforeEach(() =>
     insertCases(
       services.repositories,
@@ -59,8 +59,8 @@ describe('deleteOldestClosedCases', () => {
     )
   );
 
-  test('keeps open cases and closed cases beyond CASE_CLEANUP_COUNT', async () => {
-    await deleteOldestClosedCases(services);
+  test('keeps open cases and final cases beyond CASE_CLEANUP_COUNT', async () => {
+    await deleteOldestFinalCases(services);
 
     const { cases } = await readStoredData(services.repositories);
     expect(cases.map(({ id }) => id)).toEqual([`series-${CASE_CLEANUP_COUNT}`, CASE_ID]);
@@ -69,7 +69,7 @@ describe('deleteOldestClosedCases', () => {
   test('deletes only the photo files of the deleted cases', async () => {
     await attachPhoto(services, { caseId: 'series-0', source: 'camera' });
 
-    await deleteOldestClosedCases(services);
+    await deleteOldestFinalCases(services);
 
     expect([...services.fakes.photoStorage.fileNames]).toEqual(['photo-1.jpg']);
   });
@@ -101,7 +101,7 @@ describe('deleteAllData', () => {
   });
 
   test.each<[string, () => jest.SpyInstance]>([
-    ['cancelAll', () => jest.spyOn(services.notificationCleaner, 'cancelAll')],
+    ['cancelAll', () => jest.spyOn(services.reminderCanceller, 'cancelAll')],
     ['listPhotoFileNames', () => jest.spyOn(services.photoStorage, 'listPhotoFileNames')],
     ['deletePhoto', () => jest.spyOn(services.photoStorage, 'deletePhoto')],
     ['deletePickerCopies', () => jest.spyOn(services.photoStorage, 'deletePickerCopies')],
@@ -113,7 +113,7 @@ describe('deleteAllData', () => {
   });
 
   test('deletes the photos although the reminders cannot be cancelled', async () => {
-    jest.spyOn(services.notificationCleaner, 'cancelAll').mockRejectedValue(CLEANUP_ERROR);
+    jest.spyOn(services.reminderCanceller, 'cancelAll').mockRejectedValue(CLEANUP_ERROR);
 
     await expect(deleteAllData(services)).rejects.toBe(CLEANUP_ERROR);
 

@@ -38,7 +38,7 @@ test('deletes the picker copies', async () => {
 });
 
 test('repairs the files although the reminders cannot be cancelled', async () => {
-  jest.spyOn(services.notificationCleaner, 'cancelAll').mockRejectedValue(new Error('Unavailable'));
+  jest.spyOn(services.reminderCanceller, 'cancelAll').mockRejectedValue(new Error('Unavailable'));
 
   await reconcileStorage(services);
 

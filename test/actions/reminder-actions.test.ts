@@ -170,7 +170,7 @@ describe('a scheduled reminder', () => {
   });
 
   test('is restored by refreshTimers after the system dropped it', async () => {
-    await services.notificationCleaner.cancelAll();
+    await services.reminderCanceller.cancelAll();
 
     await refreshTimers(services);
 

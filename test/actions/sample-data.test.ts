@@ -37,9 +37,9 @@ test('covers every state in the six newest cases', async () => {
 });
 
 test('closes every older case', async () => {
-  const { closedCount } = await services.repositories.cases.countCases();
+  const { finalCount } = await services.repositories.cases.countCases();
 
-  expect(closedCount).toBe(CASE_COUNT - 3);
+  expect(finalCount).toBe(CASE_COUNT - 3);
 });
 
 test('leaves the timer of the newest case counting down', async () => {

@@ -52,11 +52,11 @@ describe('when the first write fails', () => {
 describe('when History is full', () => {
   async function submitAtLimit() {
     const services = createTestServices();
-    const closedCases = buildCaseSeries(MAX_CASE_COUNT, {
+    const finalCases = buildCaseSeries(MAX_CASE_COUNT, {
       state: 'stopped',
       stopReason: 'user_stop',
     });
-    for (const stainCase of closedCases) {
+    for (const stainCase of finalCases) {
       await services.repositories.cases.insertCase(stainCase);
     }
     await launchApp(services);
@@ -79,16 +79,16 @@ describe('when History is full', () => {
     expect(await repositories.cases.countCases()).toMatchObject({ totalCount: MAX_CASE_COUNT });
   });
 
-  test('replaces the oldest closed cases with the new one after the confirmation', async () => {
+  test('replaces the oldest final cases with the new one after the confirmation', async () => {
     const { repositories } = await submitAtLimit();
 
     await pressButton('Delete old cases');
     await pressButton('Delete 50 cases');
 
-    const closedCount = MAX_CASE_COUNT - CASE_CLEANUP_COUNT;
+    const finalCount = MAX_CASE_COUNT - CASE_CLEANUP_COUNT;
     expect(await repositories.cases.countCases()).toEqual({
-      closedCount,
-      totalCount: closedCount + 1,
+      finalCount,
+      totalCount: finalCount + 1,
     });
   });
 });

@@ -11,7 +11,7 @@ import {
   type MaterialCode,
 } from '@/stains/interfaces/codes.interface';
 import { applyElastaneLimit, interpretCareLabel } from '@/stains/rules/care-label.rule';
-import { applyCareLabel } from '@/stains/rules/labelled-draft.rule';
+import { applyCareLabel } from '@/stains/rules/effective-draft.rule';
 import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { buildCareLabel } from '../support/content-builders';

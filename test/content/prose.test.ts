@@ -31,11 +31,11 @@ function listTableTexts(name: string, table: Record<string, LocalText>) {
   return Object.entries(table).map(([id, text]) => ({ id: `${name}[${id}]`, text }));
 }
 
-const firstActions = listTableTexts('immediateActions', content.immediateActions);
+const immediateActions = listTableTexts('immediateActions', content.immediateActions);
 
 /** The texts that tell the user what to do or to fetch. */
 const instructions = [
-  ...firstActions,
+  ...immediateActions,
   ...listTableTexts('supplies', content.supplies),
   ...stepRecords.map(({ id, title }) => ({ id: `steps[${id}].title`, text: title })),
   ...stepRecords.map(({ id, text }) => ({ id: `steps[${id}].text`, text })),
@@ -141,12 +141,12 @@ test('no step states more than 40 °C', () => {
 
 test('a first action names no water and no rinse', () => {
   expect(
-    listViolations(firstActions, ({ text }) => matchesAnyLanguage(text, WATER_PATTERN))
+    listViolations(immediateActions, ({ text }) => matchesAnyLanguage(text, WATER_PATTERN))
   ).toEqual([]);
 });
 
 test('a first action names no cleaning agent', () => {
-  expect(listViolations(firstActions, ({ text }) => namesAnyAgent(text))).toEqual([]);
+  expect(listViolations(immediateActions, ({ text }) => namesAnyAgent(text))).toEqual([]);
 });
 
 test('Cyrillic letters occur in every Russian text and in no English text', () => {

@@ -39,7 +39,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
     repositories: createInMemoryRepositories(),
     writeQueue: createTaskQueue(),
     scheduler: fakes.notifications.scheduler,
-    notificationCleaner: fakes.notifications.notificationCleaner,
+    reminderCanceller: fakes.notifications.reminderCanceller,
     notificationStatus: fakes.notifications.notificationStatus,
     notificationTaps: fakes.notifications.notificationTaps,
     photoStorage: fakes.photoStorage,

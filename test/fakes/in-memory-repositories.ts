@@ -46,7 +46,7 @@ function createCaseRepository(
     return [...cases.values()].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   }
 
-  function listClosedCases(): Case[] {
+  function listFinalCases(): Case[] {
     return listOldestFirst().filter(({ state }) => isFinalState(state));
   }
 
@@ -65,11 +65,11 @@ function createCaseRepository(
         .filter(stainCase => state === null || stainCase.state === state)
         .slice(offset, offset + limit)
         .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
-    hasLaterRound: async caseId =>
+    hasLaterAttempt: async caseId =>
       [...cases.values()].some(({ previousCaseId }) => previousCaseId === caseId),
-    countCases: async () => ({ totalCount: cases.size, closedCount: listClosedCases().length }),
-    listOldestClosedCases: async limit =>
-      listClosedCases()
+    countCases: async () => ({ totalCount: cases.size, finalCount: listFinalCases().length }),
+    listOldestFinalCases: async limit =>
+      listFinalCases()
         .slice(0, limit)
         .map(({ id, photoUri }) => ({ id, photoUri })),
     listPhotoFileNames: async () => [...cases.values()].flatMap(({ photoUri }) => photoUri ?? []),

@@ -1,5 +1,5 @@
 import { createCase } from '@/stains/actions/create-case.action';
-import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
+import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { createFakeServices } from '../fakes/fake-services';
@@ -7,7 +7,7 @@ import { createSqliteRepositories } from '../fakes/test-database';
 import { insertCases } from '../repository/stored-data';
 import { buildCaseSeries, buildNewCaseInput } from '../support/case-builders';
 
-async function createServicesWithClosedCases(caseCount: number): Promise<Services> {
+async function createServicesWithFinalCases(caseCount: number): Promise<Services> {
   const repositories = await createSqliteRepositories();
   await insertCases(repositories, buildCaseSeries(caseCount, { state: 'stopped' }));
   return createFakeServices({ repositories });
@@ -20,29 +20,29 @@ test.each([
 ])(
   'case $caseNumber resolves to $expectedResult',
   async ({ caseNumber, expectedResult, expectedCount }) => {
-    const services = await createServicesWithClosedCases(caseNumber - 1);
+    const services = await createServicesWithFinalCases(caseNumber - 1);
 
     expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe(expectedResult);
 
     expect(await services.repositories.cases.countCases()).toEqual({
       totalCount: expectedCount,
-      closedCount: caseNumber - 1,
+      finalCount: caseNumber - 1,
     });
   }
 );
 
 test('repeating the creation of case 500 does not report the limit', async () => {
-  const services = await createServicesWithClosedCases(499);
+  const services = await createServicesWithFinalCases(499);
   await createCase(services, FAKE_CONTENT, buildNewCaseInput());
 
   expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
 });
 
-test('a refused case is created after the oldest closed cases are deleted', async () => {
-  const services = await createServicesWithClosedCases(500);
+test('a refused case is created after the oldest final cases are deleted', async () => {
+  const services = await createServicesWithFinalCases(500);
   await createCase(services, FAKE_CONTENT, buildNewCaseInput());
 
-  await deleteOldestClosedCases(services);
+  await deleteOldestFinalCases(services);
 
   expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
 });

@@ -5,7 +5,7 @@ import { confirmAnswers } from '@/stains/actions/confirm-answers.action';
 import { createCase } from '@/stains/actions/create-case.action';
 import { deleteAllData } from '@/stains/actions/delete-all-data.action';
 import { deleteCase } from '@/stains/actions/delete-case.action';
-import { deleteOldestClosedCases } from '@/stains/actions/delete-oldest-closed-cases.action';
+import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
 import { pauseCase } from '@/stains/actions/pause-case.action';
 import { pauseTimer } from '@/stains/actions/pause-timer.action';
 import { recordOutcome } from '@/stains/actions/record-outcome.action';
@@ -25,7 +25,7 @@ import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { buildUpdatedContent, FAKE_CONTENT } from '../fakes/fake-content';
 import type { StoredData } from '../repository/stored-data';
 import { buildNewCaseInput, getAdvancingAnswer } from '../support/case-builders';
-import type { Fault, FaultyDevice } from './faulty-device';
+import type { Fault, FaultInjector } from './fault-injector';
 
 /** The arguments that a page derives from the stored case. */
 interface Target {
@@ -63,7 +63,7 @@ const OPERATIONS = {
   addFavourite: ({ services }) => addFavourite(services, { guideId: 'cooking_oil.standard' }),
   removeFavourite: ({ services }) => removeFavourite(services, 'coffee.standard'),
   deleteCase: ({ services }, { caseId }) => deleteCase(services, caseId),
-  deleteOldestClosedCases: ({ services }) => deleteOldestClosedCases(services),
+  deleteOldestFinalCases: ({ services }) => deleteOldestFinalCases(services),
   deleteAllData: ({ services }) => deleteAllData(services),
   advanceClock: async ({ services }) => services.fakes.clock.advanceSeconds(200),
   rewindClockAndRefresh({ services }) {
@@ -71,7 +71,7 @@ const OPERATIONS = {
     return refreshTimers(services);
   },
   restartApp: device => device.restartApp(),
-} satisfies Record<string, (device: FaultyDevice, target: Target) => Promise<unknown>>;
+} satisfies Record<string, (device: FaultInjector, target: Target) => Promise<unknown>>;
 
 export type OperationName = keyof typeof OPERATIONS;
 
@@ -104,7 +104,7 @@ function buildTarget(data: StoredData, caseId: string): Target {
   };
 }
 
-export async function runCommand(device: FaultyDevice, command: Command): Promise<CommandResult> {
+export async function runCommand(device: FaultInjector, command: Command): Promise<CommandResult> {
   const before = await device.readData();
   const target = buildTarget(before, command.caseId);
   const result = await device.runTask(

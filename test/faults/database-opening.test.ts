@@ -64,7 +64,7 @@ describe('an empty database', () => {
     await expect(cases.countCases()).rejects.toThrow('readonly');
     database.run('PRAGMA query_only = OFF');
 
-    expect(await cases.countCases()).toEqual({ totalCount: 0, closedCount: 0 });
+    expect(await cases.countCases()).toEqual({ totalCount: 0, finalCount: 0 });
 
     expect(openConnection).toHaveBeenCalledTimes(1);
   });

@@ -1,5 +1,5 @@
 import { type CommandResult, OPERATION_NAMES, type OperationName, runCommand } from './commands';
-import type { FaultyDevice } from './faulty-device';
+import type { FaultInjector } from './fault-injector';
 import {
   expectNoChangeAfterRejection,
   expectNoDataLoss,
@@ -24,16 +24,16 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
   '%s with a failure at each call',
   operation => {
     const caseId = TARGET_CASE_IDS[operation] ?? 'timer-running';
-    const runs: Array<{ device: FaultyDevice; result: CommandResult }> = [];
-    let faultlessResult: CommandResult;
+    const runs: Array<{ device: FaultInjector; result: CommandResult }> = [];
+    let baselineResult: CommandResult;
 
     beforeAll(async () => {
-      faultlessResult = await runCommand(await createPopulatedDevice(), {
+      baselineResult = await runCommand(await createPopulatedDevice(), {
         operation,
         caseId,
         fault: null,
       });
-      for (let callIndex = 0; callIndex < faultlessResult.callCount; callIndex += 1) {
+      for (let callIndex = 0; callIndex < baselineResult.callCount; callIndex += 1) {
         for (const persistent of [false, true]) {
           const device = await createPopulatedDevice();
           const fault = { callIndex, persistent };
@@ -51,8 +51,8 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
         expectNoChangeAfterRejection(result);
       }
       for (const { result } of runs.filter(run => !run.result.rejected)) {
-        expect(result.after.cases).toEqual(faultlessResult.after.cases);
-        expect(result.after.favourites).toEqual(faultlessResult.after.favourites);
+        expect(result.after.cases).toEqual(baselineResult.after.cases);
+        expect(result.after.favourites).toEqual(baselineResult.after.favourites);
       }
     });
 

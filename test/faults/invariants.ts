@@ -4,7 +4,7 @@ import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { isCountingDown } from '@/stains/rules/timer.rule';
 import type { StoredData } from '../repository/stored-data';
 import type { Command, CommandResult, OperationName } from './commands';
-import type { FaultyDevice } from './faulty-device';
+import type { FaultInjector } from './fault-injector';
 
 /** These operations can reject after a write has been committed. */
 const NON_ATOMIC_OPERATIONS: OperationName[] = ['deleteAllData', 'rewindClockAndRefresh'];
@@ -20,14 +20,14 @@ function isRequested(command: Command, stainCase: Case, operations: OperationNam
 function isDeletionRequested(command: Command, stainCase: Case): boolean {
   return (
     command.operation === 'deleteAllData' ||
-    (command.operation === 'deleteOldestClosedCases' && isFinalState(stainCase.state)) ||
+    (command.operation === 'deleteOldestFinalCases' && isFinalState(stainCase.state)) ||
     isRequested(command, stainCase, ['deleteCase'])
   );
 }
 
 export function expectNoDataLoss(
   { command, before, after }: CommandResult,
-  device: FaultyDevice
+  device: FaultInjector
 ): void {
   const retainedCases = before.cases.filter(stainCase => !isDeletionRequested(command, stainCase));
   for (const previous of retainedCases) {
@@ -73,7 +73,7 @@ export function expectTimersOnCurrentSteps({ after }: CommandResult): void {
 }
 
 /** Restarts without a fault, then compares the photo files and reminders with the database. */
-export async function expectNoOrphansAfterRestart(device: FaultyDevice): Promise<void> {
+export async function expectNoOrphansAfterRestart(device: FaultInjector): Promise<void> {
   await device.restartApp();
   const { cases, timers } = await device.readData();
   const { photoStorage, notifications, clock } = device.services.fakes;

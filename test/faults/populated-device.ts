@@ -5,7 +5,7 @@ import { setReminder } from '@/stains/actions/set-reminder.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import { insertCases } from '../repository/stored-data';
 import { buildCase, buildCaseAtStep } from '../support/case-builders';
-import { createFaultyDevice, type FaultyDevice } from './faulty-device';
+import { createFaultInjector, type FaultInjector } from './fault-injector';
 
 export const INITIAL_CASES = [
   buildCase({ id: 'in-triage' }),
@@ -19,8 +19,8 @@ export const INITIAL_CASES = [
 ];
 
 /** Stores INITIAL_CASES, each with a note and a photo, three timers and a favourite. */
-export async function createPopulatedDevice(): Promise<FaultyDevice> {
-  const device = await createFaultyDevice();
+export async function createPopulatedDevice(): Promise<FaultInjector> {
+  const device = await createFaultInjector();
   const { services } = device;
   await insertCases(services.repositories, INITIAL_CASES);
   for (const { id: caseId } of INITIAL_CASES) {

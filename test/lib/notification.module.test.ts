@@ -15,7 +15,7 @@ function loadAdapter(platform: PlatformName) {
   return {
     device,
     scheduler: adapter.createNotificationScheduler(() => TEXT),
-    cleaner: adapter.notificationCleaner,
+    cleaner: adapter.reminderCanceller,
     statusSource: adapter.notificationStatusSource,
   };
 }

@@ -36,9 +36,9 @@ function buildMethodCalls({
       await cases.listCaseSummaries({ state: null, limit: 3, offset: 0 });
       await cases.listCaseSummaries({ state: 'paused', limit: 3, offset: 0 });
     },
-    hasLaterRound: () => cases.hasLaterRound(CASE_ID),
+    hasLaterAttempt: () => cases.hasLaterAttempt(CASE_ID),
     countCases: () => cases.countCases(),
-    listOldestClosedCases: () => cases.listOldestClosedCases(3),
+    listOldestFinalCases: () => cases.listOldestFinalCases(3),
     listPhotoFileNames: () => cases.listPhotoFileNames(),
     async updateProgress() {
       await cases.updateProgress(stainCase, buildTimer());

@@ -34,7 +34,7 @@ describe('getStopAction', () => {
   });
 
   test('keeps the first action for a stop without a stored case', () => {
-    expect(getStopAction('mold', null)).toBe('first_action');
+    expect(getStopAction('mold', null)).toBe('immediate_action');
   });
 
   test('advises a rinse while a liquid agent is being applied', () => {
@@ -48,13 +48,15 @@ describe('getStopAction', () => {
   });
 
   test('advises no water after only a dry agent', () => {
-    expect(getStopAction('user_stop', buildProgress(['apply', 'absorbent']))).toBe('first_action');
+    expect(getStopAction('user_stop', buildProgress(['apply', 'absorbent']))).toBe(
+      'immediate_action'
+    );
   });
 
   test('advises no rinse for dry_clean_only even when an agent is on the fabric', () => {
     const progress = buildProgress(['apply', 'dish_soap']);
 
-    expect(getStopAction('dry_clean_only', progress)).toBe('first_action');
+    expect(getStopAction('dry_clean_only', progress)).toBe('immediate_action');
   });
 
   test('advises blotting after only water', () => {
@@ -83,13 +85,13 @@ describe('getStopAction after an earlier product', () => {
     expect(getStopAction('user_stop', progress)).toBe('blot_dry');
   });
 
-  test('returns first_action while the label may still forbid water', () => {
+  test('returns immediate_action while the label may still forbid water', () => {
     const progress = { ...buildProgress(['prepare', null]), warnings };
     progress.guide.steps[0].stopConditions = [
       { id: 'cover_label', text: buildLocalText('Stop'), reason: 'dry_clean_only' },
     ];
 
-    expect(getStopAction('user_stop', progress)).toBe('first_action');
+    expect(getStopAction('user_stop', progress)).toBe('immediate_action');
   });
 });
 

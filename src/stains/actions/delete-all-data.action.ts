@@ -1,6 +1,6 @@
 import type { Services } from '@/stains/interfaces/services.interface';
+import { awaitAllTasks } from './shared/await-all-tasks';
 import { deleteExternalData } from './shared/external-data-deletion';
-import { settleTasks } from './shared/settle-tasks';
 
 /**
  * Unlike the other actions, rejects when a clean-up fails after the rows are deleted: the user
@@ -10,6 +10,6 @@ export function deleteAllData(services: Services): Promise<void> {
   const { maintenance } = services.repositories;
   return services.writeQueue.enqueue(async () => {
     await maintenance.deleteAllRows();
-    await settleTasks([deleteExternalData(services), maintenance.compactDatabase()]);
+    await awaitAllTasks([deleteExternalData(services), maintenance.compactDatabase()]);
   });
 }

@@ -1,15 +1,15 @@
 import type { Services } from '@/stains/interfaces/services.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { awaitAllTasks } from './shared/await-all-tasks';
 import { deletePhotosExcept } from './shared/photo-deletion';
-import { settleTasks } from './shared/settle-tasks';
 import { refreshTimer } from './shared/timer-refresh';
 
 /** The id of a deleted case's reminder is not stored, so all reminders are cancelled first. */
 async function rebuildReminders(services: Services, runningTimers: Timer[]): Promise<void> {
   try {
-    await services.notificationCleaner.cancelAll();
+    await services.reminderCanceller.cancelAll();
   } finally {
-    await settleTasks(runningTimers.map(timer => refreshTimer(services, timer)));
+    await awaitAllTasks(runningTimers.map(timer => refreshTimer(services, timer)));
   }
 }
 

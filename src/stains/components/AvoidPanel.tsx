@@ -15,7 +15,7 @@ export function AvoidPanel({ items }: { items: LocalText[] }) {
   }
   return (
     <Panel className="gap-2.5 p-4">
-      <Overline color="danger" text={t('firstAction.avoid')} />
+      <Overline color="danger" text={t('immediateAction.avoid')} />
       {items.map(item => (
         <View key={item.en} className="flex-row gap-2.5">
           <Icon name="close-circle" color="danger" />

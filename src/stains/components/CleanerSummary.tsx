@@ -4,34 +4,34 @@ import { AppText } from '@/components/common/AppText';
 import { Panel } from '@/components/common/Panel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinPhrases } from '@/helpers/text.helper';
-import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
+import { useEarlierAttempts } from '@/stains/hooks/cases/useEarlierAttempts';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getAgeLabel, getFabricLabels, getTreatedLabel } from './labels';
 
 /** A stored case, or a draft that could not be stored. */
-export type Round = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
+export type Attempt = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
 
-/** The facts for a professional cleaner, including the products of earlier rounds. */
-export function CleanerSummary({ stainTitle, round }: { stainTitle: string; round: Round }) {
+/** The facts for a professional cleaner, including the products of earlier attempts. */
+export function CleanerSummary({ stainTitle, attempt }: { stainTitle: string; attempt: Attempt }) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const { data: earlierRounds = [] } = useEarlierRounds(round.previousCaseId);
-  const rounds = [...earlierRounds, round];
+  const { data: earlierAttempts = [] } = useEarlierAttempts(attempt.previousCaseId);
+  const attempts = [...earlierAttempts, attempt];
 
-  function listProducts({ treatedWith, usedAgents }: Round): string[] {
+  function listProducts({ treatedWith, usedAgents }: Attempt): string[] {
     const agentLabels = usedAgents.map(agent => t(`agents.${agent}`));
     return treatedWith === null ? agentLabels : [getTreatedLabel(t, treatedWith), ...agentLabels];
   }
 
-  const products = [...new Set(rounds.flatMap(listProducts))];
+  const products = [...new Set(attempts.flatMap(listProducts))];
   const rows = [
-    { label: t('summary.stain'), values: [stainTitle, getAgeLabel(t, round.fresh)] },
-    { label: t('summary.fabric'), values: getFabricLabels(t, round) },
+    { label: t('summary.stain'), values: [stainTitle, getAgeLabel(t, attempt.fresh)] },
+    { label: t('summary.fabric'), values: getFabricLabels(t, attempt) },
     { label: t('summary.used'), values: products.length > 0 ? products : [t('summary.nothing')] },
     {
       label: t('summary.heat'),
-      values: [t(round.heatExposed ? 'summary.heated' : 'summary.notHeated')],
+      values: [t(attempt.heatExposed ? 'summary.heated' : 'summary.notHeated')],
     },
   ];
   return (

@@ -9,13 +9,13 @@ export function SafetyPanel() {
     <Panel className="gap-3 p-4">
       <InfoRow
         leading={<IconTile icon="pricetag-outline" />}
-        title={t('firstAction.labelTitle')}
-        subtitle={t('firstAction.labelText')}
+        title={t('immediateAction.labelTitle')}
+        subtitle={t('immediateAction.labelText')}
       />
       <InfoRow
         leading={<IconTile icon="warning-outline" color="warning" />}
-        title={t('firstAction.mixTitle')}
-        subtitle={t('firstAction.mixText')}
+        title={t('immediateAction.mixTitle')}
+        subtitle={t('immediateAction.mixText')}
       />
     </Panel>
   );

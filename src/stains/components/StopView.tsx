@@ -20,14 +20,14 @@ import { getFirstAid } from '@/stains/rules/stain.rule';
 import { isChemicalStop, type StopAction } from '@/stains/rules/stop-advice.rule';
 import { AvoidPanel } from './AvoidPanel';
 import { CaseHeader } from './CaseHeader';
-import { CleanerSummary, type Round } from './CleanerSummary';
+import { CleanerSummary, type Attempt } from './CleanerSummary';
 import { ExposureNotice } from './ExposureNotice';
 import { ExposureQuestion } from './ExposureQuestion';
 import { getStopTitle } from './stop-labels';
 
 interface StopViewProps {
   stain: StainEntry;
-  round: Round;
+  attempt: Attempt;
   reason: StopReason;
   action: StopAction;
   onExposure: () => void;
@@ -35,7 +35,7 @@ interface StopViewProps {
   notice?: ReactNode;
 }
 
-export function StopView({ stain, round, reason, action, onExposure, notice }: StopViewProps) {
+export function StopView({ stain, attempt, reason, action, onExposure, notice }: StopViewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
@@ -45,12 +45,14 @@ export function StopView({ stain, round, reason, action, onExposure, notice }: S
   const isChemical = isChemicalStop(stain, reason);
   const title = getStopTitle(t, reason, stain);
   const actionText =
-    action === 'first_action' ? firstAid.immediateAction[language] : t(`stop.actions.${action}`);
+    action === 'immediate_action'
+      ? firstAid.immediateAction[language]
+      : t(`stop.actions.${action}`);
   useAnnouncement(title);
 
   return (
     <>
-      <CaseHeader backVariant="close" stainTitles={stain.titles} material={round.material} />
+      <CaseHeader backVariant="close" stainTitles={stain.titles} material={attempt.material} />
       <ScreenScroll key={reason}>
         {isChemical && <ExposureNotice isConfirmed={reason === 'human_exposure'} />}
         {isChemical || isCompact ? (
@@ -64,7 +66,7 @@ export function StopView({ stain, round, reason, action, onExposure, notice }: S
           </View>
         )}
         <View className="gap-2 rounded-card border border-header-control bg-header p-4">
-          <Overline color="lime" text={t('firstAction.overline')} />
+          <Overline color="lime" text={t('immediateAction.overline')} />
           <AppText size="lead" weight="bold" color="on-header">
             {insertNoBreakSpaces(actionText)}
           </AppText>
@@ -75,9 +77,12 @@ export function StopView({ stain, round, reason, action, onExposure, notice }: S
         )}
         <TextPanel title={t('stop.why')} text={explanation} />
         {stain.stopCause && (
-          <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
+          <TextPanel
+            title={t('immediateAction.expect')}
+            text={firstAid.expectedOutcome[language]}
+          />
         )}
-        <CleanerSummary stainTitle={stain.titles[language]} round={round} />
+        <CleanerSummary stainTitle={stain.titles[language]} attempt={attempt} />
         <AvoidPanel items={firstAid.avoid} />
         {!isChemical && <ExposureQuestion onConfirm={onExposure} />}
       </ScreenScroll>

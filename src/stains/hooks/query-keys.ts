@@ -15,8 +15,8 @@ export function getCaseKey(caseId: string): QueryKey {
   return [...QUERY_KEYS.cases, 'detail', caseId];
 }
 
-export function getRoundsKey(lastCaseId: string | null): QueryKey {
-  return [...QUERY_KEYS.cases, 'rounds', lastCaseId];
+export function getAttemptsKey(lastCaseId: string | null): QueryKey {
+  return [...QUERY_KEYS.cases, 'attempts', lastCaseId];
 }
 
 export function getHistoryKey(state: CaseState | null): QueryKey {
@@ -27,6 +27,6 @@ export function getSearchIndexKey(language: Language): QueryKey {
   return ['searchIndex', language];
 }
 
-export function getLaterRoundKey(caseId: string): QueryKey {
-  return [...QUERY_KEYS.cases, 'laterRound', caseId];
+export function getLaterAttemptKey(caseId: string): QueryKey {
+  return [...QUERY_KEYS.cases, 'laterAttempt', caseId];
 }

@@ -28,7 +28,7 @@ export interface Case extends TriageAnswers {
   cause: CauseCode;
   /** Copied from the entry, so that the case stays readable without the bundled content. */
   stainTitles: LocalText;
-  /** The previous round on the same stain. That case may have been deleted. */
+  /** The previous attempt on the same stain. That case may have been deleted. */
   previousCaseId: string | null;
   state: CaseState;
   guideId: string | null;

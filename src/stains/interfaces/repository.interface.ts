@@ -12,7 +12,7 @@ export interface CaseQuery {
 interface CaseCounts {
   totalCount: number;
   /** Cases whose state is 'completed' or 'stopped'. */
-  closedCount: number;
+  finalCount: number;
 }
 
 /** What deleting a case needs in order to remove its reminder and photo file. */
@@ -23,10 +23,10 @@ export interface CaseRepository {
   /** Newest first. */
   listCaseSummaries(query: CaseQuery): Promise<CaseSummary[]>;
   /** True when a case has caseId as its previousCaseId. */
-  hasLaterRound(caseId: string): Promise<boolean>;
+  hasLaterAttempt(caseId: string): Promise<boolean>;
   countCases(): Promise<CaseCounts>;
   /** Oldest first. */
-  listOldestClosedCases(limit: number): Promise<CaseReference[]>;
+  listOldestFinalCases(limit: number): Promise<CaseReference[]>;
   /** The photo files that a case references. */
   listPhotoFileNames(): Promise<string[]>;
   /** Counts and inserts atomically. Inserts nothing when MAX_CASE_COUNT cases exist. */

@@ -1,6 +1,6 @@
 import type { LocaleSource } from '@/interfaces/locale.interface';
 import type {
-  NotificationCleaner,
+  ReminderCanceller,
   NotificationScheduler,
   NotificationStatusSource,
   NotificationTapSource,
@@ -17,7 +17,7 @@ export interface Services {
   /** Serializes the read-modify-write sequence of each action. */
   writeQueue: TaskQueue;
   scheduler: NotificationScheduler;
-  notificationCleaner: NotificationCleaner;
+  reminderCanceller: ReminderCanceller;
   notificationStatus: NotificationStatusSource;
   notificationTaps: NotificationTapSource;
   photoStorage: PhotoStorage;

@@ -13,7 +13,7 @@ import { readNullableText, readNumber, readText } from './sql-row';
 import { buildSaveTimerStatement, TIMER_COLUMNS } from './timer-row';
 import { tryTruncateLog } from './write-ahead-log';
 
-const CLOSED_CONDITION = "state IN ('completed', 'stopped')";
+const FINAL_STATE_CONDITION = "state IN ('completed', 'stopped')";
 
 /** Android binds every parameter of a SELECT as text, so that 20 arrives as '20'. */
 const INTEGER_PLACEHOLDER = 'CAST(? AS INTEGER)';
@@ -67,7 +67,7 @@ export function createCaseRepository(connection: SqlConnection): CaseRepository 
       return rows.map(readCaseSummary);
     },
 
-    async hasLaterRound(caseId) {
+    async hasLaterAttempt(caseId) {
       const { rows } = await connection.execute({
         sql: 'SELECT 1 FROM cases WHERE previous_case_id = ? LIMIT 1',
         parameters: [caseId],
@@ -78,17 +78,17 @@ export function createCaseRepository(connection: SqlConnection): CaseRepository 
     async countCases() {
       const { rows } = await connection.execute({
         sql: `SELECT (SELECT COUNT(*) FROM cases) AS total_count,
-          (SELECT COUNT(*) FROM cases WHERE ${CLOSED_CONDITION}) AS closed_count`,
+          (SELECT COUNT(*) FROM cases WHERE ${FINAL_STATE_CONDITION}) AS final_count`,
       });
       return {
         totalCount: readNumber(rows[0], 'total_count'),
-        closedCount: readNumber(rows[0], 'closed_count'),
+        finalCount: readNumber(rows[0], 'final_count'),
       };
     },
 
-    async listOldestClosedCases(limit) {
+    async listOldestFinalCases(limit) {
       const { rows } = await connection.execute({
-        sql: `SELECT id, photo_file_name FROM cases WHERE ${CLOSED_CONDITION}
+        sql: `SELECT id, photo_file_name FROM cases WHERE ${FINAL_STATE_CONDITION}
           ORDER BY created_at, rowid LIMIT ${INTEGER_PLACEHOLDER}`,
         parameters: [limit],
       });

@@ -68,14 +68,14 @@ function chooseCoverFabric(label: CareLabel): FabricChoice {
 
 function chooseGarmentMaterial(label: CareLabel): Omit<FabricChoice, 'delicate'> {
   const matches = FIBRE_MATERIALS.filter(({ fibre }) => label.fibres.includes(fibre));
-  const cautiousMaterial = label.fibres.length > 1 ? 'blend' : 'unknown';
+  const fallbackMaterial = label.fibres.length > 1 ? 'blend' : 'unknown';
   const sensitiveFibre = findFibre(label, SOLVENT_SENSITIVE_FIBRES);
   const hasSilk = label.fibres.includes('silk');
   if (sensitiveFibre !== null && !hasSilk) {
-    return { material: cautiousMaterial, reason: 'sensitive_fibre', decidingFibre: sensitiveFibre };
+    return { material: fallbackMaterial, reason: 'sensitive_fibre', decidingFibre: sensitiveFibre };
   }
   if (matches.length === 0 || (label.fibres.includes('other') && !hasSilk)) {
-    return { material: cautiousMaterial, reason: 'unknown_fibre', decidingFibre: null };
+    return { material: fallbackMaterial, reason: 'unknown_fibre', decidingFibre: null };
   }
   const [{ fibre: decidingFibre, material }] = matches;
   const isMainFibre = label.fibres.every(fibre => fibre === decidingFibre || fibre === 'elastane');

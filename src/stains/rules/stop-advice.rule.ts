@@ -6,8 +6,8 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { getFirstAid, isHazard } from './stain.rule';
 
-/** 'first_action' stands for the entry's own immediate action. */
-export type StopAction = 'help_person' | 'rinse_off' | 'blot_dry' | 'first_action';
+/** 'immediate_action' stands for the entry's own immediate action. */
+export type StopAction = 'help_person' | 'rinse_off' | 'blot_dry' | 'immediate_action';
 
 type GuideProgress = Pick<
   Case,
@@ -50,7 +50,7 @@ export function getStopAction(reason: StopReason, progress: GuideProgress | null
     return 'help_person';
   }
   if (progress === null || reason === 'dry_clean_only') {
-    return 'first_action';
+    return 'immediate_action';
   }
   const startedSteps = getStartedSteps(progress);
   const failedWaterTest =
@@ -59,7 +59,7 @@ export function getStopAction(reason: StopReason, progress: GuideProgress | null
   if (!failedWaterTest && (agents.some(isLiquidAgent) || needsEarlierProductRinse(progress))) {
     return 'rinse_off';
   }
-  return startedSteps.some(usesPlainWater) ? 'blot_dry' : 'first_action';
+  return startedSteps.some(usesPlainWater) ? 'blot_dry' : 'immediate_action';
 }
 
 /** A chemical stop shows the exposure notice first, without being asked. */

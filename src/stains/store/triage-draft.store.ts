@@ -7,7 +7,7 @@ const EMPTY_CARE_LABEL: CareLabel = { fibres: [], washInstruction: null, coverCo
 
 export interface DraftOrigin {
   prefill?: Partial<TriageDraft>;
-  /** The previous round on the same stain. */
+  /** The previous attempt on the same stain. */
   previousCaseId?: string;
   /** The open case whose stale answers this draft replaces. */
   replacedCaseId?: string;
@@ -18,7 +18,7 @@ interface TriageDraftState {
   caseId: string;
   previousCaseId: string | null;
   replacedCaseId: string | null;
-  /** The user's own answers. useLabelledDraft combines them with careLabel. */
+  /** The user's own answers. useEffectiveDraft combines them with careLabel. */
   draft: TriageDraft;
   careLabel: CareLabel;
   beginDraft(caseId: string, origin: DraftOrigin): void;

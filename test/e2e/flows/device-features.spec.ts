@@ -40,7 +40,7 @@ test('a tap on a favourite opens its entry', async ({ app }) => {
 test('a picked photo is shown after a reload', async ({ app, page }) => {
   await app.openApp();
   await app.submitTriage({ stainId: 'tea', material: 'cotton' });
-  await app.pressButton('firstAction.pause');
+  await app.pressButton('immediateAction.pause');
   await app.pressStainRow('tea');
   await app.addPhoto();
 

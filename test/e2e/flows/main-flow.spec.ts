@@ -12,7 +12,7 @@ for (const locale of LANGUAGES) {
       await app.selectRadio('causes.drink');
       await app.selectRadio('materials.cotton');
       await app.pressButton('triage.submit');
-      await app.pressButton('firstAction.start');
+      await app.pressButton('immediateAction.start');
       await app.finishGuide('removed');
       await app.getVisibleText('result.titles.removed').waitFor();
 

@@ -34,7 +34,7 @@ export const RESULT_STATES: ScreenState[] = [
     async reachState(app) {
       await app.startGuide({ stainId: 'coffee', material: 'cotton', treatedWith: 'bleach' });
       await app.finishGuide('unchanged');
-      await app.pressButton('result.anotherRound');
+      await app.pressButton('result.nextAttempt');
     },
     expectedText: 'result.washTitle',
   },
@@ -43,9 +43,9 @@ export const RESULT_STATES: ScreenState[] = [
     query: 'sample=6&tap=sample-0',
     async reachState(app) {
       await app.finishGuide('unchanged');
-      await app.pressButton('result.anotherRound');
+      await app.pressButton('result.nextAttempt');
       await app.pressButton('triage.submit');
-      await app.pressButton('firstAction.start');
+      await app.pressButton('immediateAction.start');
       await app.finishGuide('unchanged');
     },
     expectedText: 'result.titles.professional',

@@ -8,22 +8,22 @@ async function openHazardQuestion(app: PreviewDriver) {
 
 async function openColorQuestion(app: PreviewDriver) {
   await openHazardQuestion(app);
-  await app.pressButton('clues.noHazard');
+  await app.pressButton('observations.noHazard');
 }
 
 async function openTextureQuestion(app: PreviewDriver) {
   await openColorQuestion(app);
-  await app.selectRadio('clues.colors.yellow');
+  await app.selectRadio('observations.colors.yellow');
 }
 
 async function openContextQuestion(app: PreviewDriver) {
   await openTextureQuestion(app);
-  await app.selectRadio('clues.textures.flat');
+  await app.selectRadio('observations.textures.flat');
 }
 
 async function openSuggestions(app: PreviewDriver) {
   await openContextQuestion(app);
-  await app.selectRadio('clues.contexts.collar_underarm');
+  await app.selectRadio('observations.contexts.collar_underarm');
 }
 
 export const TRIAGE_STATES: ScreenState[] = [
@@ -116,27 +116,39 @@ export const TRIAGE_STATES: ScreenState[] = [
     },
     expectedText: 'careLabel.clear',
   },
-  { name: 'clues-hazard', reachState: openHazardQuestion, expectedText: 'clues.questions.hazard' },
-  { name: 'clues-color', reachState: openColorQuestion, expectedText: 'clues.questions.color' },
   {
-    name: 'clues-texture',
+    name: 'observations-hazard',
+    reachState: openHazardQuestion,
+    expectedText: 'observations.questions.hazard',
+  },
+  {
+    name: 'observations-color',
+    reachState: openColorQuestion,
+    expectedText: 'observations.questions.color',
+  },
+  {
+    name: 'observations-texture',
     reachState: openTextureQuestion,
-    expectedText: 'clues.questions.texture',
+    expectedText: 'observations.questions.texture',
   },
   {
-    name: 'clues-context',
+    name: 'observations-context',
     reachState: openContextQuestion,
-    expectedText: 'clues.questions.context',
+    expectedText: 'observations.questions.context',
   },
-  { name: 'clues-result', reachState: openSuggestions, expectedText: 'clues.questions.result' },
   {
-    name: 'first-action',
+    name: 'observations-result',
+    reachState: openSuggestions,
+    expectedText: 'observations.questions.result',
+  },
+  {
+    name: 'immediate-action',
     isMainFlow: true,
     reachState: app => app.submitTriage({ stainId: 'red_wine', material: 'linen' }),
-    expectedText: 'firstAction.overline',
+    expectedText: 'immediateAction.overline',
   },
   {
-    name: 'first-action-warnings',
+    name: 'immediate-action-warnings',
     reachState: app =>
       app.submitTriage({
         stainId: 'cooking_oil',
@@ -147,7 +159,7 @@ export const TRIAGE_STATES: ScreenState[] = [
     expectedText: 'warnings.rinse_first',
   },
   {
-    name: 'first-action-not-saved',
+    name: 'immediate-action-not-saved',
     query: 'fault=write',
     reachState: app => app.submitTriage({ stainId: 'red_wine', material: 'linen' }),
     expectedText: 'unsaved.failedText',

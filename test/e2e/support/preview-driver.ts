@@ -129,7 +129,7 @@ export class PreviewDriver {
 
   async startGuide(input: TriageInput): Promise<void> {
     await this.submitTriage(input);
-    await this.pressButton('firstAction.start');
+    await this.pressButton('immediateAction.start');
     await this.page.getByRole('progressbar').waitFor();
   }
 

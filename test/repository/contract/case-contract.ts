@@ -156,25 +156,25 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
     test.each([
       ['completed', true],
       ['stopped', false],
-    ])('hasLaterRound for caseId=%s is %s', async (caseId, expected) => {
+    ])('hasLaterAttempt for caseId=%s is %s', async (caseId, expected) => {
       await cases.insertCase(buildCase({ id: 'later', previousCaseId: 'completed' }));
 
-      expect(await cases.hasLaterRound(caseId)).toBe(expected);
+      expect(await cases.hasLaterAttempt(caseId)).toBe(expected);
     });
 
-    test('countCases counts completed and stopped cases as closed', async () => {
-      expect(await cases.countCases()).toEqual({ totalCount: 5, closedCount: 2 });
+    test('countCases counts completed and stopped cases as final', async () => {
+      expect(await cases.countCases()).toEqual({ totalCount: 5, finalCount: 2 });
     });
 
-    test('listOldestClosedCases returns closed cases, oldest first', async () => {
-      expect(await cases.listOldestClosedCases(10)).toEqual([
+    test('listOldestFinalCases returns final cases, oldest first', async () => {
+      expect(await cases.listOldestFinalCases(10)).toEqual([
         { id: 'stopped', photoUri: 'stopped.jpg' },
         { id: 'completed', photoUri: null },
       ]);
     });
 
-    test('listOldestClosedCases applies limit', async () => {
-      expect(await cases.listOldestClosedCases(1)).toMatchObject([{ id: 'stopped' }]);
+    test('listOldestFinalCases applies limit', async () => {
+      expect(await cases.listOldestFinalCases(1)).toMatchObject([{ id: 'stopped' }]);
     });
 
     test('listPhotoFileNames returns the referenced files', async () => {

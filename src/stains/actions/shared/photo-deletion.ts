@@ -1,5 +1,5 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import { settleTasks } from './settle-tasks';
+import { awaitAllTasks } from './await-all-tasks';
 
 /** Deletes each photo file that is not in keptFileNames. Rejects if any of them remains. */
 export async function deletePhotosExcept(
@@ -9,5 +9,5 @@ export async function deletePhotosExcept(
   const keptFileNameSet = new Set(keptFileNames);
   const fileNames = await photoStorage.listPhotoFileNames();
   const orphanFileNames = fileNames.filter(fileName => !keptFileNameSet.has(fileName));
-  await settleTasks(orphanFileNames.map(fileName => photoStorage.deletePhoto(fileName)));
+  await awaitAllTasks(orphanFileNames.map(fileName => photoStorage.deletePhoto(fileName)));
 }

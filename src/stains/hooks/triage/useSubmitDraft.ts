@@ -4,7 +4,7 @@ import { stopCase } from '@/stains/actions/stop-case.action';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { applyCareLabel } from '@/stains/rules/labelled-draft.rule';
+import { applyCareLabel } from '@/stains/rules/effective-draft.rule';
 import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { QUERY_KEYS } from '../query-keys';

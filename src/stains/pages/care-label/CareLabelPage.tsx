@@ -17,7 +17,7 @@ import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { getFabricLabels } from '@/stains/components/labels';
-import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
 import {
   COVER_CODES,
   FIBRE_CODES,
@@ -39,7 +39,7 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
   const { careLabel, updateCareLabel } = useTriageDraftStore();
-  const result = useLabelledDraft().labelResult;
+  const result = useEffectiveDraft().labelResult;
   const resultNotice = result && <CareLabelResultNotice result={result} />;
   const washOptions = WASH_INSTRUCTIONS.map(instruction => ({
     value: instruction,

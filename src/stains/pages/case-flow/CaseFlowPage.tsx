@@ -8,8 +8,8 @@ import { useStopCase } from '@/stains/hooks/cases/useStopCase';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findStain, getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
-import { FirstActionPage } from '../first-action/FirstActionPage';
 import { GuidePage } from '../guide/GuidePage';
+import { ImmediateActionPage } from '../immediate-action/ImmediateActionPage';
 import { ResultPage } from '../result/ResultPage';
 import { ResumeCheckPage } from '../resume/ResumeCheckPage';
 import { StopPage } from '../stop/StopPage';
@@ -50,7 +50,7 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
         <GuidePage {...pageProps} key={guide.id} guide={guide} timer={timer} onStop={stopCase} />
       );
     }
-    return <FirstActionPage {...pageProps} onStop={stopCase} />;
+    return <ImmediateActionPage {...pageProps} onStop={stopCase} />;
   }
 
   return <Screen>{renderPage()}</Screen>;

@@ -84,7 +84,7 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
           </>
         )}
         <AvoidPanel items={firstAid.avoid} />
-        <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
+        <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
         <SafetyPanel />
       </ScreenScroll>
       <ActionFooter>

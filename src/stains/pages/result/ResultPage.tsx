@@ -10,14 +10,14 @@ import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { HomeButton } from '@/stains/components/HomeButton';
 import { QueryFallback } from '@/stains/components/QueryFallback';
 import { WarningNotices } from '@/stains/components/WarningNotices';
-import { useEarlierRounds } from '@/stains/hooks/cases/useEarlierRounds';
-import { useHasLaterRound } from '@/stains/hooks/cases/useHasLaterRound';
+import { useEarlierAttempts } from '@/stains/hooks/cases/useEarlierAttempts';
+import { useHasLaterAttempt } from '@/stains/hooks/cases/useHasLaterAttempt';
 import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { isRinseOnlyGuide } from '@/stains/rules/guide-kind.rule';
-import { getOutcomeAdvice } from '@/stains/rules/next-round.rule';
-import { AnotherRoundButton } from './ui/AnotherRoundButton';
+import { getOutcomeAdvice } from '@/stains/rules/next-attempt.rule';
+import { NextAttemptButton } from './ui/NextAttemptButton';
 import { ResultHero } from './ui/ResultHero';
 
 interface ResultPageProps {
@@ -27,17 +27,17 @@ interface ResultPageProps {
 }
 
 interface ResultAdviceProps extends ResultPageProps {
-  earlierRounds: Case[];
+  earlierAttempts: Case[];
 }
 
-function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdviceProps) {
+function ResultAdvice({ stainCase, stain, outcome, earlierAttempts }: ResultAdviceProps) {
   const { t } = useTranslation();
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const stainTitle = stainCase.stainTitles[useLanguage()];
-  const { next, warnsOfIgnition } = getOutcomeAdvice(stainCase, earlierRounds);
-  // Only the latest round knows what is on the fabric now.
-  const isLatestRound = useHasLaterRound(stainCase.id).data === false;
-  const offersAnotherRound = next === 'another_round' && isLatestRound;
+  const { next, hasIgnitionWarning } = getOutcomeAdvice(stainCase, earlierAttempts);
+  // Only the latest attempt knows what is on the fabric now.
+  const isLatestAttempt = useHasLaterAttempt(stainCase.id).data === false;
+  const offersNextAttempt = next === 'next_attempt' && isLatestAttempt;
   const needsProfessional = next === 'professional' || next === 'stop';
   const wasRinseOnly = stainCase.guide !== null && isRinseOnlyGuide(stainCase.guide);
 
@@ -47,20 +47,20 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
         hero={
           <ResultHero
             outcome={outcome}
-            isFinalRound={next === 'professional'}
+            isLastAttempt={next === 'professional'}
             material={stainCase.material}
             blot={stain.blot}
           />
         }
       >
-        {warnsOfIgnition && <WarningNotices warnings={['dryer_ignition']} />}
+        {hasIgnitionWarning && <WarningNotices warnings={['dryer_ignition']} />}
         {wasRinseOnly && !needsProfessional && (
           <Notice tone="info" icon="water-outline" text={t('result.rinseOnly')} />
         )}
         {next !== 'none' && (
           <Notice tone="warning" icon="thermometer-outline" text={t('result.keepFromHeat')} />
         )}
-        {needsProfessional && <CleanerSummary stainTitle={stainTitle} round={stainCase} />}
+        {needsProfessional && <CleanerSummary stainTitle={stainTitle} attempt={stainCase} />}
         <ListRow
           leading={<IconTile icon="camera-outline" />}
           title={t('result.addNote')}
@@ -69,16 +69,16 @@ function ResultAdvice({ stainCase, stain, outcome, earlierRounds }: ResultAdvice
         />
       </ScreenScroll>
       <ActionFooter>
-        {offersAnotherRound && <AnotherRoundButton stainCase={stainCase} />}
-        <HomeButton variant={offersAnotherRound ? 'plain' : 'primary'} />
+        {offersNextAttempt && <NextAttemptButton stainCase={stainCase} />}
+        <HomeButton variant={offersNextAttempt ? 'plain' : 'primary'} />
       </ActionFooter>
     </>
   );
 }
 
-/** The advice depends on the earlier rounds, so none is shown until they are loaded. */
+/** The advice depends on the earlier attempts, so none is shown until they are loaded. */
 export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
-  const { data: earlierRounds, isError } = useEarlierRounds(stainCase.previousCaseId);
+  const { data: earlierAttempts, isError } = useEarlierAttempts(stainCase.previousCaseId);
   return (
     <>
       <CaseHeader
@@ -87,7 +87,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         stainTitles={stainCase.stainTitles}
         material={stainCase.material}
       />
-      {earlierRounds === undefined ? (
+      {earlierAttempts === undefined ? (
         <ScreenScroll>
           <QueryFallback isError={isError} />
         </ScreenScroll>
@@ -96,7 +96,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           stainCase={stainCase}
           stain={stain}
           outcome={outcome}
-          earlierRounds={earlierRounds}
+          earlierAttempts={earlierAttempts}
         />
       )}
     </>

@@ -13,7 +13,7 @@ import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { buildRevisedDraft } from '@/stains/rules/next-round.rule';
+import { buildRevisedDraft } from '@/stains/rules/next-attempt.rule';
 import type { ResumeCheck } from '@/stains/rules/resume.rule';
 
 interface ResumeCheckPageProps {

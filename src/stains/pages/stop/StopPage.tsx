@@ -23,7 +23,7 @@ export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: Sto
     <>
       <StopView
         stain={stain}
-        round={stainCase}
+        attempt={stainCase}
         reason={reason}
         action={getStopAction(reason, stainCase)}
         onExposure={() => onStop('human_exposure')}

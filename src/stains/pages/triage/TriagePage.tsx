@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { BackButton } from '@/stains/components/BackButton';
 import { ExposureQuestion } from '@/stains/components/ExposureQuestion';
-import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
 import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import type { TriageQuestion } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -23,7 +23,7 @@ import { QuestionSection } from './ui/QuestionSection';
 
 export function TriagePage() {
   const { t } = useTranslation();
-  const { draft, labelResult } = useLabelledDraft();
+  const { draft, labelResult } = useEffectiveDraft();
   const resolution = resolveDraft(useContent(), draft);
   const { submitDraft, submitExposure } = useSubmitDraft();
   const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);

@@ -5,10 +5,10 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { MAX_CASE_COUNT } from '@/constants/limits';
 import type { RootPageProps } from '@/navigation/routes';
-import { FirstActionView } from '@/stains/components/FirstActionView';
+import { ImmediateActionView } from '@/stains/components/ImmediateActionView';
 import { StopView } from '@/stains/components/StopView';
 import { useCaseCounts } from '@/stains/hooks/cases/useCaseCounts';
-import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
 import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findInitialStopReason } from '@/stains/rules/new-case.rule';
@@ -23,7 +23,7 @@ import { CaseLimitActions } from './ui/CaseLimitActions';
 export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
   const { t } = useTranslation();
   const content = useContent();
-  const { draft } = useLabelledDraft();
+  const { draft } = useEffectiveDraft();
   const previousCaseId = useTriageDraftStore(state => state.previousCaseId);
   const { data: counts } = useCaseCounts();
   const { submitDraft, submitExposure } = useSubmitDraft();
@@ -49,18 +49,18 @@ export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
   return (
     <Screen>
       {stopReason === null ? (
-        <FirstActionView {...viewProps} answers={answers} />
+        <ImmediateActionView {...viewProps} answers={answers} />
       ) : (
         <StopView
           {...viewProps}
-          round={{ ...answers, usedAgents: [], previousCaseId }}
+          attempt={{ ...answers, usedAgents: [], previousCaseId }}
           reason={stopReason}
           action={getStopAction(stopReason, null)}
         />
       )}
       <ActionFooter>
         {isAtLimit ? (
-          <CaseLimitActions closedCount={counts?.closedCount ?? 0} onDeleted={submitDraft} />
+          <CaseLimitActions finalCount={counts?.finalCount ?? 0} onDeleted={submitDraft} />
         ) : (
           <ActionButton label={t('unsaved.retry')} onPress={submitDraft} />
         )}

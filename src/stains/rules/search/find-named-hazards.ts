@@ -34,9 +34,9 @@ function isSupersededBy(hazard: NameMatch, other: NameMatch): boolean {
 /** Returns the matches in which the query contains a whole name of a hazard, best first. */
 export function findNamedHazards(matches: NameMatch[]): NameMatch[] {
   const wholeNames = matches.filter(isWholeName);
-  const harmlessNames = wholeNames.filter(match => !isHazardMatch(match));
+  const nonHazardMatches = wholeNames.filter(match => !isHazardMatch(match));
   return wholeNames
     .filter(match => isHazardMatch(match) && isContiguous(match))
-    .filter(hazard => !harmlessNames.some(other => isSupersededBy(hazard, other)))
+    .filter(hazard => !nonHazardMatches.some(other => isSupersededBy(hazard, other)))
     .sort((first, second) => scoreMatch(second) - scoreMatch(first));
 }

@@ -47,9 +47,9 @@ function collectNameMatches(queryWords: QueryWord[]): NameMatch[] {
 }
 
 /** "olive oil shirt" names olive oil, but "wine on white shirt" does not name white wine. */
-function removeIncidentalWords(match: NameMatch): NameMatch {
+function removeContextOnlyWords(match: NameMatch): NameMatch {
   const { name, wordMatches } = match;
-  const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.isIncidental);
+  const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.isContextOnly);
   if (!head) {
     return match;
   }
@@ -60,7 +60,7 @@ function removeIncidentalWords(match: NameMatch): NameMatch {
   return {
     name,
     wordMatches: wordMatches.filter(
-      word => !word.queryWord.isIncidental || isAlignedWithHead(word)
+      word => !word.queryWord.isContextOnly || isAlignedWithHead(word)
     ),
   };
 }
@@ -69,7 +69,7 @@ function removeIncidentalWords(match: NameMatch): NameMatch {
  * A match without a substance counts only when it follows the name from its first word, and
  * covers either a whole phrase ("black spots on a curtain") or the whole query ("red").
  */
-function isMeaningfulMatch({ name, wordMatches }: NameMatch, queryWordCount: number): boolean {
+function meetsMatchThreshold({ name, wordMatches }: NameMatch, queryWordCount: number): boolean {
   if (wordMatches.some(isSubstanceMatch)) {
     return true;
   }
@@ -84,6 +84,6 @@ function isMeaningfulMatch({ name, wordMatches }: NameMatch, queryWordCount: num
 export function matchNames(queryWords: QueryWord[]): NameMatch[] {
   const queryWordCount = queryWords.filter(word => !word.isFragment).length;
   return collectNameMatches(queryWords)
-    .map(removeIncidentalWords)
-    .filter(match => isMeaningfulMatch(match, queryWordCount));
+    .map(removeContextOnlyWords)
+    .filter(match => meetsMatchThreshold(match, queryWordCount));
 }

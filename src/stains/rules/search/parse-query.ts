@@ -1,6 +1,6 @@
 import type { Lexicon, Word } from './lexicon';
 import { matchTerms, type TermMatch } from './match-terms';
-import { respellCompounds } from './respell-compounds';
+import { normalizeCompounds } from './normalize-compounds';
 import { tokenizeText } from './tokenize-text';
 import type { Vocabulary } from './vocabulary';
 
@@ -19,7 +19,7 @@ export interface QueryWord extends Word {
   /** Comes after a location preposition: "my jeans" in "mud on my jeans". */
   isLocation: boolean;
   /** Describes the item or is negated: "cream" in "cream jumper" and in "no cream". */
-  isIncidental: boolean;
+  isContextOnly: boolean;
   /** Part of a remedy phrase: "baking soda". */
   isRemedy: boolean;
 }
@@ -49,7 +49,7 @@ function endsPhrase(words: Word[]): boolean {
 /** Returns the words of query that can match a name, or [] when query is only filler. */
 export function parseQuery(query: string, vocabulary: Vocabulary, lexicon: Lexicon): QueryWord[] {
   const typedWords = tokenizeText(query).map(lexicon.analyzeToken);
-  const words = respellCompounds(typedWords, vocabulary, lexicon);
+  const words = normalizeCompounds(typedWords, vocabulary, lexicon);
   const unfinishedWord = TRAILING_SEPARATOR.test(query) ? undefined : words.at(-1);
   // A single stop word may be the start of a name: "to" of "tomato", «как» of «какао».
   const isStopWordPrefix = words.length === 1 && unfinishedWord?.role === 'stop';
@@ -82,7 +82,7 @@ export function parseQuery(query: string, vocabulary: Vocabulary, lexicon: Lexic
       isUnfinished,
       isFragment,
       isLocation,
-      isIncidental: describesItem || isNegated,
+      isContextOnly: describesItem || isNegated,
       isRemedy: remedyWords.includes(word),
     };
   });

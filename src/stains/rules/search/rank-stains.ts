@@ -7,9 +7,9 @@ import { getCoverage, scoreMatch } from './score-match';
 /** Matches below this share of the best score are dropped. */
 const MIN_RELATIVE_SCORE = 0.5;
 /** In an off-topic query, a prefix or a part of a name scores below this. */
-const MIN_OFF_TOPIC_SCORE = 0.76;
+const MIN_OUT_OF_DOMAIN_SCORE = 0.76;
 /** Reached by a name that lacks at most a context word: "wine" for "red wine". */
-const MIN_NAMING_COVERAGE = 0.75;
+const MIN_NAME_COVERAGE = 0.75;
 
 /** A correctly spelled substance that is neither a remedy nor incidental. */
 function isSubjectWord(word: QueryWord): boolean {
@@ -19,22 +19,22 @@ function isSubjectWord(word: QueryWord): boolean {
     closestKind !== 'typo' &&
     closestKind !== 'prefix' &&
     !word.isRemedy &&
-    !word.isIncidental
+    !word.isContextOnly
   );
 }
 
 /** A remedy ("ammonia for blood"), a colour ("on a petrol blue dress") or a typo ("feel", fuel). */
 function isAmbiguousWord(word: QueryWord): boolean {
   const isTypo = word.termMatches[0].kind === 'typo';
-  return word.isRemedy || (word.isIncidental && word.isLocation) || isTypo;
+  return word.isRemedy || (word.isContextOnly && word.isLocation) || isTypo;
 }
 
-function isNamingMatch(match: NameMatch): boolean {
-  return getCoverage(match) >= MIN_NAMING_COVERAGE;
+function meetsNameCoverage(match: NameMatch): boolean {
+  return getCoverage(match) >= MIN_NAME_COVERAGE;
 }
 
 /** True when a finished word is unknown and no other word is about laundry. */
-function isOffTopic(queryWords: QueryWord[]): boolean {
+function isOutOfDomain(queryWords: QueryWord[]): boolean {
   return (
     queryWords.every(word => word.role === 'substance' || word.role === 'stop') &&
     queryWords.some(word => word.termMatches.length === 0 && !word.isUnfinished && !word.isLocation)
@@ -49,7 +49,7 @@ function selectCandidates(matches: NameMatch[]): NameMatch[] {
   const subjectMatches = matches.filter(match => getQueryWords(match).some(isSubjectWord));
   const namingWords = new Set(
     subjectMatches
-      .filter(isNamingMatch)
+      .filter(meetsNameCoverage)
       .flatMap(getQueryWords)
       .filter(word => word.role !== 'generic')
   );
@@ -58,7 +58,7 @@ function selectCandidates(matches: NameMatch[]): NameMatch[] {
   }
   return subjectMatches.filter(
     match =>
-      isNamingMatch(match) ||
+      meetsNameCoverage(match) ||
       match.wordMatches.length >= namingWords.size ||
       getQueryWords(match).some(word => !namingWords.has(word))
   );
@@ -86,7 +86,7 @@ export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): Stain
     ...hazards.filter(
       hazard => candidates.includes(hazard) || !getQueryWords(hazard).every(isAmbiguousWord)
     ),
-    ...selectBestMatches(candidates, isOffTopic(queryWords) ? MIN_OFF_TOPIC_SCORE : 0),
+    ...selectBestMatches(candidates, isOutOfDomain(queryWords) ? MIN_OUT_OF_DOMAIN_SCORE : 0),
     ...hazards,
   ];
   return [...new Set(rankedMatches.map(({ name }) => name.stain))];

@@ -2,10 +2,10 @@ import { stemmer } from '@orama/stemmers/russian';
 import type { LanguageRules } from './language-rules.interface';
 
 /** The vowel that only some forms of a noun have: перец, перца; желток, желтка. */
-const FLEETING_VOWEL = /(...)[ео]([кц])$/;
+const VOWEL_ALTERNATION_PATTERN = /(...)[ео]([кц])$/;
 
 export const RUSSIAN_RULES: LanguageRules = {
-  stemWord: word => stemmer(word).replace(FLEETING_VOWEL, '$1$2'),
+  stemWord: word => stemmer(word).replace(VOWEL_ALTERNATION_PATTERN, '$1$2'),
   stemOverrides: {
     бели: 'бели',
     голубь: 'голубь',

@@ -12,16 +12,16 @@ import { FadingBlotSwatch } from './FadingBlotSwatch';
 
 interface ResultHeroProps {
   outcome: Outcome;
-  /** True when a professional is advised instead of another round. */
-  isFinalRound: boolean;
+  /** True when a professional is advised instead of another attempt. */
+  isLastAttempt: boolean;
   material: MaterialCode;
   blot: Blot;
 }
 
-export function ResultHero({ outcome, isFinalRound, material, blot }: ResultHeroProps) {
+export function ResultHero({ outcome, isLastAttempt, material, blot }: ResultHeroProps) {
   const { t } = useTranslation();
   const swatchProps = { material, blot, size: useCompactLayout() ? 72 : 148 };
-  const messageKey = isFinalRound ? 'professional' : outcome;
+  const messageKey = isLastAttempt ? 'professional' : outcome;
   const title = t(`result.titles.${messageKey}`);
   useAnnouncement(title);
   return (

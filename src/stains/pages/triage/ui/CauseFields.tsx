@@ -67,7 +67,7 @@ export function CauseFields() {
         title={t('triage.unknownStain')}
         onPress={() => {
           search.setQuery('');
-          navigation.navigate('StainClues');
+          navigation.navigate('StainObservations');
         }}
       />
     </>

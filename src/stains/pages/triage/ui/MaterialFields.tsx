@@ -7,14 +7,14 @@ import { TextButton } from '@/components/common/TextButton';
 import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
-import { useLabelledDraft } from '@/stains/hooks/triage/useLabelledDraft';
+import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 export function MaterialFields() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft: unlabelledDraft, updateDraft, clearCareLabel } = useTriageDraftStore();
-  const { draft, labelResult } = useLabelledDraft();
+  const { draft: enteredDraft, updateDraft, clearCareLabel } = useTriageDraftStore();
+  const { draft, labelResult } = useEffectiveDraft();
   const lockTouches = useLockTouches();
 
   /** The switches that the label turned on stay on until the user turns them off. */
@@ -25,7 +25,7 @@ export function MaterialFields() {
   }
 
   function getSwitchProps(field: 'dryCleanOnly' | 'delicate') {
-    const isSetByLabel = draft[field] && !unlabelledDraft[field];
+    const isSetByLabel = draft[field] && !enteredDraft[field];
     return {
       label: t(`condition.${field}`),
       value: draft[field],

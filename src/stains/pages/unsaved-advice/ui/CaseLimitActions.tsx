@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { CASE_CLEANUP_COUNT } from '@/constants/limits';
 import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
-import { useDeleteOldestClosedCases } from '@/stains/hooks/cases/useDeleteOldestClosedCases';
+import { useDeleteOldestFinalCases } from '@/stains/hooks/cases/useDeleteOldestFinalCases';
 
 interface CaseLimitActionsProps {
-  closedCount: number;
+  finalCount: number;
   onDeleted: () => void;
 }
 
-export function CaseLimitActions({ closedCount, onDeleted }: CaseLimitActionsProps) {
+export function CaseLimitActions({ finalCount, onDeleted }: CaseLimitActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteMutation = useDeleteOldestClosedCases(onDeleted);
+  const deleteMutation = useDeleteOldestFinalCases(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      {closedCount > 0 && (
+      {finalCount > 0 && (
         <ActionButton label={t('unsaved.deleteOld')} onPress={() => setIsConfirming(true)} />
       )}
       <ActionButton
@@ -31,7 +31,7 @@ export function CaseLimitActions({ closedCount, onDeleted }: CaseLimitActionsPro
         visible={isConfirming}
         title={t('unsaved.confirmTitle')}
         text={t('unsaved.confirmText')}
-        confirmLabel={t('unsaved.confirm', { count: Math.min(closedCount, CASE_CLEANUP_COUNT) })}
+        confirmLabel={t('unsaved.confirm', { count: Math.min(finalCount, CASE_CLEANUP_COUNT) })}
         mutation={deleteMutation}
         onConfirm={() => deleteMutation.mutate()}
         onClose={() => setIsConfirming(false)}

@@ -4,7 +4,7 @@ import { findSubmittedCase, launchOnCase, launchOnGuide } from '../support/app-c
 import { finishGuide, pressButton } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
 
-async function startNextRound() {
+async function startNextAttempt() {
   await pressButton('Try another round');
   await pressButton('Show first action');
   await pressButton('Start full guide');
@@ -14,7 +14,7 @@ test.each([
   ['links to the previous case', { previousCaseId: CASE_ID }],
   ['is stored as an old stain', { fresh: false }],
   ['keeps the heat answer', { heatExposed: true }],
-])('the next round %s', async (_behaviour, expectedFields) => {
+])('the next attempt %s', async (_behaviour, expectedFields) => {
   const services = await launchOnGuide({ heatExposed: true });
   await finishGuide('Improved');
 
@@ -38,20 +38,20 @@ test.each([
   expect(await findSubmittedCase(services)).toMatchObject({ treatedWith });
 });
 
-test('advises a professional after two rounds without change', async () => {
+test('advises a professional after two attempts without change', async () => {
   await launchOnGuide();
   await finishGuide('Unchanged');
-  await startNextRound();
+  await startNextAttempt();
 
   await finishGuide('Unchanged');
 
   expect(screen.getByText('Time for a professional')).toBeVisible();
 });
 
-test('announces no other result while the earlier rounds load', async () => {
+test('announces no other result while the earlier attempts load', async () => {
   await launchOnGuide();
   await finishGuide('Unchanged');
-  await startNextRound();
+  await startNextAttempt();
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   await finishGuide('Unchanged');
@@ -59,7 +59,7 @@ test('announces no other result while the earlier rounds load', async () => {
   expect(announce).not.toHaveBeenCalledWith('This one is stubborn');
 });
 
-test('lists the bleach of an earlier round in the summary', async () => {
+test('lists the bleach of an earlier attempt in the summary', async () => {
   await launchOnGuide({ treatedWith: 'bleach' });
   await finishGuide('Unchanged');
   await pressButton('Try another round');
@@ -72,7 +72,7 @@ test('lists the bleach of an earlier round in the summary', async () => {
   expect(screen.getByText(/^Chlorine bleach, /)).toBeVisible();
 });
 
-test('offers no further round from a case that already has a later one', async () => {
+test('offers no further attempt from a case that already has a later one', async () => {
   const services = await launchOnGuide();
   await finishGuide('Improved');
   await pressButton('Try another round');

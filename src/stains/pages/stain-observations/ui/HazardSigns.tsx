@@ -29,12 +29,12 @@ export function HazardSigns() {
 
   return (
     <>
-      <Notice tone="warning" icon="eye-outline" text={t('clues.hazardHint')} />
+      <Notice tone="warning" icon="eye-outline" text={t('observations.hazardHint')} />
       {HAZARD_SIGNS.map(({ sign, icon }) => (
         <ListRow
           key={sign}
           leading={<IconTile icon={icon} color="danger" />}
-          title={t(`clues.hazards.${sign}`)}
+          title={t(`observations.hazards.${sign}`)}
           onPress={() => reportHazard(sign === 'skin')}
         />
       ))}

@@ -7,22 +7,22 @@ import { buildDraft } from './triage-draft.rule';
 import { isReactiveResidue } from './triage.rule';
 
 interface OutcomeAdvice {
-  next: 'none' | 'another_round' | 'professional' | 'stop';
-  warnsOfIgnition: boolean;
+  next: 'none' | 'next_attempt' | 'professional' | 'stop';
+  hasIgnitionWarning: boolean;
 }
 
 function buildOldStainDraft(stainCase: Case, treatedWith: TreatedCode | null): TriageDraft {
   return buildDraft({ ...stainCase, fresh: false, treatedWith });
 }
 
-/** True when the next round is rinse-only unless the user confirms a full wash. */
+/** True when the next attempt is rinse-only unless the user confirms a full wash. */
 export function needsWashConfirmation(stainCase: Case): boolean {
   return isReactiveResidue(getResidueCode(stainCase));
 }
 
 /** An ordinary wash with nothing applied since is answered as 'soap'. */
-export function buildNextRoundDraft(stainCase: Case, washedSince: boolean): TriageDraft {
-  return buildOldStainDraft(stainCase, washedSince ? 'soap' : getResidueCode(stainCase));
+export function buildNextAttemptDraft(stainCase: Case, isFullWashConfirmed: boolean): TriageDraft {
+  return buildOldStainDraft(stainCase, isFullWashConfirmed ? 'soap' : getResidueCode(stainCase));
 }
 
 /** The draft for "Answer again". The agent of an unfinished step counts as applied. */
@@ -30,13 +30,13 @@ export function buildRevisedDraft(stainCase: Case): TriageDraft {
   return buildOldStainDraft(stainCase, getResidueCode(stainCase));
 }
 
-/** False for a round without an outcome or with a rinse-only guide. */
+/** False for an attempt without an outcome or with a rinse-only guide. */
 function isFullTreatment({ outcome, guide }: Case): boolean {
   const isRinseOnly = guide !== null && isRinseOnlyGuide(guide);
   return outcome !== null && !isRinseOnly;
 }
 
-function getNextAction(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice['next'] {
+function getNextAction(stainCase: Case, earlierAttempts: Case[]): OutcomeAdvice['next'] {
   const { outcome } = stainCase;
   if (outcome === null || outcome === 'removed') {
     return 'none';
@@ -44,17 +44,17 @@ function getNextAction(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice['n
   if (outcome === 'worse') {
     return 'stop';
   }
-  const previousOutcome = earlierRounds.filter(isFullTreatment).at(-1)?.outcome;
+  const previousOutcome = earlierAttempts.filter(isFullTreatment).at(-1)?.outcome;
   const isUnchangedTwice =
     isFullTreatment(stainCase) && outcome === 'unchanged' && previousOutcome === 'unchanged';
-  // After a failed spot test, another round would offer the agent that failed it.
-  return isUnchangedTwice || stainCase.usesAlternative ? 'professional' : 'another_round';
+  // After a failed spot test, another attempt would offer the agent that failed it.
+  return isUnchangedTwice || stainCase.usesAlternative ? 'professional' : 'next_attempt';
 }
 
-/** earlierRounds is ordered oldest first. */
-export function getOutcomeAdvice(stainCase: Case, earlierRounds: Case[]): OutcomeAdvice {
+/** earlierAttempts is ordered oldest first. */
+export function getOutcomeAdvice(stainCase: Case, earlierAttempts: Case[]): OutcomeAdvice {
   return {
-    next: getNextAction(stainCase, earlierRounds),
-    warnsOfIgnition: stainCase.warnings.includes('dryer_ignition'),
+    next: getNextAction(stainCase, earlierAttempts),
+    hasIgnitionWarning: stainCase.warnings.includes('dryer_ignition'),
   };
 }

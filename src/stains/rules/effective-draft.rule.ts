@@ -10,7 +10,7 @@ import { applyElastaneLimit, interpretCareLabel, isLabelEmpty } from './care-lab
 import { getDraftAnswers } from './triage-draft.rule';
 import { findFabricStopReason } from './triage.rule';
 
-export interface LabelledDraft {
+export interface EffectiveDraft {
   /** The answers to show and submit. */
   draft: TriageDraft;
   /** Null when the label is empty. */
@@ -34,7 +34,7 @@ const FIBRES_BY_MATERIAL: Record<MaterialCode, FibreCode[]> = {
 const DENIM_FIBRE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester'];
 
 /** Adds what the picked material says: a cover, wool or silk, or any fibre if none is ticked. */
-function completeLabel(label: CareLabel, material: MaterialCode): CareLabel {
+function addImpliedLabelValues(label: CareLabel, material: MaterialCode): CareLabel {
   const isCover = material === 'upholstery_removable_cover';
   // The ticked fibres may be only those of a lining.
   const keepsPickedFibre = label.fibres.length === 0 || material === 'wool' || material === 'silk';
@@ -71,10 +71,10 @@ export function applyCareLabel(
   content: Content,
   draft: TriageDraft,
   label: CareLabel
-): LabelledDraft {
+): EffectiveDraft {
   let result = isLabelEmpty(label)
     ? null
-    : interpretCareLabel(completeLabel(label, draft.material ?? 'unknown'));
+    : interpretCareLabel(addImpliedLabelValues(label, draft.material ?? 'unknown'));
   if (result === null) {
     return { draft, labelResult: null };
   }
@@ -87,10 +87,10 @@ export function applyCareLabel(
     result = fallBackToBlend(result, 'elastane');
   }
 
-  const ownAnswers = getDraftAnswers(draft);
-  const isDelicateStop = findFabricStopReason(ownAnswers) === 'delicate';
+  const enteredAnswers = getDraftAnswers(draft);
+  const isDelicateStop = findFabricStopReason(enteredAnswers) === 'delicate';
   const fabric = {
-    material: isDelicateStop ? ownAnswers.material : result.material,
+    material: isDelicateStop ? enteredAnswers.material : result.material,
     delicate: draft.delicate || result.delicate,
     dryCleanOnly: draft.dryCleanOnly || result.dryCleanOnly,
   };

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { findSubmittedCase } from '../support/app-cases';
 import { launchApp, pressButton, pressControl } from '../support/app-driver';
 
-async function openStainClues() {
+async function openStainObservations() {
   const services = await launchApp();
   await pressButton('New stain');
   await pressButton(/I don’t know what it is/);
   return services;
 }
 
-async function enterYellowCollarClues() {
+async function enterYellowCollarObservations() {
   await pressButton('None of these');
   await pressControl('radio', 'Yellow');
   await pressButton('Not sure');
@@ -21,7 +21,7 @@ test.each([
   [/fumes/, 'unknown_chemical'],
   [/burned or stung/, 'human_exposure'],
 ])('stops on the sign %s with the reason %s', async (signName, stopReason) => {
-  const services = await openStainClues();
+  const services = await openStainObservations();
 
   await pressButton(signName);
 
@@ -35,8 +35,8 @@ test.each([
   [/Perspiration/, 'sweat'],
   [/Use the cautious guide/, 'unknown_stain'],
 ])('continues Triage after %s with stainId=%s', async (buttonName, stainId) => {
-  const services = await openStainClues();
-  await enterYellowCollarClues();
+  const services = await openStainObservations();
+  await enterYellowCollarObservations();
 
   await pressButton(buttonName);
   await pressControl('radio', 'Cotton');
@@ -46,9 +46,9 @@ test.each([
 });
 
 test('labels the suggestions as guesses', async () => {
-  await openStainClues();
+  await openStainObservations();
 
-  await enterYellowCollarClues();
+  await enterYellowCollarObservations();
 
   expect(screen.getByText(/^These are only guesses/)).toBeVisible();
 });

@@ -15,7 +15,7 @@ export interface Fault {
 }
 
 /** Real SQLite with fake files, reminders and clock, all of which outlive a restart. */
-export interface FaultyDevice {
+export interface FaultInjector {
   services: FakeServices;
   /** Rethrows a rejection that fault did not cause. */
   runTask(
@@ -28,10 +28,10 @@ export interface FaultyDevice {
   readData(): Promise<StoredData>;
 }
 
-export async function createFaultyDevice(): Promise<FaultyDevice> {
+export async function createFaultInjector(): Promise<FaultInjector> {
   const database = await createTestDatabase();
   const reliableRepositories = createSqlRepositories(createTestDriver(database));
-  const reliableServices = createFakeServices();
+  const baseServices = createFakeServices();
   let activeFault: Fault | null = null;
   let callCount = 0;
 
@@ -65,16 +65,16 @@ export async function createFaultyDevice(): Promise<FaultyDevice> {
     return { repositories: createSqlRepositories(driver), writeQueue: createTaskQueue() };
   }
 
-  const { scheduler, notificationCleaner, notificationStatus, photoStorage } = reliableServices;
+  const { scheduler, reminderCanceller, notificationStatus, photoStorage } = baseServices;
   const services: FakeServices = {
-    ...reliableServices,
+    ...baseServices,
     ...createProcessState(),
     scheduler: {
       requestPermission: injectFault(scheduler.requestPermission),
       schedule: injectFault(scheduler.schedule),
       cancel: injectFault(scheduler.cancel),
     },
-    notificationCleaner: { cancelAll: injectFault(notificationCleaner.cancelAll) },
+    reminderCanceller: { cancelAll: injectFault(reminderCanceller.cancelAll) },
     notificationStatus: { getStatus: injectFault(notificationStatus.getStatus) },
     photoStorage: {
       getPhotoUri: photoStorage.getPhotoUri,

@@ -1,22 +1,27 @@
 import {
-  CLUE_COLORS,
-  CLUE_CONTEXTS,
-  CLUE_TEXTURES,
-  type ClueColor,
-  type ClueContext,
-  type ClueTexture,
-  type StainClues,
-} from '@/stains/interfaces/stain-clues.interface';
-import { suggestStains } from '@/stains/rules/stain-clues.rule';
+  OBSERVATION_COLORS,
+  OBSERVATION_CONTEXTS,
+  OBSERVATION_TEXTURES,
+  type ObservationColor,
+  type ObservationContext,
+  type ObservationTexture,
+  type StainObservations,
+} from '@/stains/interfaces/stain-observations.interface';
+import { suggestStains } from '@/stains/rules/stain-observations.rule';
 import { content } from './support/bundled-content';
 import { listViolations } from './support/violations';
 
-function suggestStainIds(clues: Partial<StainClues>): string[] {
-  const stains = suggestStains(content, { color: null, texture: null, context: null, ...clues });
+function suggestStainIds(observations: Partial<StainObservations>): string[] {
+  const stains = suggestStains(content, {
+    color: null,
+    texture: null,
+    context: null,
+    ...observations,
+  });
   return stains.map(stain => stain.id);
 }
 
-test.each<[ClueColor | null, ClueTexture | null, ClueContext | null, string]>([
+test.each<[ObservationColor | null, ObservationTexture | null, ObservationContext | null, string]>([
   ['colorless', 'greasy', 'front', 'cooking_oil'],
   ['yellow', 'flat', 'collar_underarm', 'sweat'],
   ['yellow', 'flat', 'after_storage', 'yellowing'],
@@ -31,22 +36,28 @@ test.each<[ClueColor | null, ClueTexture | null, ClueContext | null, string]>([
   expect(suggestStainIds({ color, texture, context })[0]).toBe(expected);
 });
 
-test('suggests nothing without a clue', () => {
+test('suggests nothing without an observation', () => {
   expect(suggestStainIds({})).toEqual([]);
 });
 
-test('drops an entry that matches only the color when another matches every clue', () => {
+test('drops an entry that matches only the color when another matches every observation', () => {
   const stainIds = suggestStainIds({ color: 'green', texture: 'speckled', context: 'after_wash' });
 
   expect(stainIds).not.toContain('grass');
 });
 
-describe('for every combination with at least one clue', () => {
-  const combinations = [null, ...CLUE_COLORS]
-    .flatMap(color => [null, ...CLUE_TEXTURES].map(texture => ({ color, texture })))
-    .flatMap(clues => [null, ...CLUE_CONTEXTS].map(context => ({ ...clues, context })))
-    .filter(clues => Object.values(clues).some(clue => clue !== null))
-    .map(clues => ({ ...clues, id: JSON.stringify(clues), stains: suggestStains(content, clues) }));
+describe('for every combination with at least one observation', () => {
+  const combinations = [null, ...OBSERVATION_COLORS]
+    .flatMap(color => [null, ...OBSERVATION_TEXTURES].map(texture => ({ color, texture })))
+    .flatMap(observations =>
+      [null, ...OBSERVATION_CONTEXTS].map(context => ({ ...observations, context }))
+    )
+    .filter(observations => Object.values(observations).some(observation => observation !== null))
+    .map(observations => ({
+      ...observations,
+      id: JSON.stringify(observations),
+      stains: suggestStains(content, observations),
+    }));
 
   test('suggests 1 to 5 entries', () => {
     expect(

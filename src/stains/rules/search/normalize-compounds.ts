@@ -49,7 +49,11 @@ function splitWord(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Word[]
 }
 
 /** Spells compounds as the names do: "sun screen" → "sunscreen", "icecream" → "ice cream". */
-export function respellCompounds(words: Word[], vocabulary: Vocabulary, lexicon: Lexicon): Word[] {
+export function normalizeCompounds(
+  words: Word[],
+  vocabulary: Vocabulary,
+  lexicon: Lexicon
+): Word[] {
   const joinedWords: Word[] = [];
   for (const word of words) {
     const previousWord = joinedWords.at(-1);

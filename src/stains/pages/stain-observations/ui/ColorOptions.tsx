@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { RadioGrid } from '@/components/common/RadioGrid';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
-import { CLUE_COLORS, type ClueColor } from '@/stains/interfaces/stain-clues.interface';
+import {
+  OBSERVATION_COLORS,
+  type ObservationColor,
+} from '@/stains/interfaces/stain-observations.interface';
 
-const BLOT_COLORS: Record<ClueColor, string> = {
+const BLOT_COLORS: Record<ObservationColor, string> = {
   brown: '#7A4B26',
   yellow: '#DDB62C',
   orange: '#DB7420',
@@ -17,18 +20,18 @@ const BLOT_COLORS: Record<ClueColor, string> = {
 };
 
 /** These have too little contrast on the cotton swatch. */
-const COLORS_ON_DENIM: ClueColor[] = ['white', 'colorless', 'faded'];
+const COLORS_ON_DENIM: ObservationColor[] = ['white', 'colorless', 'faded'];
 
 interface ColorOptionsProps {
-  value: ClueColor | null;
-  onChange: (color: ClueColor) => void;
+  value: ObservationColor | null;
+  onChange: (color: ObservationColor) => void;
 }
 
 export function ColorOptions({ value, onChange }: ColorOptionsProps) {
   const { t } = useTranslation();
-  const options = CLUE_COLORS.map(color => ({
+  const options = OBSERVATION_COLORS.map(color => ({
     value: color,
-    label: t(`clues.colors.${color}`),
+    label: t(`observations.colors.${color}`),
     illustration: (
       <FabricSwatch
         size={60}
@@ -39,7 +42,7 @@ export function ColorOptions({ value, onChange }: ColorOptionsProps) {
   }));
   return (
     <RadioGrid
-      label={t('clues.questions.color')}
+      label={t('observations.questions.color')}
       maxColumnCount={3}
       options={options}
       value={value}

@@ -2,7 +2,7 @@
  * Like Promise.all, but rejects only after every task has settled, so that no task is still
  * running when writeQueue starts the next action.
  */
-export async function settleTasks(tasks: Array<Promise<void>>): Promise<void> {
+export async function awaitAllTasks(tasks: Array<Promise<void>>): Promise<void> {
   await Promise.allSettled(tasks);
   await Promise.all(tasks);
 }

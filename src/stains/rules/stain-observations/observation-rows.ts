@@ -1,18 +1,18 @@
 import type {
-  ClueColor,
-  ClueContext,
-  ClueTexture,
-} from '@/stains/interfaces/stain-clues.interface';
+  ObservationColor,
+  ObservationContext,
+  ObservationTexture,
+} from '@/stains/interfaces/stain-observations.interface';
 
-export type ClueRow = [
+export type ObservationRow = [
   stainId: string,
-  colors: ClueColor[],
-  textures: ClueTexture[],
-  contexts: ClueContext[]
+  colors: ObservationColor[],
+  textures: ObservationTexture[],
+  contexts: ObservationContext[]
 ];
 
 /** Marks that often go unnoticed when they happen. The most common is first and wins a tie. */
-export const CLUE_ROWS: ClueRow[] = [
+export const OBSERVATION_ROWS: ObservationRow[] = [
   ['cooking_oil', ['colorless', 'yellow'], ['greasy', 'flat', 'speckled'], ['front', 'after_wash']],
   ['coffee', ['brown'], ['flat'], ['front']],
   ['sweat', ['yellow', 'white'], ['flat', 'crusty'], ['collar_underarm', 'bedding']],

@@ -5,17 +5,17 @@ import { AppText } from '@/components/common/AppText';
 import { Sheet } from '@/stains/components/Sheet';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { buildNextRoundDraft, needsWashConfirmation } from '@/stains/rules/next-round.rule';
+import { buildNextAttemptDraft, needsWashConfirmation } from '@/stains/rules/next-attempt.rule';
 
-export function AnotherRoundButton({ stainCase }: { stainCase: Case }) {
+export function NextAttemptButton({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
   const openTriage = useOpenTriage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function startNextRound(washedSince: boolean) {
+  function startNextAttempt(isFullWashConfirmed: boolean) {
     setIsSheetOpen(false);
     openTriage({
-      prefill: buildNextRoundDraft(stainCase, washedSince),
+      prefill: buildNextAttemptDraft(stainCase, isFullWashConfirmed),
       previousCaseId: stainCase.id,
     });
   }
@@ -24,9 +24,9 @@ export function AnotherRoundButton({ stainCase }: { stainCase: Case }) {
     <>
       <ActionButton
         icon="refresh"
-        label={t('result.anotherRound')}
+        label={t('result.nextAttempt')}
         onPress={() =>
-          needsWashConfirmation(stainCase) ? setIsSheetOpen(true) : startNextRound(false)
+          needsWashConfirmation(stainCase) ? setIsSheetOpen(true) : startNextAttempt(false)
         }
       />
       <Sheet
@@ -38,12 +38,12 @@ export function AnotherRoundButton({ stainCase }: { stainCase: Case }) {
             <ActionButton
               variant="outline"
               label={t('result.washed')}
-              onPress={() => startNextRound(true)}
+              onPress={() => startNextAttempt(true)}
             />
             <ActionButton
               variant="outline"
               label={t('result.notWashed')}
-              onPress={() => startNextRound(false)}
+              onPress={() => startNextAttempt(false)}
             />
           </>
         }

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { StainRow } from '@/stains/components/StainRow';
-import type { StainClues } from '@/stains/interfaces/stain-clues.interface';
+import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { suggestStains } from '@/stains/rules/stain-clues.rule';
+import { suggestStains } from '@/stains/rules/stain-observations.rule';
 
 interface SuggestedStainsProps {
-  clues: StainClues;
+  observations: StainObservations;
   onSelect: (stainId: string) => void;
 }
 
-export function SuggestedStains({ clues, onSelect }: SuggestedStainsProps) {
+export function SuggestedStains({ observations, onSelect }: SuggestedStainsProps) {
   const { t } = useTranslation();
-  const stains = suggestStains(useContent(), clues);
+  const stains = suggestStains(useContent(), observations);
   return (
     <>
       <AppText size="secondary" color="muted">
-        {t(stains.length > 0 ? 'clues.resultHint' : 'clues.noSuggestions')}
+        {t(stains.length > 0 ? 'observations.resultHint' : 'observations.noSuggestions')}
       </AppText>
       {stains.map(stain => (
         <StainRow key={stain.id} stain={stain} onPress={() => onSelect(stain.id)} />

@@ -20,7 +20,7 @@ import { SafetyPanel } from './SafetyPanel';
 import { FabricSwatch } from './swatch/FabricSwatch';
 import { WarningNotices } from './WarningNotices';
 
-interface FirstActionViewProps {
+interface ImmediateActionViewProps {
   stain: StainEntry;
   answers: TriageAnswers;
   onExposure: () => void;
@@ -28,7 +28,12 @@ interface FirstActionViewProps {
   notice?: ReactNode;
 }
 
-export function FirstActionView({ stain, answers, onExposure, notice }: FirstActionViewProps) {
+export function ImmediateActionView({
+  stain,
+  answers,
+  onExposure,
+  notice,
+}: ImmediateActionViewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
@@ -44,7 +49,7 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
           <FabricSwatch edge="pinked" size={104} material={material} blot={stain.blot} />
         </View>
       )}
-      <Overline color="lime" text={t('firstAction.overline')} />
+      <Overline color="lime" text={t('immediateAction.overline')} />
       <AppText size={isCompact ? 'title' : 'display'} weight="bold" color="on-header">
         {insertNoBreakSpaces(firstAid.immediateAction[language])}
       </AppText>
@@ -59,8 +64,8 @@ export function FirstActionView({ stain, answers, onExposure, notice }: FirstAct
         {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}
         <SafetyPanel />
         <AvoidPanel items={firstAid.avoid} />
-        <TextPanel title={t('firstAction.about')} text={stain.advice[language]} />
-        <TextPanel title={t('firstAction.expect')} text={firstAid.expectedOutcome[language]} />
+        <TextPanel title={t('immediateAction.about')} text={stain.advice[language]} />
+        <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
         <ExposureQuestion onConfirm={onExposure} />
       </ScreenScroll>
     </>

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/common/Icon';
 import { RadioList } from '@/components/common/RadioList';
 import {
-  CLUE_CONTEXTS,
-  CLUE_TEXTURES,
-  type ClueContext,
-  type ClueTexture,
-} from '@/stains/interfaces/stain-clues.interface';
+  OBSERVATION_CONTEXTS,
+  OBSERVATION_TEXTURES,
+  type ObservationContext,
+  type ObservationTexture,
+} from '@/stains/interfaces/stain-observations.interface';
 
-const TEXTURE_ICONS: Record<ClueTexture, IconName> = {
+const TEXTURE_ICONS: Record<ObservationTexture, IconName> = {
   greasy: 'water-outline',
   sticky: 'sparkles-outline',
   crusty: 'layers-outline',
@@ -17,7 +17,7 @@ const TEXTURE_ICONS: Record<ClueTexture, IconName> = {
   speckled: 'keypad-outline',
 };
 
-const CONTEXT_ICONS: Record<ClueContext, IconName> = {
+const CONTEXT_ICONS: Record<ObservationContext, IconName> = {
   front: 'restaurant-outline',
   collar_underarm: 'shirt-outline',
   pocket: 'wallet-outline',
@@ -32,22 +32,22 @@ interface OptionsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function TextureOptions(props: OptionsProps<ClueTexture>) {
+export function TextureOptions(props: OptionsProps<ObservationTexture>) {
   const { t } = useTranslation();
-  const options = CLUE_TEXTURES.map(value => ({
+  const options = OBSERVATION_TEXTURES.map(value => ({
     value,
     icon: TEXTURE_ICONS[value],
-    label: t(`clues.textures.${value}`),
+    label: t(`observations.textures.${value}`),
   }));
-  return <RadioList label={t('clues.questions.texture')} options={options} {...props} />;
+  return <RadioList label={t('observations.questions.texture')} options={options} {...props} />;
 }
 
-export function ContextOptions(props: OptionsProps<ClueContext>) {
+export function ContextOptions(props: OptionsProps<ObservationContext>) {
   const { t } = useTranslation();
-  const options = CLUE_CONTEXTS.map(value => ({
+  const options = OBSERVATION_CONTEXTS.map(value => ({
     value,
     icon: CONTEXT_ICONS[value],
-    label: t(`clues.contexts.${value}`),
+    label: t(`observations.contexts.${value}`),
   }));
-  return <RadioList label={t('clues.questions.context')} options={options} {...props} />;
+  return <RadioList label={t('observations.questions.context')} options={options} {...props} />;
 }

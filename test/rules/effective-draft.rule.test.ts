@@ -1,6 +1,6 @@
 import type { CareLabel } from '@/stains/interfaces/care-label.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { applyCareLabel } from '@/stains/rules/labelled-draft.rule';
+import { applyCareLabel } from '@/stains/rules/effective-draft.rule';
 import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 import { getBundledContent } from '../../dev/bundled-content';
 import { buildCareLabel } from '../support/content-builders';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ActionFooter } from '@/components/layout/ActionFooter';
-import { FirstActionView } from '@/stains/components/FirstActionView';
+import { ImmediateActionView } from '@/stains/components/ImmediateActionView';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePauseCase } from '@/stains/hooks/cases/usePauseCase';
 import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
@@ -10,20 +10,20 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 
-interface FirstActionPageProps {
+interface ImmediateActionPageProps {
   stainCase: Case;
   stain: StainEntry;
   onStop: (reason: StopReason) => void;
 }
 
-export function FirstActionPage({ stainCase, stain, onStop }: FirstActionPageProps) {
+export function ImmediateActionPage({ stainCase, stain, onStop }: ImmediateActionPageProps) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const startMutation = useStartGuide();
   const pauseMutation = usePauseCase();
   return (
     <>
-      <FirstActionView
+      <ImmediateActionView
         stain={stain}
         answers={stainCase}
         onExposure={() => onStop('human_exposure')}
@@ -31,13 +31,13 @@ export function FirstActionPage({ stainCase, stain, onStop }: FirstActionPagePro
       <ActionFooter>
         {(startMutation.isError || pauseMutation.isError) && <SaveErrorNotice />}
         <ActionButton
-          label={t('firstAction.start')}
+          label={t('immediateAction.start')}
           onPress={() => startMutation.mutate(stainCase.id)}
         />
         <ActionButton
           variant="plain"
           size="small"
-          label={t('firstAction.pause')}
+          label={t('immediateAction.pause')}
           onPress={() => pauseMutation.mutate(stainCase.id, { onSuccess: () => openTab('Home') })}
         />
       </ActionFooter>

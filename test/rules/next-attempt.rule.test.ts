@@ -1,16 +1,16 @@
 import { type Outcome, OUTCOMES } from '@/stains/interfaces/case.interface';
 import type { TreatedCode } from '@/stains/interfaces/codes.interface';
 import {
-  buildNextRoundDraft,
+  buildNextAttemptDraft,
   buildRevisedDraft,
   getOutcomeAdvice,
   needsWashConfirmation,
-} from '@/stains/rules/next-round.rule';
+} from '@/stains/rules/next-attempt.rule';
 import { buildCase, buildCaseAtStep, buildStoredGuide } from '../support/case-builders';
 
 const REACTIVE_CODES: TreatedCode[] = ['bleach', 'unknown'];
 
-describe('buildNextRoundDraft', () => {
+describe('buildNextAttemptDraft', () => {
   test('keeps the stain, fabric and heat answers', () => {
     const answers = {
       stainId: 'cooking_oil',
@@ -19,15 +19,15 @@ describe('buildNextRoundDraft', () => {
       heatExposed: true,
     } as const;
 
-    expect(buildNextRoundDraft(buildCase(answers), false)).toMatchObject(answers);
+    expect(buildNextAttemptDraft(buildCase(answers), false)).toMatchObject(answers);
   });
 
   test('marks the stain as old', () => {
-    expect(buildNextRoundDraft(buildCase({ fresh: true }), false).fresh).toBe(false);
+    expect(buildNextAttemptDraft(buildCase({ fresh: true }), false).fresh).toBe(false);
   });
 
   test('answers soap after a guide that ended with a wash', () => {
-    expect(buildNextRoundDraft(buildCaseAtStep(null), false)).toMatchObject({
+    expect(buildNextAttemptDraft(buildCaseAtStep(null), false)).toMatchObject({
       treated: true,
       treatedCodes: ['soap'],
     });
@@ -36,13 +36,13 @@ describe('buildNextRoundDraft', () => {
   test.each(REACTIVE_CODES)('keeps %s without a wash since', treatedWith => {
     const stainCase = buildCaseAtStep(null, { treatedWith });
 
-    expect(buildNextRoundDraft(stainCase, false).treatedCodes).toEqual([treatedWith]);
+    expect(buildNextAttemptDraft(stainCase, false).treatedCodes).toEqual([treatedWith]);
   });
 
   test.each(REACTIVE_CODES)('replaces %s with soap after a wash', treatedWith => {
     const stainCase = buildCaseAtStep(null, { treatedWith });
 
-    expect(buildNextRoundDraft(stainCase, true).treatedCodes).toEqual(['soap']);
+    expect(buildNextAttemptDraft(stainCase, true).treatedCodes).toEqual(['soap']);
   });
 });
 
@@ -81,29 +81,29 @@ describe('buildRevisedDraft', () => {
 describe('getOutcomeAdvice', () => {
   test.each<[string, Outcome, Outcome | null]>([
     ['none', 'removed', null],
-    ['another_round', 'improved', null],
-    ['another_round', 'unchanged', null],
-    ['another_round', 'unchanged', 'improved'],
-    ['another_round', 'improved', 'unchanged'],
+    ['next_attempt', 'improved', null],
+    ['next_attempt', 'unchanged', null],
+    ['next_attempt', 'unchanged', 'improved'],
+    ['next_attempt', 'improved', 'unchanged'],
     ['professional', 'unchanged', 'unchanged'],
     ['stop', 'worse', null],
   ])(
     'advises %s for %s when the previous outcome is %s',
     (expectedNext, outcome, previousOutcome) => {
-      const earlierRounds = [buildCase({ outcome: previousOutcome })];
+      const earlierAttempts = [buildCase({ outcome: previousOutcome })];
 
-      expect(getOutcomeAdvice(buildCase({ outcome }), earlierRounds).next).toBe(expectedNext);
+      expect(getOutcomeAdvice(buildCase({ outcome }), earlierAttempts).next).toBe(expectedNext);
     }
   );
 
-  test('does not count a rinse-only round as a round without change', () => {
-    const rinseOnlyRound = buildCase({
+  test('does not count a rinse-only attempt as an attempt without change', () => {
+    const rinseOnlyAttempt = buildCase({
       outcome: 'unchanged',
       guide: buildStoredGuide({ conditions: { treated: ['bleach'] } }),
     });
 
-    expect(getOutcomeAdvice(buildCase({ outcome: 'unchanged' }), [rinseOnlyRound]).next).toBe(
-      'another_round'
+    expect(getOutcomeAdvice(buildCase({ outcome: 'unchanged' }), [rinseOnlyAttempt]).next).toBe(
+      'next_attempt'
     );
   });
 
@@ -116,12 +116,12 @@ describe('getOutcomeAdvice', () => {
   test.each(OUTCOMES)('warns of ignition for a flammable residue and the outcome %s', outcome => {
     const stainCase = buildCase({ outcome, warnings: ['dryer_ignition'] });
 
-    expect(getOutcomeAdvice(stainCase, []).warnsOfIgnition).toBe(true);
+    expect(getOutcomeAdvice(stainCase, []).hasIgnitionWarning).toBe(true);
   });
 
   test('does not warn of ignition for other warnings', () => {
     const stainCase = buildCase({ outcome: 'removed', warnings: ['no_heat_drying'] });
 
-    expect(getOutcomeAdvice(stainCase, []).warnsOfIgnition).toBe(false);
+    expect(getOutcomeAdvice(stainCase, []).hasIgnitionWarning).toBe(false);
   });
 });

@@ -12,7 +12,7 @@ import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { useTouchLockOnChange } from '@/components/ui/TouchLockProvider';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
-import type { StainClues } from '@/stains/interfaces/stain-clues.interface';
+import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { ColorOptions } from './ui/ColorOptions';
 import { ContextOptions, TextureOptions } from './ui/DescriptionOptions';
@@ -24,18 +24,22 @@ const STEPS = ['hazard', 'color', 'texture', 'context', 'result'] as const;
 /** The entry whose guide is written for an unidentified stain. */
 const UNKNOWN_STAIN_ID = 'unknown_stain';
 
-export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
+export function StainObservationsPage({ navigation }: RootPageProps<'StainObservations'>) {
   const { t } = useTranslation();
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
   const [stepIndex, setStepIndex] = useState(0);
-  const [clues, setClues] = useState<StainClues>({ color: null, texture: null, context: null });
+  const [observations, setObservations] = useState<StainObservations>({
+    color: null,
+    texture: null,
+    context: null,
+  });
   const step = STEPS[stepIndex];
-  const question = t(`clues.questions.${step}`);
+  const question = t(`observations.questions.${step}`);
   useAnnouncement(question);
   useTouchLockOnChange(step);
 
-  function answerQuestion(changes: Partial<StainClues>) {
-    setClues({ ...clues, ...changes });
+  function answerQuestion(changes: Partial<StainObservations>) {
+    setObservations({ ...observations, ...changes });
     setStepIndex(stepIndex + 1);
   }
 
@@ -46,7 +50,7 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
 
   return (
     <Screen>
-      <ScreenHeader leading={<BackButton variant="close" />} title={t('clues.title')}>
+      <ScreenHeader leading={<BackButton variant="close" />} title={t('observations.title')}>
         <SegmentedProgress
           label={t('guide.progress', { stepNumber: stepIndex + 1, stepCount: STEPS.length })}
           segmentCount={STEPS.length}
@@ -60,19 +64,27 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
         </AppText>
         {step === 'hazard' && <HazardSigns />}
         {step === 'color' && (
-          <ColorOptions value={clues.color} onChange={color => answerQuestion({ color })} />
+          <ColorOptions value={observations.color} onChange={color => answerQuestion({ color })} />
         )}
         {step === 'texture' && (
-          <TextureOptions value={clues.texture} onChange={texture => answerQuestion({ texture })} />
+          <TextureOptions
+            value={observations.texture}
+            onChange={texture => answerQuestion({ texture })}
+          />
         )}
         {step === 'context' && (
-          <ContextOptions value={clues.context} onChange={context => answerQuestion({ context })} />
+          <ContextOptions
+            value={observations.context}
+            onChange={context => answerQuestion({ context })}
+          />
         )}
-        {step === 'result' && <SuggestedStains clues={clues} onSelect={selectStain} />}
+        {step === 'result' && (
+          <SuggestedStains observations={observations} onSelect={selectStain} />
+        )}
       </ScreenScroll>
       <ActionFooter>
         {step === 'hazard' ? (
-          <ActionButton label={t('clues.noHazard')} onPress={() => answerQuestion({})} />
+          <ActionButton label={t('observations.noHazard')} onPress={() => answerQuestion({})} />
         ) : (
           <View className="flex-row gap-2">
             <ActionButton
@@ -83,14 +95,14 @@ export function StainCluesPage({ navigation }: RootPageProps<'StainClues'>) {
             />
             {step === 'result' ? (
               <ActionButton
-                label={t('clues.useCautiousGuide')}
+                label={t('observations.useCautiousGuide')}
                 className="shrink grow"
                 onPress={() => selectStain(UNKNOWN_STAIN_ID)}
               />
             ) : (
               <ActionButton
                 variant="outline"
-                label={t('clues.skip')}
+                label={t('observations.skip')}
                 className="grow"
                 onPress={() => answerQuestion({ [step]: null })}
               />

@@ -1,0 +1,44 @@
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { OBSERVATION_ROWS, type ObservationRow } from './stain-observations/observation-rows';
+import { getStain } from './stain.rule';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+/** The context narrows the cause more than the texture does. */
+const OBSERVATION_WEIGHTS = { color: 1, texture: 2, context: 3 };
+
+/** Entries below this share of the best score are dropped. */
+const MIN_RELATIVE_SCORE = 0.5;
+
+/** Returns 0 if observations.color is set and the row does not list it. */
+function scoreRow(
+  [, colors, textures, contexts]: ObservationRow,
+  observations: StainObservations
+): number {
+  const { color, texture, context } = observations;
+  if (color !== null && !colors.includes(color)) {
+    return 0;
+  }
+  const colorScore = color === null ? 0 : OBSERVATION_WEIGHTS.color;
+  const textureScore =
+    texture !== null && textures.includes(texture) ? OBSERVATION_WEIGHTS.texture : 0;
+  const contextScore =
+    context !== null && contexts.includes(context) ? OBSERVATION_WEIGHTS.context : 0;
+  return colorScore + textureScore + contextScore;
+}
+
+/** Returns the entries that match observations, best first, or [] if every observation is null. */
+export function suggestStains(content: Content, observations: StainObservations): StainEntry[] {
+  const candidates = OBSERVATION_ROWS.map(row => ({
+    stainId: row[0],
+    score: scoreRow(row, observations),
+  }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
+  return candidates
+    .filter(({ score }) => score >= candidates[0].score * MIN_RELATIVE_SCORE)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ stainId }) => getStain(content, stainId));
+}
