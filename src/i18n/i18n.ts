@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules. Without this polyfill i18next knows only the one/other forms.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import en from './locales/en.json';
-import ru from './locales/ru.json';
+import { en } from './locales/en';
+import { ru } from './locales/ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

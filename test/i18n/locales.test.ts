@@ -1,5 +1,5 @@
-import en from '@/i18n/locales/en.json';
-import ru from '@/i18n/locales/ru.json';
+import { en } from '@/i18n/locales/en';
+import { ru } from '@/i18n/locales/ru';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|few|many|other)$/;
 

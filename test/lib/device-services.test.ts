@@ -1,6 +1,6 @@
 import type * as DeviceServicesModule from '@/config/device-services';
 import type * as I18nModule from '@/i18n/i18n';
-import ru from '@/i18n/locales/ru.json';
+import { ru } from '@/i18n/locales/ru';
 import { FileSystemDouble } from './doubles/file-system.double';
 import { startNativeRuntime } from './doubles/native-runtime';
 import { NotifeeDouble } from './doubles/notifee.double';
