@@ -77,3 +77,55 @@ export const CLEANING_AGENTS = [
   'ice',
 ] as const;
 export type CleaningAgent = (typeof CLEANING_AGENTS)[number];
+
+/** 'washable' is clothes, bedding and anything else that takes an ordinary wash. */
+export const ITEM_CODES = [
+  'washable',
+  'upholstery',
+  'carpet',
+  'mattress',
+  'waterproof',
+  'down',
+  'flame_resistant',
+  'shoes',
+  'cap',
+  'soft_toy',
+] as const;
+export type ItemCode = (typeof ITEM_CODES)[number];
+
+export const COLOR_CODES = ['white', 'colored', 'dark'] as const;
+export type ColorCode = (typeof COLOR_CODES)[number];
+
+/** Names the illustration. Only rinse, soak, hand_wash and machine_wash wet an item through. */
+export const TECHNIQUES = [
+  'blot',
+  'scrape',
+  'brush',
+  'shake',
+  'tape',
+  'vacuum',
+  'erase',
+  'shave',
+  'separate',
+  'leave',
+  'protect',
+  'ventilate',
+  'read_label',
+  'inspect',
+  'spot_test',
+  'apply',
+  'sponge',
+  'mist',
+  'absorb',
+  'freeze',
+  'rinse',
+  'soak',
+  'hand_wash',
+  'machine_wash',
+  'weighted_towels',
+  'air_dry',
+  'dry_flat',
+  'fan_dry',
+  'tumble_dry',
+] as const;
+export type Technique = (typeof TECHNIQUES)[number];
