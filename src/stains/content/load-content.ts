@@ -1,7 +1,9 @@
 import type { ContentResult } from '@/stains/interfaces/content.interface';
-import sharedVariants from './shared-variants.json';
+import sharedSteps from './shared-steps.json';
 import { RAW_STAINS } from './stain-files';
 import { RAW_STEPS } from './step-files';
+import stepLists from './step-lists.json';
+import awayAdvice from './texts/away-advice.json';
 import immediateActions from './texts/immediate-actions.json';
 import stainAvoidances from './texts/stain-avoidances.json';
 import stopConditions from './texts/stop-conditions.json';
@@ -16,9 +18,11 @@ export function loadContent(): ContentResult {
   return validateContent({
     stains: RAW_STAINS,
     treatments: RAW_TREATMENTS,
-    sharedVariants,
+    sharedSteps,
     steps: RAW_STEPS,
+    stepLists,
     immediateActions,
+    awayAdvice,
     avoidances: { ...stainAvoidances, ...treatmentAvoidances },
     supplies,
     warnings,

@@ -2,39 +2,34 @@ import type { LocalText } from '@/interfaces/locale.interface';
 import {
   CAUSE_CODES,
   CLEANING_AGENTS,
-  MATERIAL_CODES,
-  STEP_KINDS,
   STOP_REASONS,
-  TREATED_CODES,
+  TECHNIQUES,
 } from '@/stains/interfaces/codes.interface';
 import type {
-  SharedVariants,
-  StepRecord,
+  AvoidanceRecord,
+  AwayAdvice,
+  AwayAdviceRecord,
+  ImmediateActionRecord,
   StopConditionRecord,
-  Treatment,
-  Variant,
+  SupplyRecord,
 } from '@/stains/interfaces/content.interface';
-import type { GuideConditions } from '@/stains/interfaces/guide.interface';
 import {
   BLOT_SHAPES,
   STOP_KINDS,
   type Blot,
+  type ItemText,
   type StainEntry,
   type StopStainEntry,
   type TreatableStainEntry,
 } from '@/stains/interfaces/stain.interface';
 import {
-  allowNull,
   allowUndefined,
   checkBoolean,
-  checkPositiveInteger,
   checkText,
   createArrayCheck,
   createMemberCheck,
-  createNonEmptyArrayCheck,
   createObjectCheck,
   createPatternCheck,
-  formatMismatch,
   isObject,
   type Check,
 } from './value-checks';
@@ -42,8 +37,9 @@ import {
 /** Each check accepts the ids that exist in one collection. */
 export interface ReferenceChecks {
   treatment: Check;
-  alternative: Check;
   step: Check;
+  stepList: Check;
+  awayAdvice: Check;
   immediateAction: Check;
   avoidance: Check;
   supply: Check;
@@ -52,7 +48,14 @@ export interface ReferenceChecks {
 }
 
 export const checkId = createPatternCheck(/^[a-z][a-z0-9_]*$/, 'a snake_case id');
-export const checkLocalText = createObjectCheck<LocalText>({ en: checkText, ru: checkText });
+export const checkAgent = createMemberCheck(CLEANING_AGENTS, 'a CleaningAgent');
+export const checkTechnique = createMemberCheck(TECHNIQUES, 'a Technique');
+
+const localTextChecks = { en: checkText, ru: checkText };
+export const checkLocalText = createObjectCheck<LocalText>(localTextChecks);
+
+const itemTextChecks = { ...localTextChecks, furnishing: allowUndefined(checkLocalText) };
+export const checkItemText = createObjectCheck<ItemText>(itemTextChecks);
 
 const checkStopReason = createMemberCheck(STOP_REASONS, 'a StopReason');
 const checkTextArray = createArrayCheck(checkText);
@@ -60,6 +63,28 @@ const checkTextArray = createArrayCheck(checkText);
 export const checkStopCondition = createObjectCheck<StopConditionRecord>({
   text: checkLocalText,
   reason: checkStopReason,
+});
+
+export const checkSupply = createObjectCheck<SupplyRecord>({
+  ...localTextChecks,
+  agent: allowUndefined(checkAgent),
+});
+
+export const checkAvoidance = createObjectCheck<AvoidanceRecord>({
+  ...itemTextChecks,
+  laundryOnly: allowUndefined(checkBoolean),
+});
+
+export const checkImmediateAction = createObjectCheck<ImmediateActionRecord>({
+  ...itemTextChecks,
+  technique: checkTechnique,
+  furnishingTechnique: allowUndefined(checkTechnique),
+});
+
+const awayAdviceChecks = { text: checkLocalText, technique: checkTechnique };
+export const checkAwayAdvice = createObjectCheck<AwayAdviceRecord>({
+  ...awayAdviceChecks,
+  withoutWater: allowUndefined(createObjectCheck<AwayAdvice>(awayAdviceChecks)),
 });
 
 export function createStainCheck(references: ReferenceChecks): Check {
@@ -73,85 +98,25 @@ export function createStainCheck(references: ReferenceChecks): Check {
       shape: createMemberCheck(BLOT_SHAPES, 'a BlotShape'),
     }),
     immediateActionId: references.immediateAction,
-    advice: checkLocalText,
+    advice: checkItemText,
     avoidIds: createArrayCheck(references.avoidance),
     stopCause: checkBoolean,
   };
   const checkTreatableEntry = createObjectCheck<TreatableStainEntry>({
     ...commonChecks,
     treatmentId: references.treatment,
-    expectedOutcome: allowUndefined(checkLocalText),
+    expectedOutcome: allowUndefined(checkItemText),
+    flammableResidue: allowUndefined(checkBoolean),
+    forbiddenAgents: allowUndefined(createArrayCheck(checkAgent)),
   });
   const checkStopEntry = createObjectCheck<StopStainEntry>({
     ...commonChecks,
     stopReason: checkStopReason,
     stopKind: createMemberCheck(STOP_KINDS, 'a StopKind'),
-    expectedOutcome: checkLocalText,
+    expectedOutcome: checkItemText,
   });
   return value =>
     isObject(value) && value.stopCause === true
       ? checkStopEntry(value)
       : checkTreatableEntry(value);
-}
-
-export function createStepCheck(references: ReferenceChecks): Check {
-  return createObjectCheck<StepRecord>({
-    title: checkLocalText,
-    text: checkLocalText,
-    kind: createMemberCheck(STEP_KINDS, 'a StepKind'),
-    cleaningAgent: allowNull(createMemberCheck(CLEANING_AGENTS, 'a CleaningAgent')),
-    usesHeat: checkBoolean,
-    timerSeconds: allowNull(checkPositiveInteger),
-    supplyIds: createArrayCheck(references.supply),
-    warningIds: createArrayCheck(references.warning),
-    stopConditionIds: createArrayCheck(references.stopCondition),
-  });
-}
-
-const checkConditionFields = createObjectCheck<GuideConditions>({
-  fresh: allowUndefined(checkBoolean),
-  treated: allowUndefined(
-    createNonEmptyArrayCheck(createMemberCheck(TREATED_CODES, 'a TreatedCode'))
-  ),
-  heat: allowUndefined(checkBoolean),
-});
-
-/** A variant with two keys would outrank the rinse-only variant after bleach. */
-const checkConditions: Check = value =>
-  isObject(value) && Object.keys(value).length > 1
-    ? formatMismatch('at most one condition key', value)
-    : checkConditionFields(value);
-
-function createVariantCheck(references: ReferenceChecks): Check {
-  return createObjectCheck<Variant>({
-    id: checkId,
-    materials: createNonEmptyArrayCheck(createMemberCheck(MATERIAL_CODES, 'a MaterialCode')),
-    conditions: checkConditions,
-    stepIds: createNonEmptyArrayCheck(references.step),
-    alternativeId: allowNull(references.alternative),
-  });
-}
-
-export function createTreatmentCheck(references: ReferenceChecks): Check {
-  return createObjectCheck<Treatment>({
-    id: checkId,
-    version: checkPositiveInteger,
-    flammableResidue: checkBoolean,
-    avoidIds: createArrayCheck(references.avoidance),
-    expectedOutcome: checkLocalText,
-    noGuideAdvice: allowUndefined(checkLocalText),
-    variants: createNonEmptyArrayCheck(createVariantCheck(references)),
-  });
-}
-
-export function createSharedVariantsCheck(references: ReferenceChecks): Check {
-  const checkVariant = createVariantCheck(references);
-  return createObjectCheck<SharedVariants>({
-    version: checkPositiveInteger,
-    rinseOnly: createNonEmptyArrayCheck(checkVariant),
-    alternatives: createArrayCheck(checkVariant),
-    removerRinseStepIds: createObjectCheck(
-      Object.fromEntries(MATERIAL_CODES.map(material => [material, references.step]))
-    ),
-  });
 }

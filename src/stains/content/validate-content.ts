@@ -1,17 +1,25 @@
 import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
-import type { Content, ContentResult } from '@/stains/interfaces/content.interface';
+import type { Content, ContentResult, Stage } from '@/stains/interfaces/content.interface';
 import { getGeneralStainId, isGeneralStain } from '@/stains/rules/stain.rule';
 import {
+  checkAvoidance,
+  checkAwayAdvice,
   checkId,
+  checkImmediateAction,
   checkLocalText,
   checkStopCondition,
-  createSharedVariantsCheck,
+  checkSupply,
   createStainCheck,
-  createStepCheck,
-  createTreatmentCheck,
   type ReferenceChecks,
 } from './record-checks';
-import { createMemberCheck, formatMismatch, isObject, type Check } from './value-checks';
+import { createSharedStepsCheck, createStepCheck, createTreatmentCheck } from './treatment-checks';
+import {
+  createMemberCheck,
+  createNonEmptyArrayCheck,
+  formatMismatch,
+  isObject,
+  type Check,
+} from './value-checks';
 
 type RawContent = Partial<Record<keyof Content, unknown>>;
 
@@ -25,12 +33,11 @@ function createKeyCheck(raw: RawContent, name: keyof Content): Check {
 }
 
 function createReferenceChecks(raw: RawContent): ReferenceChecks {
-  const alternatives = isObject(raw.sharedVariants) ? raw.sharedVariants.alternatives : [];
-  const alternativeIds = Array.isArray(alternatives) ? alternatives.map(getRawId) : [];
   return {
     treatment: createKeyCheck(raw, 'treatments'),
-    alternative: createMemberCheck(alternativeIds, 'an id in sharedVariants.alternatives'),
     step: createKeyCheck(raw, 'steps'),
+    stepList: createKeyCheck(raw, 'stepLists'),
+    awayAdvice: createKeyCheck(raw, 'awayAdvice'),
     immediateAction: createKeyCheck(raw, 'immediateActions'),
     avoidance: createKeyCheck(raw, 'avoidances'),
     supply: createKeyCheck(raw, 'supplies'),
@@ -71,15 +78,17 @@ function listTableErrors(raw: RawContent, name: keyof Content, checkRecord: Chec
 /** Returns the first type or reference error of each record. */
 function listSchemaErrors(raw: RawContent): string[] {
   const references = createReferenceChecks(raw);
-  const sharedVariantsError = createSharedVariantsCheck(references)(raw.sharedVariants);
+  const sharedStepsError = createSharedStepsCheck(references)(raw.sharedSteps);
   return [
     ...listStainErrors(raw.stains, createStainCheck(references)),
     ...listTableErrors(raw, 'treatments', createTreatmentCheck(references)),
-    ...(sharedVariantsError === null ? [] : [`sharedVariants${sharedVariantsError}`]),
+    ...(sharedStepsError === null ? [] : [`sharedSteps${sharedStepsError}`]),
     ...listTableErrors(raw, 'steps', createStepCheck(references)),
-    ...listTableErrors(raw, 'immediateActions', checkLocalText),
-    ...listTableErrors(raw, 'avoidances', checkLocalText),
-    ...listTableErrors(raw, 'supplies', checkLocalText),
+    ...listTableErrors(raw, 'stepLists', createNonEmptyArrayCheck(references.step)),
+    ...listTableErrors(raw, 'immediateActions', checkImmediateAction),
+    ...listTableErrors(raw, 'awayAdvice', checkAwayAdvice),
+    ...listTableErrors(raw, 'avoidances', checkAvoidance),
+    ...listTableErrors(raw, 'supplies', checkSupply),
     ...listTableErrors(raw, 'warnings', checkLocalText),
     ...listTableErrors(raw, 'stopConditions', checkStopCondition),
   ];
@@ -97,14 +106,25 @@ function listDuplicateIdErrors(path: string, records: { id: string }[]): string[
   return errors;
 }
 
+function listStageErrors(path: string, stages: Stage[]): string[] {
+  const prerequisiteErrors = stages.flatMap(({ id, requires }, index) =>
+    requires === undefined || stages.slice(0, index).some(stage => stage.id === requires)
+      ? []
+      : `${path}[${id}].requires${formatMismatch('the id of an earlier stage', requires)}`
+  );
+  return [...listDuplicateIdErrors(path, stages), ...prerequisiteErrors];
+}
+
 /** A guide id is a stain id and a variant id, so both must be unambiguous. */
 function listIdErrors(content: Content): string[] {
-  const { rinseOnly, alternatives } = content.sharedVariants;
-  const sharedVariants = [...rinseOnly, ...alternatives];
+  const { rinseOnly } = content.sharedSteps;
   const errors = listDuplicateIdErrors('stains', content.stains);
   for (const { id, variants } of Object.values(content.treatments)) {
     errors.push(
-      ...listDuplicateIdErrors(`treatments[${id}].variants`, [...sharedVariants, ...variants])
+      ...listDuplicateIdErrors(`treatments[${id}].variants`, [rinseOnly, ...variants]),
+      ...variants.flatMap(variant =>
+        listStageErrors(`treatments[${id}].variants[${variant.id}].stages`, variant.stages)
+      )
     );
   }
   return errors;

@@ -3,7 +3,7 @@ import type { MaterialCode } from './codes.interface';
 /**
  * Each code also stands for its close relatives. polyamide: nylon. elastane: spandex, Lycra.
  * viscose: rayon, modal, cupro. acetate: triacetate. acrylic: modacrylic. wool: merino, mohair,
- * alpaca, angora.
+ * alpaca, angora. jute: sisal, seagrass.
  */
 export const FIBRE_CODES = [
   'cotton',
@@ -18,6 +18,7 @@ export const FIBRE_CODES = [
   'wool',
   'cashmere',
   'silk',
+  'jute',
   'leather',
   'suede',
   'fur',

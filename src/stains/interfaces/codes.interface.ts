@@ -33,6 +33,23 @@ export type MaterialCode = (typeof MATERIAL_CODES)[number];
 export const TREATED_CODES = ['water', 'soap', 'commercial_remover', 'unknown', 'bleach'] as const;
 export type TreatedCode = (typeof TREATED_CODES)[number];
 
+/**
+ * The "Already treated" chips. vinegar includes lemon juice, salt includes baking soda, and bleach
+ * is any product with chlorine.
+ */
+export const TREATED_PRODUCTS = [
+  'water',
+  'soap',
+  'commercial_remover',
+  'vinegar',
+  'salt',
+  'peroxide',
+  'alcohol',
+  'bleach',
+  'unknown',
+] as const;
+export type TreatedProduct = (typeof TREATED_PRODUCTS)[number];
+
 export const STOP_REASONS = [
   'unknown_chemical',
   'dry_clean_only',
@@ -63,8 +80,12 @@ export const CLEANING_AGENTS = [
   'dish_soap',
   'laundry_detergent',
   'enzyme_detergent',
+  'washing_powder',
   'wool_wash',
+  'down_wash',
   'bar_soap',
+  'prewash_remover',
+  'enzyme_cleaner',
   'vinegar',
   'citric_acid',
   'baking_soda',

@@ -1,5 +1,5 @@
 import type { Language, LocalText } from '@/interfaces/locale.interface';
-import type { CauseCode, StopReason } from './codes.interface';
+import type { CauseCode, CleaningAgent, StopReason, Technique } from './codes.interface';
 
 export const BLOT_SHAPES = ['spill', 'smear', 'splatter', 'stroke'] as const;
 export type BlotShape = (typeof BLOT_SHAPES)[number];
@@ -18,6 +18,11 @@ export interface Blot {
 export const STOP_KINDS = ['hazard', 'damage', 'professional'] as const;
 type StopKind = (typeof STOP_KINDS)[number];
 
+export interface ItemText extends LocalText {
+  /** Replaces the text for upholstery, a carpet or a mattress. */
+  furnishing?: LocalText;
+}
+
 interface StainEntryBase {
   /** The general entry of a cause has the id `general_<cause>`. */
   id: string;
@@ -28,7 +33,7 @@ interface StainEntryBase {
   blot: Blot;
   immediateActionId: string;
   /** What is particular to this stain. For a stop entry, why to stop and what to do instead. */
-  advice: LocalText;
+  advice: ItemText;
   /** Things to avoid in addition to those of the treatment. */
   avoidIds: string[];
 }
@@ -37,23 +42,30 @@ export interface TreatableStainEntry extends StainEntryBase {
   stopCause: false;
   treatmentId: string;
   /** Replaces the expectedOutcome of the treatment. */
-  expectedOutcome?: LocalText;
+  expectedOutcome?: ItemText;
+  /** True when the stain leaves oil, wax or solvent that can ignite in a dryer. */
+  flammableResidue?: boolean;
+  /** Agents that set this stain or react with it, in addition to those of the treatment. */
+  forbiddenAgents?: CleaningAgent[];
 }
 
 export interface StopStainEntry extends StainEntryBase {
   stopCause: true;
   stopReason: StopReason;
   stopKind: StopKind;
-  expectedOutcome: LocalText;
+  expectedOutcome: ItemText;
 }
 
 export type StainEntry = TreatableStainEntry | StopStainEntry;
 
-/** The texts of an entry that do not depend on the fabric or the condition. */
+/** The texts of an entry for one item. They do not depend on the fabric or the condition. */
 export interface FirstAid {
   immediateAction: LocalText;
+  /** Illustrates immediateAction. */
+  technique: Technique;
+  advice: LocalText;
   avoid: LocalText[];
   expectedOutcome: LocalText;
-  /** What to do when no variant fits the fabric. Null if the treatment covers every input. */
+  /** What to do when no stage suits the item. Null if the treatment covers every input. */
   noGuideAdvice: LocalText | null;
 }

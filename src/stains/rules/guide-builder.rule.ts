@@ -1,97 +1,119 @@
-import type { Content, Variant } from '@/stains/interfaces/content.interface';
-import type { Guide, Step, Supply } from '@/stains/interfaces/guide.interface';
-import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
-import { getClosingStepIndex, getFirstStageSteps } from './guide-steps.rule';
-import { findStain } from './stain.rule';
-import { getSelectableVariants } from './variant-selection.rule';
+import { MATERIAL_CODES } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { Guide, Step, Substitution, Supply } from '@/stains/interfaces/guide.interface';
+import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { chooseClosing, chooseOpening, chooseStages } from './guide/choose-steps';
+import { expandChoices } from './guide/expand-steps';
+import type { GuideContext, GuideProgress, StepChoice } from './guide/guide-context.interface';
+import { getRecordId } from './guide/step-ids';
+import { isMainStep, listRequiredSteps } from './guide-steps.rule';
+import { getFirstAid } from './stain.rule';
+import { chooseStepId } from './step-limits.rule';
+import { selectVariant } from './variant-selection.rule';
 
-/** Validation restricts record ids to snake_case, so none contains the separator. */
-const ID_SEPARATOR = '.';
+export const NO_PROGRESS: GuideProgress = {
+  keptSteps: [],
+  pendingRinse: null,
+  appliedAgents: [],
+  skippedAgents: [],
+  failedAgent: null,
+  confirmedCheckId: null,
+};
 
-export function getGuideId(stainId: string, variantId: string): string {
-  return `${stainId}${ID_SEPARATOR}${variantId}`;
+/** A guide depends on both records, and the sum increases when either version does. */
+export function getGuideVersion(content: Content, stain: TreatableStainEntry): number {
+  return content.treatments[stain.treatmentId].version + content.sharedSteps.version;
 }
 
-/** The first use of a step record keeps its id; later uses are `<id>.2`, `<id>.3` and so on. */
-function buildSteps(content: Content, stepIds: string[]): Step[] {
-  const useCounts = new Map<string, number>();
-  return stepIds.map(stepId => {
-    const record = content.steps[stepId];
-    const useCount = (useCounts.get(stepId) ?? 0) + 1;
-    useCounts.set(stepId, useCount);
-    return {
-      id: useCount === 1 ? stepId : `${stepId}${ID_SEPARATOR}${useCount}`,
-      title: record.title,
-      text: record.text,
-      kind: record.kind,
-      cleaningAgent: record.cleaningAgent,
-      usesHeat: record.usesHeat,
-      warnings: record.warningIds.map(id => content.warnings[id]),
-      stopConditions: record.stopConditionIds.map(id => ({ id, ...content.stopConditions[id] })),
-      timerSeconds: record.timerSeconds,
-      requiresSpotTest: record.kind === 'spot_test',
-    };
+function choosePendingRinse({ content, answers, progress }: GuideContext): StepChoice[] {
+  if (progress.pendingRinse === null) {
+    return [];
+  }
+  const recordId = chooseStepId(content, content.sharedSteps[progress.pendingRinse], answers);
+  return [{ section: 'stage', stageId: null, recordId, excludedAgents: [] }];
+}
+
+/** Chooses what follows progress.keptSteps. A section ends when a later one has begun. */
+function chooseRemainingSteps(context: GuideContext): StepChoice[] {
+  const { keptSteps, confirmedCheckId } = context.progress;
+  const kept = keptSteps
+    .filter(isMainStep)
+    .map<StepChoice>(({ id, section, stageId }) => ({
+      section,
+      stageId,
+      recordId: getRecordId(id),
+      excludedAgents: [],
+    }));
+  const isClosing = confirmedCheckId !== null || kept.some(({ section }) => section === 'closing');
+  const isOpening = !isClosing && keptSteps.every(({ section }) => section === 'opening');
+  const opening = isOpening ? chooseOpening(context, kept) : [];
+  const stages = isClosing ? [] : chooseStages(context, [...kept, ...opening]);
+  const closing = chooseClosing(context, [...kept, ...opening, ...stages]);
+  return [...choosePendingRinse(context), ...opening, ...stages, ...closing];
+}
+
+/** Lists each supply once, the required ones first. */
+function buildSupplies(content: Content, steps: Step[]): Supply[] {
+  const listSupplyIds = (step: Step) => content.steps[getRecordId(step.id)].supplyIds;
+  const requiredIds = listRequiredSteps(steps).flatMap(listSupplyIds);
+  return Array.from(new Set([...requiredIds, ...steps.flatMap(listSupplyIds)]), id => {
+    const { en, ru, agent = null } = content.supplies[id];
+    return { id, en, ru, agent, optional: !requiredIds.includes(id) };
   });
 }
 
-/** Lists each supply once, the required ones first. steps[i] is built from stepIds[i]. */
-function buildSupplies(content: Content, stepIds: string[], steps: Step[]): Supply[] {
-  const getSupplyIds = (ids: string[]) => ids.flatMap(id => content.steps[id].supplyIds);
-  const requiredIds = getSupplyIds([
-    ...stepIds.slice(0, getFirstStageSteps(steps).length),
-    ...stepIds.slice(getClosingStepIndex(steps)),
-  ]);
-  const supplyIds = new Set([...requiredIds, ...getSupplyIds(stepIds)]);
-  return Array.from(supplyIds, id => ({
-    id,
-    ...content.supplies[id],
-    optional: !requiredIds.includes(id),
-  }));
-}
-
-export function buildGuide(content: Content, stain: TreatableStainEntry, variant: Variant): Guide {
-  const steps = buildSteps(content, variant.stepIds);
-  return {
-    id: getGuideId(stain.id, variant.id),
-    stainId: stain.id,
-    materials: variant.materials,
-    conditions: variant.conditions,
-    immediateAction: content.immediateActions[stain.immediateActionId],
-    supplies: buildSupplies(content, variant.stepIds, steps),
-    steps,
-    safeAlternativeGuideId:
-      variant.alternativeId === null ? null : getGuideId(stain.id, variant.alternativeId),
-    // A guide depends on both records, and the sum increases when either version does.
-    version: content.treatments[stain.treatmentId].version + content.sharedVariants.version,
-  };
-}
-
-/** The rinse-only variants, those of the treatment, then the safe alternatives that they refer to. */
-function listVariants(content: Content, stain: TreatableStainEntry): Variant[] {
-  const variants = getSelectableVariants(content, stain);
-  const alternatives = content.sharedVariants.alternatives.filter(alternative =>
-    variants.some(variant => variant.alternativeId === alternative.id)
+/** Lists each excluded agent once, with what replaces its first use. */
+function buildSubstitutions(content: Content, choices: StepChoice[]): Substitution[] {
+  const substitutions = choices.flatMap(({ recordId, excludedAgents }) => {
+    const substitute = recordId === null ? null : content.steps[recordId].cleaningAgent;
+    return excludedAgents.map(excludedAgent => ({ excludedAgent, substitute }));
+  });
+  return substitutions.filter(
+    (substitution, index) =>
+      substitutions.findIndex(other => other.excludedAgent === substitution.excludedAgent) === index
   );
-  return [...variants, ...alternatives];
 }
 
-/** Returns every guide of stain. A stop entry has none. */
-export function buildGuides(content: Content, stain: StainEntry): Guide[] {
-  if (stain.stopCause) {
-    return [];
-  }
-  return listVariants(content, stain).map(variant => buildGuide(content, stain, variant));
-}
-
-/** Returns null if the stain or the variant of guideId is no longer in content. */
-export function findGuide(content: Content, guideId: string): Guide | null {
-  const [stainId] = guideId.split(ID_SEPARATOR);
-  const stain = findStain(content, stainId);
-  if (stain === null || stain.stopCause) {
+/**
+ * Fits the treatment of stain to answers, after the steps that progress keeps. Returns null if no
+ * variant matches, or if the item allows none of the stages of a guide that has not begun.
+ */
+export function buildGuide(
+  content: Content,
+  stain: TreatableStainEntry,
+  answers: TriageAnswers,
+  progress = NO_PROGRESS
+): Guide | null {
+  const variant = selectVariant(content, stain, answers);
+  if (variant === null) {
     return null;
   }
-  const variant = listVariants(content, stain).find(
-    ({ id }) => getGuideId(stainId, id) === guideId
+  const context = { content, stain, variant, answers, progress };
+  const choices = chooseRemainingSteps(context);
+  const hasSuitableStage = choices.some(
+    ({ section, recordId, excludedAgents }) =>
+      section === 'stage' && (recordId !== null || excludedAgents.length > 0)
   );
-  return variant === undefined ? null : buildGuide(content, stain, variant);
+  if (!hasSuitableStage && variant.stages.length > 0 && progress.keptSteps.length === 0) {
+    return null;
+  }
+
+  const steps = expandChoices(context, choices);
+  const id = `${stain.id}.${variant.id}`;
+  const alternativeId = `${id}.alternative`;
+  const isAlternative = progress.failedAgent !== null;
+  const hasAgentTest = steps.some(step => step.requiresSpotTest && step.cleaningAgent !== null);
+  return {
+    id: isAlternative ? alternativeId : id,
+    stainId: stain.id,
+    materials: variant.materials ?? [...MATERIAL_CODES],
+    conditions: variant.conditions,
+    immediateAction: getFirstAid(content, stain, answers.item).immediateAction,
+    supplies: buildSupplies(content, steps),
+    substitutions: buildSubstitutions(content, choices),
+    steps,
+    safeAlternativeGuideId: hasAgentTest && !isAlternative ? alternativeId : null,
+    version: getGuideVersion(content, stain),
+  };
 }

@@ -4,34 +4,24 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 const HANDLING_SECONDS_PER_STEP = 60;
 const ESTIMATE_PRECISION_MINUTES = 5;
 
-function isClosingStep(step: Step): boolean {
-  return step.kind === 'wash' || step.kind === 'dry';
+/** True for a step that is chosen from a list of its own: neither a spot test nor a follow-up. */
+export function isMainStep(step: Step): boolean {
+  return !step.isFollowUp && !step.requiresSpotTest;
 }
 
-/**
- * Returns the first index of the trailing run of wash and dry steps, or steps.length if there is
- * none. A check step skips to this index when the stain is gone.
- */
-export function getClosingStepIndex(steps: Step[]): number {
-  let index = steps.length;
-  while (index > 0 && isClosingStep(steps[index - 1])) {
-    index -= 1;
-  }
-  return index;
-}
-
-/** Returns the steps up to and including the first check, without the closing steps. */
-export function getFirstStageSteps(steps: Step[]): Step[] {
-  const checkIndex = steps.findIndex(step => step.kind === 'check');
-  return steps.slice(0, checkIndex === -1 ? getClosingStepIndex(steps) : checkIndex + 1);
-}
-
-/** Returns the duration of the first stage, rounded to 5 minutes and at least 5. */
-export function estimateMinutes(steps: Step[]): number {
-  const seconds = getFirstStageSteps(steps).reduce(
-    (total, step) => total + HANDLING_SECONDS_PER_STEP + (step.timerSeconds ?? 0),
-    0
+/** Returns the steps that are done even if the stain is gone at the first check of a stage. */
+export function listRequiredSteps(steps: Step[]): Step[] {
+  const checkIndex = steps.findIndex(step => step.kind === 'check' && step.checkLabels === null);
+  return steps.filter(
+    (step, index) => checkIndex === -1 || index <= checkIndex || step.section === 'closing'
   );
+}
+
+/** Returns the duration of the required steps before the wash, rounded to 5 minutes and at least 5. */
+export function estimateMinutes(steps: Step[]): number {
+  const seconds = listRequiredSteps(steps)
+    .filter(step => step.section !== 'closing')
+    .reduce((total, step) => total + HANDLING_SECONDS_PER_STEP + (step.timerSeconds ?? 0), 0);
   const intervalCount = Math.round(seconds / 60 / ESTIMATE_PRECISION_MINUTES);
   return Math.max(1, intervalCount) * ESTIMATE_PRECISION_MINUTES;
 }

@@ -1,6 +1,8 @@
-import type { CauseCode } from '@/stains/interfaces/codes.interface';
+import type { LocalText } from '@/interfaces/locale.interface';
+import type { CauseCode, ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { FirstAid, StainEntry } from '@/stains/interfaces/stain.interface';
+import type { FirstAid, ItemText, StainEntry } from '@/stains/interfaces/stain.interface';
+import { isFurnishing } from './fabric.rule';
 
 export function findStain(content: Content, stainId: string): StainEntry | null {
   return content.stains.find(stain => stain.id === stainId) ?? null;
@@ -23,23 +25,38 @@ export function isGeneralStain(stain: StainEntry): boolean {
   return stain.id === getGeneralStainId(stain.cause);
 }
 
-export function getFirstAid(content: Content, stain: StainEntry): FirstAid {
-  const immediateAction = content.immediateActions[stain.immediateActionId];
+function getItemText({ en, ru, furnishing }: ItemText, item: ItemCode): LocalText {
+  return furnishing !== undefined && isFurnishing(item) ? furnishing : { en, ru };
+}
+
+function listAvoidances(content: Content, avoidIds: string[], item: ItemCode): LocalText[] {
+  return Array.from(new Set(avoidIds), id => content.avoidances[id])
+    .filter(avoidance => !(avoidance.laundryOnly && isFurnishing(item)))
+    .map(avoidance => getItemText(avoidance, item));
+}
+
+export function getFirstAid(content: Content, stain: StainEntry, item: ItemCode): FirstAid {
+  const action = content.immediateActions[stain.immediateActionId];
+  const { technique, furnishingTechnique = technique } = action;
+  const entryTexts = {
+    immediateAction: getItemText(action, item),
+    technique: isFurnishing(item) ? furnishingTechnique : technique,
+    advice: getItemText(stain.advice, item),
+  };
   if (stain.stopCause) {
     return {
-      immediateAction,
-      avoid: stain.avoidIds.map(id => content.avoidances[id]),
-      expectedOutcome: stain.expectedOutcome,
+      ...entryTexts,
+      avoid: listAvoidances(content, stain.avoidIds, item),
+      expectedOutcome: getItemText(stain.expectedOutcome, item),
       noGuideAdvice: null,
     };
   }
-  const treatment = content.treatments[stain.treatmentId];
-  const avoidIds = new Set([...stain.avoidIds, ...treatment.avoidIds]);
+  const { avoidIds, expectedOutcome, noGuideAdvice } = content.treatments[stain.treatmentId];
   return {
-    immediateAction,
-    avoid: Array.from(avoidIds, id => content.avoidances[id]),
-    expectedOutcome: stain.expectedOutcome ?? treatment.expectedOutcome,
-    noGuideAdvice: treatment.noGuideAdvice ?? null,
+    ...entryTexts,
+    avoid: listAvoidances(content, [...stain.avoidIds, ...avoidIds], item),
+    expectedOutcome: getItemText(stain.expectedOutcome ?? expectedOutcome, item),
+    noGuideAdvice: noGuideAdvice === undefined ? null : getItemText(noGuideAdvice, item),
   };
 }
 

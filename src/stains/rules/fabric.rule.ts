@@ -1,0 +1,87 @@
+import type { FibreCode } from '@/stains/interfaces/care-label.interface';
+import type { ItemCode, MaterialCode, StopReason } from '@/stains/interfaces/codes.interface';
+import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
+
+type Composition = Pick<FabricAnswers, 'material' | 'fibres'>;
+
+export const SPECIALIST_FIBRES: FibreCode[] = ['leather', 'suede', 'fur'];
+
+/** Water that cannot be rinsed out and dried quickly browns, shrinks or marks these fibres. */
+const WATER_SENSITIVE_FIBRES: FibreCode[] = ['viscose', 'lyocell', 'acetate', 'jute', 'silk'];
+
+/** The material whose limits apply to each fibre. 'blend' allows only the mildest agents. */
+const MATERIAL_BY_FIBRE: Record<FibreCode, MaterialCode | null> = {
+  cotton: 'cotton',
+  linen: 'linen',
+  polyester: 'polyester',
+  polyamide: 'nylon',
+  // Elastane follows the fibre that it is spun with.
+  elastane: null,
+  viscose: 'blend',
+  lyocell: 'blend',
+  acetate: 'blend',
+  acrylic: 'blend',
+  wool: 'wool',
+  cashmere: 'wool',
+  silk: 'silk',
+  jute: 'blend',
+  leather: 'blend',
+  suede: 'blend',
+  fur: 'blend',
+  other: 'blend',
+};
+
+/** The techniques of each material are safe for the materials after it. */
+const HANDLING_ORDER: MaterialCode[] = [
+  'upholstery_removable_cover',
+  'silk',
+  'wool',
+  'blend',
+  'unknown',
+  'denim',
+  'nylon',
+  'polyester',
+  'linen',
+  'cotton',
+];
+
+/** True for an item that cannot be taken off, carried to a sink or taken to a dry cleaner. */
+export function isFurnishing(item: ItemCode): boolean {
+  return item === 'upholstery' || item === 'carpet' || item === 'mattress';
+}
+
+/** True for an item that may be wetted through and rinsed. */
+export function isLaundered(item: ItemCode): boolean {
+  return !isFurnishing(item) && item !== 'shoes';
+}
+
+/** Returns every material whose limits apply. Known fibres replace 'blend' and 'unknown'. */
+export function listLimitingMaterials({ material, fibres }: Composition): MaterialCode[] {
+  const fibreMaterials = fibres.flatMap(fibre => MATERIAL_BY_FIBRE[fibre] ?? []);
+  const isReplaced = (material === 'blend' || material === 'unknown') && fibreMaterials.length > 0;
+  return isReplaced ? fibreMaterials : [material, ...fibreMaterials];
+}
+
+/** Returns the material whose steps suit the fabric. A delicate one gets at most those of 'unknown'. */
+export function getHandlingMaterial(fabric: FabricAnswers): MaterialCode {
+  const materials = listLimitingMaterials(fabric);
+  if (fabric.delicate) {
+    materials.push('unknown');
+  }
+  return HANDLING_ORDER[Math.min(...materials.map(material => HANDLING_ORDER.indexOf(material)))];
+}
+
+/** Returns the reason to stop that follows from the fabric alone, whatever the stain is. */
+export function findFabricStopReason(fabric: FabricAnswers): StopReason | null {
+  const { item, material, fibres } = fabric;
+  if (fabric.dryCleanOnly || fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
+    return 'dry_clean_only';
+  }
+  const materials = listLimitingMaterials(fabric);
+  if (fabric.delicate && (materials.includes('silk') || materials.includes('wool'))) {
+    return 'delicate';
+  }
+  const isWaterSensitive =
+    material === 'silk' || fibres.some(fibre => WATER_SENSITIVE_FIBRES.includes(fibre));
+  return isWaterSensitive && !isLaundered(item) ? 'no_safe_guide' : null;
+}

@@ -1,0 +1,216 @@
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Stage, StepRecord } from '@/stains/interfaces/content.interface';
+import {
+  addContainingProducts,
+  isDetergent,
+  isFlammableSolvent,
+  isLiquidAgent,
+  listReactiveAgents,
+} from '../agent.rule';
+import { isLaundered } from '../fabric.rule';
+import { isStepAllowed } from '../step-limits.rule';
+import { listTriedAgents } from '../treated-products.rule';
+import type { GuideContext, StepChoice } from './guide-context.interface';
+import { getRecordId } from './step-ids';
+
+// Each choose function takes the choices that precede its section and returns only the new ones.
+
+const NO_PRODUCT_STAGE_ID = 'no_product';
+
+function listRecords({ content }: GuideContext, choices: StepChoice[]): StepRecord[] {
+  return choices.flatMap(({ recordId }) => (recordId === null ? [] : content.steps[recordId]));
+}
+
+function listAgents(context: GuideContext, choices: StepChoice[]): CleaningAgent[] {
+  return listRecords(context, choices).flatMap(record => record.cleaningAgent ?? []);
+}
+
+/** Blotting is not a full rinse, so every earlier agent stays on an item that is not laundered. */
+function listUnsafeAgents(context: GuideContext, earlierChoices: StepChoice[]): CleaningAgent[] {
+  const { content, stain, answers, progress } = context;
+  const forbiddenAgents = addContainingProducts([
+    ...content.treatments[stain.treatmentId].forbiddenAgents,
+    ...(stain.forbiddenAgents ?? []),
+  ]);
+  if (isLaundered(answers.item)) {
+    return forbiddenAgents;
+  }
+  const residue = [
+    ...listTriedAgents(answers),
+    ...progress.appliedAgents,
+    ...listAgents(context, earlierChoices),
+  ];
+  return [...forbiddenAgents, ...listReactiveAgents(residue)];
+}
+
+/** Returns those of stepIds that suit the stain and the item, whatever the user has at hand. */
+function listSuitableIds(
+  context: GuideContext,
+  stepIds: string[],
+  earlierChoices: StepChoice[]
+): string[] {
+  const answers = { ...context.answers, excludedAgents: listUnsafeAgents(context, earlierChoices) };
+  return stepIds.filter(id => isStepAllowed(context.content.steps[id], answers));
+}
+
+function isExcluded(
+  { answers, progress }: GuideContext,
+  { kind, cleaningAgent }: StepRecord
+): boolean {
+  if (cleaningAgent === null) {
+    return false;
+  }
+  const isOrdinaryWash = kind === 'wash' && isDetergent(cleaningAgent);
+  return (
+    answers.excludedAgents.includes(cleaningAgent) ||
+    (progress.skippedAgents.includes(cleaningAgent) && !isOrdinaryWash)
+  );
+}
+
+function chooseAvailableStep(
+  context: GuideContext,
+  suitableIds: string[]
+): Pick<StepChoice, 'recordId' | 'excludedAgents'> {
+  const records = suitableIds.map(id => context.content.steps[id]);
+  const index = records.findIndex(record => !isExcluded(context, record));
+  const excludedRecords = index === -1 ? records : records.slice(0, index);
+  return {
+    recordId: index === -1 ? null : suitableIds[index],
+    excludedAgents: excludedRecords.flatMap(record => record.cleaningAgent ?? []),
+  };
+}
+
+export function chooseOpening(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
+  const { content, variant, answers } = context;
+  const { rinseOnly, itemChecks, removerRinse } = content.sharedSteps;
+  const lists = [
+    ...(variant === rinseOnly ? [] : itemChecks),
+    ...(answers.treatedWith === 'commercial_remover' ? [removerRinse] : []),
+    ...variant.opening,
+  ];
+  return lists
+    .map<StepChoice>(stepIds => ({
+      section: 'opening',
+      stageId: null,
+      ...chooseAvailableStep(context, listSuitableIds(context, stepIds, [])),
+    }))
+    .filter(choice => !earlierChoices.some(({ recordId }) => recordId === choice.recordId));
+}
+
+/** True when this attempt has the stage or an earlier attempt used the agent of an alternative. */
+function isStageDone(
+  context: GuideContext,
+  stageId: string,
+  earlierChoices: StepChoice[]
+): boolean {
+  const { content, variant, answers } = context;
+  const stepIds = variant.stages.find(stage => stage.id === stageId)?.stepIds ?? [];
+  return (
+    earlierChoices.some(choice => choice.stageId === stageId && choice.recordId !== null) ||
+    stepIds.some(id =>
+      answers.previousAgents?.some(agent => agent === content.steps[id].cleaningAgent)
+    )
+  );
+}
+
+/** Ranks the agents of triedAgents last, and drops them until another agent has been chosen. */
+function chooseStage(
+  context: GuideContext,
+  stage: Stage,
+  earlierChoices: StepChoice[],
+  triedAgents: CleaningAgent[]
+): StepChoice {
+  const isReady =
+    stage.requires === undefined || isStageDone(context, stage.requires, earlierChoices);
+  const unusedIds = stage.stepIds.filter(
+    id => !earlierChoices.some(({ recordId }) => recordId === id)
+  );
+  const suitableIds = isReady ? listSuitableIds(context, unusedIds, earlierChoices) : [];
+  const isTried = (id: string) =>
+    triedAgents.some(agent => agent === context.content.steps[id].cleaningAgent);
+  const repeatIds =
+    listAgents(context, earlierChoices).length > 0 ? suitableIds.filter(isTried) : [];
+  const rankedIds = [...suitableIds.filter(id => !isTried(id)), ...repeatIds];
+  return { section: 'stage', stageId: stage.id, ...chooseAvailableStep(context, rankedIds) };
+}
+
+/** Stages keep their order, so only those after the last stage of earlierChoices remain. */
+function chooseRemainingStages(
+  context: GuideContext,
+  earlierChoices: StepChoice[],
+  triedAgents: CleaningAgent[]
+): StepChoice[] {
+  const { stages } = context.variant;
+  const doneIndexes = earlierChoices.map(choice =>
+    stages.findIndex(({ id }) => id === choice.stageId)
+  );
+  const choices: StepChoice[] = [];
+  for (const stage of stages.slice(Math.max(-1, ...doneIndexes) + 1)) {
+    choices.push(chooseStage(context, stage, [...earlierChoices, ...choices], triedAgents));
+  }
+  return choices;
+}
+
+function hasLiquidPretreatment(context: GuideContext, choices: StepChoice[]): boolean {
+  return listRecords(context, choices).some(
+    record => record.kind !== 'wash' && isLiquidAgent(record.cleaningAgent)
+  );
+}
+
+/**
+ * Leads with the agents that have not been tried, and repeats the others only when nothing new
+ * suits the item. When every liquid agent is excluded, adds what water or blotting can do.
+ */
+export function chooseStages(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
+  const { content, stain, answers } = context;
+  const untriedChoices = chooseRemainingStages(context, earlierChoices, listTriedAgents(answers));
+  if (hasLiquidPretreatment(context, [...earlierChoices, ...untriedChoices])) {
+    return untriedChoices;
+  }
+  const choices = chooseRemainingStages(context, earlierChoices, []);
+  const needsNoProductStage =
+    choices.some(choice => choice.excludedAgents.length > 0) &&
+    !listAgents(context, [...earlierChoices, ...choices]).some(isLiquidAgent) &&
+    !earlierChoices.some(choice => choice.stageId === NO_PRODUCT_STAGE_ID);
+  if (!needsNoProductStage) {
+    return choices;
+  }
+  const stepIds = content.stepLists[content.treatments[stain.treatmentId].noProductListId];
+  const stage = { id: NO_PRODUCT_STAGE_ID, stepIds };
+  return [...choices, chooseStage(context, stage, [...earlierChoices, ...choices], [])];
+}
+
+export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
+  const { content, stain, variant, answers, progress } = context;
+  const { confirmedCheckId } = progress;
+  const branch =
+    confirmedCheckId === null ? undefined : content.steps[getRecordId(confirmedCheckId)].branch;
+  const isStainGone = confirmedCheckId !== null && branch === undefined;
+  const isJustWashed = listRecords(context, earlierChoices).at(-1)?.kind === 'wash';
+  const agents = [
+    ...listTriedAgents(answers),
+    ...progress.appliedAgents,
+    ...listAgents(context, earlierChoices),
+  ];
+  const isFlammable = stain.flammableResidue === true || agents.some(isFlammableSolvent);
+
+  function isApplicable({ kind, usesHeat, requiresStainGone }: StepRecord): boolean {
+    const isRepeatedWash = kind === 'wash' && isJustWashed;
+    const isFireHazard = kind === 'dry' && usesHeat && isFlammable;
+    return !isRepeatedWash && !isFireHazard && (isStainGone || !requiresStainGone);
+  }
+
+  return (branch ?? variant).closingListIds
+    .filter(
+      listId =>
+        !earlierChoices.some(({ section, stageId }) => section === 'closing' && stageId === listId)
+    )
+    .map(listId => {
+      const stepIds = content.stepLists[listId].filter(id => isApplicable(content.steps[id]));
+      const choice = chooseAvailableStep(
+        context,
+        listSuitableIds(context, stepIds, earlierChoices)
+      );
+      return { section: 'closing', stageId: listId, ...choice };
+    });
+}

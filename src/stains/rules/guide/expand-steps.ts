@@ -1,0 +1,108 @@
+import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import {
+  getAgentRating,
+  isFlammableSolvent,
+  isLiquidAgent,
+  isMildestDetergent,
+} from '../agent.rule';
+import { chooseStepId, isWetTechnique } from '../step-limits.rule';
+import type { GuideContext, StepChoice } from './guide-context.interface';
+import { getNextStepId, getRecordId } from './step-ids';
+
+type StepPosition = Pick<Step, 'id' | 'section' | 'stageId' | 'isFollowUp'>;
+
+function buildStep(content: Content, record: StepRecord, position: StepPosition): Step {
+  return {
+    ...position,
+    title: record.title,
+    text: record.text,
+    amounts: record.amounts ?? [],
+    kind: record.kind,
+    technique: record.technique,
+    cleaningAgent: record.cleaningAgent,
+    usesHeat: record.usesHeat,
+    warnings: record.warningIds.map(id => content.warnings[id]),
+    stopConditions: record.stopConditionIds.map(id => ({ id, ...content.stopConditions[id] })),
+    timerSeconds: record.timerSeconds,
+    maxTimerSeconds: record.maxTimerSeconds ?? null,
+    checkLabels: record.branch?.labels ?? null,
+    requiresSpotTest: record.kind === 'spot_test',
+  };
+}
+
+function findAgentTestId(
+  { content, answers }: GuideContext,
+  record: StepRecord,
+  earlierSteps: Step[]
+): string | null {
+  const { cleaningAgent, testIds = [] } = record;
+  // A color asks for a test of a product that is put on one spot, not of one diluted in a wash.
+  const fabric = record.kind === 'wash' ? { ...answers, color: 'white' as const } : answers;
+  const needsTest =
+    cleaningAgent !== null &&
+    getAgentRating(cleaningAgent, fabric) === 'spot_test' &&
+    !earlierSteps.some(step => testIds.includes(getRecordId(step.id)));
+  return needsTest ? chooseStepId(content, testIds, answers) : null;
+}
+
+/** A test of any water-based solution also counts as a test of water. */
+function isWaterTest({ kind, cleaningAgent }: Pick<Step, 'kind' | 'cleaningAgent'>): boolean {
+  const isWaterBased =
+    cleaningAgent === null || (isLiquidAgent(cleaningAgent) && !isFlammableSolvent(cleaningAgent));
+  return kind === 'spot_test' && isWaterBased;
+}
+
+function needsWaterTest(
+  { answers, progress }: GuideContext,
+  record: StepRecord,
+  earlierSteps: Step[]
+): boolean {
+  const { failedAgent } = progress;
+  // Every liquid agent is rinsed out with water.
+  const usesWater = isWetTechnique(record.technique) || isLiquidAgent(record.cleaningAgent);
+  // When the mildest detergent fails its test, the water in it may be the cause.
+  const isWaterSuspect =
+    getAgentRating('water', answers) === 'spot_test' ||
+    (failedAgent !== null && isMildestDetergent(failedAgent));
+  const isTested = earlierSteps.some(
+    step => isWaterTest(step) && (failedAgent === null || step.cleaningAgent !== failedAgent)
+  );
+  return usesWater && isWaterSuspect && !isTested && !record.urgent;
+}
+
+function listTestIds(context: GuideContext, record: StepRecord, earlierSteps: Step[]): string[] {
+  const { content, answers } = context;
+  const agentTestId = findAgentTestId(context, record, earlierSteps);
+  const coversWater = agentTestId !== null && isWaterTest(content.steps[agentTestId]);
+  const waterTestId =
+    !coversWater && needsWaterTest(context, record, earlierSteps)
+      ? chooseStepId(content, content.sharedSteps.waterTest, answers)
+      : null;
+  return [waterTestId, agentTestId].filter(id => id !== null);
+}
+
+/** Returns the kept steps, then the spot tests, the step and the follow-ups of each choice. */
+export function expandChoices(context: GuideContext, choices: StepChoice[]): Step[] {
+  const { content, answers, progress } = context;
+  const steps = [...progress.keptSteps];
+
+  function appendStep(recordId: string, { section, stageId }: StepChoice, isFollowUp: boolean) {
+    const id = getNextStepId(recordId, steps);
+    steps.push(buildStep(content, content.steps[recordId], { id, section, stageId, isFollowUp }));
+  }
+
+  for (const choice of choices) {
+    if (choice.recordId === null) {
+      continue;
+    }
+    const record = content.steps[choice.recordId];
+    const followUpIds = (record.followUpListIds ?? []).flatMap(
+      listId => chooseStepId(content, content.stepLists[listId], answers) ?? []
+    );
+    listTestIds(context, record, steps).forEach(id => appendStep(id, choice, false));
+    appendStep(choice.recordId, choice, false);
+    followUpIds.forEach(id => appendStep(id, choice, true));
+  }
+  return steps;
+}

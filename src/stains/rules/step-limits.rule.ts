@@ -1,0 +1,65 @@
+import type { Technique } from '@/stains/interfaces/codes.interface';
+import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { getAgentRating } from './agent.rule';
+import { getHandlingMaterial, isLaundered } from './fabric.rule';
+import { isReactiveResidue } from './treated-products.rule';
+
+const SATURATING_TECHNIQUES: Technique[] = ['rinse', 'soak', 'hand_wash', 'machine_wash'];
+
+/** True for a technique that puts water on the stain. */
+export function isWetTechnique(technique: Technique): boolean {
+  return (
+    SATURATING_TECHNIQUES.includes(technique) || technique === 'sponge' || technique === 'mist'
+  );
+}
+
+function matchesStepLimits(
+  { items, materials, colors }: StepRecord,
+  answers: TriageAnswers
+): boolean {
+  return (
+    (items === undefined ? isLaundered(answers.item) : items.includes(answers.item)) &&
+    (materials === undefined || materials.includes(getHandlingMaterial(answers))) &&
+    (colors === undefined || colors.includes(answers.color ?? 'colored'))
+  );
+}
+
+function isTechniqueAllowed({ technique }: StepRecord, answers: TriageAnswers): boolean {
+  if (technique === 'machine_wash' && answers.delicate) {
+    return false;
+  }
+  return isLaundered(answers.item) || !SATURATING_TECHNIQUES.includes(technique);
+}
+
+function isHeatAllowed({ usesHeat }: StepRecord, answers: TriageAnswers): boolean {
+  return !usesHeat || (!answers.heatExposed && getAgentRating('heat', answers) !== 'forbidden');
+}
+
+function isAgentAllowed({ cleaningAgent }: StepRecord, answers: TriageAnswers): boolean {
+  return (
+    cleaningAgent === null ||
+    (!isReactiveResidue(answers.treatedWith) &&
+      !answers.excludedAgents.includes(cleaningAgent) &&
+      getAgentRating(cleaningAgent, answers) !== 'forbidden')
+  );
+}
+
+/** Applies the step's own limits, the heat and bleach rules, excludedAgents and the agent table. */
+export function isStepAllowed(step: StepRecord, answers: TriageAnswers): boolean {
+  return (
+    matchesStepLimits(step, answers) &&
+    isTechniqueAllowed(step, answers) &&
+    isHeatAllowed(step, answers) &&
+    isAgentAllowed(step, answers)
+  );
+}
+
+/** Returns the first of stepIds that isStepAllowed accepts, or null. */
+export function chooseStepId(
+  content: Content,
+  stepIds: string[],
+  answers: TriageAnswers
+): string | null {
+  return stepIds.find(id => isStepAllowed(content.steps[id], answers)) ?? null;
+}

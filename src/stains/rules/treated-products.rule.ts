@@ -1,0 +1,51 @@
+import {
+  TREATED_CODES,
+  type CleaningAgent,
+  type TreatedCode,
+  type TreatedProduct,
+} from '@/stains/interfaces/codes.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+
+const TREATED_CODE_BY_PRODUCT: Record<TreatedProduct, TreatedCode> = {
+  water: 'water',
+  soap: 'soap',
+  commercial_remover: 'commercial_remover',
+  vinegar: 'commercial_remover',
+  salt: 'commercial_remover',
+  peroxide: 'commercial_remover',
+  alcohol: 'commercial_remover',
+  bleach: 'bleach',
+  unknown: 'unknown',
+};
+
+/** Null when the chip does not tell which agent of the guides was used. */
+const AGENT_BY_PRODUCT: Record<TreatedProduct, CleaningAgent | null> = {
+  water: null,
+  soap: null,
+  commercial_remover: 'prewash_remover',
+  vinegar: 'vinegar',
+  salt: 'baking_soda',
+  peroxide: 'peroxide',
+  alcohol: 'alcohol',
+  bleach: null,
+  unknown: null,
+};
+
+/** Returns the code with the highest risk among products, or null if products is empty. */
+export function getHighestRiskCode(products: TreatedProduct[]): TreatedCode | null {
+  const codes = products.map(product => TREATED_CODE_BY_PRODUCT[product]);
+  return TREATED_CODES.filter(code => codes.includes(code)).at(-1) ?? null;
+}
+
+/** True when the fabric may hold a product that reacts with any cleaning agent. */
+export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
+  return treatedWith === 'bleach' || treatedWith === 'unknown';
+}
+
+/** Returns the agents that the user or an earlier attempt has already put on the stain. */
+export function listTriedAgents(answers: TriageAnswers): CleaningAgent[] {
+  const { treatedWith, treatedProducts = [], previousAgents = [] } = answers;
+  const products =
+    treatedProducts.length === 0 && treatedWith !== null ? [treatedWith] : treatedProducts;
+  return [...products.flatMap(product => AGENT_BY_PRODUCT[product] ?? []), ...previousAgents];
+}
