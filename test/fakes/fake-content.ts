@@ -1,6 +1,7 @@
 import type { Content, Treatment } from '@/stains/interfaces/content.interface';
 import {
   buildContent,
+  buildStages,
   buildStain,
   buildStepRecord,
   buildStopStain,
@@ -8,55 +9,48 @@ import {
   buildVariant,
 } from '../support/content-builders';
 
+const { steps, stepLists } = buildContent();
+
 /**
- * coffee: the guide `coffee.standard`, whose safe alternative `coffee.water_only` also starts with
- * water_test. cooking_oil: flammable and without an alternative. mildew: a stop entry.
+ * coffee on cotton: blot, dish_soap, soap_rinse, check, vinegar_test, vinegar, vinegar_rinse, wash,
+ * dry. cooking_oil: flammable. mildew: a stop entry.
  */
 export const FAKE_CONTENT = buildContent({
   stains: [
     buildStain(),
-    buildStain({ id: 'cooking_oil', cause: 'grease', treatmentId: 'food_oil' }),
+    buildStain({
+      id: 'cooking_oil',
+      cause: 'grease',
+      treatmentId: 'food_oil',
+      flammableResidue: true,
+    }),
     buildStopStain(),
   ],
   treatments: {
     tannin: buildTreatment({
       variants: [
         buildVariant({
-          stepIds: [
-            'water_test',
-            'dish_soap',
-            'soap_rinse',
-            'check',
-            'vinegar_test',
-            'vinegar',
-            'vinegar_rinse',
-            'wash',
-            'dry',
-          ],
-          alternativeId: 'water_only',
+          opening: [['blot']],
+          stages: buildStages(['dish_soap'], ['vinegar', 'oxygen_bleach']),
+          closingListIds: ['wash', 'dry'],
         }),
       ],
     }),
-    food_oil: buildTreatment({
-      id: 'food_oil',
-      flammableResidue: true,
-      variants: [buildVariant({ stepIds: ['water_test', 'dish_soap', 'rinse', 'dry'] })],
-    }),
+    food_oil: buildTreatment({ id: 'food_oil', variants: [buildVariant({ opening: [['blot']] })] }),
   },
   steps: {
-    water_test: buildStepRecord('spot_test'),
-    dish_soap: buildStepRecord('apply', 'dish_soap', { timerSeconds: 300 }),
+    ...steps,
+    dish_soap: { ...steps.dish_soap, timerSeconds: 300, followUpListIds: ['soap_rinse', 'check'] },
     soap_rinse: buildStepRecord('rinse'),
-    check: buildStepRecord('check'),
-    vinegar_test: buildStepRecord('spot_test', 'vinegar'),
-    vinegar: buildStepRecord('apply', 'vinegar', { timerSeconds: 600 }),
+    vinegar: {
+      ...steps.vinegar,
+      timerSeconds: 600,
+      maxTimerSeconds: 1800,
+      followUpListIds: ['vinegar_rinse'],
+    },
     vinegar_rinse: buildStepRecord('rinse'),
-    rinse: buildStepRecord('rinse'),
-    remover_rinse: buildStepRecord('rinse'),
-    cover_remover_rinse: buildStepRecord('rinse'),
-    wash: buildStepRecord('wash', 'laundry_detergent'),
-    dry: buildStepRecord('dry'),
   },
+  stepLists: { ...stepLists, soap_rinse: ['soap_rinse'], vinegar_rinse: ['vinegar_rinse'] },
 });
 
 /** Returns FAKE_CONTENT after an app update that changed the treatment of coffee. */

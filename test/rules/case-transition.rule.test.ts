@@ -3,6 +3,7 @@ import {
   applyOutcome,
   applyPause,
   applyStop,
+  applyStopCondition,
   isFinalState,
 } from '@/stains/rules/case-transition.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
@@ -47,19 +48,30 @@ describe('applyStop', () => {
   test.each<CaseState>(['completed', 'stopped'])('ignores state %s', state => {
     const stainCase = buildCase({ state });
 
-    expect(applyStop(stainCase, 'human_exposure', NOW)).toBe(stainCase);
+    expect(applyStop(stainCase, 'user_stop', NOW)).toBe(stainCase);
   });
 
-  test('records the agent of an unfinished apply step', () => {
-    const stainCase = applyStop(buildCaseAtStep('vinegar'), 'user_stop', NOW);
+  test('remembers an exposure on a final case and keeps its reason', () => {
+    const stainCase = buildCase({ state: 'stopped', stopReason: 'mold' });
 
-    expect(stainCase.usedAgents).toEqual(['dish_soap', 'vinegar']);
+    expect(applyStop(stainCase, 'human_exposure', NOW)).toMatchObject({
+      stopReason: 'mold',
+      humanExposure: true,
+    });
+  });
+});
+
+describe('applyStopCondition', () => {
+  test('stops with the reason of the condition', () => {
+    expect(applyStopCondition(buildCaseAtStep('vinegar'), 'dye_runs', NOW).stopReason).toBe(
+      'user_stop'
+    );
   });
 
-  test('does not record the agent of a spot test', () => {
-    const stainCase = applyStop(buildCaseAtStep('vinegar_test'), 'user_stop', NOW);
+  test('ignores a condition that the current step lacks', () => {
+    const stainCase = buildCaseAtStep('vinegar_rinse');
 
-    expect(stainCase.usedAgents).toEqual(['dish_soap']);
+    expect(applyStopCondition(stainCase, 'dye_runs', NOW)).toBe(stainCase);
   });
 });
 

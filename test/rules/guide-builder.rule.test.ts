@@ -1,28 +1,40 @@
-import type { Guide } from '@/stains/interfaces/guide.interface';
-import { buildGuide, buildGuides, findGuide } from '@/stains/rules/guide-builder.rule';
+import type { Variant } from '@/stains/interfaces/content.interface';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import {
   buildContent,
   buildContentWithTreatment,
   buildLocalText,
-  buildSharedVariants,
+  buildSharedSteps,
+  buildStages,
   buildStain,
-  buildStopStain,
   buildVariant,
 } from '../support/content-builders';
+import { evaluateGuide } from '../support/guide-evaluation';
 
-const content = buildContent();
+const TWO_STAGES = { stages: buildStages(['dish_soap'], ['vinegar']) };
 
-function buildGuideFromSteps(...stepIds: string[]): Guide {
-  return buildGuide(content, buildStain(), buildVariant({ stepIds }));
-}
-
-function getOptionalSupplyIds(guide: Guide): string[] {
-  return guide.supplies.filter(supply => supply.optional).map(supply => supply.id);
+function evaluateVariant(variant: Partial<Variant>, answers: Partial<TriageAnswers> = {}) {
+  return evaluateGuide(buildContentWithTreatment({ variants: [buildVariant(variant)] }), answers);
 }
 
 describe('steps', () => {
-  test('resolves warning and stop condition ids to their texts', () => {
-    expect(buildGuideFromSteps('vinegar').steps[0]).toMatchObject({
+  test('each stage expands into its test, application, rinse and check', () => {
+    expect(evaluateVariant(TWO_STAGES).stepIds).toEqual([
+      'dish_soap',
+      'rinse',
+      'check',
+      'vinegar_test',
+      'vinegar',
+      'rinse.2',
+      'check.2',
+      'dry',
+    ]);
+  });
+
+  test('warning and stop condition ids resolve to their texts', () => {
+    const { steps } = evaluateVariant(TWO_STAGES).guide;
+
+    expect(steps.find(step => step.id === 'vinegar')).toMatchObject({
       warnings: [buildLocalText('Never mix')],
       stopConditions: [
         { id: 'dye_runs', text: buildLocalText('Stop if dye runs'), reason: 'user_stop' },
@@ -30,100 +42,100 @@ describe('steps', () => {
     });
   });
 
-  test('numbers the later uses of a repeated step record', () => {
-    const { steps } = buildGuideFromSteps('rinse', 'vinegar', 'rinse', 'rinse');
+  test('a carpet is never rinsed under running water', () => {
+    expect(evaluateVariant({}, { item: 'carpet' }).stepIds).toEqual([
+      'dish_soap_test',
+      'dish_soap',
+      'blot_rinse',
+      'check',
+      'dry',
+    ]);
+  });
+});
 
-    expect(steps.map(step => step.id)).toEqual(['rinse', 'vinegar', 'rinse.2', 'rinse.3']);
+describe('spot tests', () => {
+  test('water is tested before it wets silk', () => {
+    const { stepIds } = evaluateVariant({ opening: [['rinse']] }, { material: 'silk' });
+
+    expect(stepIds.slice(0, 2)).toEqual(['water_test', 'rinse']);
   });
 
-  test('sets requiresSpotTest on spot_test steps only', () => {
-    const { steps } = buildGuideFromSteps('water_test', 'rinse');
+  test('a water-based test also tests water', () => {
+    expect(evaluateVariant({}, { material: 'silk' }).stepIds).not.toContain('water_test');
+  });
 
-    expect(steps.map(step => step.requiresSpotTest)).toEqual([true, false]);
+  test('a solvent test does not test the water that rinses it', () => {
+    const { stepIds } = evaluateVariant(
+      { stages: buildStages(['alcohol']) },
+      { item: 'upholstery' }
+    );
+
+    expect(stepIds.slice(0, 2)).toEqual(['water_test', 'alcohol_test']);
+  });
+
+  test('detergent is tested before it is put on dark fabric', () => {
+    const { stepIds } = evaluateVariant(
+      { stages: buildStages(['laundry_detergent']) },
+      { color: 'dark' }
+    );
+
+    expect(stepIds[0]).toBe('laundry_detergent_test');
+  });
+});
+
+describe('drying', () => {
+  test('down is tumble-dried', () => {
+    expect(evaluateVariant({}, { item: 'down' }).stepIds.at(-1)).toBe('tumble_dry');
+  });
+
+  test.each<Partial<TriageAnswers>>([
+    { heatExposed: true },
+    { delicate: true },
+    { previousAgents: ['alcohol'] },
+  ])('down is air-dried for %j', answers => {
+    expect(evaluateVariant({}, { item: 'down', ...answers }).stepIds.at(-1)).toBe('dry');
+  });
+
+  test('down is air-dried after a stain with flammableResidue', () => {
+    const content = buildContent({ stains: [buildStain({ flammableResidue: true })] });
+
+    expect(evaluateGuide(content, { item: 'down' }).stepIds.at(-1)).toBe('dry');
   });
 });
 
 describe('supplies', () => {
-  test('lists a supply of several steps once', () => {
-    const { supplies } = buildGuideFromSteps('dish_soap', 'vinegar');
+  test('a supply of several steps is listed once', () => {
+    const { supplies } = evaluateVariant(TWO_STAGES).guide;
 
     expect(supplies.map(supply => supply.en)).toEqual(['Dish soap', 'Cloth', 'Vinegar']);
   });
 
-  test('marks a supply optional when only the steps that a check skips use it', () => {
-    const guide = buildGuideFromSteps('dish_soap', 'check', 'vinegar', 'warm_wash', 'dry');
+  test('a supply is optional when only the steps after the first check use it', () => {
+    const { supplies } = evaluateVariant(TWO_STAGES).guide;
 
-    expect(getOptionalSupplyIds(guide)).toEqual(['vinegar']);
-  });
-
-  test('marks nothing optional in a guide without a check', () => {
-    expect(getOptionalSupplyIds(buildGuideFromSteps('dish_soap', 'vinegar', 'dry'))).toEqual([]);
-  });
-
-  test('lists optional supplies last', () => {
-    const { supplies } = buildGuideFromSteps('check', 'vinegar', 'warm_wash');
-
-    expect(supplies.map(supply => supply.id)).toEqual(['wool_wash', 'vinegar', 'cloth']);
-  });
-});
-
-describe('version', () => {
-  const initialVersion = buildGuideFromSteps('dry').version;
-
-  test.each([
-    ['treatment', buildContentWithTreatment({ version: 2 })],
-    ['shared variants', buildContent({ sharedVariants: buildSharedVariants({ version: 2 }) })],
-  ])('increases with the version of the %s', (_source, updatedContent) => {
-    const guide = buildGuide(updatedContent, buildStain(), buildVariant());
-
-    expect(guide.version).toBeGreaterThan(initialVersion);
-  });
-});
-
-describe('buildGuides', () => {
-  const contentWithAlternative = buildContentWithTreatment({
-    variants: [buildVariant({ alternativeId: 'water_only' })],
-  });
-
-  test('returns the rinse-only guides, the treatment guides and their alternatives', () => {
-    const guides = buildGuides(contentWithAlternative, buildStain());
-
-    expect(guides.map(guide => guide.id)).toEqual([
-      'coffee.rinse_only',
-      'coffee.standard',
-      'coffee.water_only',
+    expect(supplies.filter(supply => supply.optional).map(supply => supply.id)).toEqual([
+      'vinegar',
     ]);
   });
 
-  test('links a guide to the alternative of the same stain', () => {
-    const [, guide] = buildGuides(contentWithAlternative, buildStain());
+  test('each excluded agent is listed with its substitute', () => {
+    const { guide } = evaluateVariant(
+      { stages: buildStages(['laundry_detergent', 'dish_soap'], ['vinegar']) },
+      { excludedAgents: ['laundry_detergent', 'vinegar', 'acetone'] }
+    );
 
-    expect(guide.safeAlternativeGuideId).toBe('coffee.water_only');
-  });
-
-  test('leaves out an alternative that no variant refers to', () => {
-    const guideIds = buildGuides(content, buildStain()).map(guide => guide.id);
-
-    expect(guideIds).not.toContain('coffee.water_only');
-  });
-
-  test('returns no guide for a stop entry', () => {
-    expect(buildGuides(content, buildStopStain())).toEqual([]);
+    expect(guide.substitutions).toEqual([
+      { excludedAgent: 'laundry_detergent', substitute: 'dish_soap' },
+      { excludedAgent: 'vinegar', substitute: null },
+    ]);
   });
 });
 
-describe('findGuide', () => {
-  test('returns the guide with the id', () => {
-    expect(findGuide(content, 'coffee.standard')).toMatchObject({
-      id: 'coffee.standard',
-      stainId: 'coffee',
-    });
-  });
-
-  test.each(['tea.standard', 'coffee.deleted', 'mildew.standard', 'coffee', ''])(
-    'returns null for guideId=%j',
-    guideId => {
-      expect(findGuide(content, guideId)).toBeNull();
-    }
+test.each([
+  ['treatment', buildContentWithTreatment({ version: 2 })],
+  ['shared steps', buildContent({ sharedSteps: buildSharedSteps({ version: 2 }) })],
+])('version increases with the version of the %s', (_source, updatedContent) => {
+  expect(evaluateGuide(updatedContent).guide.version).toBeGreaterThan(
+    evaluateGuide(buildContent()).guide.version
   );
 });

@@ -6,11 +6,11 @@ test.each([
   ['unknown', true],
   ['wool', false],
 ] as const)('isLimitedByUnknownFibres for material=%s is %s', (material, expected) => {
-  expect(isLimitedByUnknownFibres(buildStoredGuide(), material)).toBe(expected);
+  expect(isLimitedByUnknownFibres(buildStoredGuide(), { material, fibres: [] })).toBe(expected);
 });
 
 test('a rinse-only guide is not limited by unknown fibres', () => {
   const rinseOnlyGuide = buildStoredGuide({ conditions: { treated: ['bleach', 'unknown'] } });
 
-  expect(isLimitedByUnknownFibres(rinseOnlyGuide, 'unknown')).toBe(false);
+  expect(isLimitedByUnknownFibres(rinseOnlyGuide, { material: 'unknown', fibres: [] })).toBe(false);
 });

@@ -1,8 +1,8 @@
 import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildNewCaseInput } from '../support/case-builders';
-import { buildLocalText, buildTriageAnswers } from '../support/content-builders';
+import { buildNewCaseInput, buildTriageDraft } from '../support/case-builders';
+import { buildLocalText } from '../support/content-builders';
 
 function buildCaseFromInput(overrides: Partial<NewCaseInput> = {}) {
   return buildNewCase(FAKE_CONTENT, buildNewCaseInput(overrides), getTimeAfter(0));
@@ -20,22 +20,32 @@ test('copies the cause and titles of the entry', () => {
 });
 
 test('stores the warnings of the selected guide', () => {
-  const answers = buildTriageAnswers({ stainId: 'cooking_oil', heatExposed: true });
+  const draft = buildTriageDraft({ stainId: 'cooking_oil', heatExposed: true });
 
-  expect(buildCaseFromInput({ answers }).warnings).toEqual(['no_heat_drying', 'dryer_ignition']);
+  expect(buildCaseFromInput({ draft }).warnings).toEqual(['no_heat_drying', 'dryer_ignition']);
 });
 
 test('stops with the reason of the matching stop rule', () => {
-  const answers = buildTriageAnswers({ dryCleanOnly: true });
+  const draft = buildTriageDraft({ dryCleanOnly: true });
 
-  expect(buildCaseFromInput({ answers })).toMatchObject({
+  expect(buildCaseFromInput({ draft })).toMatchObject({
     state: 'stopped',
     stopReason: 'dry_clean_only',
   });
 });
 
 test('gives human exposure precedence over the stop reason of the entry', () => {
-  const answers = buildTriageAnswers({ stainId: 'mildew' });
+  const draft = buildTriageDraft({ stainId: 'mildew' });
 
-  expect(buildCaseFromInput({ answers, humanExposure: true }).stopReason).toBe('human_exposure');
+  expect(buildCaseFromInput({ draft, humanExposure: true }).stopReason).toBe('human_exposure');
+});
+
+test('stores a missing answer as not given, beside its evaluated value', () => {
+  const draft = buildTriageDraft({ stainId: 'mildew', material: null });
+
+  expect(buildCaseFromInput({ draft })).toMatchObject({
+    material: 'unknown',
+    fresh: true,
+    givenAnswers: { material: null, fresh: null },
+  });
 });

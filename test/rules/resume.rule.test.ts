@@ -12,7 +12,6 @@ const STOPPED_CASE = applyStop(STARTED_CASE, 'user_stop', getTimeAfter(0));
 describe('guide_updated', () => {
   test.each([
     ['version differs', buildUpdatedContent()],
-    ['variant is gone', buildUpdatedContent({ version: 1, variants: [] })],
     ['entry is gone', { ...FAKE_CONTENT, stains: [] }],
   ])('is returned when the %s', (_description, content) => {
     expect(getResumeCheck(content, STARTED_CASE, null, getTimeAfter(0))).toBe('guide_updated');
@@ -43,6 +42,12 @@ describe('stale_answers', () => {
     }
   );
 
+  test('is returned for a stain that was already old', () => {
+    const stainCase = buildCaseAtStep('dish_soap', { fresh: false });
+
+    expect(getResumeCheck(FAKE_CONTENT, stainCase, null, NEXT_DAY)).toBe('stale_answers');
+  });
+
   test('is not returned before an idle hour', () => {
     const now = getTimeAfter(HOUR_SECONDS - 1);
 
@@ -69,7 +74,7 @@ describe('stale_answers', () => {
   });
 
   test.each([
-    ['was already old', buildCaseAtStep('dish_soap', { fresh: false })],
+    ['has only a rinse left before the wash', buildCaseAtStep('vinegar_rinse')],
     ['has only closing steps left', buildCaseAtStep('wash')],
     ['has no step left', buildCaseAtStep(null)],
     ['is final', STOPPED_CASE],

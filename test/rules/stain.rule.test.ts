@@ -44,32 +44,63 @@ describe('getFirstAid', () => {
   test('lists the avoidances of the entry before those of the treatment, each once', () => {
     const contentWithAvoidances = buildContentWithTreatment({ avoidIds: ['salt', 'rubbing'] });
 
-    const { avoid } = getFirstAid(contentWithAvoidances, buildStain({ avoidIds: ['rubbing'] }));
+    const { avoid } = getFirstAid(
+      contentWithAvoidances,
+      buildStain({ avoidIds: ['rubbing'] }),
+      'washable'
+    );
 
     expect(avoid.map(text => text.en)).toEqual(['Rubbing', 'Salt']);
   });
 
   test('takes expectedOutcome from the treatment by default', () => {
-    expect(getFirstAid(content, buildStain()).expectedOutcome.en).toBe('Usually comes out');
+    expect(getFirstAid(content, buildStain(), 'washable').expectedOutcome.en).toBe(
+      'Usually comes out'
+    );
   });
 
   test('prefers the expectedOutcome of the entry', () => {
     const stain = buildStain({ expectedOutcome: buildLocalText('Often stays') });
 
-    expect(getFirstAid(content, stain).expectedOutcome.en).toBe('Often stays');
+    expect(getFirstAid(content, stain, 'washable').expectedOutcome.en).toBe('Often stays');
   });
 
   test('returns the noGuideAdvice of the treatment', () => {
     const noGuideAdvice = buildLocalText('Take it to a cleaner');
 
-    const firstAid = getFirstAid(buildContentWithTreatment({ noGuideAdvice }), buildStain());
+    const firstAid = getFirstAid(
+      buildContentWithTreatment({ noGuideAdvice }),
+      buildStain(),
+      'washable'
+    );
 
     expect(firstAid.noGuideAdvice).toEqual(noGuideAdvice);
   });
 
+  test('prefers the furnishing text for a carpet', () => {
+    const furnishing = buildLocalText('Call a carpet cleaner');
+    const stain = buildStain({ advice: { ...buildLocalText('Take it off'), furnishing } });
+
+    expect(getFirstAid(content, stain, 'carpet').advice).toEqual(furnishing);
+  });
+
+  test('omits a laundryOnly avoidance for a carpet', () => {
+    const avoidances = { dryer: { ...buildLocalText('Dryer'), laundryOnly: true } };
+
+    const { avoid } = getFirstAid(
+      buildContent({ avoidances }),
+      buildStain({ avoidIds: ['dryer'] }),
+      'carpet'
+    );
+
+    expect(avoid).toEqual([]);
+  });
+
   test('reads a stop entry without a treatment', () => {
-    expect(getFirstAid(content, buildStopStain({ avoidIds: ['rubbing'] }))).toEqual({
+    expect(getFirstAid(content, buildStopStain({ avoidIds: ['rubbing'] }), 'washable')).toEqual({
       immediateAction: buildLocalText('Apply nothing'),
+      technique: 'leave',
+      advice: buildLocalText('Ask a cleaner'),
       avoid: [buildLocalText('Rubbing')],
       expectedOutcome: buildLocalText('May be permanent'),
       noGuideAdvice: null,

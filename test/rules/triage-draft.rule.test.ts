@@ -1,86 +1,143 @@
-import type { TreatedCode } from '@/stains/interfaces/codes.interface';
-import type { TriageDraft, TriageQuestion } from '@/stains/interfaces/triage.interface';
+import type { CareLabel } from '@/stains/interfaces/care-label.interface';
+import type { TreatedCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
+import type {
+  FabricAnswers,
+  TriageDraft,
+  TriageQuestion,
+} from '@/stains/interfaces/triage.interface';
 import {
-  buildDraft,
   EMPTY_DRAFT,
+  findMissingQuestion,
   getDraftAnswers,
-  getHighestRiskCode,
-  resolveDraft,
+  getDraftFabric,
 } from '@/stains/rules/triage-draft.rule';
-import { buildContent, buildTriageAnswers } from '../support/content-builders';
+import { buildTriageDraft } from '../support/case-builders';
+import { buildCareLabel, buildContent, buildTriageAnswers } from '../support/content-builders';
 
-const COFFEE_ON_COTTON = { stainId: 'coffee', material: 'cotton' } as const;
-
-function resolveFields(fields: Partial<TriageDraft>) {
-  return resolveDraft(buildContent(), { ...EMPTY_DRAFT, ...fields });
+function findQuestion(fields: Partial<TriageDraft>) {
+  return findMissingQuestion(buildContent(), { ...EMPTY_DRAFT, ...fields });
 }
 
-describe('getHighestRiskCode', () => {
-  test.each<[TreatedCode[], TreatedCode | null]>([
-    [[], null],
-    [['soap', 'water'], 'soap'],
-    [['soap', 'commercial_remover'], 'commercial_remover'],
-    [['unknown', 'commercial_remover'], 'unknown'],
-    [['water', 'bleach', 'unknown'], 'bleach'],
-  ])('of %j is %s', (codes, expected) => {
-    expect(getHighestRiskCode(codes)).toBe(expected);
+describe('getDraftAnswers', () => {
+  test('evaluates a stain and a material as fresh, untreated clothes', () => {
+    expect(getDraftAnswers(buildTriageDraft())).toMatchObject(buildTriageAnswers());
   });
-});
 
-describe('resolveDraft', () => {
-  test('completes a draft with a stain and a material as fresh and untreated', () => {
-    expect(resolveFields(COFFEE_ON_COTTON)).toEqual({
-      status: 'complete',
-      answers: buildTriageAnswers({ fresh: true, treatedWith: null }),
+  test('evaluates missing answers as other and unknown', () => {
+    expect(getDraftAnswers({ ...EMPTY_DRAFT, treated: true })).toMatchObject({
+      stainId: 'general_other',
+      material: 'unknown',
+      treatedWith: 'unknown',
     });
   });
 
+  test.each<[TreatedProduct[], TreatedCode]>([
+    [['soap', 'water'], 'soap'],
+    [['soap', 'salt'], 'commercial_remover'],
+    [['vinegar'], 'commercial_remover'],
+    [['unknown', 'commercial_remover'], 'unknown'],
+    [['water', 'bleach', 'unknown'], 'bleach'],
+  ])('evaluates the chips %j as treatedWith=%s', (treatedProducts, expectedCode) => {
+    expect(getDraftAnswers(buildTriageDraft({ treated: true, treatedProducts })).treatedWith).toBe(
+      expectedCode
+    );
+  });
+
+  test('ignores the chips while the switch is off', () => {
+    expect(getDraftAnswers(buildTriageDraft({ treatedProducts: ['soap'] }))).toMatchObject({
+      treatedWith: null,
+      treatedProducts: [],
+    });
+  });
+});
+
+describe('getDraftFabric', () => {
+  test('gives polycotton the same answers from its tile and from its label', () => {
+    const careLabel = buildCareLabel({ fibres: ['cotton', 'polyester'] });
+
+    expect(getDraftFabric({ ...EMPTY_DRAFT, careLabel })).toEqual(
+      getDraftFabric({ ...EMPTY_DRAFT, material: 'polycotton' })
+    );
+  });
+
+  test.each<[string, Partial<TriageDraft>, Partial<CareLabel>, Partial<FabricAnswers>]>([
+    ['replaces a cotton tile', { material: 'cotton' }, { fibres: ['wool'] }, { material: 'wool' }],
+    ['keeps a silk tile', { material: 'silk' }, { fibres: ['polyester'] }, { material: 'silk' }],
+    ['keeps a denim tile', { material: 'denim' }, { fibres: ['cotton'] }, { material: 'denim' }],
+    [
+      'adds elastane to a tile',
+      { material: 'cotton' },
+      { fibres: ['elastane'] },
+      { material: 'cotton', fibres: ['elastane'] },
+    ],
+    [
+      'keeps the fibre of a wool cover',
+      { material: 'wool' },
+      { coverCode: 'W' },
+      { material: 'upholstery_removable_cover', fibres: ['wool'] },
+    ],
+    [
+      'keeps the delicate switch',
+      { delicate: true },
+      { washInstruction: 'machine_wash' },
+      { delicate: true },
+    ],
+    [
+      'makes hand-wash cotton delicate',
+      { material: 'cotton' },
+      { washInstruction: 'hand_wash' },
+      { delicate: true },
+    ],
+    [
+      'does not make hand-wash wool delicate',
+      { material: 'wool' },
+      { washInstruction: 'hand_wash' },
+      { delicate: false },
+    ],
+    [
+      'forbids water with code X',
+      { item: 'upholstery' },
+      { coverCode: 'X' },
+      { dryCleanOnly: true },
+    ],
+    [
+      'forbids water for clothes with "do not wash"',
+      {},
+      { washInstruction: 'do_not_wash' },
+      { dryCleanOnly: true },
+    ],
+    [
+      'allows sponging a mattress with "do not wash"',
+      { item: 'mattress' },
+      { washInstruction: 'do_not_wash' },
+      { dryCleanOnly: false },
+    ],
+  ])('a label %s', (_behavior, fields, label, expectedFabric) => {
+    expect(
+      getDraftFabric({ ...EMPTY_DRAFT, ...fields, careLabel: buildCareLabel(label) })
+    ).toMatchObject(expectedFabric);
+  });
+});
+
+describe('findMissingQuestion', () => {
   test.each<[TriageQuestion, Partial<TriageDraft>]>([
     ['cause', { treated: true }],
+    ['cause', { delicate: true }],
     ['material', { stainId: 'coffee', treated: true }],
-    ['treated', { ...COFFEE_ON_COTTON, treated: true }],
-  ])('reports %s as the first missing question of %j', (missingQuestion, fields) => {
-    expect(resolveFields(fields)).toEqual({ status: 'incomplete', missingQuestion });
+    ['treated', { stainId: 'coffee', material: 'cotton', treated: true }],
+  ])('returns %s for %j', (expectedQuestion, fields) => {
+    expect(findQuestion(fields)).toBe(expectedQuestion);
   });
 
-  test('stores the treated code with the highest risk', () => {
-    expect(
-      resolveFields({ ...COFFEE_ON_COTTON, treated: true, treatedCodes: ['bleach', 'soap'] })
-    ).toMatchObject({ answers: { treatedWith: 'bleach' } });
-  });
-
-  test('ignores treatedCodes while the switch is off', () => {
-    expect(
-      resolveFields({ ...COFFEE_ON_COTTON, treated: false, treatedCodes: ['soap'] })
-    ).toMatchObject({ answers: { treatedWith: null } });
+  test('needs no fabric for an item that is not laundered', () => {
+    expect(findQuestion({ stainId: 'coffee', item: 'carpet' })).toBeNull();
   });
 
   test.each<Partial<TriageDraft>>([
-    { humanExposure: true },
     { stainId: 'mildew' },
     { dryCleanOnly: true },
     { material: 'silk', delicate: true },
   ])('needs no further answer when %j makes a stop certain', fields => {
-    expect(resolveFields(fields).status).toBe('complete');
-  });
-
-  test('needs further answers when only delicate is set', () => {
-    expect(resolveFields({ delicate: true }).status).toBe('incomplete');
-  });
-
-  test('fills the missing answers of a certain stop with other and unknown', () => {
-    expect(resolveFields({ dryCleanOnly: true, treated: true })).toMatchObject({
-      answers: { stainId: 'general_other', material: 'unknown', treatedWith: 'unknown' },
-    });
-  });
-});
-
-describe('buildDraft', () => {
-  test.each([
-    buildTriageAnswers(),
-    buildTriageAnswers({ fresh: false, treatedWith: 'bleach', heatExposed: true }),
-    buildTriageAnswers({ material: 'silk', delicate: true, dryCleanOnly: true }),
-  ])('is the inverse of getDraftAnswers for %j', answers => {
-    expect(getDraftAnswers(buildDraft(answers))).toEqual(answers);
+    expect(findQuestion(fields)).toBeNull();
   });
 });

@@ -2,23 +2,31 @@ import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
 import type { StepKind } from '@/stains/interfaces/codes.interface';
 import type { Guide, Step } from '@/stains/interfaces/guide.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
-import { buildGuide } from '@/stains/rules/guide-builder.rule';
 import { applyGuideStart } from '@/stains/rules/guide-start.rule';
-import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
+import { buildNewCase, FIRST_ATTEMPT, type NewCaseInput } from '@/stains/rules/new-case.rule';
 import { applyStepEvent } from '@/stains/rules/step-progress.rule';
+import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildLocalText, buildStain, buildTriageAnswers, buildVariant } from './content-builders';
+import { buildLocalText } from './content-builders';
+import { evaluateGuide } from './guide-evaluation';
 
 export const CASE_ID = 'case-1';
+
+/** Coffee on cotton. */
+export function buildTriageDraft(overrides: Partial<TriageDraft> = {}): TriageDraft {
+  return { ...EMPTY_DRAFT, stainId: 'coffee', material: 'cotton', ...overrides };
+}
 
 export function buildNewCaseInput(overrides: Partial<NewCaseInput> = {}): NewCaseInput {
   return {
     id: CASE_ID,
-    answers: buildTriageAnswers(),
+    draft: buildTriageDraft(),
     humanExposure: false,
     previousCaseId: null,
+    history: FIRST_ATTEMPT,
     ...overrides,
   };
 }
@@ -31,22 +39,29 @@ export function buildCase(overrides: Partial<Case> = {}): Case {
 export function buildStep(kind: StepKind, overrides: Partial<Step> = {}): Step {
   return {
     id: kind,
+    section: 'stage',
+    stageId: 'stage_0',
+    isFollowUp: false,
     title: buildLocalText('Title'),
     text: buildLocalText('Text'),
+    amounts: [],
     kind,
+    technique: 'apply',
     cleaningAgent: null,
     usesHeat: false,
     warnings: [],
     stopConditions: [],
     timerSeconds: null,
+    maxTimerSeconds: null,
+    checkLabels: null,
     requiresSpotTest: kind === 'spot_test',
     ...overrides,
   };
 }
 
-/** A guide for coffee without conditions or an alternative. */
+/** The FAKE_CONTENT guide for fresh coffee on cotton. */
 export function buildStoredGuide(overrides: Partial<Guide> = {}): Guide {
-  return { ...buildGuide(FAKE_CONTENT, buildStain(), buildVariant()), ...overrides };
+  return { ...evaluateGuide(FAKE_CONTENT).guide, ...overrides };
 }
 
 /** Returns the answer that leads to the following step. */
@@ -54,18 +69,19 @@ export function getAdvancingAnswer(step: Step): StepAnswer {
   if (step.kind === 'spot_test') {
     return 'passed';
   }
-  return step.kind === 'check' ? 'stain_remains' : 'done';
+  return step.kind === 'check' ? 'no' : 'done';
 }
 
-function advanceToStep(stainCase: Case, stepId: string | null): Case {
+/** Completes each step before stepId, or all steps if stepId is null. */
+export function advanceToStep(stainCase: Case, stepId: string | null): Case {
   const step = findCurrentStep(stainCase);
   if ((step?.id ?? null) === stepId) {
     return stainCase;
   }
-  if (step === null || stainCase.guideId === null) {
+  if (step === null) {
     throw new Error(`Step not found: guideId=${stainCase.guideId}, stepId=${stepId}`);
   }
-  const event = { guideId: stainCase.guideId, stepId: step.id, answer: getAdvancingAnswer(step) };
+  const event = { stepId: step.id, answer: getAdvancingAnswer(step) };
   return advanceToStep(applyStepEvent(FAKE_CONTENT, stainCase, event, getTimeAfter(0)), stepId);
 }
 
@@ -75,7 +91,7 @@ function advanceToStep(stainCase: Case, stepId: string | null): Case {
  */
 export function buildCaseAtStep(stepId: string | null, overrides: Partial<Case> = {}): Case {
   return advanceToStep(
-    applyGuideStart(FAKE_CONTENT, buildCase(overrides), getTimeAfter(0)),
+    applyGuideStart(FAKE_CONTENT, buildCase(overrides), [], getTimeAfter(0)),
     stepId
   );
 }
@@ -87,6 +103,8 @@ export function buildTimer(overrides: Partial<Timer> = {}): Timer {
     stepId: 'dish_soap',
     endsAt: getTimeAfter(300).toISOString(),
     remainingSeconds: 300,
+    durationSeconds: 300,
+    maxDurationSeconds: null,
     running: true,
     reminderEnabled: false,
     reminderId: null,

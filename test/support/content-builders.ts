@@ -2,13 +2,14 @@ import type { LocalText } from '@/interfaces/locale.interface';
 import type { CareLabel } from '@/stains/interfaces/care-label.interface';
 import {
   CAUSE_CODES,
-  MATERIAL_CODES,
+  ITEM_CODES,
   type CleaningAgent,
   type StepKind,
 } from '@/stains/interfaces/codes.interface';
 import type {
   Content,
-  SharedVariants,
+  SharedSteps,
+  Stage,
   StepRecord,
   Treatment,
   Variant,
@@ -29,6 +30,7 @@ export function buildStepRecord(
     title: buildLocalText('Title'),
     text: buildLocalText('Text'),
     kind,
+    technique: kind === 'rinse' ? 'rinse' : 'apply',
     cleaningAgent,
     usesHeat: false,
     timerSeconds: null,
@@ -39,13 +41,18 @@ export function buildStepRecord(
   };
 }
 
+/** Returns one stage per list of alternatives, with the ids stage_0, stage_1 and so on. */
+export function buildStages(...stepIdLists: string[][]): Stage[] {
+  return stepIdLists.map((stepIds, index) => ({ id: `stage_${index}`, stepIds }));
+}
+
 export function buildVariant(overrides: Partial<Variant> = {}): Variant {
   return {
     id: 'standard',
-    materials: [...MATERIAL_CODES],
     conditions: {},
-    stepIds: ['dish_soap', 'rinse', 'dry'],
-    alternativeId: null,
+    opening: [],
+    stages: buildStages(['dish_soap']),
+    closingListIds: ['dry'],
     ...overrides,
   };
 }
@@ -54,38 +61,86 @@ export function buildTreatment(overrides: Partial<Treatment> = {}): Treatment {
   return {
     id: 'tannin',
     version: 1,
-    flammableResidue: false,
+    forbiddenAgents: [],
     avoidIds: [],
+    awayAdviceId: 'cold_water',
     expectedOutcome: buildLocalText('Usually comes out'),
+    noProductListId: 'no_product',
     variants: [buildVariant()],
     ...overrides,
   };
 }
 
-export function buildSharedVariants(overrides: Partial<SharedVariants> = {}): SharedVariants {
+export function buildSharedSteps(overrides: Partial<SharedSteps> = {}): SharedSteps {
   return {
     version: 1,
-    rinseOnly: [
-      buildVariant({
-        id: 'rinse_only',
-        conditions: { treated: ['bleach', 'unknown'] },
-        stepIds: ['rinse', 'dry'],
-      }),
-    ],
-    alternatives: [buildVariant({ id: 'water_only', stepIds: ['water_test', 'rinse', 'dry'] })],
-    removerRinseStepIds: {
-      cotton: 'remover_rinse',
-      linen: 'remover_rinse',
-      polyester: 'remover_rinse',
-      nylon: 'remover_rinse',
-      wool: 'remover_rinse',
-      silk: 'remover_rinse',
-      denim: 'remover_rinse',
-      blend: 'remover_rinse',
-      upholstery_removable_cover: 'cover_remover_rinse',
-      unknown: 'remover_rinse',
-    },
+    rinseOnly: buildVariant({
+      id: 'rinse_only',
+      conditions: { treated: ['bleach', 'unknown'] },
+      opening: [['remover_rinse', 'blot_rinse']],
+      stages: [],
+    }),
+    itemChecks: [['label_check']],
+    removerRinse: ['remover_rinse', 'blot_rinse'],
+    waterTest: ['water_test'],
+    testPatchRinse: ['patch_rinse'],
+    skippedProductRinse: ['skipped_rinse'],
     ...overrides,
+  };
+}
+
+const ANY_ITEM = { items: [...ITEM_CODES] };
+
+/** Returns the steps `<agent>` and `<agent>_test`. The first is followed by a rinse and a check. */
+function buildAgentSteps(
+  agent: CleaningAgent,
+  overrides: Partial<StepRecord> = {}
+): Content['steps'] {
+  const testId = `${agent}_test`;
+  return {
+    [testId]: buildStepRecord('spot_test', agent, ANY_ITEM),
+    [agent]: buildStepRecord('apply', agent, {
+      ...ANY_ITEM,
+      testIds: [testId],
+      followUpListIds: ['rinse', 'check'],
+      ...overrides,
+    }),
+  };
+}
+
+function buildStepRecords(): Content['steps'] {
+  return {
+    ...buildAgentSteps('dish_soap', { supplyIds: ['dish_soap', 'cloth'] }),
+    ...buildAgentSteps('vinegar', {
+      supplyIds: ['vinegar', 'cloth'],
+      warningIds: ['never_mix'],
+      stopConditionIds: ['dye_runs'],
+    }),
+    ...buildAgentSteps('laundry_detergent'),
+    ...buildAgentSteps('prewash_remover'),
+    ...buildAgentSteps('citric_acid'),
+    ...buildAgentSteps('oxygen_bleach'),
+    ...buildAgentSteps('peroxide'),
+    ...buildAgentSteps('alcohol'),
+    ...buildAgentSteps('acetone'),
+    blot: buildStepRecord('prepare', null, ANY_ITEM),
+    label_check: buildStepRecord('prepare', null, { materials: ['upholstery_removable_cover'] }),
+    water_test: buildStepRecord('spot_test', null, ANY_ITEM),
+    rinse: buildStepRecord('rinse'),
+    blot_rinse: buildStepRecord('rinse', null, { ...ANY_ITEM, technique: 'mist', urgent: true }),
+    remover_rinse: buildStepRecord('rinse', null, { urgent: true }),
+    patch_rinse: buildStepRecord('rinse', null, { urgent: true }),
+    skipped_rinse: buildStepRecord('rinse', null, { urgent: true }),
+    water_soak: buildStepRecord('rinse', null, { technique: 'soak' }),
+    check: buildStepRecord('check', null, ANY_ITEM),
+    wash: buildStepRecord('wash', 'laundry_detergent', { technique: 'machine_wash' }),
+    warm_wash: buildStepRecord('wash', 'wool_wash', {
+      usesHeat: true,
+      requiresStainGone: true,
+      supplyIds: ['wool_wash'],
+    }),
+    tumble_dry: buildStepRecord('dry', null, { usesHeat: true, items: ['down'] }),
+    dry: buildStepRecord('dry', null, ANY_ITEM),
   };
 }
 
@@ -132,35 +187,27 @@ export function buildContent(overrides: Partial<Content> = {}): Content {
       buildStopStain(),
     ],
     treatments: { tannin: buildTreatment() },
-    sharedVariants: buildSharedVariants(),
-    steps: {
-      label_check: buildStepRecord('prepare'),
-      water_test: buildStepRecord('spot_test'),
-      dish_soap: buildStepRecord('apply', 'dish_soap', { supplyIds: ['dish_soap', 'cloth'] }),
-      vinegar: buildStepRecord('apply', 'vinegar', {
-        supplyIds: ['vinegar', 'cloth'],
-        warningIds: ['never_mix'],
-        stopConditionIds: ['dye_runs'],
-      }),
-      alcohol: buildStepRecord('apply', 'alcohol'),
-      acetone: buildStepRecord('apply', 'acetone'),
-      rinse: buildStepRecord('rinse'),
-      remover_rinse: buildStepRecord('rinse'),
-      cover_remover_rinse: buildStepRecord('rinse'),
-      check: buildStepRecord('check'),
-      warm_wash: buildStepRecord('wash', 'wool_wash', { usesHeat: true, supplyIds: ['wool_wash'] }),
-      dry: buildStepRecord('dry'),
+    sharedSteps: buildSharedSteps(),
+    steps: buildStepRecords(),
+    stepLists: {
+      rinse: ['rinse', 'blot_rinse'],
+      check: ['check'],
+      no_product: ['water_soak'],
+      wash: ['wash'],
+      warm_wash: ['warm_wash', 'wash'],
+      dry: ['tumble_dry', 'dry'],
     },
     immediateActions: {
-      blot: buildLocalText('Blot'),
-      apply_nothing: buildLocalText('Apply nothing'),
+      blot: { ...buildLocalText('Blot'), technique: 'blot' },
+      apply_nothing: { ...buildLocalText('Apply nothing'), technique: 'leave' },
     },
+    awayAdvice: { cold_water: { text: buildLocalText('Dab with water'), technique: 'sponge' } },
     avoidances: { salt: buildLocalText('Salt'), rubbing: buildLocalText('Rubbing') },
     supplies: {
       cloth: buildLocalText('Cloth'),
-      dish_soap: buildLocalText('Dish soap'),
-      vinegar: buildLocalText('Vinegar'),
-      wool_wash: buildLocalText('Wool wash'),
+      dish_soap: { ...buildLocalText('Dish soap'), agent: 'dish_soap' },
+      vinegar: { ...buildLocalText('Vinegar'), agent: 'vinegar' },
+      wool_wash: { ...buildLocalText('Wool wash'), agent: 'wool_wash' },
     },
     warnings: { never_mix: buildLocalText('Never mix') },
     stopConditions: { dye_runs: { text: buildLocalText('Stop if dye runs'), reason: 'user_stop' } },
@@ -176,12 +223,16 @@ export function buildContentWithTreatment(overrides: Partial<Treatment>): Conten
 export function buildTriageAnswers(overrides: Partial<TriageAnswers> = {}): TriageAnswers {
   return {
     stainId: 'coffee',
+    item: 'washable',
     material: 'cotton',
+    fibres: [],
+    color: null,
     dryCleanOnly: false,
     delicate: false,
     fresh: true,
     treatedWith: null,
     heatExposed: false,
+    excludedAgents: [],
     ...overrides,
   };
 }

@@ -1,8 +1,15 @@
 import type { LocalText } from '@/interfaces/locale.interface';
-import type { CauseCode, CleaningAgent, StopReason, WarningCode } from './codes.interface';
+import type {
+  CauseCode,
+  CleaningAgent,
+  StepKind,
+  StopReason,
+  TreatedProduct,
+  WarningCode,
+} from './codes.interface';
 import type { Guide } from './guide.interface';
 import type { Timer } from './timer.interface';
-import type { TriageAnswers } from './triage.interface';
+import type { TriageAnswers, TriageDraft } from './triage.interface';
 
 export const CASE_STATES = ['triage', 'paused', 'in_progress', 'completed', 'stopped'] as const;
 export type CaseState = (typeof CASE_STATES)[number];
@@ -15,11 +22,53 @@ type SpotTestResult = (typeof SPOT_TEST_RESULTS)[number];
 
 /**
  * How the user leaves a step. A spot_test step accepts 'passed' and 'failed', a check step
- * accepts 'stain_gone' and 'stain_remains', and every other kind accepts 'done'.
+ * accepts 'yes' and 'no', and every other kind accepts 'done'.
  */
-export type StepAnswer = 'done' | 'passed' | 'failed' | 'stain_gone' | 'stain_remains';
+export type StepAnswer = 'done' | 'passed' | 'failed' | 'yes' | 'no';
 
-export interface Case extends TriageAnswers {
+/**
+ * step_started: its timer was started. check_confirmed: a check was answered 'yes'.
+ * harm_reported: a stop condition of the step was pressed.
+ */
+export const CASE_LOG_TYPES = [
+  'step_started',
+  'step_completed',
+  'step_reopened',
+  'check_confirmed',
+  'test_passed',
+  'test_failed',
+  'product_skipped',
+  'skip_undone',
+  'harm_reported',
+  'guide_restarted',
+] as const;
+export type CaseLogType = (typeof CASE_LOG_TYPES)[number];
+
+export interface CaseLogEntry {
+  type: CaseLogType;
+  at: string;
+  /** stepId and stepKind are null for an entry that concerns no single step. */
+  stepId: string | null;
+  stepKind: StepKind | null;
+  agent: CleaningAgent | null;
+}
+
+/** What a case copies from the earlier attempts, so that deleting them changes no advice. */
+export interface AttemptHistory {
+  /** 1 for the first attempt. */
+  attemptNumber: number;
+  /** Agents that earlier attempts put on the stain. */
+  previousAgents: CleaningAgent[];
+  previousFailedAgents: CleaningAgent[];
+  previousSkippedAgents: CleaningAgent[];
+  /** The "Already treated" chips of earlier attempts. */
+  previousProducts: TreatedProduct[];
+  /** Number of consecutive attempts before this one whose outcome was 'unchanged'. */
+  unchangedCount: number;
+}
+
+/** The fields of TriageAnswers hold the evaluated values, with defaults for missing answers. */
+export interface Case extends Required<Omit<TriageAnswers, 'excludedAgents'>>, AttemptHistory {
   id: string;
   createdAt: string;
   updatedAt: string;
@@ -30,18 +79,26 @@ export interface Case extends TriageAnswers {
   stainTitles: LocalText;
   /** The previous attempt on the same stain. That case may have been deleted. */
   previousCaseId: string | null;
+  /** What the user said. Screens report this, never the evaluated values. */
+  givenAnswers: TriageDraft;
+  /** Agents that the user does not have. */
+  missingAgents: CleaningAgent[];
+  /** True once the user has confirmed an exposure, also after the case became final. */
+  humanExposure: boolean;
   state: CaseState;
   guideId: string | null;
-  /** The guide as it was shown, stored on Start. */
+  /** Stored on Start. The steps from currentStepIndex onwards change when it is refitted. */
   guide: Guide | null;
-  /** True after a failed spot test replaced guide with its safe alternative. */
-  usesAlternative: boolean;
+  /** Those of evaluateTriage. Screens show listCaseWarnings. */
   warnings: WarningCode[];
   /** Equals guide.steps.length when all steps are done and the outcome is pending. */
   currentStepIndex: number;
-  completedStepIds: string[];
-  /** Agents that were put on the stain, including those of a replaced guide. */
-  usedAgents: CleaningAgent[];
+  /** Append-only, oldest first. */
+  log: CaseLogEntry[];
+  /** The ticked rows of the supplies checklist. */
+  checkedSupplyIds: string[];
+  /** Time of the reminder that was set with "Not at home?". */
+  awayReminderAt: string | null;
   spotTest: SpotTestResult;
   stopReason: StopReason | null;
   outcome: Outcome | null;

@@ -1,7 +1,7 @@
-import type { Case, CaseState, Outcome } from '@/stains/interfaces/case.interface';
+import type { Case, CaseLogEntry, CaseState, Outcome } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
-import type { Guide } from '@/stains/interfaces/guide.interface';
-import { collectUsedAgents, isOutcomePending } from './current-step.rule';
+import { buildLogEntry } from './case-log.rule';
+import { findCurrentStep, isOutcomePending } from './current-step.rule';
 
 // Each apply function returns the same object when its event does not apply to the case.
 
@@ -14,17 +14,8 @@ export function markActive(stainCase: Case, now: Date): Case {
   return { ...stainCase, updatedAt: timestamp, lastActiveAt: timestamp };
 }
 
-/** Puts the case on the first step of guide. Agents of a replaced guide stay recorded. */
-export function assignGuide(stainCase: Case, guide: Guide, now: Date): Case {
-  return {
-    ...markActive(stainCase, now),
-    state: 'in_progress',
-    guideId: guide.id,
-    guide,
-    currentStepIndex: 0,
-    completedStepIds: [],
-    usedAgents: collectUsedAgents(stainCase),
-  };
+export function appendLogEntry(stainCase: Case, entry: CaseLogEntry): Case {
+  return { ...markActive(stainCase, new Date(entry.at)), log: [...stainCase.log, entry] };
 }
 
 export function applyPause(stainCase: Case, now: Date): Case {
@@ -34,16 +25,32 @@ export function applyPause(stainCase: Case, now: Date): Case {
   return { ...markActive(stainCase, now), state: 'paused' };
 }
 
+/** A final case keeps its state and reason, but remembers an exposure. */
 export function applyStop(stainCase: Case, stopReason: StopReason, now: Date): Case {
-  if (isFinalState(stainCase.state)) {
+  const humanExposure = stainCase.humanExposure || stopReason === 'human_exposure';
+  if (!isFinalState(stainCase.state)) {
+    return { ...markActive(stainCase, now), state: 'stopped', stopReason, humanExposure };
+  }
+  if (humanExposure === stainCase.humanExposure) {
     return stainCase;
   }
-  return {
-    ...markActive(stainCase, now),
-    state: 'stopped',
-    stopReason,
-    usedAgents: collectUsedAgents(stainCase),
-  };
+  return { ...stainCase, updatedAt: now.toISOString(), humanExposure };
+}
+
+/** Stops the case for a stop condition of its current step. */
+export function applyStopCondition(stainCase: Case, conditionId: string, now: Date): Case {
+  const step = findCurrentStep(stainCase);
+  const condition = step?.stopConditions.find(({ id }) => id === conditionId);
+  if (condition === undefined) {
+    return stainCase;
+  }
+  // Reopening a step declares that it was not done, so its agent is not recorded as used.
+  const isJustReopened = stainCase.log.at(-1)?.type === 'step_reopened';
+  const loggedCase = appendLogEntry(
+    stainCase,
+    buildLogEntry('harm_reported', isJustReopened ? null : step, now)
+  );
+  return applyStop(loggedCase, condition.reason, now);
 }
 
 export function applyOutcome(stainCase: Case, outcome: Outcome, now: Date): Case {

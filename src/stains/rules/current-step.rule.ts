@@ -1,5 +1,4 @@
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 
 /** Returns null unless the case is in progress and a step remains. */
@@ -18,17 +17,4 @@ export function isOutcomePending(stainCase: Case): boolean {
 export function findTimerSeconds(stainCase: Case, stepId: string): number | null {
   const step = findCurrentStep(stainCase);
   return step?.id === stepId ? step.timerSeconds : null;
-}
-
-/**
- * Returns usedAgents plus the agent that the current step puts on the stain. A spot test adds
- * none, because it is done on a hidden area.
- */
-export function collectUsedAgents(stainCase: Case): CleaningAgent[] {
-  const step = findCurrentStep(stainCase);
-  const treatsStain = step?.kind === 'apply' || step?.kind === 'wash';
-  if (!treatsStain || step.cleaningAgent === null) {
-    return stainCase.usedAgents;
-  }
-  return [...new Set([...stainCase.usedAgents, step.cleaningAgent])];
 }

@@ -2,7 +2,7 @@ import type { FibreCode } from '@/stains/interfaces/care-label.interface';
 import type { ItemCode, MaterialCode, StopReason } from '@/stains/interfaces/codes.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 
-type Composition = Pick<FabricAnswers, 'material' | 'fibres'>;
+export type Composition = Pick<FabricAnswers, 'material' | 'fibres'>;
 
 export const SPECIALIST_FIBRES: FibreCode[] = ['leather', 'suede', 'fur'];
 
@@ -62,6 +62,12 @@ export function listLimitingMaterials({ material, fibres }: Composition): Materi
   return isReplaced ? fibreMaterials : [material, ...fibreMaterials];
 }
 
+export function hasProteinFibre(composition: Composition): boolean {
+  return listLimitingMaterials(composition).some(
+    material => material === 'wool' || material === 'silk'
+  );
+}
+
 /** Returns the material whose steps suit the fabric. A delicate one gets at most those of 'unknown'. */
 export function getHandlingMaterial(fabric: FabricAnswers): MaterialCode {
   const materials = listLimitingMaterials(fabric);
@@ -77,8 +83,7 @@ export function findFabricStopReason(fabric: FabricAnswers): StopReason | null {
   if (fabric.dryCleanOnly || fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
     return 'dry_clean_only';
   }
-  const materials = listLimitingMaterials(fabric);
-  if (fabric.delicate && (materials.includes('silk') || materials.includes('wool'))) {
+  if (fabric.delicate && hasProteinFibre(fabric)) {
     return 'delicate';
   }
   const isWaterSensitive =

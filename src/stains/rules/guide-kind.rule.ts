@@ -1,5 +1,5 @@
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { Composition } from './fabric.rule';
 
 /** True for the guide that is selected after bleach or an unknown product. */
 export function isRinseOnlyGuide(guide: Guide): boolean {
@@ -7,6 +7,10 @@ export function isRinseOnlyGuide(guide: Guide): boolean {
 }
 
 /** True when knowing the fibres could select a stronger guide. */
-export function isLimitedByUnknownFibres(guide: Guide, material: MaterialCode): boolean {
-  return (material === 'blend' || material === 'unknown') && !isRinseOnlyGuide(guide);
+export function isLimitedByUnknownFibres(guide: Guide, { material, fibres }: Composition): boolean {
+  return (
+    (material === 'blend' || material === 'unknown') &&
+    fibres.length === 0 &&
+    !isRinseOnlyGuide(guide)
+  );
 }

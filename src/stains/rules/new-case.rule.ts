@@ -1,35 +1,40 @@
-import type { Case } from '@/stains/interfaces/case.interface';
-import type { StopReason } from '@/stains/interfaces/codes.interface';
+import type { AttemptHistory, Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { applyStop } from './case-transition.rule';
+import { getCaseAnswers } from './guide-refit.rule';
 import { getStain } from './stain.rule';
+import { getDraftAnswers } from './triage-draft.rule';
 import { evaluateTriage } from './triage.rule';
+
+export const FIRST_ATTEMPT: AttemptHistory = {
+  attemptNumber: 1,
+  previousAgents: [],
+  previousFailedAgents: [],
+  previousSkippedAgents: [],
+  previousProducts: [],
+  unchangedCount: 0,
+};
 
 export interface NewCaseInput {
   id: string;
-  answers: TriageAnswers;
+  draft: TriageDraft;
   humanExposure: boolean;
   previousCaseId: string | null;
+  history: AttemptHistory;
 }
 
-/** Human exposure takes precedence over every other stop reason. */
-export function findInitialStopReason(
-  result: TriageResult,
-  humanExposure: boolean
-): StopReason | null {
-  if (humanExposure) {
-    return 'human_exposure';
-  }
-  return result.kind === 'stop' ? result.reason : null;
-}
-
-/** Returns a case in state 'triage', or in state 'stopped' when a stop rule matches. */
+/**
+ * Returns a case in state 'triage', or in state 'stopped' when a stop rule matches. Human exposure
+ * takes precedence over every other stop reason.
+ */
 export function buildNewCase(content: Content, input: NewCaseInput, now: Date): Case {
-  const stain = getStain(content, input.answers.stainId);
+  const { excludedAgents: missingAgents, ...answers } = getDraftAnswers(input.draft);
+  const stain = getStain(content, answers.stainId);
   const timestamp = now.toISOString();
   const stainCase: Case = {
-    ...input.answers,
+    ...answers,
+    ...input.history,
     id: input.id,
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -37,24 +42,28 @@ export function buildNewCase(content: Content, input: NewCaseInput, now: Date): 
     cause: stain.cause,
     stainTitles: stain.titles,
     previousCaseId: input.previousCaseId,
+    givenAnswers: input.draft,
+    missingAgents,
+    humanExposure: false,
     state: 'triage',
     guideId: null,
     guide: null,
-    usesAlternative: false,
     warnings: [],
     currentStepIndex: 0,
-    completedStepIds: [],
-    usedAgents: [],
+    log: [],
+    checkedSupplyIds: [],
+    awayReminderAt: null,
     spotTest: 'none',
     stopReason: null,
     outcome: null,
     note: '',
     photoUri: null,
   };
-  const result = evaluateTriage(content, input.answers);
-  const stopReason = findInitialStopReason(result, input.humanExposure);
-  if (stopReason !== null) {
-    return applyStop(stainCase, stopReason, now);
+  if (input.humanExposure) {
+    return applyStop(stainCase, 'human_exposure', now);
   }
-  return { ...stainCase, warnings: result.kind === 'guide' ? result.warnings : [] };
+  const result = evaluateTriage(content, getCaseAnswers(stainCase));
+  return result.kind === 'stop'
+    ? applyStop(stainCase, result.reason, now)
+    : { ...stainCase, warnings: result.warnings };
 }

@@ -3,8 +3,8 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isFinalState } from './case-transition.rule';
 import { findCurrentStep } from './current-step.rule';
-import { findGuide } from './guide-builder.rule';
-import { getClosingStepIndex } from './guide-steps.rule';
+import { getGuideVersion } from './guide-builder.rule';
+import { findStain } from './stain.rule';
 
 /** A stain counts as fresh for one hour. */
 const STALE_AFTER_MS = 60 * 60 * 1000;
@@ -17,17 +17,22 @@ export function needsGuideRestart(content: Content, stainCase: Case): boolean {
   if (guide === null || findCurrentStep(stainCase) === null) {
     return false;
   }
-  return findGuide(content, guide.id)?.version !== guide.version;
+  const stain = findStain(content, guide.stainId);
+  return stain === null || stain.stopCause || getGuideVersion(content, stain) !== guide.version;
+}
+
+/** The closing wash and drying take hours, and they do not depend on the age of the stain. */
+function hasProductToApply({ guide, currentStepIndex }: Case): boolean {
+  return (
+    guide === null ||
+    guide.steps
+      .slice(currentStepIndex)
+      .some(step => step.section === 'stage' && step.cleaningAgent !== null)
+  );
 }
 
 function hasStaleAnswers(stainCase: Case, timer: Timer | null, now: Date): boolean {
-  const { guide } = stainCase;
-  // A safe alternative uses only water, and new answers would lead back to the agent that failed.
-  if (!stainCase.fresh || stainCase.usesAlternative || isFinalState(stainCase.state)) {
-    return false;
-  }
-  // Washing and drying take hours, and no later step depends on the answers.
-  if (guide !== null && stainCase.currentStepIndex >= getClosingStepIndex(guide.steps)) {
+  if (isFinalState(stainCase.state) || !hasProductToApply(stainCase)) {
     return false;
   }
   const idleSinceMs = Math.max(

@@ -1,15 +1,18 @@
-import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
+import type { Case, CaseLogType, StepAnswer } from '@/stains/interfaces/case.interface';
 import type { StepKind } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { Guide } from '@/stains/interfaces/guide.interface';
-import { applyStop, assignGuide, markActive } from './case-transition.rule';
-import { collectUsedAgents, findCurrentStep } from './current-step.rule';
-import { getClosingStepIndex } from './guide-steps.rule';
-import { selectAlternativeGuide } from './triage.rule';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import {
+  buildLogEntry,
+  findFailedTest,
+  listCompletedSteps,
+  listGuideEntries,
+} from './case-log.rule';
+import { appendLogEntry, applyStop } from './case-transition.rule';
+import { findCurrentStep } from './current-step.rule';
+import { refitGuide } from './guide-refit.rule';
 
 export interface StepEvent {
-  /** Distinguishes a step from the step with the same id in the safe alternative. */
-  guideId: string;
   stepId: string;
   answer: StepAnswer;
 }
@@ -19,74 +22,74 @@ const ACCEPTED_ANSWERS: Record<StepKind, StepAnswer[]> = {
   spot_test: ['passed', 'failed'],
   apply: ['done'],
   rinse: ['done'],
-  check: ['stain_gone', 'stain_remains'],
+  check: ['yes', 'no'],
   wash: ['done'],
   dry: ['done'],
 };
 
-function failSpotTest(content: Content, stainCase: Case, guide: Guide, now: Date): Case {
-  const failedCase: Case = { ...stainCase, spotTest: 'failed' };
-  const alternative = stainCase.usesAlternative
-    ? null
-    : selectAlternativeGuide(content, stainCase, guide);
-  if (alternative === null) {
-    return applyStop(failedCase, 'spot_test_failed', now);
-  }
-  return { ...assignGuide(failedCase, alternative, now), usesAlternative: true };
-}
+const LOG_TYPE_BY_ANSWER: Record<StepAnswer, CaseLogType> = {
+  done: 'step_completed',
+  no: 'step_completed',
+  yes: 'check_confirmed',
+  passed: 'test_passed',
+  failed: 'test_failed',
+};
 
-function completeStep(stainCase: Case, guide: Guide, event: StepEvent, now: Date): Case {
-  return {
-    ...markActive(stainCase, now),
-    currentStepIndex:
-      event.answer === 'stain_gone'
-        ? getClosingStepIndex(guide.steps)
-        : stainCase.currentStepIndex + 1,
-    completedStepIds: [...stainCase.completedStepIds, event.stepId],
-    usedAgents: collectUsedAgents(stainCase),
-    spotTest: event.answer === 'passed' ? 'passed' : stainCase.spotTest,
-  };
+/** Plain water has no alternative, and an alternative has none of its own. */
+function hasSafeAlternative(stainCase: Case, failedTest: Step): boolean {
+  return failedTest.cleaningAgent !== null && findFailedTest(stainCase) === null;
 }
 
 /** Returns the same object unless event names the current step and its kind accepts the answer. */
 export function applyStepEvent(
   content: Content,
   stainCase: Case,
-  event: StepEvent,
+  { stepId, answer }: StepEvent,
   now: Date
 ): Case {
-  const { guide } = stainCase;
   const step = findCurrentStep(stainCase);
-  if (
-    guide?.id !== event.guideId ||
-    step?.id !== event.stepId ||
-    !ACCEPTED_ANSWERS[step.kind].includes(event.answer)
-  ) {
+  if (step?.id !== stepId || !ACCEPTED_ANSWERS[step.kind].includes(answer)) {
     return stainCase;
   }
-  return event.answer === 'failed'
-    ? failSpotTest(content, stainCase, guide, now)
-    : completeStep(stainCase, guide, event, now);
+  const loggedCase: Case = {
+    ...appendLogEntry(stainCase, buildLogEntry(LOG_TYPE_BY_ANSWER[answer], step, now)),
+    spotTest: answer === 'passed' || answer === 'failed' ? answer : stainCase.spotTest,
+  };
+  if (answer === 'failed' && !hasSafeAlternative(stainCase, step)) {
+    return applyStop(loggedCase, 'spot_test_failed', now);
+  }
+  const advancedCase = { ...loggedCase, currentStepIndex: stainCase.currentStepIndex + 1 };
+  return answer === 'failed' || answer === 'yes' ? refitGuide(content, advancedCase) : advancedCase;
 }
 
-/**
- * Reopens the last completed step, which after 'stain_gone' is not the preceding one. Returns the
- * same object unless the case is in progress at fromStepIndex and has a completed step.
- */
-export function applyStepBack(stainCase: Case, fromStepIndex: number, now: Date): Case {
-  const { guide, completedStepIds } = stainCase;
-  if (
-    stainCase.state !== 'in_progress' ||
-    stainCase.currentStepIndex !== fromStepIndex ||
-    guide === null ||
-    completedStepIds.length === 0
-  ) {
+/** Records that the timer of the current step was started. Returns the same object if it is on record. */
+export function applyStepStart(stainCase: Case, now: Date): Case {
+  const step = findCurrentStep(stainCase);
+  const isLogged = listGuideEntries(stainCase.log).some(
+    entry => entry.type === 'step_started' && entry.stepId === step?.id
+  );
+  return step === null || isLogged
+    ? stainCase
+    : appendLogEntry(stainCase, buildLogEntry('step_started', step, now));
+}
+
+/** Returns the step before the current one, unless it is a failed spot test: nothing clears a failure. */
+export function findReopenableStep(stainCase: Case): Step | null {
+  const lastStep = listCompletedSteps(stainCase).at(-1);
+  const isAdjacent = lastStep === stainCase.guide?.steps[stainCase.currentStepIndex - 1];
+  return stainCase.state === 'in_progress' && isAdjacent ? lastStep ?? null : null;
+}
+
+/** Returns the same object unless findReopenableStep returns the step with stepId. */
+export function applyStepBack(content: Content, stainCase: Case, stepId: string, now: Date): Case {
+  const step = findReopenableStep(stainCase);
+  if (step?.id !== stepId) {
     return stainCase;
   }
-  const lastStepId = completedStepIds[completedStepIds.length - 1];
-  return {
-    ...markActive(stainCase, now),
-    currentStepIndex: guide.steps.findIndex(step => step.id === lastStepId),
-    completedStepIds: completedStepIds.slice(0, -1),
+  const reopenedCase = {
+    ...appendLogEntry(stainCase, buildLogEntry('step_reopened', step, now)),
+    currentStepIndex: stainCase.currentStepIndex - 1,
   };
+  // The answer 'yes' removed the later stages.
+  return step.kind === 'check' ? refitGuide(content, reopenedCase) : reopenedCase;
 }

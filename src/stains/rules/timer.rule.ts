@@ -10,12 +10,19 @@ function stopCountdown(timer: Timer, remainingSeconds: number): Timer {
   return { ...timer, running: false, endsAt: null, remainingSeconds, reminderId: null };
 }
 
-export function buildIdleTimer(caseId: string, stepId: string, durationSeconds: number): Timer {
+export function buildIdleTimer(
+  caseId: string,
+  stepId: string,
+  durationSeconds: number,
+  maxDurationSeconds: number | null
+): Timer {
   return {
     caseId,
     stepId,
     endsAt: null,
     remainingSeconds: durationSeconds,
+    durationSeconds,
+    maxDurationSeconds,
     running: false,
     reminderEnabled: false,
     reminderId: null,

@@ -1,0 +1,67 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import { isDetergent } from './agent.rule';
+import { buildLogEntry, listSkippedAgents, wasStepStarted } from './case-log.rule';
+import { appendLogEntry, isFinalState } from './case-transition.rule';
+import { findCurrentStep } from './current-step.rule';
+import { refitGuide } from './guide-refit.rule';
+import { isMainStep } from './guide-steps.rule';
+
+// Each apply function returns the same object when its event does not apply to the case.
+
+/**
+ * Returns the agent that "Skip this product" would exclude at the current step. Returns null for a
+ * started spot test, which must be answered, and for a wash with a detergent or its test.
+ */
+export function findSkippableAgent(stainCase: Case): CleaningAgent | null {
+  const step = findCurrentStep(stainCase);
+  if (step === null || step.cleaningAgent === null) {
+    return null;
+  }
+  const application = stainCase.guide?.steps.slice(stainCase.currentStepIndex).find(isMainStep);
+  const isOrdinaryWash = application?.kind === 'wash' && isDetergent(step.cleaningAgent);
+  const isStartedTest = step.requiresSpotTest && wasStepStarted(stainCase, step.id);
+  return isOrdinaryWash || isStartedTest ? null : step.cleaningAgent;
+}
+
+export function applyProductSkip(
+  content: Content,
+  stainCase: Case,
+  agent: CleaningAgent,
+  now: Date
+): Case {
+  if (findSkippableAgent(stainCase) !== agent) {
+    return stainCase;
+  }
+  const entry = buildLogEntry('product_skipped', findCurrentStep(stainCase), now);
+  return refitGuide(content, appendLogEntry(stainCase, entry));
+}
+
+export function applySkipUndo(
+  content: Content,
+  stainCase: Case,
+  agent: CleaningAgent,
+  now: Date
+): Case {
+  if (isFinalState(stainCase.state) || !listSkippedAgents(stainCase).includes(agent)) {
+    return stainCase;
+  }
+  const entry = { ...buildLogEntry('skip_undone', null, now), agent };
+  return refitGuide(content, appendLogEntry(stainCase, entry));
+}
+
+/** Replaces the agents that the user does not have. It does not count as activity on the case. */
+export function applyMissingAgents(
+  content: Content,
+  stainCase: Case,
+  missingAgents: CleaningAgent[]
+): Case {
+  const isUnchanged =
+    missingAgents.length === stainCase.missingAgents.length &&
+    missingAgents.every(agent => stainCase.missingAgents.includes(agent));
+  if (isUnchanged || isFinalState(stainCase.state)) {
+    return stainCase;
+  }
+  return refitGuide(content, { ...stainCase, missingAgents });
+}
