@@ -35,7 +35,7 @@ export interface StepRecord {
   stopConditionIds: string[];
   /** Limits the step to these results of getHandlingMaterial. Default: all. */
   materials?: MaterialCode[];
-  /** Default: every item that is laundered. */
+  /** Default: 'washable' and 'flame_resistant'. */
   items?: ItemCode[];
   /** Default: all. */
   colors?: ColorCode[];

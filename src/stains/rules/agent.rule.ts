@@ -10,6 +10,7 @@ import {
   MATERIAL_CODES,
   type CleaningAgent,
 } from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 import {
   AGENT_PROFILES,
@@ -31,6 +32,13 @@ export function isFlammableSolvent(agent: CleaningAgent | null): boolean {
 
 export function isDetergent(agent: CleaningAgent): boolean {
   return AGENT_PROFILES[agent].family === 'detergent';
+}
+
+export function usesAnyAgent(
+  { cleaningAgent }: Pick<Step, 'cleaningAgent'>,
+  agents: CleaningAgent[]
+): boolean {
+  return cleaningAgent !== null && agents.includes(cleaningAgent);
 }
 
 /** True for an agent so mild that a fabric that fails its test gets only water. */

@@ -1,10 +1,10 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import { isDetergent } from './agent.rule';
 import { buildLogEntry, listSkippedAgents, wasStepStarted } from './case-log.rule';
 import { appendLogEntry, isFinalState } from './case-transition.rule';
 import { findCurrentStep } from './current-step.rule';
+import { isDetergentWash } from './guide/step-exclusion';
 import { refitGuide } from './guide-refit.rule';
 import { isMainStep } from './guide-steps.rule';
 
@@ -20,9 +20,9 @@ export function findSkippableAgent(stainCase: Case): CleaningAgent | null {
     return null;
   }
   const application = stainCase.guide?.steps.slice(stainCase.currentStepIndex).find(isMainStep);
-  const isOrdinaryWash = application?.kind === 'wash' && isDetergent(step.cleaningAgent);
+  const isWash = application !== undefined && isDetergentWash(application);
   const isStartedTest = step.requiresSpotTest && wasStepStarted(stainCase, step.id);
-  return isOrdinaryWash || isStartedTest ? null : step.cleaningAgent;
+  return isWash || isStartedTest ? null : step.cleaningAgent;
 }
 
 export function applyProductSkip(

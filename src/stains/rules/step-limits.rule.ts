@@ -1,9 +1,12 @@
-import type { Technique } from '@/stains/interfaces/codes.interface';
+import type { ItemCode, Technique } from '@/stains/interfaces/codes.interface';
 import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { getAgentRating } from './agent.rule';
+import { getAgentRating, usesAnyAgent } from './agent.rule';
 import { getHandlingMaterial, isLaundered } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
+
+/** The items that are handled like ordinary clothes. Every other item has steps of its own. */
+const DEFAULT_ITEMS: ItemCode[] = ['washable', 'flame_resistant'];
 
 const SATURATING_TECHNIQUES: Technique[] = ['rinse', 'soak', 'hand_wash', 'machine_wash'];
 
@@ -15,11 +18,11 @@ export function isWetTechnique(technique: Technique): boolean {
 }
 
 function matchesStepLimits(
-  { items, materials, colors }: StepRecord,
+  { items = DEFAULT_ITEMS, materials, colors }: StepRecord,
   answers: TriageAnswers
 ): boolean {
   return (
-    (items === undefined ? isLaundered(answers.item) : items.includes(answers.item)) &&
+    items.includes(answers.item) &&
     (materials === undefined || materials.includes(getHandlingMaterial(answers))) &&
     (colors === undefined || colors.includes(answers.color ?? 'colored'))
   );
@@ -40,19 +43,23 @@ function isAgentAllowed({ cleaningAgent }: StepRecord, answers: TriageAnswers): 
   return (
     cleaningAgent === null ||
     (!isReactiveResidue(answers.treatedWith) &&
-      !answers.excludedAgents.includes(cleaningAgent) &&
       getAgentRating(cleaningAgent, answers) !== 'forbidden')
   );
 }
 
-/** Applies the step's own limits, the heat and bleach rules, excludedAgents and the agent table. */
-export function isStepAllowed(step: StepRecord, answers: TriageAnswers): boolean {
+/** Applies the step's own limits, the heat and bleach rules and the agent table. */
+export function isStepSuitable(step: StepRecord, answers: TriageAnswers): boolean {
   return (
     matchesStepLimits(step, answers) &&
     isTechniqueAllowed(step, answers) &&
     isHeatAllowed(step, answers) &&
     isAgentAllowed(step, answers)
   );
+}
+
+/** True when step is suitable and its agent is not in answers.excludedAgents. */
+export function isStepAllowed(step: StepRecord, answers: TriageAnswers): boolean {
+  return isStepSuitable(step, answers) && !usesAnyAgent(step, answers.excludedAgents);
 }
 
 /** Returns the first of stepIds that isStepAllowed accepts, or null. */

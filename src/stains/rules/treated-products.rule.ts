@@ -42,10 +42,14 @@ export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
   return treatedWith === 'bleach' || treatedWith === 'unknown';
 }
 
+export function listProductAgents(products: TreatedProduct[]): CleaningAgent[] {
+  return products.map(product => AGENT_BY_PRODUCT[product]).filter(agent => agent !== null);
+}
+
 /** Returns the agents that the user or an earlier attempt has already put on the stain. */
 export function listTriedAgents(answers: TriageAnswers): CleaningAgent[] {
   const { treatedWith, treatedProducts = [], previousAgents = [] } = answers;
   const products =
     treatedProducts.length === 0 && treatedWith !== null ? [treatedWith] : treatedProducts;
-  return [...products.flatMap(product => AGENT_BY_PRODUCT[product] ?? []), ...previousAgents];
+  return [...listProductAgents(products), ...previousAgents];
 }

@@ -1,16 +1,18 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Stage, StepRecord } from '@/stains/interfaces/content.interface';
+import type { GuideSection } from '@/stains/interfaces/guide.interface';
 import {
   addContainingProducts,
-  isDetergent,
   isFlammableSolvent,
   isLiquidAgent,
   listReactiveAgents,
+  usesAnyAgent,
 } from '../agent.rule';
 import { isLaundered } from '../fabric.rule';
-import { isStepAllowed } from '../step-limits.rule';
+import { isStepSuitable } from '../step-limits.rule';
 import { listTriedAgents } from '../treated-products.rule';
 import type { GuideContext, StepChoice } from './guide-context.interface';
+import { isStepExcluded } from './step-exclusion';
 import { getRecordId } from './step-ids';
 
 // Each choose function takes the choices that precede its section and returns only the new ones.
@@ -49,30 +51,22 @@ function listSuitableIds(
   stepIds: string[],
   earlierChoices: StepChoice[]
 ): string[] {
-  const answers = { ...context.answers, excludedAgents: listUnsafeAgents(context, earlierChoices) };
-  return stepIds.filter(id => isStepAllowed(context.content.steps[id], answers));
-}
-
-function isExcluded(
-  { answers, progress }: GuideContext,
-  { kind, cleaningAgent }: StepRecord
-): boolean {
-  if (cleaningAgent === null) {
-    return false;
-  }
-  const isOrdinaryWash = kind === 'wash' && isDetergent(cleaningAgent);
-  return (
-    answers.excludedAgents.includes(cleaningAgent) ||
-    (progress.skippedAgents.includes(cleaningAgent) && !isOrdinaryWash)
+  const { content, answers } = context;
+  const unsafeAgents = listUnsafeAgents(context, earlierChoices);
+  return stepIds.filter(
+    id =>
+      isStepSuitable(content.steps[id], answers) && !usesAnyAgent(content.steps[id], unsafeAgents)
   );
 }
 
 function chooseAvailableStep(
-  context: GuideContext,
+  { content, answers, progress }: GuideContext,
   suitableIds: string[]
 ): Pick<StepChoice, 'recordId' | 'excludedAgents'> {
-  const records = suitableIds.map(id => context.content.steps[id]);
-  const index = records.findIndex(record => !isExcluded(context, record));
+  const records = suitableIds.map(id => content.steps[id]);
+  const index = records.findIndex(
+    record => !isStepExcluded(record, answers.excludedAgents, progress.skippedAgents)
+  );
   const excludedRecords = index === -1 ? records : records.slice(0, index);
   return {
     recordId: index === -1 ? null : suitableIds[index],
@@ -107,9 +101,7 @@ function isStageDone(
   const stepIds = variant.stages.find(stage => stage.id === stageId)?.stepIds ?? [];
   return (
     earlierChoices.some(choice => choice.stageId === stageId && choice.recordId !== null) ||
-    stepIds.some(id =>
-      answers.previousAgents?.some(agent => agent === content.steps[id].cleaningAgent)
-    )
+    stepIds.some(id => usesAnyAgent(content.steps[id], answers.previousAgents ?? []))
   );
 }
 
@@ -126,26 +118,33 @@ function chooseStage(
     id => !earlierChoices.some(({ recordId }) => recordId === id)
   );
   const suitableIds = isReady ? listSuitableIds(context, unusedIds, earlierChoices) : [];
-  const isTried = (id: string) =>
-    triedAgents.some(agent => agent === context.content.steps[id].cleaningAgent);
+  const isTried = (id: string) => usesAnyAgent(context.content.steps[id], triedAgents);
   const repeatIds =
     listAgents(context, earlierChoices).length > 0 ? suitableIds.filter(isTried) : [];
   const rankedIds = [...suitableIds.filter(id => !isTried(id)), ...repeatIds];
   return { section: 'stage', stageId: stage.id, ...chooseAvailableStep(context, rankedIds) };
 }
 
-/** Stages keep their order, so only those after the last stage of earlierChoices remain. */
+/** Stages keep their order, so the next one follows the last of stageIds that choices contain. */
+function getNextStageIndex(
+  stageIds: string[],
+  section: GuideSection,
+  choices: StepChoice[]
+): number {
+  const isChosen = (id: string) =>
+    choices.some(choice => choice.section === section && choice.stageId === id);
+  return stageIds.map(isChosen).lastIndexOf(true) + 1;
+}
+
 function chooseRemainingStages(
   context: GuideContext,
   earlierChoices: StepChoice[],
   triedAgents: CleaningAgent[]
 ): StepChoice[] {
   const { stages } = context.variant;
-  const doneIndexes = earlierChoices.map(choice =>
-    stages.findIndex(({ id }) => id === choice.stageId)
-  );
+  const stageIds = stages.map(stage => stage.id);
   const choices: StepChoice[] = [];
-  for (const stage of stages.slice(Math.max(-1, ...doneIndexes) + 1)) {
+  for (const stage of stages.slice(getNextStageIndex(stageIds, 'stage', earlierChoices))) {
     choices.push(chooseStage(context, stage, [...earlierChoices, ...choices], triedAgents));
   }
   return choices;
@@ -200,11 +199,9 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
     return !isRepeatedWash && !isFireHazard && (isStainGone || !requiresStainGone);
   }
 
-  return (branch ?? variant).closingListIds
-    .filter(
-      listId =>
-        !earlierChoices.some(({ section, stageId }) => section === 'closing' && stageId === listId)
-    )
+  const { closingListIds } = branch ?? variant;
+  return closingListIds
+    .slice(getNextStageIndex(closingListIds, 'closing', earlierChoices))
     .map(listId => {
       const stepIds = content.stepLists[listId].filter(id => isApplicable(content.steps[id]));
       const choice = chooseAvailableStep(

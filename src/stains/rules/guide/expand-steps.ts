@@ -1,3 +1,4 @@
+import type { LocalText } from '@/interfaces/locale.interface';
 import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import {
@@ -10,11 +11,27 @@ import { chooseStepId, isWetTechnique } from '../step-limits.rule';
 import type { GuideContext, StepChoice } from './guide-context.interface';
 import { getNextStepId, getRecordId } from './step-ids';
 
-type StepPosition = Pick<Step, 'id' | 'section' | 'stageId' | 'isFollowUp'>;
+type StepPosition = Pick<Step, 'section' | 'stageId' | 'isFollowUp'>;
 
-function buildStep(content: Content, record: StepRecord, position: StepPosition): Step {
+/** A guide shows each warning once, on the first step that has it. */
+function listNewWarnings(content: Content, record: StepRecord, earlierSteps: Step[]): LocalText[] {
+  return record.warningIds
+    .map(id => content.warnings[id])
+    .filter(({ en }) => !earlierSteps.some(step => step.warnings.some(shown => shown.en === en)));
+}
+
+function buildStep(
+  content: Content,
+  recordId: string,
+  { section, stageId, isFollowUp }: StepPosition,
+  earlierSteps: Step[]
+): Step {
+  const record = content.steps[recordId];
   return {
-    ...position,
+    id: getNextStepId(recordId, earlierSteps),
+    section,
+    stageId,
+    isFollowUp,
     title: record.title,
     text: record.text,
     amounts: record.amounts ?? [],
@@ -22,7 +39,7 @@ function buildStep(content: Content, record: StepRecord, position: StepPosition)
     technique: record.technique,
     cleaningAgent: record.cleaningAgent,
     usesHeat: record.usesHeat,
-    warnings: record.warningIds.map(id => content.warnings[id]),
+    warnings: listNewWarnings(content, record, earlierSteps),
     stopConditions: record.stopConditionIds.map(id => ({ id, ...content.stopConditions[id] })),
     timerSeconds: record.timerSeconds,
     maxTimerSeconds: record.maxTimerSeconds ?? null,
@@ -88,8 +105,7 @@ export function expandChoices(context: GuideContext, choices: StepChoice[]): Ste
   const steps = [...progress.keptSteps];
 
   function appendStep(recordId: string, { section, stageId }: StepChoice, isFollowUp: boolean) {
-    const id = getNextStepId(recordId, steps);
-    steps.push(buildStep(content, content.steps[recordId], { id, section, stageId, isFollowUp }));
+    steps.push(buildStep(content, recordId, { section, stageId, isFollowUp }, steps));
   }
 
   for (const choice of choices) {

@@ -6,11 +6,11 @@ import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 
 /** What has happened in a case. The steps after keptSteps are built again from it. */
 export interface GuideProgress {
-  /** The steps that are done or under way, with their follow-ups. */
+  /** The steps that are completed or in progress, with their follow-ups. */
   keptSteps: Step[];
   /** The list in SharedSteps from which the first new step is chosen. */
   pendingRinse: 'testPatchRinse' | 'skippedProductRinse' | null;
-  /** Agents that may be on the stain, including that of a step that was then skipped. */
+  /** Agents that may be on the stain in addition to those that the answers name. */
   appliedAgents: CleaningAgent[];
   /** Excluded from every step except a wash with a detergent. */
   skippedAgents: CleaningAgent[];
