@@ -3,12 +3,15 @@ import antiseptic from './treatments/antiseptic.json';
 import blood from './treatments/blood.json';
 import bodySoil from './treatments/body_soil.json';
 import dryParticle from './treatments/dry_particle.json';
+import dyePowder from './treatments/dye_powder.json';
 import dyeTransfer from './treatments/dye_transfer.json';
+import fabricSoftener from './treatments/fabric_softener.json';
 import foodOil from './treatments/food_oil.json';
 import fruitPigment from './treatments/fruit_pigment.json';
 import gum from './treatments/gum.json';
 import hairDye from './treatments/hair_dye.json';
 import lacquer from './treatments/lacquer.json';
+import lightScorch from './treatments/light_scorch.json';
 import mineralDeposit from './treatments/mineral_deposit.json';
 import mineralGrease from './treatments/mineral_grease.json';
 import mud from './treatments/mud.json';
@@ -16,12 +19,15 @@ import oilPaint from './treatments/oil_paint.json';
 import oilyCosmetic from './treatments/oily_cosmetic.json';
 import oilyPigment from './treatments/oily_pigment.json';
 import ointment from './treatments/ointment.json';
+import pencil from './treatments/pencil.json';
 import pigmentInk from './treatments/pigment_ink.json';
 import plantGreen from './treatments/plant_green.json';
 import protein from './treatments/protein.json';
 import proteinFat from './treatments/protein_fat.json';
+import removerSpill from './treatments/remover_spill.json';
 import resin from './treatments/resin.json';
 import rust from './treatments/rust.json';
+import selfTanner from './treatments/self_tanner.json';
 import soapResidue from './treatments/soap_residue.json';
 import solubleDye from './treatments/soluble_dye.json';
 import solubleGlue from './treatments/soluble_glue.json';
@@ -31,8 +37,10 @@ import sunscreen from './treatments/sunscreen.json';
 import sweat from './treatments/sweat.json';
 import tannin from './treatments/tannin.json';
 import tanninDairy from './treatments/tannin_dairy.json';
+import tar from './treatments/tar.json';
 import turmeric from './treatments/turmeric.json';
 import unidentified from './treatments/unidentified.json';
+import unknownPaint from './treatments/unknown_paint.json';
 import urine from './treatments/urine.json';
 import waterPaint from './treatments/water_paint.json';
 import wax from './treatments/wax.json';
@@ -43,12 +51,15 @@ const TREATMENT_FILES: { id: string }[] = [
   blood,
   bodySoil,
   dryParticle,
+  dyePowder,
   dyeTransfer,
+  fabricSoftener,
   foodOil,
   fruitPigment,
   gum,
   hairDye,
   lacquer,
+  lightScorch,
   mineralDeposit,
   mineralGrease,
   mud,
@@ -56,12 +67,15 @@ const TREATMENT_FILES: { id: string }[] = [
   oilyCosmetic,
   oilyPigment,
   ointment,
+  pencil,
   pigmentInk,
   plantGreen,
   protein,
   proteinFat,
+  removerSpill,
   resin,
   rust,
+  selfTanner,
   soapResidue,
   solubleDye,
   solubleGlue,
@@ -71,8 +85,10 @@ const TREATMENT_FILES: { id: string }[] = [
   sweat,
   tannin,
   tanninDairy,
+  tar,
   turmeric,
   unidentified,
+  unknownPaint,
   urine,
   waterPaint,
   wax,
