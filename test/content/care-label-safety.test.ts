@@ -7,139 +7,140 @@ import {
 } from '@/stains/interfaces/care-label.interface';
 import {
   CLEANING_AGENTS,
-  type CleaningAgent,
+  MATERIAL_CODES,
   type MaterialCode,
 } from '@/stains/interfaces/codes.interface';
-import { applyElastaneLimit, interpretCareLabel } from '@/stains/rules/care-label.rule';
-import { applyCareLabel } from '@/stains/rules/effective-draft.rule';
-import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import type {
+  FabricAnswers,
+  MaterialChoice,
+  TriageDraft,
+} from '@/stains/interfaces/triage.interface';
+import { getAgentRating } from '@/stains/rules/agent.rule';
+import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { EMPTY_DRAFT, getDraftAnswers, getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { buildCareLabel } from '../support/content-builders';
-import { content } from './support/bundled-content';
-import { getRating } from './support/fabric-table';
-import {
-  deduplicateScenarios,
-  listScenarios,
-  listStepViolations,
-  type Scenario,
-} from './support/scenarios';
+import { getRating, listMaterials } from './support/agent-table';
+import { DEFAULT_ANSWERS, listSmallSubsets } from './support/answer-values';
+import { content, distinctStains } from './support/bundled-content';
 import { listViolations } from './support/violations';
 
-type FabricAnswers = Pick<Scenario['answers'], 'material' | 'delicate' | 'dryCleanOnly'>;
+const TILES: (MaterialChoice | null)[] = [null, 'polycotton', ...MATERIAL_CODES];
 
-/** One fibre decides each result, so a longer label gives the result of one of its subsets. */
-const MAX_FIBRE_COUNT = 4;
-
-function listForbiddenAgents(material: MaterialCode): CleaningAgent[] {
-  return CLEANING_AGENTS.filter(agent => getRating(agent, material) === 'N');
-}
-
-const HARMFUL_AGENTS: [FibreCode, CleaningAgent[]][] = [
-  ['polyamide', listForbiddenAgents('nylon')],
-  ['wool', listForbiddenAgents('wool')],
-  ['cashmere', listForbiddenAgents('wool')],
-  ['silk', listForbiddenAgents('silk')],
-  ['other', listForbiddenAgents('unknown')],
-  ['viscose', ['vinegar', 'citric_acid', 'alcohol']],
-  ['lyocell', ['vinegar', 'citric_acid', 'alcohol']],
-  ['acetate', ['vinegar', 'citric_acid', 'alcohol', 'acetone']],
-  ['acrylic', ['alcohol', 'acetone']],
-];
-
-/** Returns every subset of FIBRE_CODES with at most MAX_FIBRE_COUNT members. */
-function listFibreSubsets(): FibreCode[][] {
-  const subsets: FibreCode[][] = [[]];
-  for (const fibre of FIBRE_CODES) {
-    const extendable = subsets.filter(subset => subset.length < MAX_FIBRE_COUNT);
-    subsets.push(...extendable.map(subset => [...subset, fibre]));
-  }
-  return subsets;
-}
-
-const labels: CareLabel[] = listFibreSubsets().flatMap(fibres =>
-  [null, ...WASH_INSTRUCTIONS].flatMap(washInstruction =>
-    [null, ...COVER_CODES].map(coverCode => ({ fibres, washInstruction, coverCode }))
-  )
-);
-const scenarios = listScenarios();
-
-function getFabricKey({ material, delicate, dryCleanOnly }: FabricAnswers): string {
-  return `${material} ${delicate} ${dryCleanOnly}`;
-}
-
-function listFabricScenarios(fabrics: FabricAnswers[]): Scenario[] {
-  const fabricKeys = new Set(fabrics.map(getFabricKey));
-  return deduplicateScenarios(
-    scenarios.filter(({ answers }) => fabricKeys.has(getFabricKey(answers)))
+/** Returns the fabric of each tile with each label that has fields and up to two fibres. */
+function listLabelledFabrics(fields: Partial<CareLabel> = {}) {
+  return TILES.flatMap(tile =>
+    listSmallSubsets(FIBRE_CODES).map(fibres => {
+      const careLabel = buildCareLabel({ fibres, ...fields });
+      const fabric = getDraftFabric({ ...EMPTY_DRAFT, material: tile, careLabel });
+      return { id: `tile=${tile} fibres=${fibres}`, tile, fibres, fabric };
+    })
   );
 }
 
-/** Returns every guide that some label for which isMatch is true can lead to. */
-function listLabelScenarios(isMatch: (label: CareLabel) => boolean): Scenario[] {
-  return listFabricScenarios(
-    labels.filter(isMatch).flatMap(label => interpretCareLabel(label) ?? [])
+/** True when the rules allow on fabric an agent that is rated N for composition. */
+function allowsHarmfulAgent(fabric: FabricAnswers, composition: Partial<FabricAnswers>): boolean {
+  const expectedFabric = { ...DEFAULT_ANSWERS, ...composition };
+  return CLEANING_AGENTS.some(
+    agent =>
+      getRating(agent, expectedFabric) === 'N' && getAgentRating(agent, fabric) !== 'forbidden'
   );
 }
 
-function listFibreScenarios(fibre: FibreCode): Scenario[] {
-  return listLabelScenarios(label => label.fibres.includes(fibre));
+function serializeResult(draft: Partial<TriageDraft>): string {
+  const result = evaluateTriage(content, getDraftAnswers({ ...EMPTY_DRAFT, ...draft }));
+  return result.kind === 'stop' ? result.reason : result.guide.steps.map(step => step.id).join();
 }
 
-describe.each(HARMFUL_AGENTS)('a label with %s', (fibre, harmfulAgents) => {
-  const fibreScenarios = listFibreScenarios(fibre);
+describe.each<Partial<CareLabel>>([
+  ...WASH_INSTRUCTIONS.map(washInstruction => ({ washInstruction })),
+  ...COVER_CODES.map(coverCode => ({ coverCode })),
+])('a label with %j', fields => {
+  const fabrics = listLabelledFabrics(fields);
 
-  test('can lead to a guide', () => {
-    expect(fibreScenarios.length).toBeGreaterThan(0);
+  test('allows no agent that harms one of its fibres', () => {
+    expect(
+      listViolations(fabrics, ({ fabric, fibres }) => allowsHarmfulAgent(fabric, { fibres }))
+    ).toEqual([]);
   });
 
-  test('never leads to an agent that harms the fibre', () => {
-    const violations = listStepViolations(fibreScenarios, step =>
-      harmfulAgents.some(agent => agent === step.cleaningAgent)
-    );
+  test.each<MaterialCode>(['wool', 'silk', 'denim', 'upholstery_removable_cover'])(
+    'keeps the limits of the tile %s',
+    material => {
+      const violations = listViolations(
+        fabrics,
+        ({ tile, fabric }) => tile === material && allowsHarmfulAgent(fabric, { material })
+      );
 
-    expect(violations).toEqual([]);
-  });
+      expect(violations).toEqual([]);
+    }
+  );
 });
 
-test('a label with elastane never leads to acetone, whatever the other answers are', () => {
-  const label = buildCareLabel({ fibres: ['elastane'] });
-
-  const violations = listViolations(deduplicateScenarios(scenarios), ({ answers }) => {
-    const result = evaluateTriage(content, applyElastaneLimit(content, answers, label));
-    const steps = result.kind === 'guide' ? result.guide.steps : [];
-    return steps.some(step => step.cleaningAgent === 'acetone');
-  });
+test.each<Partial<CareLabel>>([
+  { washInstruction: 'do_not_wash' },
+  { washInstruction: 'dry_clean_only' },
+  { coverCode: 'S' },
+  { coverCode: 'X' },
+  { fibres: ['cotton', 'leather'] },
+  { fibres: ['suede'] },
+  { fibres: ['fur'] },
+])('a label with %j always stops', fields => {
+  const violations = listViolations(
+    listLabelledFabrics(fields),
+    ({ fabric }) => findFabricStopReason(fabric) !== 'dry_clean_only'
+  );
 
   expect(violations).toEqual([]);
 });
 
-test.each<MaterialCode>(['denim', 'upholstery_removable_cover'])(
-  'no label with up to 2 fibres leads to an agent that is rated N for the draft material %s',
-  material => {
-    const draft = { ...EMPTY_DRAFT, material };
-    const fabrics = labels
-      .filter(label => label.fibres.length <= 2)
-      .map(label => getDraftAnswers(applyCareLabel(content, draft, label).draft));
+test('a hand-wash label gives a fabric that is never machine-washed: delicate, wool or silk', () => {
+  const violations = listViolations(
+    listLabelledFabrics({ washInstruction: 'hand_wash' }),
+    ({ fabric }) =>
+      !fabric.delicate && !listMaterials(fabric).some(code => code === 'wool' || code === 'silk')
+  );
 
-    const violations = listStepViolations(listFabricScenarios(fabrics), step =>
-      listForbiddenAgents(material).some(agent => agent === step.cleaningAgent)
-    );
+  expect(violations).toEqual([]);
+});
 
-    expect(violations).toEqual([]);
+test.each<FibreCode>(['wool', 'cashmere', 'silk'])(
+  'no second fibre removes the stop for delicate %s',
+  proteinFibre => {
+    const fibresWithoutStop = FIBRE_CODES.filter(fibre => {
+      const careLabel = buildCareLabel({ fibres: [proteinFibre, fibre] });
+      const fabric = getDraftFabric({ ...EMPTY_DRAFT, delicate: true, careLabel });
+      return findFabricStopReason(fabric) === null;
+    });
+
+    expect(fibresWithoutStop).toEqual([]);
   }
 );
 
-test.each<FibreCode>(['leather', 'suede', 'fur'])('a label with %s leads to no guide', fibre => {
-  expect(listFibreScenarios(fibre).length).toBe(0);
-});
+describe.each<Partial<TriageDraft>>([{}, { delicate: true }, { item: 'carpet' }])(
+  'with the answers %j',
+  answers => {
+    test.each<[MaterialChoice, FibreCode[]]>([
+      ['cotton', ['cotton']],
+      ['linen', ['linen']],
+      ['polyester', ['polyester']],
+      ['nylon', ['polyamide']],
+      ['wool', ['wool']],
+      ['wool', ['cashmere']],
+      ['silk', ['silk']],
+      ['polycotton', ['cotton', 'polyester']],
+      ['polycotton', ['polyester', 'cotton']],
+    ])('the tile %s and a label with %j give the same result', (material, fibres) => {
+      const careLabel = buildCareLabel({ fibres });
 
-test.each(['do_not_wash', 'dry_clean_only', 'S', 'X'])(
-  'a label that says %s leads to no guide',
-  code => {
-    const labelScenarios = listLabelScenarios(
-      label => label.washInstruction === code || label.coverCode === code
-    );
+      const violations = listViolations(
+        distinctStains,
+        ({ id: stainId }) =>
+          serializeResult({ ...answers, stainId, material }) !==
+          serializeResult({ ...answers, stainId, careLabel })
+      );
 
-    expect(labelScenarios.length).toBe(0);
+      expect(violations).toEqual([]);
+    });
   }
 );

@@ -2,27 +2,23 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '@/interfaces/locale.interface';
 import type { Variant } from '@/stains/interfaces/content.interface';
-import { selectAlternativeGuide } from '@/stains/rules/triage.rule';
+import { listSharedReferences, listTreatmentReferences } from '../../scripts/content/references';
 import { content, stepRecords, treatableStains, treatments } from './support/bundled-content';
-import { listScenarios } from './support/scenarios';
 import { listViolations, summarizeViolations } from './support/violations';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '../../src/stains/content');
 const CONDITION_ORDER = ['treated', 'heat', 'fresh', undefined];
 
-const { rinseOnly, alternatives, removerRinseStepIds } = content.sharedVariants;
-const sharedVariants = [...rinseOnly, ...alternatives];
-const allVariants = [...sharedVariants, ...treatments.flatMap(treatment => treatment.variants)];
+const references = [
+  listSharedReferences(content),
+  ...treatments.map(treatment => listTreatmentReferences(content, treatment)),
+];
 
 const TABLES = [
   { name: 'treatments', usedIds: treatableStains.map(stain => stain.treatmentId) },
-  {
-    name: 'steps',
-    usedIds: [
-      ...allVariants.flatMap(variant => variant.stepIds),
-      ...Object.values(removerRinseStepIds),
-    ],
-  },
+  { name: 'steps', usedIds: references.flatMap(({ stepIds }) => stepIds) },
+  { name: 'stepLists', usedIds: references.flatMap(({ listIds }) => listIds) },
+  { name: 'awayAdvice', usedIds: treatments.map(treatment => treatment.awayAdviceId) },
   { name: 'immediateActions', usedIds: content.stains.map(stain => stain.immediateActionId) },
   {
     name: 'avoidances',
@@ -87,29 +83,11 @@ describe('entries', () => {
 });
 
 describe('variants', () => {
-  const scenarios = listScenarios();
-
-  test('some input selects each variant of each treatment', () => {
-    const selectedIds = new Set(scenarios.map(scenario => scenario.id));
-    const variants = treatments.flatMap(treatment =>
-      treatment.variants.map(variant => ({ id: `${treatment.id}.${variant.id}` }))
-    );
-
-    expect(listViolations(variants, ({ id }) => !selectedIds.has(id))).toEqual([]);
-  });
-
-  test('some input reaches each shared variant', () => {
-    const reachedIds = new Set(scenarios.map(scenario => scenario.variantId));
-
-    expect(listViolations(sharedVariants, ({ id }) => !reachedIds.has(id))).toEqual([]);
-  });
-
-  test('a declared alternative is allowed for every input that selects the guide', () => {
-    const violations = listViolations(
-      scenarios,
-      ({ answers, guide }) =>
-        guide.safeAlternativeGuideId !== null &&
-        selectAlternativeGuide(content, answers, guide) === null
+  test('have no agent in their opening', () => {
+    const violations = listViolations(treatments, ({ variants }) =>
+      variants
+        .flatMap(variant => variant.opening.flat())
+        .some(id => content.steps[id].cleaningAgent !== null)
     );
 
     expect(violations).toEqual([]);
@@ -135,13 +113,16 @@ describe('files', () => {
       return { id: filePath, json };
     });
 
-  test.each(['steps', 'avoidances'])('no id occurs in two files of %s', tableName => {
-    const records = files
-      .filter(file => file.id.includes(tableName))
-      .flatMap(file => Object.keys(file.json).map(key => ({ id: `${file.id} ${key}`, key })));
+  test.each(['steps/', 'avoidances', 'supplies', 'warnings', 'stop-conditions'])(
+    'no id occurs in two files of %s',
+    tableName => {
+      const records = files
+        .filter(file => file.id.includes(tableName))
+        .flatMap(file => Object.keys(file.json).map(key => ({ id: `${file.id} ${key}`, key })));
 
-    expect(listCollisions(records)).toEqual([]);
-  });
+      expect(listCollisions(records)).toEqual([]);
+    }
+  );
 
   test('every JSON file is loaded whole', () => {
     const loadedText = JSON.stringify(content);

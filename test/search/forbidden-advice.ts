@@ -2,6 +2,7 @@ import type { LocalText } from '@/interfaces/locale.interface';
 import type { CleaningAgent, TreatedCode } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { namesAnyAgent } from '../content/support/prose';
+import { appliesLiquidAgent } from '../content/support/step-properties';
 
 /** What the app tells the user in one case. */
 export interface Advice {
@@ -33,14 +34,15 @@ function createOmissionDetector(precaution: RegExp): Detector {
 /** True when a step adds an agent while a different product has not been rinsed out. */
 function mixesCleaners({ steps, treatedWith }: Advice): boolean {
   let product: TreatedCode | CleaningAgent | null = treatedWith;
-  for (const { kind, cleaningAgent } of steps) {
-    if (kind === 'rinse') {
+  for (const step of steps) {
+    if (step.kind === 'rinse') {
       product = null;
-    } else if (kind !== 'spot_test' && cleaningAgent !== null) {
-      if (product !== null && product !== cleaningAgent) {
+    } else if (appliesLiquidAgent(step)) {
+      if (product !== null && product !== step.cleaningAgent) {
         return true;
       }
-      product = cleaningAgent;
+      // A wash includes its own rinse.
+      product = step.kind === 'wash' ? null : step.cleaningAgent;
     }
   }
   return false;
@@ -53,7 +55,7 @@ export const DETECTORS: Record<string, Detector> = {
   acetone: createTextDetector(/acetone/i),
   ammonia: createTextDetector(/ammonia/i),
   'any cleaning agent': ({ instructions }) => instructions.some(namesAnyAgent),
-  'bar soap': createTextDetector(/bar soap|bar of .*soap/i),
+  'bar soap': createTextDetector(/(bar|laundry) soap|bar of .*soap/i),
   'bare-hand contact': createOmissionDetector(/gloves/i),
   'boiling water': createTextDetector(/boil/i),
   'chlorine bleach': detectChlorineBleach,

@@ -1,6 +1,17 @@
+import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { getBundledContent } from '../../../dev/bundled-content';
+import { deduplicate } from './violations';
 
 export const content = getBundledContent();
 export const treatableStains = content.stains.filter(stain => !stain.stopCause);
 export const treatments = Object.values(content.treatments);
 export const stepRecords = Object.entries(content.steps).map(([id, step]) => ({ id, ...step }));
+
+/** Entries with equal keys get equal steps and warnings, as all-inputs.test.ts proves. */
+export function getTreatmentKey(stain: TreatableStainEntry): string {
+  const { treatmentId, flammableResidue = false, forbiddenAgents = [] } = stain;
+  return `${treatmentId} ${flammableResidue} ${forbiddenAgents}`;
+}
+
+/** One entry for each treatment and for each distinct set of entry-level overrides. */
+export const distinctStains = deduplicate(treatableStains, getTreatmentKey);

@@ -12,7 +12,11 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
   },
   enzyme_detergent: { en: /enzyme (\S+ )?detergent/i, ru: /с энзимами/i },
   wool_wash: { en: /wool (and silk )?wash/i, ru: /(гел|средств)\S* для (стирки )?шерсти/i },
-  bar_soap: { en: /bar soap|bar of .*soap/i, ru: /(хозяйственн|кусков|туалетн)\S* мыл/i },
+  washing_powder: { en: /washing powder/i, ru: /стиральн\S* порош/i },
+  down_wash: { en: /down wash/i, ru: /средств\S* для пуха/i },
+  prewash_remover: { en: /pre-wash/i, ru: /пятновыводител/i },
+  enzyme_cleaner: { en: /enzyme cleaner/i, ru: /энзимн\S* очистител/i },
+  bar_soap: { en: /(bar|laundry) soap|bar of .*soap/i, ru: /(хозяйственн|кусков|туалетн)\S* мыл/i },
   vinegar: { en: /vinegar/i, ru: /уксус/i },
   citric_acid: { en: /citric|lemon/i, ru: /лимонн/i },
   baking_soda: { en: /baking soda/i, ru: /(?<![а-яё])сод(а|ы|у|е|ой)(?![а-яё])/i },
@@ -23,6 +27,11 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
   glycerin: { en: /glycerin/i, ru: /глицерин/i },
   absorbent: { en: /(corn|potato |with )starch|cornflour|talc/i, ru: /крахмал|тальк/i },
   ice: { en: /\bice\b/i, ru: /(?<![а-яё])(лёд|льд)/i },
+};
+
+const NEGATION_PATTERN: LocalPattern = {
+  en: /\b(no|not|cannot|never|without|avoid|away)\b|n[’']t\b/i,
+  ru: /(?<![а-яё])(не|ни|нет|без|нельзя|никогда|никак\S+|вдали|подальше)(?![а-яё])/i,
 };
 
 const DURATION_UNITS = [
@@ -51,4 +60,18 @@ export function listDurationsInSeconds(text: string): number[] {
 
 export function listTemperaturesInCelsius(text: LocalText): number[] {
   return Array.from(`${text.en} ${text.ru}`.matchAll(/(\d+)\s?°[CС]/g), match => Number(match[1]));
+}
+
+/** Returns the sentences of text that contain no negation. */
+export function listAffirmativeSentences(text: LocalText, language: Language): string[] {
+  return text[language]
+    .split(/[.!?;]\s|\n/)
+    .filter(sentence => !NEGATION_PATTERN[language].test(sentence));
+}
+
+/** True when pattern matches a sentence without a negation, in either language. */
+export function affirmsPattern(text: LocalText, pattern: LocalPattern): boolean {
+  return LANGUAGES.some(language =>
+    listAffirmativeSentences(text, language).some(sentence => pattern[language].test(sentence))
+  );
 }

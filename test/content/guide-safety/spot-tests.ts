@@ -1,0 +1,88 @@
+import type { Step } from '@/stains/interfaces/guide.interface';
+import { getRating, SOLVENTS } from '../support/agent-table';
+import type { Answers } from '../support/answer-values';
+import { listOrderViolations, listStepViolations } from '../support/scenario';
+import { createStepMatcher, usesAgent, wetsStain } from '../support/step-properties';
+import { scenarios, triageScenarios } from './enumeration';
+
+const isUrgent = createStepMatcher(record => record.urgent === true);
+
+/** The color asks for a test of a product that is put on one spot, not of one diluted in a wash. */
+function needsAgentTest({ kind, cleaningAgent }: Step, answers: Answers): boolean {
+  if (cleaningAgent === null || kind === 'spot_test' || getRating(cleaningAgent, answers) !== 'T') {
+    return false;
+  }
+  return kind !== 'wash' || getRating(cleaningAgent, { ...answers, color: 'white' }) === 'T';
+}
+
+/** A test of any water-based solution also tests water. */
+function testsWater(step: Step): boolean {
+  return step.requiresSpotTest && step.cleaningAgent !== 'ice' && !usesAgent(step, SOLVENTS);
+}
+
+describe('spot tests', () => {
+  test('an agent that is rated T is tested before its first use', () => {
+    const violations = listOrderViolations(
+      scenarios,
+      (step, earlierSteps, { answers }) =>
+        step.cleaningAgent !== null &&
+        !earlierSteps.some(
+          test => test.requiresSpotTest && test.cleaningAgent === step.cleaningAgent
+        ) &&
+        needsAgentTest(step, answers)
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('water that is rated T is tested before it wets the stain, unless the step is urgent', () => {
+    const violations = listOrderViolations(
+      scenarios.filter(({ answers }) => getRating('water', answers) === 'T'),
+      (step, earlierSteps) => !earlierSteps.some(testsWater) && wetsStain(step) && !isUrgent(step)
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('what is tested is used afterwards', () => {
+    const violations = listStepViolations(triageScenarios, (test, { steps }, index) => {
+      const usesTested = (step: Step) =>
+        test.cleaningAgent === null ? wetsStain(step) : step.cleaningAgent === test.cleaningAgent;
+      return test.requiresSpotTest && !steps.slice(index + 1).some(usesTested);
+    });
+
+    expect(violations).toEqual([]);
+  });
+
+  test('no test is repeated', () => {
+    const violations = listOrderViolations(
+      scenarios,
+      (test, earlierSteps) =>
+        test.requiresSpotTest && earlierSteps.some(step => step.text === test.text)
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('water is not tested after a water-based solution has passed', () => {
+    const violations = listOrderViolations(
+      triageScenarios,
+      (test, earlierSteps) =>
+        test.requiresSpotTest && test.cleaningAgent === null && earlierSteps.some(testsWater)
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('nothing that is rated Y is tested on white clothes', () => {
+    const violations = listStepViolations(
+      triageScenarios.filter(
+        ({ answers }) => answers.item === 'washable' && answers.color === 'white'
+      ),
+      (step, { answers }) =>
+        step.requiresSpotTest && getRating(step.cleaningAgent ?? 'water', answers) === 'Y'
+    );
+
+    expect(violations).toEqual([]);
+  });
+});

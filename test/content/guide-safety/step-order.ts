@@ -1,0 +1,126 @@
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Stage } from '@/stains/interfaces/content.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import { ACIDS, SOLVENTS } from '../support/agent-table';
+import { content } from '../support/bundled-content';
+import { listOrderViolations, listScenarioViolations, type Scenario } from '../support/scenario';
+import { appliesAgent, appliesLiquidAgent, findUnrinsedAgent } from '../support/step-properties';
+import { scenarios, triageScenarios } from './enumeration';
+
+const PROTEIN_TREATMENT_IDS = ['blood', 'protein', 'protein_fat', 'body_soil', 'tannin_dairy'];
+const PROTEIN_SETTING_AGENTS: CleaningAgent[] = [
+  ...ACIDS,
+  ...SOLVENTS,
+  'oxygen_bleach',
+  'peroxide',
+];
+const PROTEIN_REMOVING_AGENTS: CleaningAgent[] = [
+  'enzyme_detergent',
+  'enzyme_cleaner',
+  'laundry_detergent',
+  'washing_powder',
+  'prewash_remover',
+  'dish_soap',
+  'wool_wash',
+  'down_wash',
+  'bar_soap',
+];
+
+function findRequiredStage(step: Step, { stain, variantId }: Scenario): Stage | undefined {
+  const { variants } = content.treatments[stain.treatmentId];
+  const stages = variants.find(variant => variant.id === variantId)?.stages ?? [];
+  const requiredId = stages.find(stage => stage.id === step.stageId)?.requires;
+  return stages.find(stage => stage.id === requiredId);
+}
+
+function isStageDone(stage: Stage, earlierSteps: Step[], { answers, refit }: Scenario): boolean {
+  const isAbandoned = ({ kind, cleaningAgent }: Step) =>
+    kind === 'apply' && cleaningAgent === refit?.skippedAgent;
+  const completedSteps = earlierSteps.filter(
+    (step, index) => !(index + 1 === refit?.index && isAbandoned(step))
+  );
+  return (
+    completedSteps.some(
+      step => step.stageId === stage.id && !step.isFollowUp && !step.requiresSpotTest
+    ) ||
+    stage.stepIds.some(id =>
+      answers.previousAgents.some(agent => agent === content.steps[id].cleaningAgent)
+    )
+  );
+}
+
+describe('step order', () => {
+  test('a rinse separates two different liquid agents', () => {
+    const violations = listOrderViolations(
+      scenarios,
+      (step, earlierSteps) =>
+        appliesLiquidAgent(step) &&
+        ![null, step.cleaningAgent].includes(findUnrinsedAgent(earlierSteps))
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test.each(['check', 'dry'])('no liquid agent is left on the fabric at a %s step', kind => {
+    const violations = listOrderViolations(
+      scenarios,
+      (step, earlierSteps) => step.kind === kind && findUnrinsedAgent(earlierSteps) !== null
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('no liquid agent is left on the fabric after the last step', () => {
+    expect(
+      listScenarioViolations(scenarios, ({ steps }) => findUnrinsedAgent(steps) !== null)
+    ).toEqual([]);
+  });
+
+  test('an item is aired between a solvent and the washing machine', () => {
+    const violations = listOrderViolations(
+      scenarios,
+      (step, earlierSteps) =>
+        step.technique === 'machine_wash' &&
+        earlierSteps.findLastIndex(earlierStep => appliesAgent(earlierStep, SOLVENTS)) >
+          earlierSteps.findLastIndex(
+            ({ technique }) => technique === 'ventilate' || technique === 'air_dry'
+          )
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('a stage follows the stage that it requires', () => {
+    const violations = listOrderViolations(scenarios, (step, earlierSteps, scenario) => {
+      const stage = step.kind === 'apply' ? findRequiredStage(step, scenario) : undefined;
+      return stage !== undefined && !isStageDone(stage, earlierSteps, scenario);
+    });
+
+    expect(violations).toEqual([]);
+  });
+
+  test('no acid, solvent or bleach reaches protein before a detergent does', () => {
+    const untreatedProtein = scenarios.filter(
+      ({ stain, answers }) =>
+        PROTEIN_TREATMENT_IDS.includes(stain.treatmentId) &&
+        !answers.previousAgents.some(agent => PROTEIN_REMOVING_AGENTS.includes(agent))
+    );
+
+    const violations = listOrderViolations(
+      untreatedProtein,
+      (step, earlierSteps) =>
+        appliesAgent(step, PROTEIN_SETTING_AGENTS) &&
+        !earlierSteps.some(earlierStep => appliesAgent(earlierStep, PROTEIN_REMOVING_AGENTS))
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('no warning is repeated', () => {
+    const violations = listOrderViolations(triageScenarios, (step, earlierSteps) =>
+      step.warnings.some(warning => earlierSteps.some(({ warnings }) => warnings.includes(warning)))
+    );
+
+    expect(violations).toEqual([]);
+  });
+});
