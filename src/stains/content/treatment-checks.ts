@@ -99,6 +99,7 @@ function createVariantCheck(references: ReferenceChecks): Check {
     id: checkId,
     materials: checkMaterialLimit,
     conditions: checkConditions,
+    usesNoLiquid: allowUndefined(checkBoolean),
     opening: createArrayCheck(checkStepIds),
     stages: createArrayCheck(
       createObjectCheck<Stage>({

@@ -98,6 +98,8 @@ export interface Variant {
   materials?: MaterialCode[];
   /** At most one key. */
   conditions: GuideConditions;
+  /** True when no step wets the item, so that the item checks are omitted. */
+  usesNoLiquid?: boolean;
   /** Lists of alternative steps without an agent. */
   opening: string[][];
   stages: Stage[];

@@ -1,6 +1,7 @@
+import type { AgentRating } from '@/stains/interfaces/agent.interface';
 import type { ItemCode, Technique } from '@/stains/interfaces/codes.interface';
 import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import type { FabricAnswers, TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getAgentRating, usesAnyAgent } from './agent.rule';
 import { getHandlingMaterial, isLaundered } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
@@ -39,12 +40,23 @@ function isHeatAllowed({ usesHeat }: StepRecord, answers: TriageAnswers): boolea
   return !usesHeat || (!answers.heatExposed && getAgentRating('heat', answers) !== 'forbidden');
 }
 
-function isAgentAllowed({ cleaningAgent }: StepRecord, answers: TriageAnswers): boolean {
-  return (
-    cleaningAgent === null ||
-    (!isReactiveResidue(answers.treatedWith) &&
-      getAgentRating(cleaningAgent, answers) !== 'forbidden')
-  );
+/**
+ * Returns the rating of the agent of step. A color limits a product that is put on one spot, so it
+ * does not apply to a wash.
+ */
+export function getStepRating(
+  { kind, cleaningAgent }: StepRecord,
+  fabric: FabricAnswers
+): AgentRating {
+  if (cleaningAgent === null) {
+    return 'allowed';
+  }
+  return getAgentRating(cleaningAgent, kind === 'wash' ? { ...fabric, color: 'white' } : fabric);
+}
+
+function isAgentAllowed(step: StepRecord, answers: TriageAnswers): boolean {
+  const mixesAgents = step.cleaningAgent !== null && isReactiveResidue(answers.treatedWith);
+  return !mixesAgents && getStepRating(step, answers) !== 'forbidden';
 }
 
 /** Applies the step's own limits, the heat and bleach rules and the agent table. */

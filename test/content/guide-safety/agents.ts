@@ -3,6 +3,7 @@ import {
   ACIDS,
   ALKALIS,
   getRating,
+  getStepAgentRating,
   listMaterials,
   OXIDIZERS,
   OXYGEN_BLEACH_PRODUCTS,
@@ -35,8 +36,7 @@ describe('agents', () => {
   test('no step uses an agent that is rated N', () => {
     const violations = listStepViolations(
       scenarios,
-      ({ cleaningAgent }, { answers }) =>
-        cleaningAgent !== null && getRating(cleaningAgent, answers) === 'N'
+      (step, { answers }) => getStepAgentRating(step, answers) === 'N'
     );
 
     expect(violations).toEqual([]);

@@ -5,6 +5,7 @@ import type {
   ItemCode,
   MaterialCode,
 } from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 
 // Written from the sources and importing no rule, so that it can disagree with the table in src.
@@ -97,16 +98,24 @@ export function listMaterials({ material, fibres }: FabricAnswers): MaterialCode
   return isUnspecific && materials.length > 0 ? materials : materials.concat(material);
 }
 
-export function getRating(row: Row, fabric: FabricAnswers): Rating {
+export function getRating(row: Row, fabric: FabricAnswers, color = fabric.color): Rating {
   const cells = listMaterials(fabric).map(code => RATINGS[row].material[MATERIAL_COLUMNS[code]]);
   cells.push(
     RATINGS[row].item[ITEM_COLUMNS[fabric.item]],
-    RATINGS[row].color[COLOR_COLUMNS[fabric.color ?? 'colored']]
+    RATINGS[row].color[COLOR_COLUMNS[color ?? 'colored']]
   );
   if (cells.includes('N')) {
     return 'N';
   }
   return cells.includes('T') ? 'T' : 'Y';
+}
+
+/** A color limits a product that is put on one spot, not one that is diluted in a wash. */
+export function getStepAgentRating({ kind, cleaningAgent }: Step, fabric: FabricAnswers): Rating {
+  if (cleaningAgent === null) {
+    return 'Y';
+  }
+  return getRating(cleaningAgent, fabric, kind === 'wash' ? 'white' : fabric.color);
 }
 
 /** Washing powder and pre-wash remover may contain oxygen bleach. */

@@ -77,9 +77,11 @@ function chooseAvailableStep(
 export function chooseOpening(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
   const { content, variant, answers } = context;
   const { rinseOnly, itemChecks, removerRinse } = content.sharedSteps;
+  const needsRemoverRinse = answers.treatedWith === 'commercial_remover';
+  const needsItemChecks = variant !== rinseOnly && (needsRemoverRinse || !variant.usesNoLiquid);
   const lists = [
-    ...(variant === rinseOnly ? [] : itemChecks),
-    ...(answers.treatedWith === 'commercial_remover' ? [removerRinse] : []),
+    ...(needsItemChecks ? itemChecks : []),
+    ...(needsRemoverRinse ? [removerRinse] : []),
     ...variant.opening,
   ];
   return lists

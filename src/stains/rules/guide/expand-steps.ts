@@ -7,7 +7,7 @@ import {
   isLiquidAgent,
   isMildestDetergent,
 } from '../agent.rule';
-import { chooseStepId, isWetTechnique } from '../step-limits.rule';
+import { chooseStepId, getStepRating, isWetTechnique } from '../step-limits.rule';
 import type { GuideContext, StepChoice } from './guide-context.interface';
 import { getNextStepId, getRecordId } from './step-ids';
 
@@ -53,12 +53,9 @@ function findAgentTestId(
   record: StepRecord,
   earlierSteps: Step[]
 ): string | null {
-  const { cleaningAgent, testIds = [] } = record;
-  // A color asks for a test of a product that is put on one spot, not of one diluted in a wash.
-  const fabric = record.kind === 'wash' ? { ...answers, color: 'white' as const } : answers;
+  const { testIds = [] } = record;
   const needsTest =
-    cleaningAgent !== null &&
-    getAgentRating(cleaningAgent, fabric) === 'spot_test' &&
+    getStepRating(record, answers) === 'spot_test' &&
     !earlierSteps.some(step => testIds.includes(getRecordId(step.id)));
   return needsTest ? chooseStepId(content, testIds, answers) : null;
 }
@@ -99,6 +96,18 @@ function listTestIds(context: GuideContext, record: StepRecord, earlierSteps: St
   return [waterTestId, agentTestId].filter(id => id !== null);
 }
 
+/** A check decides whether the next stage is needed, so none follows a closing step. */
+function listFollowUpIds(
+  { content, answers }: GuideContext,
+  { followUpListIds = [] }: StepRecord,
+  { section }: StepChoice
+): string[] {
+  return followUpListIds
+    .map(listId => chooseStepId(content, content.stepLists[listId], answers))
+    .filter(id => id !== null)
+    .filter(id => section !== 'closing' || content.steps[id].kind !== 'check');
+}
+
 /** Returns the kept steps, then the spot tests, the step and the follow-ups of each choice. */
 export function expandChoices(context: GuideContext, choices: StepChoice[]): Step[] {
   const { content, answers, progress } = context;
@@ -113,12 +122,9 @@ export function expandChoices(context: GuideContext, choices: StepChoice[]): Ste
       continue;
     }
     const record = content.steps[choice.recordId];
-    const followUpIds = (record.followUpListIds ?? []).flatMap(
-      listId => chooseStepId(content, content.stepLists[listId], answers) ?? []
-    );
     listTestIds(context, record, steps).forEach(id => appendStep(id, choice, false));
     appendStep(choice.recordId, choice, false);
-    followUpIds.forEach(id => appendStep(id, choice, true));
+    listFollowUpIds(context, record, choice).forEach(id => appendStep(id, choice, true));
   }
   return steps;
 }
