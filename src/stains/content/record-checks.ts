@@ -1,3 +1,18 @@
+import {
+  allowNull,
+  allowUndefined,
+  checkBoolean,
+  checkPositiveInteger,
+  checkText,
+  createArrayCheck,
+  createMemberCheck,
+  createNonEmptyArrayCheck,
+  createObjectCheck,
+  createPatternCheck,
+  formatMismatch,
+  isObject,
+  type Check,
+} from '@/helpers/value-checks.helper';
 import type { LocalText } from '@/interfaces/locale.interface';
 import {
   CAUSE_CODES,
@@ -23,21 +38,6 @@ import {
   type StopStainEntry,
   type TreatableStainEntry,
 } from '@/stains/interfaces/stain.interface';
-import {
-  allowNull,
-  allowUndefined,
-  checkBoolean,
-  checkPositiveInteger,
-  checkText,
-  createArrayCheck,
-  createMemberCheck,
-  createNonEmptyArrayCheck,
-  createObjectCheck,
-  createPatternCheck,
-  formatMismatch,
-  isObject,
-  type Check,
-} from './value-checks';
 
 /** Each check accepts the ids that exist in one collection. */
 export interface ReferenceChecks {

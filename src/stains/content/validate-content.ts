@@ -1,3 +1,4 @@
+import { createMemberCheck, formatMismatch, isObject, type Check } from '@/helpers/value-checks.helper';
 import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
 import type { Content, ContentResult } from '@/stains/interfaces/content.interface';
 import { getGeneralStainId, isGeneralStain } from '@/stains/rules/stain.rule';
@@ -11,7 +12,6 @@ import {
   createTreatmentCheck,
   type ReferenceChecks,
 } from './record-checks';
-import { createMemberCheck, formatMismatch, isObject, type Check } from './value-checks';
 
 type RawContent = Partial<Record<keyof Content, unknown>>;
 
