@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { ColorCode, ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import { FabricSwatch } from './FabricSwatch';
+import type { SwatchMaterial } from './weaves';
 
 interface SwatchPairProps {
   size: number;
-  frontMaterial?: MaterialCode;
-  backMaterial?: MaterialCode;
+  frontMaterial?: SwatchMaterial;
+  backMaterial?: SwatchMaterial;
+  /** item, color and blot apply to the front swatch. */
+  item?: ItemCode;
+  color?: ColorCode | null;
   blot?: Blot;
   /** Centred on the front swatch. */
   children?: ReactNode;
@@ -18,6 +22,8 @@ export function SwatchPair({
   size,
   frontMaterial = 'linen',
   backMaterial = 'polyester',
+  item,
+  color,
   blot,
   children,
 }: SwatchPairProps) {
@@ -27,7 +33,14 @@ export function SwatchPair({
         <FabricSwatch edge="pinked" material={backMaterial} size={size * 0.9} />
       </View>
       <View className="absolute bottom-0 left-0 -rotate-6">
-        <FabricSwatch edge="pinked" material={frontMaterial} size={size} blot={blot} />
+        <FabricSwatch
+          edge="pinked"
+          material={frontMaterial}
+          item={item}
+          color={color}
+          size={size}
+          blot={blot}
+        />
         <View className="absolute inset-0 items-center justify-center">{children}</View>
       </View>
     </View>
