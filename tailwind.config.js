@@ -1,6 +1,5 @@
 const plugin = require('tailwindcss/plugin');
 const palette = require('./src/constants/palette.json');
-const typeScale = require('./src/constants/type-scale.json');
 
 function mapEntries(object, mapEntry) {
   return Object.fromEntries(Object.entries(object).map(mapEntry));
@@ -30,10 +29,8 @@ module.exports = {
       'onest-semibold': 'Onest-SemiBold',
       'onest-bold': 'Onest-Bold',
     },
-    fontSize: mapEntries(typeScale, ([name, { fontSize, lineHeight }]) => [
-      name,
-      [`${fontSize}px`, `${lineHeight}px`],
-    ]),
+    // No text-<size> classes: AppText computes sizes from the system font scale.
+    fontSize: {},
     extend: {
       colors: mapEntries(palette.light, ([name]) => [
         name,

@@ -1,20 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import typeScale from '@/constants/type-scale.json';
-
-const SIZE_CLASSES: Record<keyof typeof typeScale, string> = {
-  display: 'text-display',
-  timer: 'text-timer',
-  title: 'text-title',
-  lead: 'text-lead',
-  toolbar: 'text-toolbar',
-  subtitle: 'text-subtitle',
-  section: 'text-section',
-  body: 'text-body',
-  secondary: 'text-secondary',
-  label: 'text-label',
-  caption: 'text-caption',
-  tab: 'text-tab',
-};
+import { useTextMetrics, type TextSize } from '../hooks/useTextMetrics';
 
 const WEIGHT_CLASSES = {
   regular: 'font-onest',
@@ -40,8 +25,8 @@ const COLOR_CLASSES = {
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-interface AppTextProps extends TextProps {
-  size?: keyof typeof SIZE_CLASSES;
+interface AppTextProps extends Omit<TextProps, 'onPress'> {
+  size?: TextSize;
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: TextColor;
 }
@@ -51,12 +36,15 @@ export function AppText({
   weight = 'regular',
   color = 'foreground',
   className = '',
+  style,
   ...textProps
 }: AppTextProps) {
+  const metrics = useTextMetrics(size);
   return (
     <Text
-      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
-      maxFontSizeMultiplier={typeScale[size].maxScale}
+      allowFontScaling={false}
+      className={`${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
+      style={[metrics, style]}
       {...textProps}
     />
   );

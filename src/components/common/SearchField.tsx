@@ -1,6 +1,5 @@
-import { TextInput, View } from 'react-native';
-import typeScale from '@/constants/type-scale.json';
-import { usePalette } from '../hooks/usePalette';
+import { View } from 'react-native';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -14,19 +13,15 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, clearLabel, ...inputProps }: SearchFieldProps) {
-  const colors = usePalette();
   return (
     <View className="flex-row items-center rounded-field border border-border bg-surface pl-3">
       <Icon name="search-outline" />
-      <TextInput
+      <AppTextInput
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={typeScale.body.maxScale}
-        placeholderTextColor={colors.muted}
-        // text-body also sets lineHeight, which misaligns a single-line TextInput on iOS.
-        className="min-h-12 min-w-0 flex-1 rounded-field px-2.5 font-onest text-[16px] text-foreground"
+        className="min-h-12 min-w-0 flex-1 rounded-field px-2.5"
         {...inputProps}
       />
       {inputProps.value !== '' && (
