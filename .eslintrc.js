@@ -15,6 +15,24 @@ const REACT_IMPORT_RESTRICTION = {
   group: ['react', 'react-*', '@react-*', '@tanstack/*', 'zustand'],
   message: 'This layer must stay importable in Node without React Native.',
 };
+const PRESSABLE_NAMES = [
+  'Button',
+  'Pressable',
+  'Touchable',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'TouchableWithoutFeedback',
+];
+const GESTURE_BUTTON_NAMES = ['BaseButton', 'BorderlessButton', 'RawButton', 'RectButton'];
+const PRIMITIVE_IMPORT_RESTRICTION = {
+  group: ['react-native', 'react-native-gesture-handler'],
+  importNames: [...PRESSABLE_NAMES, ...GESTURE_BUTTON_NAMES, 'Text', 'TextInput'].flatMap(name => [
+    name,
+    `Legacy${name}`,
+  ]),
+  message: 'Use AppPressable, AppText or AppTextInput.',
+};
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const INTL_APIS_MISSING_IN_HERMES = [
   'DisplayNames',
@@ -96,7 +114,10 @@ module.exports = {
           'error',
           ...NETWORK_GLOBALS.map(name => ({ name, message: 'The app makes no network calls.' })),
         ],
-        'no-restricted-imports': ['error', { patterns: [NATIVE_IMPORT_RESTRICTION] }],
+        'no-restricted-imports': [
+          'error',
+          { patterns: [NATIVE_IMPORT_RESTRICTION, PRIMITIVE_IMPORT_RESTRICTION] },
+        ],
         'no-restricted-properties': [
           'error',
           ...NETWORK_GLOBALS.map(property => ({
@@ -117,13 +138,31 @@ module.exports = {
             selector: 'Literal[value=/^(http|ws)s?:/], TemplateElement[value.raw=/^(http|ws)s?:/]',
             message: 'The app uses no remote URLs.',
           },
+          {
+            selector:
+              'JSXOpeningElement[name.name=/^(App)?Text$/] > JSXAttribute[name.name=/^on(Long)?Press/]',
+            message: 'Wrap the text in AppPressable, which handles double taps.',
+          },
+          {
+            selector: 'JSXAttribute[name.name="accessibilityActions"] Literal[value="activate"]',
+            message: 'VoiceOver reads this action name aloud. AppPressable handles activation.',
+          },
+          {
+            selector:
+              'JSXOpeningElement:not(:has(JSXAttribute[name.name="collapsable"])) > JSXAttribute[name.name="onAccessibilityEscape"]',
+            message: 'Add collapsable={false}: a flattened view receives no escape event.',
+          },
         ],
         'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }],
       },
     },
     {
+      files: ['src/components/common/App{Pressable,Text,TextInput}.tsx'],
+      rules: { 'no-restricted-imports': ['error', { patterns: [NATIVE_IMPORT_RESTRICTION] }] },
+    },
+    {
       files: ['src/lib/**'],
-      rules: { 'no-restricted-imports': 'off' },
+      rules: { 'no-restricted-imports': ['error', { patterns: [PRIMITIVE_IMPORT_RESTRICTION] }] },
     },
     {
       files: ['src/stains/{actions,content,interfaces,repository,rules}/**'],

@@ -1,7 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { TouchLockProvider } from '@/components/ui/TouchLockProvider';
 import palette from '@/constants/palette.json';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -21,9 +20,7 @@ export function App({ services }: { services: Services }) {
           <ErrorBoundary FallbackComponent={RenderErrorPage}>
             <QueryProvider>
               <ContentProvider>
-                <TouchLockProvider>
-                  <RootNavigator />
-                </TouchLockProvider>
+                <RootNavigator />
               </ContentProvider>
             </QueryProvider>
           </ErrorBoundary>

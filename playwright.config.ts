@@ -8,7 +8,6 @@ const BUILD_SERVER_PORT = 5185;
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
-  // Tests spend much of their time waiting out the double-tap timeout.
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'dot',

@@ -6,7 +6,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { usePalette } from '@/components/hooks/usePalette';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { useDeviceSync } from '@/stains/hooks/device/useDeviceSync';
 import { CareLabelPage } from '@/stains/pages/care-label/CareLabelPage';
 import { CaseDetailPage } from '@/stains/pages/case-detail/CaseDetailPage';
@@ -30,7 +29,6 @@ export function RootNavigator() {
   const { notificationTaps } = useServices();
   const hasContent = useOptionalContent() !== null;
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  const lockTouches = useLockTouches();
   const [isReady, setIsReady] = useState(false);
   useDeviceSync();
 
@@ -49,10 +47,7 @@ export function RootNavigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenListeners={{ focus: lockTouches }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasContent ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

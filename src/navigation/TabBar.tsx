@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { BottomInset } from '@/components/layout/BottomInset';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 
 const TABS = {
@@ -14,9 +14,6 @@ const TABS = {
   History: { icon: 'time', labelKey: 'tabs.history' },
   Favourites: { icon: 'star', labelKey: 'tabs.favourites' },
 } as const;
-
-/** VoiceOver has no trait for the tab role and would not announce the tab as a control. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -28,8 +25,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     const isSelected = state.routes[state.index].name === routeName;
     const color = isSelected ? 'foreground' : 'muted';
     return (
-      <Pressable
-        role={TAB_ROLE}
+      <AppPressable
+        role="tab"
         aria-label={t(labelKey)}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(routeName)}
@@ -44,12 +41,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         >
           {t(labelKey)}
         </AppText>
-      </Pressable>
+      </AppPressable>
     );
   }
 
   return (
-    <DoubleTapGuard className="border-t border-border bg-surface">
+    <View className="border-t border-border bg-surface">
       <View role="tablist" className="flex-row px-1">
         {renderTab('Home')}
         {renderTab('Library')}
@@ -58,14 +55,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         {renderTab('Favourites')}
       </View>
       <BottomInset />
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={t('common.newStain')}
         onPress={() => openTriage()}
         className="absolute -top-6 h-16 w-16 items-center justify-center self-center rounded-full bg-primary shadow-lg active:opacity-80"
       >
         <Icon name="add" color="on-primary" size={32} />
-      </Pressable>
-    </DoubleTapGuard>
+      </AppPressable>
+    </View>
   );
 }

@@ -14,13 +14,13 @@ describe('the entry of a common stain on Home', () => {
   test('pre-fills Triage with the stain', async () => {
     await pressButton('Start case from this');
 
-    expect(getControl('radio', 'Coffee')).toBeChecked();
+    expect(getControl('radio', 'Coffee')).toBeSelected();
   });
 
   test('does not pre-fill the fabric that was previewed by default', async () => {
     await pressButton('Start case from this');
 
-    expect(getControl('radio', 'Cotton')).not.toBeChecked();
+    expect(getControl('radio', 'Cotton')).not.toBeSelected();
   });
 
   test('pre-fills a fabric that the user chose', async () => {
@@ -29,6 +29,6 @@ describe('the entry of a common stain on Home', () => {
 
     await pressButton('Start case from this');
 
-    expect(getControl('radio', 'Denim')).toBeChecked();
+    expect(getControl('radio', 'Denim')).toBeSelected();
   });
 });

@@ -54,7 +54,7 @@ describe('a fresh case after an idle hour', () => {
 
     await pressButton('Answer again');
 
-    expect(getControl('radio', 'Old')).toBeChecked();
+    expect(getControl('radio', 'Old')).toBeSelected();
   });
 
   test('stays open when the new answers cannot be stored', async () => {

@@ -48,7 +48,7 @@ test('selects the cause of a stain that is selected in search', async () => {
   await typeText('Search stains', '  BLOOD ');
   fireEvent.press(screen.getByText('Blood'));
 
-  expect(getControl('radio', 'Protein')).toBeChecked();
+  expect(getControl('radio', 'Protein')).toBeSelected();
 });
 
 test('stores the highest-risk product of those checked', async () => {
@@ -70,7 +70,7 @@ test('starts each new stain with an empty form', async () => {
 
   await pressButton('New stain');
 
-  expect(getControl('radio', 'Cotton')).not.toBeChecked();
+  expect(getControl('radio', 'Cotton')).not.toBeSelected();
 });
 
 test('stores the case as paused on "Done for now"', async () => {

@@ -37,7 +37,7 @@ describe('when the first write fails', () => {
 
     await pressButton('Back');
 
-    expect(getControl('radio', 'Cotton')).toBeChecked();
+    expect(getControl('radio', 'Cotton')).toBeSelected();
   });
 
   test('continues to the stored case on a retry', async () => {

@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Modal, type AppStateStatus } from 'react-native';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/TouchLockProvider';
+import { AppState, Modal, Platform, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createTestServices, type TestServices } from './test-services';
 
@@ -22,12 +21,13 @@ export function advanceTimers(milliseconds: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** React commits once per act call: the write, the page that it opens, then the touch unlock. */
+/** React commits once per act call: the write, the page that it opens, then its queries. */
 const COMMITS_PER_INTERACTION = 3;
+const COMMIT_INTERVAL_MS = 400;
 
 export async function waitUntilIdle(): Promise<void> {
   for (let commitIndex = 0; commitIndex < COMMITS_PER_INTERACTION; commitIndex += 1) {
-    await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+    await advanceTimers(COMMIT_INTERVAL_MS);
   }
 }
 
@@ -44,14 +44,29 @@ export async function launchApp(services = createTestServices()): Promise<TestSe
 
 export async function setAppState(state: AppStateStatus): Promise<void> {
   act(() => appStateListeners.forEach(listener => listener(state)));
-  await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+  await advanceTimers(COMMIT_INTERVAL_MS);
+}
+
+/** Jest runs as iOS, where a radio or checkbox is a button with a selected state. */
+export function queryControls(role: ControlRole, name?: string | RegExp) {
+  if (Platform.OS === 'ios' && (role === 'radio' || role === 'checkbox')) {
+    return screen
+      .queryAllByRole('button', { name })
+      .filter(button => button.props.accessibilityState.selected !== undefined);
+  }
+  return screen.queryAllByRole(role, { name });
 }
 
 /** The last match is the one in the open sheet, if there is one. */
 export function getControl(role: ControlRole, name: string | RegExp) {
-  return screen.getAllByRole(role, { name }).at(-1)!;
+  const control = queryControls(role, name).at(-1);
+  if (control === undefined) {
+    throw new Error(`Control not found: role=${role}, name=${name}`);
+  }
+  return control;
 }
 
+/** The event has no position, so AppPressable never treats it as part of a double tap. */
 export async function pressControl(role: ControlRole, name: string | RegExp): Promise<void> {
   fireEvent.press(getControl(role, name));
   await waitUntilIdle();

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -40,7 +40,7 @@ export function ActionButton({
   const { classes, color } = VARIANTS[variant];
   const stateClasses = disabled ? 'opacity-40' : '';
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -56,6 +56,6 @@ export function ActionButton({
       >
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

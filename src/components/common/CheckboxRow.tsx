@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,7 +10,7 @@ interface CheckboxRowProps {
 
 export function CheckboxRow({ label, checked, onPress }: CheckboxRowProps) {
   return (
-    <Pressable
+    <AppPressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
@@ -23,6 +23,6 @@ export function CheckboxRow({ label, checked, onPress }: CheckboxRowProps) {
         size={24}
       />
       <AppText className="flex-1">{label}</AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,4 @@
-import { Pressable } from 'react-native';
-import { useSinglePress } from '../hooks/useSinglePress';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -14,19 +13,18 @@ interface ChipProps {
 export function Chip({ label, role, selected, onPress, icon }: ChipProps) {
   const color = selected ? 'on-primary' : 'foreground';
   const stateClasses = selected ? 'border-primary bg-primary' : 'border-border bg-surface';
-  const handlePress = useSinglePress(onPress);
   return (
-    <Pressable
+    <AppPressable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={handlePress}
+      onPress={onPress}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-4 py-1 active:opacity-70 ${stateClasses}`}
     >
       {(icon || selected) && <Icon name={icon ?? 'checkmark'} color={color} size={16} />}
       <AppText size="secondary" weight="semibold" color={color} className="shrink">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
@@ -20,13 +20,13 @@ interface IconButtonProps {
 export function IconButton({ icon, label, onPress, variant = 'header' }: IconButtonProps) {
   const { classes, color } = VARIANTS[variant];
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       onPress={onPress}
       className={`items-center justify-center active:opacity-60 ${classes}`}
     >
       <Icon name={icon} color={color} size={24} />
-    </Pressable>
+    </AppPressable>
   );
 }

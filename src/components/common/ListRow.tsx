@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { Icon } from './Icon';
 import { InfoRow, type InfoRowProps } from './InfoRow';
 
@@ -9,12 +9,12 @@ interface ListRowProps extends InfoRowProps {
 export function ListRow({ onPress, trailing, ...rowProps }: ListRowProps) {
   const chevron = !rowProps.badge && <Icon name="chevron-forward" size={18} />;
   return (
-    <Pressable
+    <AppPressable
       role="button"
       onPress={onPress}
       className="rounded-card border border-border bg-surface p-3 active:opacity-70"
     >
       <InfoRow {...rowProps} trailing={trailing ?? chevron} />
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { useSinglePress } from '../hooks/useSinglePress';
+import { View } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { InfoRow } from './InfoRow';
@@ -24,14 +24,13 @@ export function RadioCard({
 }: RadioCardProps) {
   const layoutClasses = layout === 'tile' ? 'grow items-center px-0.5 py-2.5' : 'p-2.5';
   const stateClasses = selected ? 'border-primary bg-accent-fill' : 'border-border bg-surface';
-  const handlePress = useSinglePress(onPress);
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-label={label}
       accessibilityHint={hint}
       aria-checked={selected}
-      onPress={handlePress}
+      onPress={onPress}
       className={`rounded-card border-[1.5px] active:opacity-70 ${layoutClasses} ${stateClasses}`}
     >
       {layout === 'row' ? (
@@ -54,6 +53,6 @@ export function RadioCard({
           <Icon name="checkmark" color="on-primary" size={15} />
         </View>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }

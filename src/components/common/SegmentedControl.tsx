@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 interface SegmentedControlProps<Value> {
@@ -24,7 +25,7 @@ export function SegmentedControl<Value>({
         const isSelected = option.value === value;
         const stateClasses = isSelected ? 'border-outline bg-surface' : 'border-transparent';
         return (
-          <Pressable
+          <AppPressable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
@@ -39,7 +40,7 @@ export function SegmentedControl<Value>({
             >
               {option.label}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useSinglePress } from '../hooks/useSinglePress';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -19,14 +19,13 @@ export function SwitchRow({ icon, label, value, disabled = false, onChange }: Sw
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
-  const handlePress = useSinglePress(() => onChange(!value));
   return (
-    <Pressable
+    <AppPressable
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
       <Icon name={icon} />
@@ -42,6 +41,6 @@ export function SwitchRow({ icon, label, value, disabled = false, onChange }: Sw
           <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
         </Animated.View>
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './tone';
@@ -12,7 +12,7 @@ interface TextButtonProps {
 
 export function TextButton({ label, onPress, icon, color = 'accent' }: TextButtonProps) {
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -22,6 +22,6 @@ export function TextButton({ label, onPress, icon, color = 'accent' }: TextButto
       <AppText size="secondary" weight="semibold" color={color} className={icon ? 'flex-1' : ''}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

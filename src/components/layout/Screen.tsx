@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { DoubleTapGuard } from '../ui/DoubleTapGuard';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 /**
  * Under edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
@@ -9,7 +8,7 @@ import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 export function Screen({ children }: PropsWithChildren) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
-      <DoubleTapGuard className="flex-1 bg-background">{children}</DoubleTapGuard>
+      <View className="flex-1 bg-background">{children}</View>
     </KeyboardAvoidingView>
   );
 }

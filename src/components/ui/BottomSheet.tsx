@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { BottomInset } from '../layout/BottomInset';
@@ -29,12 +30,8 @@ export function BottomSheet({
   const { onClose } = overlayProps;
   return (
     <ModalOverlay label={title} {...overlayProps}>
-      <View
-        className="flex-1 bg-black/60"
-        style={{ paddingTop: insets.top }}
-        onAccessibilityEscape={onClose}
-      >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow" />
+      <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
+        <AppPressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow" />
         <SlideIn distance={160} style={styles.sheet}>
           <View className="shrink rounded-t-sheet bg-surface">
             <View className="flex-row items-start pl-4 pr-1 pt-3">

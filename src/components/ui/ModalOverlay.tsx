@@ -1,13 +1,11 @@
-import { useLayoutEffect, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DoubleTapGuard } from './DoubleTapGuard';
-import { useLockTouches } from './TouchLockProvider';
 
 interface ModalOverlayProps {
   visible: boolean;
   label: string;
-  /** Also called by the Android back button. */
+  /** Also called by the Android back button and VoiceOver's escape gesture. */
   onClose: () => void;
   /** Called on iOS only, after the closing animation. */
   onDismiss?: () => void;
@@ -16,16 +14,6 @@ interface ModalOverlayProps {
 
 export function ModalOverlay({ visible, label, onClose, onDismiss, children }: ModalOverlayProps) {
   const isMotionReduced = useReducedMotion();
-  const lockTouches = useLockTouches();
-
-  // Locks on opening, and on closing or unmounting while open.
-  useLayoutEffect(() => {
-    if (visible) {
-      lockTouches();
-      return lockTouches;
-    }
-  }, [visible, lockTouches]);
-
   return (
     <Modal
       transparent
@@ -37,7 +25,10 @@ export function ModalOverlay({ visible, label, onClose, onDismiss, children }: M
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <DoubleTapGuard className="flex-1">{children}</DoubleTapGuard>
+      {/* onAccessibilityEscape alone does not prevent view flattening. */}
+      <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1">
+        {children}
+      </View>
     </Modal>
   );
 }

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { InfoRow, type InfoRowProps } from '../common/InfoRow';
@@ -24,6 +24,14 @@ export function SwipeToRemoveRow({
   ...rowProps
 }: SwipeToRemoveRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
+
+  /** The row moves with the finger, so the release that ends a swipe can also be a press. */
+  function handlePress() {
+    if (!isSwipingRef.current) {
+      onPress();
+    }
+  }
 
   function removeRow() {
     onRemove().catch(() => swipeableRef.current?.close());
@@ -49,27 +57,19 @@ export function SwipeToRemoveRow({
       containerStyle={styles.container}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={renderRemoveAction}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={removeRow}
     >
-      {/* React Native's own Pressable would also fire at the end of a swipe. */}
-      <Pressable
-        accessibilityRole="button"
-        accessibilityActions={[{ name: 'activate' }, { name: 'remove', label: removeLabel }]}
-        onAccessibilityAction={event =>
-          event.nativeEvent.actionName === 'remove' ? removeRow() : onPress()
-        }
-        onPress={onPress}
+      <AppPressable
+        role="button"
+        accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+        onAccessibilityAction={removeRow}
+        onPress={handlePress}
+        className="rounded-card border border-border bg-surface p-3 active:bg-muted-fill"
       >
-        {({ pressed }) => (
-          <View
-            className={`rounded-card border border-border p-3 ${
-              pressed ? 'bg-muted-fill' : 'bg-surface'
-            }`}
-          >
-            <InfoRow {...rowProps} />
-          </View>
-        )}
-      </Pressable>
+        <InfoRow {...rowProps} />
+      </AppPressable>
     </ReanimatedSwipeable>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { useAddFavourite } from '@/stains/hooks/favourites/useAddFavourite';
 import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
 import { useRemoveFavourite } from '@/stains/hooks/favourites/useRemoveFavourite';
@@ -12,11 +11,9 @@ export function FavouriteButton({ guideId }: { guideId: string }) {
   const { data: favourites = [] } = useFavourites();
   const addMutation = useAddFavourite();
   const removeMutation = useRemoveFavourite();
-  const lockTouches = useLockTouches();
   const isFavourite = favourites.some(favourite => favourite.guideId === guideId);
 
   function toggleFavourite() {
-    lockTouches();
     if (isFavourite) {
       removeMutation.mutate(guideId);
     } else {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
@@ -39,7 +40,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
 
   return (
     <View className="px-4">
-      <Pressable
+      <AppPressable
         role="button"
         aria-expanded={isExpanded}
         accessibilityHint={status === 'done' ? t('guide.done') : undefined}
@@ -58,7 +59,7 @@ export function StepRow({ step, index, status }: StepRowProps) {
           )}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" size={16} />
-      </Pressable>
+      </AppPressable>
       {isExpanded && (
         <View className="gap-2 pb-3">
           <AppText>{insertNoBreakSpaces(step.text[language])}</AppText>

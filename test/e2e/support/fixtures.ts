@@ -11,6 +11,7 @@ export const test = base.extend<{ app: PreviewDriver }>({
         errors.push(message.text());
       }
     });
+    await page.clock.install();
     await runTest(new PreviewDriver(page, locale === 'ru' ? 'ru' : 'en'));
     expect(errors.filter(error => !error.includes('Injected fault'))).toEqual([]);
   },

@@ -1,6 +1,7 @@
 import path from 'node:path';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/helpers/double-tap.helper';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/interfaces/locale.interface';
 import type { Outcome } from '@/stains/interfaces/case.interface';
@@ -18,12 +19,6 @@ interface TriageInput {
 }
 
 const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../fixtures/stain-photo.jpg');
-
-/** Waits for the touch lock to end, because a retried click scrolls the page. */
-async function pressControl(control: Locator): Promise<void> {
-  await expect(control).toHaveCSS('pointer-events', 'auto');
-  await control.click();
-}
 
 /** Operates the preview by the roles and labels that a user of the given language sees. */
 export class PreviewDriver {
@@ -59,32 +54,38 @@ export class PreviewDriver {
     await this.page.getByRole('heading').first().waitFor({ timeout: 90_000 });
   }
 
+  /** Skips the double-tap timeout on the page's fake clock, so that the next press is accepted. */
+  async pressControl(control: Locator): Promise<void> {
+    await control.click();
+    await this.page.clock.fastForward(DOUBLE_TAP_TIMEOUT_MS);
+  }
+
   pressButton(key: ParseKeys): Promise<void> {
-    return pressControl(this.getControl('button', key));
+    return this.pressControl(this.getControl('button', key));
   }
 
   pressRow(key: ParseKeys): Promise<void> {
-    return pressControl(this.getRow(this.getText(key)));
+    return this.pressControl(this.getRow(this.getText(key)));
   }
 
   pressStainRow(stainId: string): Promise<void> {
-    return pressControl(this.getRow(this.getStainTitle(stainId)));
+    return this.pressControl(this.getRow(this.getStainTitle(stainId)));
   }
 
   selectRadio(key: ParseKeys): Promise<void> {
-    return pressControl(this.getControl('radio', key));
+    return this.pressControl(this.getControl('radio', key));
   }
 
   toggleCheckbox(key: ParseKeys): Promise<void> {
-    return pressControl(this.getControl('checkbox', key));
+    return this.pressControl(this.getControl('checkbox', key));
   }
 
   toggleSwitch(key: ParseKeys): Promise<void> {
-    return pressControl(this.getControl('switch', key));
+    return this.pressControl(this.getControl('switch', key));
   }
 
   openTab(key: ParseKeys): Promise<void> {
-    return pressControl(this.getControl('tab', key));
+    return this.pressControl(this.getControl('tab', key));
   }
 
   typeQuery(query: string): Promise<void> {
@@ -144,7 +145,7 @@ export class PreviewDriver {
       .or(this.getControl('button', `guide.answers.${checkAnswer}`));
     while (!(await this.getControl('button', key).isVisible())) {
       const stepIndex = await this.page.getByRole('progressbar').getAttribute('aria-valuenow');
-      await pressControl(forwardButton);
+      await this.pressControl(forwardButton);
       await this.page.locator(`[aria-valuenow="${stepIndex}"]`).waitFor({ state: 'detached' });
     }
   }

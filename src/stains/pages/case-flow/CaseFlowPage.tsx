@@ -1,5 +1,4 @@
 import { Screen } from '@/components/layout/Screen';
-import { useTouchLockOnChange } from '@/components/ui/TouchLockProvider';
 import type { RootPageProps } from '@/navigation/routes';
 import { CaseLoader } from '@/stains/components/CaseLoader';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
@@ -26,7 +25,6 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
   const stopReason = stopMutation.variables?.reason ?? stainCase.stopReason;
   const stopCase = (reason: StopReason) => stopMutation.mutate({ caseId: stainCase.id, reason });
   const pageProps = { stainCase, stain };
-  useTouchLockOnChange([stopReason, resumeCheck, guide?.id, stainCase.currentStepIndex].join());
 
   function renderPage() {
     if (stopReason !== null) {

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useSystemBack } from '@/components/hooks/useSystemBack';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
-import { useTouchLockOnChange } from '@/components/ui/TouchLockProvider';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
@@ -36,7 +36,11 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
   const step = STEPS[stepIndex];
   const question = t(`observations.questions.${step}`);
   useAnnouncement(question);
-  useTouchLockOnChange(step);
+  useSystemBack(stepIndex > 0, showPreviousStep);
+
+  function showPreviousStep() {
+    setStepIndex(stepIndex - 1);
+  }
 
   function answerQuestion(changes: Partial<StainObservations>) {
     setObservations({ ...observations, ...changes });
@@ -91,7 +95,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
               variant="plain"
               label={t('common.back')}
               className="grow"
-              onPress={() => setStepIndex(stepIndex - 1)}
+              onPress={showPreviousStep}
             />
             {step === 'result' ? (
               <ActionButton

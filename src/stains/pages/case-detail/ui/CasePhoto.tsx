@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Pressable, View } from 'react-native';
+import { Image, View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
@@ -30,7 +31,7 @@ export function CasePhoto({ fileName }: { fileName: string }) {
   }
   return (
     <>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={t('photo.view')}
         onPress={() => setIsFullScreen(true)}
@@ -45,7 +46,7 @@ export function CasePhoto({ fileName }: { fileName: string }) {
         <View className="absolute bottom-2 right-2 rounded-field bg-header p-2">
           <Icon name="expand-outline" color="on-header" size={18} />
         </View>
-      </Pressable>
+      </AppPressable>
       <ModalOverlay
         visible={isFullScreen && isFocused}
         label={t('photo.label')}

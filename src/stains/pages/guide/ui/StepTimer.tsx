@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import type { TimerTarget } from '@/stains/actions/shared/timer-change';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
@@ -34,13 +33,11 @@ export function StepTimer({ target, durationSeconds, timer }: StepTimerProps) {
   const pauseMutation = usePauseTimer();
   const resetMutation = useResetTimer();
   const mutations = [startMutation, pauseMutation, resetMutation];
-  const lockTouches = useLockTouches();
   const status = useClockValue(now => getTimerStatus(timer, durationSeconds, now));
   const toggleMutation = status === 'running' ? pauseMutation : startMutation;
   useAnnouncement(status === 'ready' ? t('timer.finished') : null);
 
   function runMutation(mutation: (typeof mutations)[number]) {
-    lockTouches();
     mutations.forEach(timerMutation => timerMutation.reset());
     mutation.mutate(target);
   }

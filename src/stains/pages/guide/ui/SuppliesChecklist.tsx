@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { Icon } from '@/components/common/Icon';
@@ -36,7 +37,7 @@ export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
 
   return (
     <Panel className="px-4">
-      <Pressable
+      <AppPressable
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -52,7 +53,7 @@ export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
           </AppText>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
-      </Pressable>
+      </AppPressable>
       {!isExpanded && !isCompact && requiredSupplies.length > 0 && (
         <AppText size="secondary" color="muted" className="-mt-1 pb-3">
           {joinLabels(requiredSupplies.map(supply => supply[language]))}

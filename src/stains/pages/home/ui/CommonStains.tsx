@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
@@ -18,7 +19,7 @@ export function CommonStains({ onSelect }: { onSelect: (stain: StainEntry) => vo
       {COMMON_STAIN_IDS.map(stainId => {
         const stain = getStain(content, stainId);
         return (
-          <Pressable
+          <AppPressable
             key={stainId}
             role="button"
             onPress={() => onSelect(stain)}
@@ -28,7 +29,7 @@ export function CommonStains({ onSelect }: { onSelect: (stain: StainEntry) => vo
             <AppText size="label" weight="medium">
               {t(`home.commonStains.${stainId}`)}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
-import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
@@ -18,7 +16,6 @@ export function CauseFields() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const content = useContent();
-  const lockTouches = useLockTouches();
   const search = useStainSearch();
   const stainId = useTriageDraftStore(state => state.draft.stainId);
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
@@ -38,12 +35,6 @@ export function CauseFields() {
     updateDraft({ stainId: selectedStainId });
   }
 
-  function selectSearchResult(result: StainEntry) {
-    // The cause grid replaces the results, and a second tap on it would replace a hazard.
-    lockTouches();
-    selectStain(result.id);
-  }
-
   return (
     <>
       <StainSearchField search={{ ...search, setQuery: changeQuery }} />
@@ -59,7 +50,7 @@ export function CauseFields() {
         <TopSearchResults
           results={search.results}
           isQueryTooLong={search.isQueryTooLong}
-          onSelect={selectSearchResult}
+          onSelect={result => selectStain(result.id)}
         />
       )}
       <ListRow

@@ -4,7 +4,6 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Panel } from '@/components/common/Panel';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextButton } from '@/components/common/TextButton';
-import { useLockTouches } from '@/components/ui/TouchLockProvider';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
 import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
@@ -15,11 +14,9 @@ export function MaterialFields() {
   const navigation = useNavigation();
   const { draft: enteredDraft, updateDraft, clearCareLabel } = useTriageDraftStore();
   const { draft, labelResult } = useEffectiveDraft();
-  const lockTouches = useLockTouches();
 
   /** The switches that the label turned on stay on until the user turns them off. */
   function showMaterialPicker() {
-    lockTouches();
     updateDraft({ dryCleanOnly: draft.dryCleanOnly, delicate: draft.delicate });
     clearCareLabel();
   }
