@@ -30,7 +30,7 @@ export async function injectFault(
       // The app refuses to open a database whose version is newer than its own.
       const connection = await driver.openConnection();
       await connection.execute({ sql: 'PRAGMA user_version = 1000' });
-      services.repositories = createSqlRepositories(driver);
+      services.repositories = createSqlRepositories(driver, services.logger);
       break;
     }
     case 'write': {

@@ -1,3 +1,4 @@
+import { createLogger } from '@/helpers/logger.helper';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -19,9 +20,10 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     grantsPermission: !denials.includes('notifications'),
     exactAlarmsAllowed: !denials.includes('alarms'),
   });
+  const logger = createLogger(entry => console.warn(entry));
 
   const services: Services = {
-    repositories: createSqlRepositories(driver),
+    repositories: createSqlRepositories(driver, logger),
     writeQueue: createTaskQueue(),
     scheduler: notifications.scheduler,
     reminderCanceller: notifications.reminderCanceller,
@@ -30,6 +32,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     photoStorage: await createBrowserPhotoStorage(isTemporary ? 'temporary-photos' : 'photos'),
     locale: { getLocales: () => [{ languageCode: options.languageCode }] },
     clock: { getNow: () => new Date() },
+    logger,
     systemSettings: {
       openAppSettings: async () => console.info('systemSettings.openAppSettings called'),
       openAlarmSettings: async () => console.info('systemSettings.openAlarmSettings called'),

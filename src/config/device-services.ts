@@ -1,4 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
+import { createLogger } from '@/helpers/logger.helper';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
 import { i18n } from '@/i18n/i18n';
 import { localeSource } from '@/lib/locale.module';
@@ -22,16 +23,19 @@ import { createSqlRepositories } from '@/stains/repository/sql-repositories';
  * background each time that it delivers a reminder.
  */
 export function createDeviceServices(): Services {
+  // React Native forwards the console to the system log, in release builds too.
+  const logger = createLogger(entry => console.error(entry));
   return {
-    repositories: createSqlRepositories(createSqlDriver()),
+    repositories: createSqlRepositories(createSqlDriver(), logger),
     writeQueue: createTaskQueue(),
     scheduler: createNotificationScheduler(getReminderText),
     reminderCanceller,
     notificationStatus: notificationStatusSource,
-    notificationTaps: createNotificationTapSource(),
-    photoStorage: createPhotoStorage(),
+    notificationTaps: createNotificationTapSource(logger),
+    photoStorage: createPhotoStorage(logger),
     locale: localeSource,
     clock: { getNow: () => new Date() },
+    logger,
     systemSettings,
     screenWakeLock: createScreenWakeLock(),
     // With Metro's inline requires, the wrapper defers evaluating the JSON until the first call.

@@ -9,12 +9,12 @@ export async function listFileNames(directory: string): Promise<string[]> {
 export async function deleteFile(directory: string, fileName: string): Promise<void> {
   // unlink is recursive, so a name that resolves to a directory would delete all of its files.
   if (['', '.', '..'].includes(fileName) || fileName.includes('/')) {
-    throw new Error(`Invalid file name: fileName="${fileName}"`);
+    throw new Error(`Invalid file name: length=${fileName.length}`);
   }
   const path = `${directory}/${fileName}`;
   // unlink rejects for a missing file, and on Android it resolves after a failed deletion.
-  await RNFS.unlink(path).catch(() => undefined);
+  const unlinkError = await RNFS.unlink(path).catch((error: unknown) => error);
   if (await RNFS.exists(path)) {
-    throw new Error(`File was not deleted: path=${path}`);
+    throw new Error(`File was not deleted: path=${path}, unlinkError=${unlinkError}`);
   }
 }

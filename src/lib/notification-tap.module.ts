@@ -1,11 +1,12 @@
 import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
+import type { Logger } from '@/interfaces/logger.interface';
 import type { NotificationTapSource } from '@/interfaces/notification.interface';
 
 /**
  * Call while the bundle is evaluated: Notifee discards an event that has no handler. One tap can
  * arrive as a foreground event, a background event and the initial notification.
  */
-export function createNotificationTapSource(): NotificationTapSource {
+export function createNotificationTapSource(logger: Logger): NotificationTapSource {
   const listeners = new Set<(caseId: string) => void>();
   const handledTapKeys = new Set<string>();
   const pendingCaseIds: string[] = [];
@@ -55,7 +56,7 @@ export function createNotificationTapSource(): NotificationTapSource {
     subscribe(listener) {
       listeners.add(listener);
       flushPendingTaps();
-      handleInitialNotification();
+      handleInitialNotification().catch(error => logger.logError('getInitialNotification', error));
       return () => {
         listeners.delete(listener);
       };

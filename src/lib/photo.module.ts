@@ -7,6 +7,7 @@ import {
   launchImageLibrary,
 } from 'react-native-image-picker';
 import { MAX_PHOTO_EDGE_PIXELS } from '@/constants/limits';
+import type { Logger } from '@/interfaces/logger.interface';
 import type {
   PhotoFailure,
   PhotoImportResult,
@@ -34,7 +35,7 @@ const PICKER_OPTIONS: CameraOptions = { mediaType: 'photo', presentationStyle: '
 /** rn_image_picker_lib_temp_<uuid>.<extension> on Android, <UUID>.<extension> on iOS. */
 const PICKER_COPY_PATTERN = /^(rn_image_picker_lib_temp_)?[0-9a-f-]{36}\./i;
 
-export function createPhotoStorage(): PhotoStorage {
+export function createPhotoStorage(logger: Logger): PhotoStorage {
   let isImporting = false;
 
   return {
@@ -45,10 +46,10 @@ export function createPhotoStorage(): PhotoStorage {
       }
       isImporting = true;
       try {
-        return await pickAndStorePhoto(source);
+        return await pickAndStorePhoto(source, logger);
       } finally {
         // A failed cleanup must not discard the result. The next cleanup deletes the same files.
-        await deleteAllPickerCopies().catch(() => undefined);
+        await deleteAllPickerCopies().catch(error => logger.logError('deletePickerCopies', error));
         isImporting = false;
       }
     },
@@ -64,25 +65,32 @@ export function createPhotoStorage(): PhotoStorage {
   };
 }
 
-async function pickAndStorePhoto(source: PhotoSource): Promise<PhotoImportResult> {
+async function pickAndStorePhoto(source: PhotoSource, logger: Logger): Promise<PhotoImportResult> {
   // The Android picker crashes when it cannot create the camera's output file.
   if (await isDiskFull()) {
     return { status: 'failed', failure: 'disk_full' };
   }
 
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
-  const { didCancel, errorCode, assets } = await launchPicker(PICKER_OPTIONS);
+  const { didCancel, errorCode, errorMessage, assets } = await launchPicker(PICKER_OPTIONS);
   if (didCancel) {
     return { status: 'cancelled' };
   }
   const sourceUri = assets?.[0]?.uri;
   if (sourceUri === undefined) {
+    logger.logError(
+      'launchPicker',
+      new Error(
+        `No photo returned: source=${source}, errorCode=${errorCode}, errorMessage=${errorMessage}`
+      )
+    );
     return { status: 'failed', failure: getPickerFailure(source, errorCode) };
   }
 
   try {
     return { status: 'imported', fileName: await saveResizedCopy(sourceUri) };
-  } catch {
+  } catch (error) {
+    logger.logError('saveResizedCopy', error);
     // The resizer has no error code that separates a failed write from a failed decode.
     return { status: 'failed', failure: (await isDiskFull()) ? 'disk_full' : 'unreadable' };
   }

@@ -127,7 +127,7 @@ function executeStatement(
       sql,
       parameters,
       (resultSet: ResultSet) => resolve(convertResultSet(resultSet)),
-      (error: SQLError) => reject(convertError(error))
+      (error: SQLError) => reject(convertError(error, sql))
     );
   });
 }
@@ -158,7 +158,7 @@ function executeTransaction(
   return new Promise((resolve, reject) => {
     database.transaction(
       queueNextStatement,
-      error => reject(convertError(error)),
+      error => reject(convertError(error, statements[results.length]?.sql)),
       () => resolve(results)
     );
   });
@@ -168,7 +168,10 @@ function convertResultSet({ rows, rowsAffected }: ResultSet): SqlResult {
   return { rows: rows.raw(), rowsAffected };
 }
 
-/** Statement errors are plain objects, and their code is always 0 on Android. */
-function convertError({ message }: SQLError): Error {
-  return new Error(`SQLite error: ${message}`);
+/**
+ * Statement errors are plain objects, and their code is always 0 on Android. The parameters of sql
+ * are omitted, because they can hold a note.
+ */
+function convertError({ message }: SQLError, sql = 'none'): Error {
+  return new Error(`SQLite error: ${message}, sql=${sql}`);
 }

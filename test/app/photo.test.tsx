@@ -62,7 +62,7 @@ test('deletes the file of a removed photo', async () => {
 test('shows a placeholder for a missing file', async () => {
   await launchOnCaseWithPhoto();
 
-  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  fireEvent(screen.UNSAFE_getByType(Image), 'error', { nativeEvent: { error: 'ENOENT' } });
 
   expect(screen.getByText('The photo file is missing.')).toBeVisible();
 });

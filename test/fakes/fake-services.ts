@@ -5,6 +5,7 @@ import { createFakeNotifications, type FakeNotifications } from '../../dev/stand
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { FAKE_CONTENT } from './fake-content';
 import { createFakeLocale, type FakeLocale } from './fake-locale';
+import { createFakeLogger, type FakeLogger } from './fake-logger';
 import { createFakePhotoStorage, type FakePhotoStorage } from './fake-photo-storage';
 import { createInMemoryRepositories } from './in-memory-repositories';
 
@@ -13,6 +14,7 @@ export interface FakeServices extends Services {
   fakes: {
     clock: FakeClock;
     locale: FakeLocale;
+    logger: FakeLogger;
     notifications: FakeNotifications;
     photoStorage: FakePhotoStorage;
     systemSettings: jest.Mocked<SystemSettings>;
@@ -25,6 +27,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
   const fakes: FakeServices['fakes'] = {
     clock: createFakeClock(),
     locale: createFakeLocale(),
+    logger: createFakeLogger(),
     notifications: createFakeNotifications({ grantsPermission: true, exactAlarmsAllowed: true }),
     photoStorage: createFakePhotoStorage(),
     systemSettings: {
@@ -45,6 +48,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
     photoStorage: fakes.photoStorage,
     locale: fakes.locale,
     clock: fakes.clock,
+    logger: fakes.logger,
     systemSettings: fakes.systemSettings,
     screenWakeLock: fakes.screenWakeLock,
     loadContent: () => ({ status: 'valid', content: FAKE_CONTENT }),

@@ -3,6 +3,7 @@ import type { SqlDriver, SqlStatement } from '@/interfaces/sql.interface';
 import type { Repositories } from '@/stains/interfaces/repository.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createSqlJsDriver } from '../../dev/stand-ins/sql-js-driver';
+import { createFakeLogger } from './fake-logger';
 
 /** Fails inside SQLite, so that an enclosing transaction really rolls back. */
 export const FAILING_STATEMENT: SqlStatement = { sql: 'SELECT * FROM injected_failure' };
@@ -37,7 +38,7 @@ export function createTestDriver(
 }
 
 export async function createSqliteRepositories(): Promise<Repositories> {
-  return createSqlRepositories(createTestDriver(await createTestDatabase()));
+  return createSqlRepositories(createTestDriver(await createTestDatabase()), createFakeLogger());
 }
 
 /** Returns a driver that appends each statement to statements. */

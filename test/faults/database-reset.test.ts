@@ -3,6 +3,7 @@ import { resetDatabase } from '@/stains/actions/reset-database.action';
 import { MIGRATIONS } from '@/stains/repository/migrations';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createServicesWithReminder } from '../actions/action-setup';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver } from '../fakes/test-database';
 import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
@@ -24,7 +25,10 @@ test.each([
   ['Unsupported database version', () => createDatabaseWith('PRAGMA user_version = 1000')],
   ['no such table', () => createDatabaseWith(`PRAGMA user_version = ${MIGRATIONS.length}`)],
 ])('resetDatabase replaces a database that fails with "%s"', async (message, createDatabase) => {
-  const repositories = createSqlRepositories(createTestDriver(await createDatabase()));
+  const repositories = createSqlRepositories(
+    createTestDriver(await createDatabase()),
+    createFakeLogger()
+  );
   await expect(readStoredData(repositories)).rejects.toThrow(message);
 
   await resetDatabase(createFakeServices({ repositories }));

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Database } from 'sql.js';
 import { deleteCase } from '@/stains/actions/delete-case.action';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver, queryColumn } from '../fakes/test-database';
 import { readStoredData } from '../repository/stored-data';
@@ -17,13 +18,16 @@ async function loadFixture(): Promise<Database> {
 }
 
 async function readMigratedSchema(database: Database): Promise<unknown[]> {
-  await createSqlRepositories(createTestDriver(database)).cases.countCases();
+  await createSqlRepositories(createTestDriver(database), createFakeLogger()).cases.countCases();
   return queryColumn(database, 'SELECT sql FROM sqlite_master ORDER BY name');
 }
 
 describe('a version 1 database', () => {
   test('opens with every case, timer and favourite', async () => {
-    const repositories = createSqlRepositories(createTestDriver(await loadFixture()));
+    const repositories = createSqlRepositories(
+      createTestDriver(await loadFixture()),
+      createFakeLogger()
+    );
 
     expect(await readStoredData(repositories)).toEqual(DATABASE_V1_DATA);
   });
@@ -35,7 +39,10 @@ describe('a version 1 database', () => {
   });
 
   test('accepts the deletion of a case that has a timer', async () => {
-    const repositories = createSqlRepositories(createTestDriver(await loadFixture()));
+    const repositories = createSqlRepositories(
+      createTestDriver(await loadFixture()),
+      createFakeLogger()
+    );
 
     await deleteCase(createFakeServices({ repositories }), 'timer-running');
 

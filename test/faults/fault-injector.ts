@@ -3,6 +3,7 @@ import type { SqlDriver } from '@/interfaces/sql.interface';
 import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver, FAILING_STATEMENT } from '../fakes/test-database';
 import { readStoredData, type StoredData } from '../repository/stored-data';
@@ -30,7 +31,10 @@ export interface FaultInjector {
 
 export async function createFaultInjector(): Promise<FaultInjector> {
   const database = await createTestDatabase();
-  const reliableRepositories = createSqlRepositories(createTestDriver(database));
+  const reliableRepositories = createSqlRepositories(
+    createTestDriver(database),
+    createFakeLogger()
+  );
   const baseServices = createFakeServices();
   let activeFault: Fault | null = null;
   let callCount = 0;
@@ -62,7 +66,10 @@ export async function createFaultInjector(): Promise<FaultInjector> {
       openConnection: injectFault(openConnection),
       deleteDatabase: injectFault(deleteDatabase),
     };
-    return { repositories: createSqlRepositories(driver), writeQueue: createTaskQueue() };
+    return {
+      repositories: createSqlRepositories(driver, createFakeLogger()),
+      writeQueue: createTaskQueue(),
+    };
   }
 
   const { scheduler, reminderCanceller, notificationStatus, photoStorage } = baseServices;

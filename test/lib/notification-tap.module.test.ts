@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { Notification } from '@notifee/react-native';
 import type * as TapModule from '@/lib/notification-tap.module';
 import type * as NotificationModule from '@/lib/notification.module';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { startNativeRuntime } from './doubles/native-runtime';
 import { EVENT_TYPE, NotifeeDouble } from './doubles/notifee.double';
 
@@ -19,7 +20,7 @@ function loadAdapter() {
     .createNotificationScheduler(() => ({ title: 'Title', body: 'Body', channelName: 'Channel' }));
   const taps = jest
     .requireActual<typeof TapModule>('@/lib/notification-tap.module')
-    .createNotificationTapSource();
+    .createNotificationTapSource(createFakeLogger());
 
   return {
     device,

@@ -1,4 +1,5 @@
 import type * as PhotoModule from '@/lib/photo.module';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { FileSystemDouble } from './doubles/file-system.double';
 import { ImagePickerDouble, ImageResizerDouble } from './doubles/image.double';
 import { type PlatformName, PLATFORMS, startNativeRuntime } from './doubles/native-runtime';
@@ -16,7 +17,7 @@ function loadAdapter(platform: PlatformName) {
     ImageResizer: resizer,
   });
   const { createPhotoStorage } = jest.requireActual<typeof PhotoModule>('@/lib/photo.module');
-  return { fileSystem, picker, resizer, storage: createPhotoStorage() };
+  return { fileSystem, picker, resizer, storage: createPhotoStorage(createFakeLogger()) };
 }
 
 describe.each(PLATFORMS)('importPhoto on %s', platform => {

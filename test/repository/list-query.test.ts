@@ -1,6 +1,7 @@
 import type { SqlStatement } from '@/interfaces/sql.interface';
 import type { CaseState } from '@/stains/interfaces/case.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { createRecordingDriver, createTestDatabase } from '../fakes/test-database';
 
 describe.each<[CaseState | null, string]>([
@@ -13,7 +14,10 @@ describe.each<[CaseState | null, string]>([
   beforeAll(async () => {
     const database = await createTestDatabase();
     const statements: SqlStatement[] = [];
-    const { cases } = createSqlRepositories(createRecordingDriver(database, statements));
+    const { cases } = createSqlRepositories(
+      createRecordingDriver(database, statements),
+      createFakeLogger()
+    );
     await cases.listCaseSummaries({ state, limit: 20, offset: 0 });
     sql = statements[statements.length - 1].sql;
     queryPlan = database.exec(`EXPLAIN QUERY PLAN ${sql}`)[0].values.join('\n');

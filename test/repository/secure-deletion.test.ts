@@ -2,6 +2,7 @@ import type { Database } from 'sql.js';
 import type { SqlStatement } from '@/interfaces/sql.interface';
 import type { Repositories } from '@/stains/interfaces/repository.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { createFakeLogger } from '../fakes/fake-logger';
 import {
   createFailingDriver,
   createRecordingDriver,
@@ -19,7 +20,10 @@ let repositories: Repositories;
 beforeEach(async () => {
   database = await createTestDatabase();
   statements = [];
-  repositories = createSqlRepositories(createRecordingDriver(database, statements));
+  repositories = createSqlRepositories(
+    createRecordingDriver(database, statements),
+    createFakeLogger()
+  );
   await repositories.cases.insertCase(
     buildCaseAtStep('dish_soap', { note: PRIVATE_TEXT.repeat(70) })
   );
@@ -62,7 +66,10 @@ test('opening the database truncates the log', () => {
 });
 
 test('a failed checkpoint does not reject a committed deletion', async () => {
-  const { cases } = createSqlRepositories(createFailingDriver(database, /wal_checkpoint/));
+  const { cases } = createSqlRepositories(
+    createFailingDriver(database, /wal_checkpoint/),
+    createFakeLogger()
+  );
 
   await cases.deleteCases([CASE_ID]);
 

@@ -2,6 +2,7 @@ import type { SqlStatement } from '@/interfaces/sql.interface';
 import type { Repositories } from '@/stains/interfaces/repository.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { START_TIME } from '../fakes/fake-clock';
+import { createFakeLogger } from '../fakes/fake-logger';
 import {
   createRecordingDriver,
   createTestDatabase,
@@ -65,7 +66,9 @@ describe('the statements of all migrations and repository methods', () => {
 
   beforeAll(async () => {
     const driver = createRecordingDriver(await createTestDatabase(), statements);
-    for (const callMethod of Object.values(buildMethodCalls(createSqlRepositories(driver)))) {
+    for (const callMethod of Object.values(
+      buildMethodCalls(createSqlRepositories(driver, createFakeLogger()))
+    )) {
       await callMethod();
     }
   });
@@ -117,7 +120,7 @@ test('stores an empty note when empty text is bound as NULL, as on iOS', async (
     sql,
     parameters: parameters?.map(value => (value === '' ? null : value)),
   }));
-  const { cases } = createSqlRepositories(driver);
+  const { cases } = createSqlRepositories(driver, createFakeLogger());
 
   await cases.insertCase(buildCase({ note: '' }));
   await cases.updateNote(buildCase({ note: '' }));

@@ -5,14 +5,18 @@ import { useServices } from '@/stains/providers/ServicesProvider';
 
 export function LateReminderNotice() {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const { systemSettings, logger } = useServices();
   return (
     <Notice tone="info" icon="time-outline" text={t('reminder.mayBeLate')}>
       <ActionButton
         variant="outline"
         size="small"
         label={t('reminder.allowAlarms')}
-        onPress={() => systemSettings.openAlarmSettings()}
+        onPress={() =>
+          systemSettings
+            .openAlarmSettings()
+            .catch(error => logger.logError('openAlarmSettings', error))
+        }
       />
     </Notice>
   );

@@ -4,13 +4,15 @@ import { useServices } from '@/stains/providers/ServicesProvider';
 
 export function SystemSettingsButton() {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const { systemSettings, logger } = useServices();
   return (
     <ActionButton
       variant="outline"
       size="small"
       label={t('common.openSettings')}
-      onPress={() => systemSettings.openAppSettings()}
+      onPress={() =>
+        systemSettings.openAppSettings().catch(error => logger.logError('openAppSettings', error))
+      }
     />
   );
 }

@@ -15,6 +15,7 @@ export function useActionMutation<Result, Variables = void>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables: Variables) => action(services, variables),
+    meta: { actionName: action.name || 'anonymous' },
     onSuccess,
     onSettled: () =>
       Promise.all(invalidatedKeys.map(queryKey => queryClient.invalidateQueries({ queryKey }))),

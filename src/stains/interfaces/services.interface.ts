@@ -1,4 +1,5 @@
 import type { LocaleSource } from '@/interfaces/locale.interface';
+import type { Logger } from '@/interfaces/logger.interface';
 import type {
   ReminderCanceller,
   NotificationScheduler,
@@ -23,6 +24,7 @@ export interface Services {
   photoStorage: PhotoStorage;
   locale: LocaleSource;
   clock: Clock;
+  logger: Logger;
   systemSettings: SystemSettings;
   screenWakeLock: ScreenWakeLock;
   loadContent(): ContentResult;

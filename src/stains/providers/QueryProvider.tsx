@@ -1,11 +1,20 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren } from 'react';
+import type { Logger } from '@/interfaces/logger.interface';
+import { useServices } from './ServicesProvider';
 
 // The default networkMode pauses queries and mutations while the device is offline.
 const LOCAL_OPTIONS = { networkMode: 'always', retry: false } as const;
 
-function createQueryClient(): QueryClient {
+function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => logger.logError(`query ${queryKey.join('.')}`, error),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, { meta }) =>
+        logger.logError(`mutation ${meta?.actionName}`, error),
+    }),
     defaultOptions: {
       // Only this process writes the database, and each mutation invalidates what it changes.
       queries: { ...LOCAL_OPTIONS, staleTime: Infinity },
@@ -15,6 +24,7 @@ function createQueryClient(): QueryClient {
 }
 
 export function QueryProvider({ children }: PropsWithChildren) {
-  const [queryClient] = useState(createQueryClient);
+  const { logger } = useServices();
+  const [queryClient] = useState(() => createQueryClient(logger));
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

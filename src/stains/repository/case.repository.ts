@@ -1,4 +1,5 @@
 import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection, SqlStatement } from '@/interfaces/sql.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CaseRepository } from '@/stains/interfaces/repository.interface';
@@ -45,7 +46,7 @@ function buildUpdateProgressStatement(stainCase: Case): SqlStatement {
   };
 }
 
-export function createCaseRepository(connection: SqlConnection): CaseRepository {
+export function createCaseRepository(connection: SqlConnection, logger: Logger): CaseRepository {
   return {
     async findCase(caseId) {
       const { rows } = await connection.execute({
@@ -124,7 +125,7 @@ export function createCaseRepository(connection: SqlConnection): CaseRepository 
         sql: `UPDATE cases SET note = ${NOTE_PLACEHOLDER}, updated_at = ? WHERE id = ?`,
         parameters: [note, updatedAt, id],
       });
-      await tryTruncateLog(connection);
+      await tryTruncateLog(connection, logger);
     },
 
     async updatePhoto({ id, photoUri, updatedAt }) {
@@ -140,7 +141,7 @@ export function createCaseRepository(connection: SqlConnection): CaseRepository 
         { sql: `DELETE FROM timers WHERE case_id IN (${placeholders})`, parameters: caseIds },
         { sql: `DELETE FROM cases WHERE id IN (${placeholders})`, parameters: caseIds },
       ]);
-      await tryTruncateLog(connection);
+      await tryTruncateLog(connection, logger);
     },
   };
 }

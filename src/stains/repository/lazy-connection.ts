@@ -1,3 +1,4 @@
+import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection, SqlDriver } from '@/interfaces/sql.interface';
 import { migrateDatabase } from './migrate-database';
 import { MIGRATIONS } from './migrations';
@@ -17,7 +18,7 @@ function memoizeUntilRejected<Value>(load: () => Promise<Value>): () => Promise<
   };
 }
 
-function createConnectionLoader(driver: SqlDriver): () => Promise<SqlConnection> {
+function createConnectionLoader(driver: SqlDriver, logger: Logger): () => Promise<SqlConnection> {
   // Memoized separately, so that retrying a failed migration does not open a second connection.
   const getOpenConnection = memoizeUntilRejected(() => driver.openConnection());
 
@@ -27,14 +28,14 @@ function createConnectionLoader(driver: SqlDriver): () => Promise<SqlConnection>
     await migrateDatabase(connection, MIGRATIONS);
     // Enabled after migrating: rebuilding a referenced table requires foreign_keys to be off.
     await connection.execute({ sql: 'PRAGMA foreign_keys = ON' });
-    await tryTruncateLog(connection);
+    await tryTruncateLog(connection, logger);
     return connection;
   });
 }
 
 /** Returns a connection that opens and migrates the database before its first statement. */
-export function createLazyConnection(driver: SqlDriver): LazyConnection {
-  let getMigratedConnection = createConnectionLoader(driver);
+export function createLazyConnection(driver: SqlDriver, logger: Logger): LazyConnection {
+  let getMigratedConnection = createConnectionLoader(driver, logger);
 
   return {
     async execute(statement) {
@@ -47,7 +48,7 @@ export function createLazyConnection(driver: SqlDriver): LazyConnection {
     },
     deleteDatabase() {
       // Replaced first, so that a statement issued during the deletion runs on the new database.
-      getMigratedConnection = createConnectionLoader(driver);
+      getMigratedConnection = createConnectionLoader(driver, logger);
       return driver.deleteDatabase();
     },
   };

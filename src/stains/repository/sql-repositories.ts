@@ -1,3 +1,4 @@
+import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlDriver } from '@/interfaces/sql.interface';
 import type { Repositories } from '@/stains/interfaces/repository.interface';
 import { createCaseRepository } from './case.repository';
@@ -6,10 +7,10 @@ import { createLazyConnection } from './lazy-connection';
 import { createMaintenanceRepository } from './maintenance.repository';
 import { createTimerRepository } from './timer.repository';
 
-export function createSqlRepositories(driver: SqlDriver): Repositories {
-  const connection = createLazyConnection(driver);
+export function createSqlRepositories(driver: SqlDriver, logger: Logger): Repositories {
+  const connection = createLazyConnection(driver, logger);
   return {
-    cases: createCaseRepository(connection),
+    cases: createCaseRepository(connection, logger),
     timers: createTimerRepository(connection),
     favourites: createFavouriteRepository(connection),
     maintenance: createMaintenanceRepository(connection),

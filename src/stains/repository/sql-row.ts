@@ -1,7 +1,10 @@
 import type { SqlRow } from '@/interfaces/sql.interface';
 
+/** Omits the value, because the error is logged and a damaged row can hold a note in any column. */
 function createColumnError(row: SqlRow, column: string, expected: string): Error {
-  return new Error(`Invalid column: name=${column}, value=${row[column]}, expected=${expected}`);
+  return new Error(
+    `Invalid column: name=${column}, type=${typeof row[column]}, expected=${expected}`
+  );
 }
 
 export function readText(row: SqlRow, column: string): string {

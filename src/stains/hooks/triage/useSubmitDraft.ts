@@ -21,8 +21,8 @@ async function saveDraft(services: Services, content: Content) {
   });
   if (result === 'created' && replacedCaseId !== null) {
     // The new case is stored, so a failure here only leaves the replaced case open.
-    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' }).catch(
-      () => undefined
+    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' }).catch(error =>
+      services.logger.logError('stopReplacedCase', error)
     );
   }
   return result;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, View, type ImageErrorEvent } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -13,11 +13,17 @@ import { useServices } from '@/stains/providers/ServicesProvider';
 
 export function CasePhoto({ fileName }: { fileName: string }) {
   const { t } = useTranslation();
-  const source = { uri: useServices().photoStorage.getPhotoUri(fileName) };
+  const { photoStorage, logger } = useServices();
+  const source = { uri: photoStorage.getPhotoUri(fileName) };
   const isFocused = useIsFocused();
   const [isMissing, setIsMissing] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const closeViewer = () => setIsFullScreen(false);
+
+  function showPlaceholder({ nativeEvent }: ImageErrorEvent) {
+    logger.logError('loadPhoto', new Error(String(nativeEvent.error)));
+    setIsMissing(true);
+  }
 
   if (isMissing) {
     return (
@@ -41,7 +47,7 @@ export function CasePhoto({ fileName }: { fileName: string }) {
           source={source}
           resizeMode="cover"
           className="h-52 w-full"
-          onError={() => setIsMissing(true)}
+          onError={showPlaceholder}
         />
         <View className="absolute bottom-2 right-2 rounded-field bg-header p-2">
           <Icon name="expand-outline" color="on-header" size={18} />
