@@ -20,6 +20,15 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const isCompact = useCompactLayout();
   const openTriage = useOpenTriage();
 
+  function selectTab(routeName: keyof typeof TABS) {
+    const focusedRoute = state.routes[state.index];
+    if (focusedRoute.name === routeName) {
+      navigation.emit({ type: 'tabPress', target: focusedRoute.key, canPreventDefault: true });
+    } else {
+      navigation.navigate(routeName);
+    }
+  }
+
   function renderTab(routeName: keyof typeof TABS) {
     const { icon, labelKey } = TABS[routeName];
     const isSelected = state.routes[state.index].name === routeName;
@@ -29,7 +38,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         role="tab"
         aria-label={t(labelKey)}
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(routeName)}
+        onPress={() => selectTab(routeName)}
         className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />

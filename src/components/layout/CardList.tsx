@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTabReselect } from '../hooks/useTabReselect';
 
 interface CardListProps<Item> extends FlatListProps<Item> {
   /** The list returns to its top when this value changes. */
@@ -13,6 +15,8 @@ function CardSeparator() {
 /** A virtualized list of cards that ends clear of the tab bar's raised button. */
 export function CardList<Item>({ scrollResetKey, ...listProps }: CardListProps<Item>) {
   const listRef = useRef<FlatList<Item>>(null);
+  const isMotionReduced = useReducedMotion();
+  useTabReselect(() => listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced }));
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);

@@ -1,5 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useScrollControl } from '../hooks/useScrollControl';
+import { useTabReselect } from '../hooks/useTabReselect';
 
 interface ScreenScrollProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ScrollView>;
@@ -9,9 +11,13 @@ interface ScreenScrollProps extends Pick<ScrollViewProps, 'onScroll'> {
 }
 
 export function ScreenScroll({ ref, hero, onScroll, children }: ScreenScrollProps) {
+  const { scrollRef, scrollToOffset } = useScrollControl();
+  useImperativeHandle(ref, () => scrollRef.current!, [scrollRef]);
+  useTabReselect(() => scrollToOffset(0));
+
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollRef}
       focusable
       onScroll={onScroll}
       scrollEventThrottle={16}
