@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { useSheetDrag } from '../hooks/useSheetDrag';
 import { BottomInset } from '../layout/BottomInset';
 import { ModalOverlay } from './ModalOverlay';
-import { SlideIn } from './SlideIn';
 
 export interface BottomSheetProps {
   visible: boolean;
@@ -19,43 +21,58 @@ export interface BottomSheetProps {
   children: ReactNode;
 }
 
-export function BottomSheet({
-  title,
-  closeLabel,
-  footer,
-  children,
-  ...overlayProps
-}: BottomSheetProps) {
+/** Mounted only while the modal is shown, so that a closed sheet creates no gesture handlers. */
+function SheetContent({ visible, title, closeLabel, onClose, footer, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
-  const { onClose } = overlayProps;
+  const { dragGesture, scrollGesture, animatedStyle, handleScroll } = useSheetDrag(
+    visible,
+    onClose
+  );
   return (
-    <ModalOverlay label={title} {...overlayProps}>
-      <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
-        <AppPressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow" />
-        <SlideIn distance={160} style={styles.sheet}>
+    <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
+      <AppPressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow" />
+      <GestureDetector gesture={dragGesture}>
+        <Animated.View style={[styles.sheet, animatedStyle]}>
           <View className="shrink rounded-t-sheet bg-surface">
-            <View className="flex-row items-start pl-4 pr-1 pt-3">
+            <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline" />
+            <View className="flex-row items-start pl-4 pr-1">
               <AppText role="heading" size="title" weight="bold" className="flex-1 py-2">
                 {title}
               </AppText>
               <IconButton variant="plain" icon="close" label={closeLabel} onPress={onClose} />
             </View>
-            <ScrollView
-              focusable
-              keyboardShouldPersistTaps="handled"
-              className="grow-0"
-              alwaysBounceVertical={false}
-              contentContainerClassName="gap-3 px-4 py-2"
-            >
-              {children}
-            </ScrollView>
+            <GestureDetector gesture={scrollGesture}>
+              <ScrollView
+                focusable
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                alwaysBounceVertical={false}
+                onScroll={handleScroll}
+                scrollEventThrottle={16}
+                contentContainerClassName="gap-3 px-4 py-2"
+              >
+                {children}
+              </ScrollView>
+            </GestureDetector>
             <View className="gap-2 px-4 pt-2">
               {footer}
               <BottomInset />
             </View>
           </View>
-        </SlideIn>
-      </View>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+export function BottomSheet(props: BottomSheetProps) {
+  const { visible, title, onClose, onDismiss } = props;
+  return (
+    <ModalOverlay visible={visible} label={title} onClose={onClose} onDismiss={onDismiss}>
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <SheetContent {...props} />
+      </GestureHandlerRootView>
     </ModalOverlay>
   );
 }
