@@ -8,6 +8,7 @@ import { RenderErrorPage } from '@/stains/pages/errors/RenderErrorPage';
 import { ContentProvider } from '@/stains/providers/ContentProvider';
 import { LanguageProvider } from '@/stains/providers/LanguageProvider';
 import { QueryProvider } from '@/stains/providers/QueryProvider';
+import { RegionProvider } from '@/stains/providers/RegionProvider';
 import { ServicesProvider } from '@/stains/providers/ServicesProvider';
 
 /** The entry point supplies the services and the safe-area insets. */
@@ -20,7 +21,9 @@ export function App({ services }: { services: Services }) {
           <ErrorBoundary FallbackComponent={RenderErrorPage}>
             <QueryProvider>
               <ContentProvider>
-                <RootNavigator />
+                <RegionProvider>
+                  <RootNavigator />
+                </RegionProvider>
               </ContentProvider>
             </QueryProvider>
           </ErrorBoundary>

@@ -12,6 +12,7 @@ const FAULTS = [
 
 export interface PreviewOptions {
   languageCode: string;
+  countryCode?: string;
   sampleCaseCount: number;
   fontScale: number;
   /** The case whose reminder was tapped to launch the app. */
@@ -25,6 +26,7 @@ export function parsePreviewOptions(search: string): PreviewOptions {
   const parameters = new URLSearchParams(search);
   return {
     languageCode: parameters.get('lang') ?? navigator.language,
+    countryCode: parameters.get('region') ?? undefined,
     sampleCaseCount: Number(parameters.get('sample') ?? 0),
     fontScale: Number(parameters.get('fontScale') ?? 1),
     tappedCaseId: parameters.get('tap'),

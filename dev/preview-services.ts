@@ -8,6 +8,7 @@ import { failPhotoImports, injectFault } from './faults';
 import type { PreviewOptions } from './preview-options';
 import { seedSampleData } from './sample-data';
 import { createPersistentDriver, createTemporaryDriver } from './stand-ins/browser-database';
+import { createBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
 import { createFakeNotifications } from './stand-ins/notifications';
 
@@ -30,7 +31,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     notificationStatus: notifications.notificationStatus,
     notificationTaps: notifications.notificationTaps,
     photoStorage: await createBrowserPhotoStorage(isTemporary ? 'temporary-photos' : 'photos'),
-    locale: { getLocales: () => [{ languageCode: options.languageCode }] },
+    locale: createBrowserLocale(options.languageCode, options.countryCode),
     clock: { getNow: () => new Date() },
     logger,
     systemSettings: {

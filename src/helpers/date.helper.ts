@@ -1,9 +1,8 @@
-import type { Language } from '@/interfaces/locale.interface';
+import type { HourCycle, Language } from '@/interfaces/locale.interface';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 const DATE_FORMATS = {
-  time: { hour: 'numeric', minute: '2-digit' },
   shortDay: { day: 'numeric', month: 'short' },
   longDay: { day: 'numeric', month: 'long' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -15,6 +14,12 @@ export function formatDate(
   language: Language
 ): string {
   return new Intl.DateTimeFormat(language, DATE_FORMATS[format]).format(date);
+}
+
+/** Without hourCycle, Hermes uses the default of language and ignores the device setting. */
+export function formatTime(date: Date, language: Language, hourCycle: HourCycle): string {
+  const options = { hour: 'numeric', minute: '2-digit', hourCycle } as const;
+  return new Intl.DateTimeFormat(language, options).format(date);
 }
 
 /** Days since 1970-01-01 in the device's time zone. Equal for two times on one calendar day. */

@@ -1,4 +1,4 @@
-import { getLocales } from 'react-native-localize';
+import { getLocales, uses24HourClock } from 'react-native-localize';
 import type { LocaleSource } from '@/interfaces/locale.interface';
 
-export const localeSource: LocaleSource = { getLocales };
+export const localeSource: LocaleSource = { getLocales, uses24HourClock };

@@ -1,4 +1,4 @@
-import { formatCountdown, formatDate, getDayNumber } from '@/helpers/date.helper';
+import { formatCountdown, formatDate, formatTime, getDayNumber } from '@/helpers/date.helper';
 
 test.each([
   [0, '0:00'],
@@ -17,4 +17,12 @@ test('getDayNumber increases at local midnight', () => {
   const eveningDayNumber = getDayNumber(new Date(2027, 0, 2, 23, 59));
 
   expect(getDayNumber(new Date(2027, 0, 3, 0, 0))).toBe(eveningDayNumber + 1);
+});
+
+test.each([
+  ['en', 'h23', /^00:05$/],
+  ['en', 'h12', /^12:05\sAM$/],
+  ['ru', 'h12', /^12:05\sAM$/],
+] as const)('formatTime with language=%s uses hourCycle=%s', (language, hourCycle, pattern) => {
+  expect(formatTime(new Date(2027, 0, 2, 0, 5), language, hourCycle)).toMatch(pattern);
 });

@@ -1,4 +1,5 @@
 import { getDeviceLanguage } from '@/i18n/language';
+import { createFakeLocale } from '../fakes/fake-locale';
 
 test.each([
   [['ru'], 'ru'],
@@ -7,7 +8,8 @@ test.each([
   [['uk', 'ru'], 'en'],
   [[], 'en'],
 ])('maps the device languages %j to %s', (languageCodes, expectedLanguage) => {
-  const getLocales = () => languageCodes.map(languageCode => ({ languageCode }));
+  const locale = createFakeLocale();
+  locale.setLanguageCodes(...languageCodes);
 
-  expect(getDeviceLanguage({ getLocales })).toBe(expectedLanguage);
+  expect(getDeviceLanguage(locale)).toBe(expectedLanguage);
 });

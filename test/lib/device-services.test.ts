@@ -11,7 +11,7 @@ function loadServices() {
   const nativeModules = {
     NotifeeApiModule: new NotifeeDouble(),
     RNFSManager: new FileSystemDouble(),
-    RNLocalize: { getLocales: jest.fn() },
+    RNLocalize: { getLocales: jest.fn(), uses24HourClock: jest.fn() },
     SQLite: { open: jest.fn() },
   };
   const { Linking } = startNativeRuntime('android', nativeModules);
@@ -48,6 +48,14 @@ test('getLocales follows a change of the device language', () => {
   RNLocalize.getLocales.mockReturnValue([{ languageCode: 'ru' }]);
 
   expect(services.locale.getLocales()).toEqual([{ languageCode: 'ru' }]);
+});
+
+test.each([true, false])('uses24HourClock returns the device setting %s', isEnabled => {
+  const { RNLocalize, services } = loadServices();
+
+  RNLocalize.uses24HourClock.mockReturnValue(isEnabled);
+
+  expect(services.locale.uses24HourClock()).toBe(isEnabled);
 });
 
 test('generateId returns a new id on each call', () => {

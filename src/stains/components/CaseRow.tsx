@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
-import { formatDate } from '@/helpers/date.helper';
 import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
+import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { CaseSummary } from '@/stains/interfaces/case.interface';
 import { CaseStatusPill } from './CaseStatusPill';
 import { FabricSwatch } from './swatch/FabricSwatch';
@@ -19,6 +19,7 @@ interface CaseRowProps {
 function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const formatTime = useTimeFormatter();
   const navigation = useNavigation();
   const stain = useOptionalStain(summary.stainId);
   const { state, stepCount, material } = summary;
@@ -28,7 +29,7 @@ function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
       const stepNumber = Math.min(summary.currentStepIndex + 1, stepCount);
       return lowercaseFirst(t('guide.progress', { stepNumber, stepCount }));
     }
-    return dayLabel ?? formatDate(new Date(summary.createdAt), 'time', language);
+    return dayLabel ?? formatTime(new Date(summary.createdAt));
   }
 
   return (

@@ -4,7 +4,6 @@ import { InfoRow } from '@/components/common/InfoRow';
 import { Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { StatusPill } from '@/components/common/StatusPill';
-import { formatDate } from '@/helpers/date.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CaseStatusPill } from '@/stains/components/CaseStatusPill';
 import { getAgeLabel, getFabricLabels, getTreatedLabel } from '@/stains/components/labels';
@@ -13,11 +12,13 @@ import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
+import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 
 export function CaseOverview({ stainCase, timer }: CaseWithTimer) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatDay = useDayFormatter();
+  const formatTime = useTimeFormatter();
   const stain = useOptionalStain(stainCase.stainId);
   const { treatedWith, stopReason } = stainCase;
   const createdAt = new Date(stainCase.createdAt);
@@ -33,7 +34,7 @@ export function CaseOverview({ stainCase, timer }: CaseWithTimer) {
       <InfoRow
         leading={<FabricSwatch size={64} material={stainCase.material} blot={stain?.blot} />}
         title={stainCase.stainTitles[language]}
-        subtitle={`${formatDay(createdAt, 'shortDay')}, ${formatDate(createdAt, 'time', language)}`}
+        subtitle={`${formatDay(createdAt, 'shortDay')}, ${formatTime(createdAt)}`}
         badge={<CaseStatusPill state={stainCase.state} outcome={stainCase.outcome} timer={timer} />}
       />
       <View className="flex-row flex-wrap gap-2">
