@@ -25,7 +25,7 @@ test('names the fabric and condition of the favourite guide', async () => {
 test('previews the favourite guide, not the default one', async () => {
   await launchOnFavourites();
 
-  await performRowAction('Coffee', 'activate');
+  await pressButton(/^Coffee/);
 
   expect(screen.getByText('Shown for wool')).toBeVisible();
 });

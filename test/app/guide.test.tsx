@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { failProgressWrites, findStoredCase, launchOnGuide } from '../support/app-cases';
-import { advanceUntilButton, getControl, pressButton, queryControls } from '../support/app-driver';
+import { advanceUntilButton, getControl, pressButton } from '../support/app-driver';
 
 describe('steps', () => {
   test('marks the stronger stages as skipped when the stain is gone', async () => {
@@ -65,7 +65,7 @@ test('counts the checked supplies', async () => {
   await launchOnGuide();
   await pressButton(/Supplies/);
 
-  fireEvent.press(queryControls('checkbox')[0]);
+  await pressControl('checkbox', /white cloth/i);
 
   expect(getControl('button', /Supplies/)).toHaveTextContent(/1 of/);
 });

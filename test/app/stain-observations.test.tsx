@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { emulateAndroid, pressSystemBack } from '../support/android-driver';
 import { findSubmittedCase } from '../support/app-cases';
-import { launchApp, pressButton, pressControl } from '../support/app-driver';
+import { getControl, launchApp, pressButton, pressControl } from '../support/app-driver';
 
 async function openStainObservations() {
   const services = await launchApp();
@@ -51,4 +52,26 @@ test('labels the suggestions as guesses', async () => {
   await enterYellowCollarObservations();
 
   expect(screen.getByText(/^These are only guesses/)).toBeVisible();
+});
+
+describe('system Back', () => {
+  beforeEach(emulateAndroid);
+
+  test('returns to the previous question with its answer', async () => {
+    await openStainObservations();
+    await pressButton('None of these');
+    await pressControl('radio', 'Yellow');
+
+    await pressSystemBack();
+
+    expect(getControl('radio', 'Yellow')).toBeChecked();
+  });
+
+  test('returns to Triage from the first question', async () => {
+    await openStainObservations();
+
+    await pressSystemBack();
+
+    expect(getControl('button', 'Show first action')).toBeVisible();
+  });
 });

@@ -23,16 +23,19 @@ export function advanceTimers(milliseconds: number): Promise<void> {
 
 /** React commits once per act call: the write, the page that it opens, then its queries. */
 const COMMITS_PER_INTERACTION = 3;
-const COMMIT_INTERVAL_MS = 400;
+const FRAME_MS = 17;
+/** Covers the longest timer that follows an input: the autosave delay of a note. */
+const SETTLE_DELAY_MS = 1000;
 
 export async function waitUntilIdle(): Promise<void> {
   for (let commitIndex = 0; commitIndex < COMMITS_PER_INTERACTION; commitIndex += 1) {
-    await advanceTimers(COMMIT_INTERVAL_MS);
+    await advanceTimers(FRAME_MS);
   }
 }
 
 export async function advanceClock(services: TestServices, seconds: number): Promise<void> {
   services.fakes.clock.advanceSeconds(seconds);
+  await advanceTimers(SETTLE_DELAY_MS);
   await waitUntilIdle();
 }
 
@@ -44,7 +47,7 @@ export async function launchApp(services = createTestServices()): Promise<TestSe
 
 export async function setAppState(state: AppStateStatus): Promise<void> {
   act(() => appStateListeners.forEach(listener => listener(state)));
-  await advanceTimers(COMMIT_INTERVAL_MS);
+  await waitUntilIdle();
 }
 
 /** Jest runs as iOS, where a radio or checkbox is a button with a selected state. */
@@ -78,6 +81,7 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export async function typeText(fieldLabel: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
+  await advanceTimers(SETTLE_DELAY_MS);
   await waitUntilIdle();
 }
 
