@@ -1,11 +1,20 @@
 import type { Language } from '@/interfaces/locale.interface';
-import { createSearchIndex, searchStains } from '@/stains/rules/search.rule';
+import {
+  createSearchIndex,
+  runSearch,
+  searchStains,
+  type SearchResults,
+} from '@/stains/rules/search.rule';
 import { content } from '../content/support/bundled-content';
 
 const indexes = {
   en: createSearchIndex(content.stains, 'en'),
   ru: createSearchIndex(content.stains, 'ru'),
 };
+
+export function runBundledSearch(query: string, language: Language): SearchResults {
+  return runSearch(indexes[language], query);
+}
 
 /** Returns the ids of the bundled entries that query finds, best first. */
 export function searchIds(query: string, language: Language): string[] {

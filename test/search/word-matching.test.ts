@@ -138,6 +138,10 @@ describe('typos', () => {
     expect(searchTitles(['Deodorant'], 'deoder')).toEqual(['Deodorant']);
   });
 
+  test('corrects a typo that follows three other unknown words', () => {
+    expect(searchTitles(['Coffee'], 'grandma visited Sunday, cofee')).toEqual(['Coffee']);
+  });
+
   test('does not correct an indexed word', () => {
     expect(searchTitles(['Beet', 'Beer'], 'beer')).toEqual(['Beer']);
   });

@@ -64,9 +64,17 @@ export const ENGLISH_RULES: LanguageRules = {
     toddler treat tried try turn two type up use wall warm wash washer wear wedding week went wet
     wife winter wipe without wore work worn year yesterday`,
   remedies: `
-    acetone, alcohol, ammonia, baking soda, bicarb, bleach, club soda, cornstarch, detergent,
-    dish soap, hair spray, hairspray, hand sanitizer, hydrogen peroxide, ice, iron, lemon,
-    lemon juice, nail polish remover, oxiclean, peroxide, rubbing alcohol, salt, shampoo,
-    shaving cream, soap, soda water, stain remover, talc, toothpaste, vanish, vinegar,
-    washing up liquid, water, WD-40`,
+    acetone, alcohol, ammonia, baking soda, bicarb, bleach, cleaner, club soda, cornstarch,
+    detergent, dish soap, hair spray, hairspray, hand sanitizer, hydrogen peroxide, ice, iron,
+    lemon, lemon juice, nail polish remover, oxiclean, oxygen bleach, peroxide, rubbing alcohol,
+    salt, shampoo, shaving cream, soap, soda water, stain remover, talc, toothpaste, vanish,
+    vinegar, washing up liquid, water, WD-40`,
+  ignoredPhrases: `
+    dry cleaner*, drycleaner*, professional cleaner*, specialist cleaner*, the cleaners, my cleaner,
+    our cleaner, to the cleaner, to a cleaner, at the cleaner, cleaner* said, cleaner* says,
+    cleaner* gave up, cleaner* refused, vacuum cleaner*, steam cleaner*, gas stove*, gas hob*,
+    gas cooker*, gas oven*, gas grill*, gas dryer*, petrol blue, petrol green, acid green,
+    acid yellow, acid wash*, concrete floor*,
+    cement floor*, fell on concrete, fell on the concrete, paw patrol, mickey mouse, minnie mouse,
+    easy to, easy way`,
 };

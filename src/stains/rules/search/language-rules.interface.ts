@@ -26,6 +26,11 @@ export interface LanguageRules {
   attributeWords: string;
   /** Verbs, people, places and other words that tell how the stain happened. */
   circumstanceWords: string;
-  /** Comma-separated phrases of up to 3 words: substances that people try as stain removers. */
+  /** Comma-separated phrases: substances that people try as stain removers. */
   remedies: string;
+  /**
+   * A phrase list for compilePhrases, removed from queries: shops, appliances, colours and
+   * idioms that share a word with a hazard.
+   */
+  ignoredPhrases: string;
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@/interfaces/locale.interface';
 import { ENGLISH_RULES } from './english-rules';
 import type { LanguageRules } from './language-rules.interface';
+import { compilePhrases } from './phrase-list';
 import { RUSSIAN_RULES } from './russian-rules';
 import { tokenizeText } from './tokenize-text';
 
@@ -21,16 +22,16 @@ export interface Word {
 
 /** The word lists of one language, prepared for lookup. */
 export interface Lexicon {
+  language: Language;
+  ignoredPhrases: RegExp;
   analyzeToken(token: string): Word;
+  isStopWord(token: string): boolean;
   getNounStems(adjectiveStem: string): string[];
   getPhoneticKey(stem: string): string;
   isLocationPreposition(word: Word): boolean;
   isNegation(word: Word): boolean;
-  isRemedy(phrase: Word[]): boolean;
-}
-
-function getPhraseKey(phrase: Word[]): string {
-  return phrase.map(word => word.stem).join(' ');
+  /** Returns the stems of each remedy phrase that starts with firstWord. */
+  listRemedies(firstWord: Word): string[][];
 }
 
 export function createLexicon(language: Language): Lexicon {
@@ -45,9 +46,11 @@ export function createLexicon(language: Language): Lexicon {
     ...getRoleEntries(rules.attributeWords, 'attribute'),
     ...getRoleEntries(rules.genericWords, 'generic'),
   ]);
-  const remedyKeys = new Set(
-    rules.remedies.split(',').map(remedy => getPhraseKey(tokenizeText(remedy).map(analyzeToken)))
-  );
+  const remediesByFirstStem = new Map<string, string[][]>();
+  for (const remedy of rules.remedies.split(',')) {
+    const stems = tokenizeText(remedy).map(token => analyzeToken(token).stem);
+    remediesByFirstStem.set(stems[0], [...(remediesByFirstStem.get(stems[0]) ?? []), stems]);
+  }
 
   function getStem(token: string): string {
     return stemOverrides.get(token) ?? rules.stemWord(token);
@@ -70,7 +73,10 @@ export function createLexicon(language: Language): Lexicon {
   }
 
   return {
+    language,
+    ignoredPhrases: compilePhrases(rules.ignoredPhrases),
     analyzeToken,
+    isStopWord: token => stopWords.has(token),
     getNounStems: adjectiveStem =>
       rules.adjectiveRewrites
         .filter(([pattern]) => pattern.test(adjectiveStem))
@@ -82,6 +88,6 @@ export function createLexicon(language: Language): Lexicon {
       ),
     isLocationPreposition: word => locationPrepositions.has(word.text),
     isNegation: word => negations.has(word.text),
-    isRemedy: phrase => remedyKeys.has(getPhraseKey(phrase)),
+    listRemedies: firstWord => remediesByFirstStem.get(firstWord.stem) ?? [],
   };
 }

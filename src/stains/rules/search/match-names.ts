@@ -26,29 +26,57 @@ export function isContiguous({ wordMatches }: NameMatch): boolean {
   return wordMatches.every(({ queryWord }, index) => queryWord.index === firstIndex + index);
 }
 
+export function coversName({ name, wordMatches }: NameMatch): boolean {
+  return wordMatches.length === name.terms.length;
+}
+
+/** True when the matched words follow the name from its first term. */
+export function hasNameOrder({ name, wordMatches }: NameMatch): boolean {
+  return wordMatches.every(({ term }, index) => term === name.terms[index]);
+}
+
+/**
+ * A repeated word starts a further match of the same name, so that the first "oil" of "oil paint
+ * and linseed oil" cannot hide the contiguous "linseed oil". A further match counts only if it
+ * covers the name.
+ */
 function collectNameMatches(queryWords: QueryWord[]): NameMatch[] {
-  const matchesByName = new Map<StainName, NameMatch>();
+  const firstMatches: NameMatch[] = [];
+  const furtherMatches: NameMatch[] = [];
+  const latestMatchesByName = new Map<StainName, NameMatch>();
+
+  function startMatch(matches: NameMatch[], match: NameMatch): void {
+    matches.push(match);
+    latestMatchesByName.set(match.name, match);
+  }
+
   for (const queryWord of queryWords) {
     for (const { term, kind } of queryWord.termMatches) {
       const wordMatch = { queryWord, term, kind };
       for (const name of term.names) {
-        const wordMatches = matchesByName.get(name)?.wordMatches;
+        const wordMatches = latestMatchesByName.get(name)?.wordMatches;
         if (!wordMatches) {
-          matchesByName.set(name, { name, wordMatches: [wordMatch] });
-        } else if (
-          wordMatches.every(other => other.queryWord !== queryWord && other.term !== term)
-        ) {
+          startMatch(firstMatches, { name, wordMatches: [wordMatch] });
+        } else if (wordMatches.at(-1)?.queryWord === queryWord) {
+          continue;
+        } else if (wordMatches.some(other => other.term === term)) {
+          const otherTermMatches = wordMatches.filter(other => other.term !== term);
+          startMatch(furtherMatches, { name, wordMatches: [...otherTermMatches, wordMatch] });
+        } else {
           wordMatches.push(wordMatch);
         }
       }
     }
   }
-  return [...matchesByName.values()];
+  return [...firstMatches, ...furtherMatches.filter(coversName)];
 }
 
 /** "olive oil shirt" names olive oil, but "wine on white shirt" does not name white wine. */
 function removeContextOnlyWords(match: NameMatch): NameMatch {
   const { name, wordMatches } = match;
+  if (wordMatches.length === 1) {
+    return match;
+  }
   const head = wordMatches.find(word => isSubstanceMatch(word) && !word.queryWord.isContextOnly);
   if (!head) {
     return match;
@@ -69,15 +97,12 @@ function removeContextOnlyWords(match: NameMatch): NameMatch {
  * A match without a substance counts only when it follows the name from its first word, and
  * covers either a whole phrase ("black spots on a curtain") or the whole query ("red").
  */
-function meetsMatchThreshold({ name, wordMatches }: NameMatch, queryWordCount: number): boolean {
-  if (wordMatches.some(isSubstanceMatch)) {
+function meetsMatchThreshold(match: NameMatch, queryWordCount: number): boolean {
+  if (match.wordMatches.some(isSubstanceMatch)) {
     return true;
   }
-  const coversPhrase = name.terms.length > 1 && wordMatches.length === name.terms.length;
-  return (
-    (coversPhrase || wordMatches.length >= queryWordCount) &&
-    wordMatches.every(({ term }, index) => term === name.terms[index])
-  );
+  const coversPhrase = match.name.terms.length > 1 && coversName(match);
+  return (coversPhrase || match.wordMatches.length >= queryWordCount) && hasNameOrder(match);
 }
 
 /** Returns the titles and aliases that share words with the query. */

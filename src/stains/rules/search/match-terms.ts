@@ -1,5 +1,6 @@
 import type { Lexicon, Word } from './lexicon';
 import type { Term, Vocabulary } from './vocabulary';
+import { findByPrefix, findWithinDistance, listTranspositions } from './word-trees';
 
 /** Shorter words have too many unrelated neighbours to be treated as abbreviations or typos. */
 const MIN_APPROXIMATE_LENGTH = 4;
@@ -22,15 +23,11 @@ function findNouns(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[]
   return nounStems.flatMap(stem => vocabulary.termsByStem.get(stem) ?? []);
 }
 
-export function findCompletions(prefix: string, vocabulary: Vocabulary): Term[] {
-  return [...vocabulary.termsByText.atPrefix(prefix).values()];
-}
-
 /** Ignores the last letters, so that "deoder" keeps finding what "deod" found. */
 function findMistypedCompletions({ text }: Word, vocabulary: Vocabulary): Term[] {
   const minLength = Math.max(MIN_APPROXIMATE_LENGTH, text.length - MAX_MISTYPED_SUFFIX_LENGTH);
   for (let length = text.length - 1; length >= minLength; length--) {
-    const completions = findCompletions(text.slice(0, length), vocabulary);
+    const completions = findByPrefix(vocabulary.termTrees, text.slice(0, length));
     if (completions.length > 0) {
       return completions;
     }
@@ -38,14 +35,6 @@ function findMistypedCompletions({ text }: Word, vocabulary: Vocabulary): Term[]
   return [];
 }
 
-function listTranspositions(text: string): string[] {
-  return Array.from(
-    { length: text.length - 1 },
-    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2)
-  );
-}
-
-/** Levenshtein distance counts a swap of adjacent letters as 2 edits, so swaps are looked up. */
 function findTranspositions({ text, stem }: Word, vocabulary: Vocabulary): Term[] {
   return [
     ...listTranspositions(text).flatMap(swapped => vocabulary.termsByText.get(swapped) ?? []),
@@ -58,29 +47,24 @@ function findHomophones({ stem }: Word, vocabulary: Vocabulary, lexicon: Lexicon
   return key.length < MIN_APPROXIMATE_LENGTH ? [] : vocabulary.termsByPhoneticKey.get(key) ?? [];
 }
 
-/** A different first letter is rarely a typo: "dime" is not "lime", and "cart" is not "tart". */
-function findWithinDistance({ text }: Word, vocabulary: Vocabulary, maxDistance: number): Term[] {
-  return [...vocabulary.termsByText.fuzzyGet(text, maxDistance).values()]
-    .map(([term]) => term)
-    .filter(term => term.text[0] === text[0]);
-}
-
-function findCorrections(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Term[] {
+function findCorrections(
+  word: Word,
+  maxDistance: number,
+  vocabulary: Vocabulary,
+  lexicon: Lexicon
+): Term[] {
   const closeTerms = [
     ...findTranspositions(word, vocabulary),
     ...findHomophones(word, vocabulary, lexicon),
-    ...findWithinDistance(word, vocabulary, 1),
+    ...findWithinDistance(vocabulary.termTrees, word.text, 1),
   ];
-  if (closeTerms.length > 0 || word.text.length < MIN_TWO_EDIT_LENGTH) {
+  if (closeTerms.length > 0 || maxDistance === 1 || word.text.length < MIN_TWO_EDIT_LENGTH) {
     return closeTerms;
   }
-  return findWithinDistance(word, vocabulary, 2);
+  return findWithinDistance(vocabulary.termTrees, word.text, maxDistance);
 }
 
-/**
- * Returns the terms that word may stand for, closest kind first. Only a word that is unknown to
- * both vocabulary and lexicon is treated as an abbreviation or a typo.
- */
+/** Returns the terms that word stands for as it is spelled, closest kind first. */
 export function matchTerms(
   word: Word,
   isPrefix: boolean,
@@ -88,22 +72,32 @@ export function matchTerms(
   lexicon: Lexicon
 ): TermMatch[] {
   const exactTerm = vocabulary.termsByText.get(word.text);
-  const matches = [
+  return [
     ...createMatches(exactTerm ? [exactTerm] : [], 'exact'),
     ...createMatches(vocabulary.termsByStem.get(word.stem) ?? [], 'inflection'),
     ...createMatches(findNouns(word, vocabulary, lexicon), 'adjective'),
-    ...createMatches(isPrefix ? findCompletions(word.text, vocabulary) : [], 'prefix'),
+    ...createMatches(isPrefix ? findByPrefix(vocabulary.termTrees, word.text) : [], 'prefix'),
   ];
-  const isUnknown = matches.length === 0 && word.role === 'substance';
-  if (!isUnknown || word.text.length < MIN_APPROXIMATE_LENGTH) {
-    return matches;
-  }
-  const corrections = findCorrections(word, vocabulary, lexicon);
+}
+
+/** True when word, for which matchTerms found nothing, may be an abbreviation or a typo. */
+export function isCorrectable(word: Word): boolean {
+  return word.role === 'substance' && word.text.length >= MIN_APPROXIMATE_LENGTH;
+}
+
+/** Returns the terms that word may be a typo or an abbreviation of, closest kind first. */
+export function matchTermsApproximately(
+  word: Word,
+  { isPrefix, maxDistance }: { isPrefix: boolean; maxDistance: number },
+  vocabulary: Vocabulary,
+  lexicon: Lexicon
+): TermMatch[] {
+  const corrections = findCorrections(word, maxDistance, vocabulary, lexicon);
   if (corrections.length === 0 && isPrefix) {
     return createMatches(findMistypedCompletions(word, vocabulary), 'prefix');
   }
   return [
     ...createMatches(corrections, 'typo'),
-    ...createMatches(findCompletions(word.text, vocabulary), 'prefix'),
+    ...createMatches(findByPrefix(vocabulary.termTrees, word.text), 'prefix'),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Lexicon, Word } from './lexicon';
-import { findCompletions } from './match-terms';
 import type { Vocabulary } from './vocabulary';
+import { hasPrefix } from './word-trees';
 
 const MIN_FIRST_PART_LENGTH = 3;
 
@@ -21,7 +21,7 @@ function joinWords(
   vocabulary: Vocabulary,
   lexicon: Lexicon
 ): Word | null {
-  if (second.role === 'stop') {
+  if (second.role === 'stop' || !hasPrefix(vocabulary.termTrees, first.text + second.text[0])) {
     return null;
   }
   const compound = lexicon.analyzeToken(first.text + second.text);
@@ -40,7 +40,7 @@ function splitWord(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Word[]
     const secondText = word.text.slice(index);
     if (
       hasWordPair(vocabulary, firstText, secondText) &&
-      findCompletions(word.text, vocabulary).length === 0
+      !hasPrefix(vocabulary.termTrees, word.text)
     ) {
       return [firstText, secondText].map(lexicon.analyzeToken);
     }

@@ -1,12 +1,14 @@
 import type { Lexicon, Word } from './lexicon';
-import { matchTerms, type TermMatch } from './match-terms';
+import { isCorrectable, matchTerms, matchTermsApproximately, type TermMatch } from './match-terms';
 import { normalizeCompounds } from './normalize-compounds';
-import { tokenizeText } from './tokenize-text';
 import type { Vocabulary } from './vocabulary';
 
-const MAX_REMEDY_WORD_COUNT = 3;
+/**
+ * The edit distance allowed for the first, second, … unknown word. Later ones are not corrected,
+ * which bounds the cost of a query. Correctly spelled words are not limited.
+ */
+const MAX_DISTANCES = [2, 1, 1, 1];
 const MAX_FRAGMENT_LENGTH = 2;
-const TRAILING_SEPARATOR = /[\s.,!?]$/;
 
 export interface QueryWord extends Word {
   /** Index among the words that are not stop words. */
@@ -20,6 +22,8 @@ export interface QueryWord extends Word {
   isLocation: boolean;
   /** Describes the item or is negated: "cream" in "cream jumper" and in "no cream". */
   isContextOnly: boolean;
+  /** Negated, or between a location preposition and its item: "on my Diesel jeans". */
+  isRuledOut: boolean;
   /** Part of a remedy phrase: "baking soda". */
   isRemedy: boolean;
 }
@@ -29,61 +33,88 @@ function isFiller(word: Word): boolean {
 }
 
 function findRemedyWords(words: Word[], lexicon: Lexicon): Word[] {
-  const remedyWords: Word[] = [];
-  for (let start = 0; start < words.length; start++) {
-    const maxEnd = Math.min(start + MAX_REMEDY_WORD_COUNT, words.length);
-    for (let end = start + 1; end <= maxEnd; end++) {
-      const phrase = words.slice(start, end);
-      if (lexicon.isRemedy(phrase)) {
-        remedyWords.push(...phrase);
-      }
-    }
-  }
-  return remedyWords;
+  return words.flatMap((word, start) =>
+    lexicon
+      .listRemedies(word)
+      .filter(stems => stems.every((stem, offset) => words[start + offset]?.stem === stem))
+      .flatMap(stems => words.slice(start, start + stems.length))
+  );
 }
 
 function endsPhrase(words: Word[]): boolean {
   return words.at(-1)?.role === 'stop' && !words.every(isFiller);
 }
 
-/** Returns the words of query that can match a name, or [] when query is only filler. */
-export function parseQuery(query: string, vocabulary: Vocabulary, lexicon: Lexicon): QueryWord[] {
-  const typedWords = tokenizeText(query).map(lexicon.analyzeToken);
-  const words = normalizeCompounds(typedWords, vocabulary, lexicon);
-  const unfinishedWord = TRAILING_SEPARATOR.test(query) ? undefined : words.at(-1);
+function analyzeWords(normalizedQuery: string, vocabulary: Vocabulary, lexicon: Lexicon): Word[] {
+  const words = normalizedQuery
+    .split(' ')
+    .filter(token => token !== '')
+    .map(token => {
+      // An indexed word is not stemmed again. The copy keeps repeated words distinct.
+      const { text, stem, role } = vocabulary.termsByText.get(token) ?? lexicon.analyzeToken(token);
+      return { text, stem, role };
+    });
+  return normalizeCompounds(words, vocabulary, lexicon);
+}
+
+/** Returns the words of normalizedQuery that can match a name, or [] when it is only filler. */
+export function parseQuery(
+  normalizedQuery: string,
+  isLastWordFinished: boolean,
+  vocabulary: Vocabulary,
+  lexicon: Lexicon
+): QueryWord[] {
+  const text = normalizedQuery.replace(lexicon.ignoredPhrases, '');
+  const words = analyzeWords(text, vocabulary, lexicon);
+  const unfinishedWord = isLastWordFinished ? undefined : words.at(-1);
   // A single stop word may be the start of a name: "to" of "tomato", «как» of «какао».
-  const isStopWordPrefix = words.length === 1 && unfinishedWord?.role === 'stop';
+  const isStopWordPrefix =
+    normalizedQuery.trim() === unfinishedWord?.text && unfinishedWord.role === 'stop';
   if (words.every(isFiller) && !isStopWordPrefix) {
     return [];
   }
 
   const remedyWords = findRemedyWords(words, lexicon);
   const prepositionIndex = words.findIndex(lexicon.isLocationPreposition);
+  const itemIndex = words.findIndex(
+    ({ role }, index) => role === 'item' && index > prepositionIndex
+  );
+  const queryWords: QueryWord[] = [];
+  let unknownWordCount = 0;
 
-  return words.flatMap((word, index) => {
-    const earlierWords = words.slice(0, index);
+  words.forEach((word, index) => {
     const isUnfinished = word === unfinishedWord;
     const isFragment =
       isUnfinished && (word.role === 'stop' || word.text.length <= MAX_FRAGMENT_LENGTH);
     // Completing the "m" of "coffee on m" would select "coffee with milk".
-    const isPrefix = isUnfinished && !(isFragment && endsPhrase(earlierWords));
+    const isPrefix = isUnfinished && !(isFragment && endsPhrase(words.slice(0, index)));
     if (word.role === 'stop' && !isPrefix) {
-      return [];
+      return;
+    }
+    let termMatches = matchTerms(word, isPrefix, vocabulary, lexicon);
+    const maxDistance = MAX_DISTANCES.at(unknownWordCount);
+    if (termMatches.length === 0 && maxDistance !== undefined && isCorrectable(word)) {
+      termMatches = matchTermsApproximately(word, { isPrefix, maxDistance }, vocabulary, lexicon);
+      unknownWordCount += 1;
     }
     const isLocation = prepositionIndex !== -1 && index > prepositionIndex;
     const nextRole = words[index + 1]?.role;
     const describesItem =
       nextRole === 'item' || nextRole === 'attribute' || (isLocation && word.role === 'attribute');
     const isNegated = index > 0 && lexicon.isNegation(words[index - 1]);
-    return {
-      ...word,
-      index: earlierWords.filter(({ role }) => role !== 'stop').length,
-      termMatches: matchTerms(word, isPrefix, vocabulary, lexicon),
+    queryWords.push({
+      text: word.text,
+      stem: word.stem,
+      role: word.role,
+      index: queryWords.length,
+      termMatches,
       isUnfinished,
       isFragment,
       isLocation,
       isContextOnly: describesItem || isNegated,
+      isRuledOut: isNegated || (describesItem && isLocation && index < itemIndex),
       isRemedy: remedyWords.includes(word),
-    };
+    });
   });
+  return queryWords;
 }

@@ -1,5 +1,5 @@
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { findNamedHazards } from './find-named-hazards';
+import { findNamedHazards, isHazardMatch } from './find-named-hazards';
 import { getQueryWords, type NameMatch } from './match-names';
 import type { QueryWord } from './parse-query';
 import { getCoverage, scoreMatch } from './score-match';
@@ -10,6 +10,17 @@ const MIN_RELATIVE_SCORE = 0.5;
 const MIN_OUT_OF_DOMAIN_SCORE = 0.76;
 /** Reached by a name that lacks at most a context word: "wine" for "red wine". */
 const MIN_NAME_COVERAGE = 0.75;
+/** A shorter word is often one edit from a hazard by chance: "feel" and "fuel". */
+const MIN_HAZARD_TYPO_LENGTH = 6;
+
+export interface Ranking {
+  /** Each matching stain once, best first. */
+  stains: StainEntry[];
+  /** The named hazards, and the stains of which a name reaches MIN_NAME_COVERAGE. */
+  namedStains: StainEntry[];
+  /** The tokens of the query that name a hazard. */
+  hazardTokens: string[];
+}
 
 /** A correctly spelled substance that is neither a remedy nor incidental. */
 function isSubjectWord(word: QueryWord): boolean {
@@ -23,10 +34,9 @@ function isSubjectWord(word: QueryWord): boolean {
   );
 }
 
-/** A remedy ("ammonia for blood"), a colour ("on a petrol blue dress") or a typo ("feel", fuel). */
 function isAmbiguousWord(word: QueryWord): boolean {
   const isTypo = word.termMatches[0].kind === 'typo';
-  return word.isRemedy || (word.isContextOnly && word.isLocation) || isTypo;
+  return word.isRuledOut || (isTypo && word.text.length < MIN_HAZARD_TYPO_LENGTH);
 }
 
 function meetsNameCoverage(match: NameMatch): boolean {
@@ -46,7 +56,9 @@ function isOutOfDomain(queryWords: QueryWord[]): boolean {
  * typos or prefixes, and those that share only a part of its words: "apple juice" for "beet juice".
  */
 function selectCandidates(matches: NameMatch[]): NameMatch[] {
-  const subjectMatches = matches.filter(match => getQueryWords(match).some(isSubjectWord));
+  const subjectMatches = matches.filter(match =>
+    match.wordMatches.some(({ queryWord }) => isSubjectWord(queryWord))
+  );
   const namingWords = new Set(
     subjectMatches
       .filter(meetsNameCoverage)
@@ -74,20 +86,32 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
     .map(({ match }) => match);
 }
 
-/**
- * Returns each matching stain once: named hazards first, then the others by score. A hazard that
- * matches only ambiguous words is listed last if the query names another stain.
- */
-export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): StainEntry[] {
-  const candidates = selectCandidates(matches);
-  const hazards = findNamedHazards(matches);
+function namesStain(match: NameMatch): boolean {
+  return match.wordMatches.every(({ kind }) => kind !== 'prefix') && meetsNameCoverage(match);
+}
 
-  const rankedMatches = [
-    ...hazards.filter(
-      hazard => candidates.includes(hazard) || !getQueryWords(hazard).every(isAmbiguousWord)
-    ),
-    ...selectBestMatches(candidates, isOutOfDomain(queryWords) ? MIN_OUT_OF_DOMAIN_SCORE : 0),
-    ...hazards,
-  ];
-  return [...new Set(rankedMatches.map(({ name }) => name.stain))];
+function listStains(matches: NameMatch[]): StainEntry[] {
+  return [...new Set(matches.map(({ name }) => name.stain))];
+}
+
+/**
+ * Ranks named hazards first, then the others by score. A hazard that matches only ambiguous words
+ * is listed last if the query names another stain.
+ */
+export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): Ranking {
+  const candidates = selectCandidates(matches);
+  const hazards = findNamedHazards(matches, candidates);
+  const certainHazards = hazards.filter(
+    hazard => !getQueryWords(hazard).every(isAmbiguousWord) || candidates.includes(hazard)
+  );
+  const minScore = isOutOfDomain(queryWords) ? MIN_OUT_OF_DOMAIN_SCORE : 0;
+  const bestMatches = selectBestMatches(candidates, minScore);
+  // Keeps Mixed cleaners above Bleach spill when the query describes a mixture.
+  const topHazards = bestMatches.slice(0, 1).filter(isHazardMatch);
+
+  return {
+    stains: listStains([...topHazards, ...certainHazards, ...bestMatches, ...hazards]),
+    namedStains: listStains([...hazards, ...bestMatches.filter(namesStain)]),
+    hazardTokens: certainHazards.flatMap(getQueryWords).map(word => word.text),
+  };
 }

@@ -1,9 +1,8 @@
-import SearchableMap from 'minisearch/SearchableMap';
-import type { Language } from '@/interfaces/locale.interface';
 import type { CauseCode } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { Lexicon, Word } from './lexicon';
 import { tokenizeText } from './tokenize-text';
+import { addWord, type WordTrees } from './word-trees';
 
 /** One title or alias. */
 export interface StainName {
@@ -22,64 +21,51 @@ export interface Term extends Word {
 
 /** The inverted index. */
 export interface Vocabulary {
-  /** MiniSearch's radix tree, which provides prefix and edit-distance lookup. */
-  termsByText: SearchableMap<Term>;
+  stainsById: Map<string, StainEntry>;
+  stainCountsByCause: Map<CauseCode, number>;
+  termsByText: Map<string, Term>;
   termsByStem: Map<string, Term[]>;
   termsByPhoneticKey: Map<string, Term[]>;
+  termTrees: WordTrees<Term>;
 }
 
-function collectTerms(stains: StainEntry[], language: Language, lexicon: Lexicon): Term[] {
-  const termsByToken = new Map<string, Term>();
-  const stainCountsByCause = new Map<CauseCode, number>();
-
-  function getOrCreateTerm(token: string): Term {
-    let term = termsByToken.get(token);
-    if (!term) {
-      const { text, stem, role } = lexicon.analyzeToken(token);
-      term = { text, stem, role, names: [] };
-      termsByToken.set(token, term);
-    }
-    return term;
-  }
-
-  for (const stain of stains) {
-    const indexInCause = stainCountsByCause.get(stain.cause) ?? 0;
-    stainCountsByCause.set(stain.cause, indexInCause + 1);
-
-    [stain.titles[language], ...stain.aliases[language]].forEach((text, textIndex) => {
-      const terms = tokenizeText(text)
-        .map(getOrCreateTerm)
-        .filter(term => term.role !== 'stop');
-      const name = { stain, indexInCause, isTitle: textIndex === 0, terms };
-      terms.forEach(term => term.names.push(name));
-    });
-  }
-  return [...termsByToken.values()].filter(term => term.names.length > 0);
-}
-
-function groupTerms(terms: Term[], getKey: (term: Term) => string): Map<string, Term[]> {
-  const groups = new Map<string, Term[]>();
-  for (const term of terms) {
-    const key = getKey(term);
-    const group = groups.get(key);
-    if (group) {
-      group.push(term);
-    } else {
-      groups.set(key, [term]);
-    }
-  }
-  return groups;
-}
-
-export function createVocabulary(
-  stains: StainEntry[],
-  language: Language,
-  lexicon: Lexicon
-): Vocabulary {
-  const terms = collectTerms(stains, language, lexicon);
+export function createVocabulary(): Vocabulary {
   return {
-    termsByText: SearchableMap.from(terms.map(term => [term.text, term])),
-    termsByStem: groupTerms(terms, term => term.stem),
-    termsByPhoneticKey: groupTerms(terms, term => lexicon.getPhoneticKey(term.stem)),
+    stainsById: new Map(),
+    stainCountsByCause: new Map(),
+    termsByText: new Map(),
+    termsByStem: new Map(),
+    termsByPhoneticKey: new Map(),
+    termTrees: new Map(),
   };
+}
+
+function addToGroup(groups: Map<string, Term[]>, key: string, term: Term): void {
+  groups.set(key, [...(groups.get(key) ?? []), term]);
+}
+
+function addTerm(vocabulary: Vocabulary, token: string, lexicon: Lexicon): Term {
+  const { text, stem, role } = lexicon.analyzeToken(token);
+  const term: Term = { text, stem, role, names: [] };
+  vocabulary.termsByText.set(text, term);
+  addToGroup(vocabulary.termsByStem, stem, term);
+  addToGroup(vocabulary.termsByPhoneticKey, lexicon.getPhoneticKey(stem), term);
+  addWord(vocabulary.termTrees, text, term);
+  return term;
+}
+
+/** Indexes the title and aliases of stain in the language of lexicon. */
+export function addStain(vocabulary: Vocabulary, stain: StainEntry, lexicon: Lexicon): void {
+  const { language } = lexicon;
+  const indexInCause = vocabulary.stainCountsByCause.get(stain.cause) ?? 0;
+  vocabulary.stainCountsByCause.set(stain.cause, indexInCause + 1);
+  vocabulary.stainsById.set(stain.id, stain);
+
+  [stain.titles[language], ...stain.aliases[language]].forEach((text, textIndex) => {
+    const terms = tokenizeText(text)
+      .filter(token => !lexicon.isStopWord(token))
+      .map(token => vocabulary.termsByText.get(token) ?? addTerm(vocabulary, token, lexicon));
+    const name = { stain, indexInCause, isTitle: textIndex === 0, terms };
+    terms.forEach(term => term.names.push(name));
+  });
 }
