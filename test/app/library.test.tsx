@@ -25,13 +25,21 @@ describe('the Library', () => {
     expect(getControl('button', /Drink stain/)).toBeVisible();
   });
 
-  test('offers to clear a filter that hides the matches', async () => {
-    await pressControl('radio', 'Wax');
-    await typeText('Search stains', 'merlot');
+  test('shows a typed stain of another cause with that cause', async () => {
+    await pressControl('radio', 'Food');
 
-    await pressButton('Clear filters');
+    await typeText('Search stains', 'egg');
 
-    expect(screen.getByText('Red wine')).toBeVisible();
+    expect(getControl('button', /^Egg/)).toHaveTextContent(/Protein$/);
+  });
+
+  test('shows a typed stain that has no guide for the fabric as such', async () => {
+    await pressButton('Any fabric');
+    await pressControl('radio', 'Silk');
+
+    await typeText('Search stains', 'rusty water');
+
+    expect(getControl('button', /^Rusty water/)).toHaveTextContent(/No safe home method$/);
   });
 
   test('refuses a 1 MB query', async () => {

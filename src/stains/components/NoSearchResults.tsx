@@ -5,13 +5,19 @@ import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { isGeneralStain } from '@/stains/rules/stain.rule';
 import { StainRow } from './StainRow';
+import { UnknownStainRow } from './UnknownStainRow';
 
 interface NoSearchResultsProps {
   isQueryTooLong: boolean;
   onSelect: (stain: StainEntry) => void;
+  onSelectUnknown: () => void;
 }
 
-export function NoSearchResults({ isQueryTooLong, onSelect }: NoSearchResultsProps) {
+export function NoSearchResults({
+  isQueryTooLong,
+  onSelect,
+  onSelectUnknown,
+}: NoSearchResultsProps) {
   const { t } = useTranslation();
   const { stains } = useContent();
   if (isQueryTooLong) {
@@ -25,6 +31,7 @@ export function NoSearchResults({ isQueryTooLong, onSelect }: NoSearchResultsPro
         title={t('search.noResultsTitle')}
         text={t('search.noResultsText')}
       />
+      <UnknownStainRow onPress={onSelectUnknown} />
       {stains.filter(isGeneralStain).map(stain => (
         <StainRow key={stain.id} stain={stain} onPress={onSelect} />
       ))}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusPill } from '@/components/common/StatusPill';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels, uppercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
@@ -21,12 +22,21 @@ interface StainRowProps {
   /** The fabric of the swatch and the time estimate. */
   material?: MaterialCode;
   isFavourite?: boolean;
+  /** For an entry that is listed under the filter of another cause. */
+  showsCause?: boolean;
   onPress: (stain: StainEntry) => void;
 }
 
-function StainRowComponent({ stain, material, isFavourite = false, onPress }: StainRowProps) {
+function StainRowComponent({
+  stain,
+  material,
+  isFavourite = false,
+  showsCause = false,
+  onPress,
+}: StainRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCompact = useCompactLayout();
   const preview = evaluateTriage(useContent(), getPreviewAnswers(stain.id, material));
 
   const aliases = stain.aliases[language].slice(0, SUBTITLE_ALIAS_COUNT).join(', ');
@@ -35,19 +45,27 @@ function StainRowComponent({ stain, material, isFavourite = false, onPress }: St
     details.push(formatEstimate(t, preview.guide));
   }
 
+  function renderBadge() {
+    if (stain.stopCause) {
+      const tone = stain.stopKind === 'hazard' ? 'danger' : 'warning';
+      return <StatusPill tone={tone} label={t(`library.stopKinds.${stain.stopKind}`)} />;
+    }
+    if (preview.kind === 'stop') {
+      return (
+        <View className={isCompact ? 'shrink' : 'max-w-32'}>
+          <StatusPill tone="warning" label={t('stop.titles.no_safe_guide')} />
+        </View>
+      );
+    }
+    return showsCause && <StatusPill tone="muted" label={t(`causes.${stain.cause}`)} />;
+  }
+
   return (
     <ListRow
       leading={<FabricSwatch material={material} blot={stain.blot} />}
       title={stain.titles[language]}
       subtitle={joinLabels(details)}
-      badge={
-        stain.stopCause && (
-          <StatusPill
-            tone={stain.stopKind === 'hazard' ? 'danger' : 'warning'}
-            label={t(`library.stopKinds.${stain.stopKind}`)}
-          />
-        )
-      }
+      badge={renderBadge()}
       trailing={
         isFavourite ? (
           <View role="img" aria-label={t('library.inFavourites')}>

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import type { StainSearch } from '@/stains/hooks/content/useStainSearch';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { ExposureNotice } from './ExposureNotice';
 import { NoSearchResults } from './NoSearchResults';
 import { StainRow } from './StainRow';
 
@@ -7,20 +9,25 @@ import { StainRow } from './StainRow';
 const MAX_RESULT_COUNT = 8;
 
 interface TopSearchResultsProps {
-  results: StainEntry[];
-  isQueryTooLong: boolean;
+  search: StainSearch;
   onSelect: (stain: StainEntry) => void;
+  onSelectUnknown: () => void;
 }
 
-export function TopSearchResults({ results, isQueryTooLong, onSelect }: TopSearchResultsProps) {
-  if (results.length === 0) {
-    return <NoSearchResults isQueryTooLong={isQueryTooLong} onSelect={onSelect} />;
-  }
+export function TopSearchResults({ search, onSelect, onSelectUnknown }: TopSearchResultsProps) {
   return (
     <View className="gap-2.5">
-      {results.slice(0, MAX_RESULT_COUNT).map(stain => (
+      {search.isExposure && <ExposureNotice />}
+      {search.results?.slice(0, MAX_RESULT_COUNT).map(stain => (
         <StainRow key={stain.id} stain={stain} onPress={onSelect} />
       ))}
+      {search.results?.length === 0 && (
+        <NoSearchResults
+          isQueryTooLong={search.isQueryTooLong}
+          onSelect={onSelect}
+          onSelectUnknown={onSelectUnknown}
+        />
+      )}
     </View>
   );
 }

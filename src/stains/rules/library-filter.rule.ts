@@ -33,14 +33,22 @@ export function filterStains(
 }
 
 /**
- * Like filterStains, but keeps every hazard. Without it, a harmless entry with a similar name would
- * rank first.
+ * Narrows results to cause, but keeps the best match, every one of namedStains and every hazard:
+ * in their place, the guide of a similarly named stain would rank first. For the same reason no
+ * material hides a result.
  */
 export function filterSearchResults(
-  content: Content,
   results: StainEntry[],
-  filter: LibraryFilter
+  namedStains: StainEntry[],
+  cause: CauseCode | null
 ): StainEntry[] {
-  const matches = filterStains(content, results, filter);
-  return results.filter(stain => isHazard(stain) || matches.includes(stain));
+  const bestMatch = results.find(stain => !isHazard(stain));
+  return results.filter(
+    stain =>
+      cause === null ||
+      stain.cause === cause ||
+      stain === bestMatch ||
+      isHazard(stain) ||
+      namedStains.includes(stain)
+  );
 }

@@ -1,4 +1,5 @@
 import type { ScreenState } from './screen-state';
+import { SEARCH_QUERIES } from './search-queries';
 
 export const HOME_STATES: ScreenState[] = [
   {
@@ -35,6 +36,25 @@ export const HOME_STATES: ScreenState[] = [
       await app.getRow(app.getStainTitle('cooking_oil')).waitFor();
     },
     expectedText: 'app.name',
+  },
+  {
+    name: 'home-search-exposure',
+    reachState: app => app.typeQuery(SEARCH_QUERIES.exposure[app.language]),
+    expectedText: 'exposure.noticeTitle',
+  },
+  {
+    name: 'home-search-hazard-remedy',
+    reachState: app => app.typeQuery(SEARCH_QUERIES.hazardRemedy[app.language]),
+    expectedText: 'library.stopKinds.hazard',
+  },
+  {
+    name: 'triage-search-exposure',
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.getVisibleText('triage.causeQuestion').waitFor();
+      await app.typeQuery(SEARCH_QUERIES.exposure[app.language]);
+    },
+    expectedText: 'exposure.noticeTitle',
   },
   {
     name: 'home-no-results',

@@ -1,4 +1,5 @@
 import type { ScreenState } from './screen-state';
+import { SEARCH_QUERIES } from './search-queries';
 
 export const LIBRARY_STATES: ScreenState[] = [
   {
@@ -24,17 +25,40 @@ export const LIBRARY_STATES: ScreenState[] = [
       await app.pressButton('library.anyFabric');
       await app.selectRadio('materials.wool');
       await app.selectRadio('causes.drink');
+      await app.getRow(app.getStainTitle('adjika')).waitFor({ state: 'detached' });
     },
-    expectedText: 'causes.drink',
+    expectedText: 'materials.wool',
   },
   {
-    name: 'library-no-filter-match',
+    name: 'library-search-other-cause',
     async reachState(app) {
       await app.openTab('tabs.library');
       await app.selectRadio('causes.food');
-      await app.typeQuery(app.getStainTitle('lipstick'));
+      await app.typeQuery(app.getText('home.commonStains.cooking_oil'));
+      await app
+        .getRow(app.getStainTitle('cooking_oil'))
+        .getByText(app.getText('causes.grease'), { exact: true })
+        .waitFor();
     },
-    expectedText: 'library.clearFilters',
+    expectedText: 'causes.food',
+  },
+  {
+    name: 'library-search-no-safe-method',
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.pressButton('library.anyFabric');
+      await app.selectRadio('materials.silk');
+      await app.typeQuery(app.getText('causes.rust'));
+    },
+    expectedText: 'stop.titles.no_safe_guide',
+  },
+  {
+    name: 'library-search-exposure',
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.typeQuery(SEARCH_QUERIES.exposure[app.language]);
+    },
+    expectedText: 'exposure.noticeTitle',
   },
   {
     name: 'library-no-results',

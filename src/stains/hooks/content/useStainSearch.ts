@@ -1,45 +1,59 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { createSearchIndex, isQueryTooLong, searchStains } from '@/stains/rules/search.rule';
+import {
+  createSearchIndexInBatches,
+  isQueryTooLong,
+  runSearch,
+  type SearchResults,
+} from '@/stains/rules/search.rule';
 import { getSearchIndexKey } from '../query-keys';
 
-export interface StainSearch {
+export interface StainSearch extends Omit<SearchResults, 'stains'> {
   query: string;
+  /** query is not blank. */
+  hasQuery: boolean;
   isQueryTooLong: boolean;
   /** Null while query is blank or the index is being built. */
   results: StainEntry[] | null;
   setQuery(query: string): void;
+  clearQuery(): void;
   prepareIndex(): void;
 }
 
+const INACTIVE_SEARCH = { stains: null, namedStains: [], item: null, isExposure: false };
+
 /** The index is built on first use, not at start, and is shared by every search field. */
 export function useStainSearch(): StainSearch {
-  const { stains } = useContent();
+  const content = useContent();
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const [isIndexRequested, setIsIndexRequested] = useState(false);
+  const clearQuery = useCallback(() => setQuery(''), []);
   const hasQuery = query.trim() !== '';
 
   const { data: index } = useQuery({
     queryKey: getSearchIndexKey(language),
-    queryFn: () => createSearchIndex(stains, language),
+    queryFn: () => createSearchIndexInBatches(content.stains, language),
     enabled: isIndexRequested || hasQuery,
     gcTime: Infinity,
     throwOnError: true,
   });
-  const results = useMemo(
-    () => (index && hasQuery ? searchStains(index, query) : null),
+  const { stains, ...details } = useMemo(
+    () => (index && hasQuery ? runSearch(index, query) : INACTIVE_SEARCH),
     [index, hasQuery, query]
   );
 
   return {
+    ...details,
     query,
+    hasQuery,
     isQueryTooLong: isQueryTooLong(query),
-    results,
+    results: stains,
     setQuery,
+    clearQuery,
     prepareIndex: () => setIsIndexRequested(true),
   };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { useSystemBack } from '@/components/hooks/useSystemBack';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
@@ -9,7 +10,9 @@ import { LogoMark } from '@/components/ui/LogoMark';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
+import { useCaseOpenListener } from '@/stains/hooks/navigation/useCaseOpenListener';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
 import { CommonStains } from './ui/CommonStains';
 import { FavouritesLink } from './ui/FavouritesLink';
 import { HomeHero } from './ui/HomeHero';
@@ -20,6 +23,10 @@ export function HomePage() {
   const navigation = useNavigation();
   const search = useStainSearch();
   const openEntry = useOpenEntry();
+  const openStainObservations = useOpenStainObservations();
+  useSystemBack(search.hasQuery, search.clearQuery);
+  // Search results replace the latest cases, so they would hide a new case.
+  useCaseOpenListener(search.clearQuery);
   // Below the hero, the search results would be behind the keyboard.
   const showsHero = search.results === null;
 
@@ -48,9 +55,9 @@ export function HomePage() {
           </>
         ) : (
           <TopSearchResults
-            results={search.results}
-            isQueryTooLong={search.isQueryTooLong}
+            search={search}
             onSelect={openEntry}
+            onSelectUnknown={openStainObservations}
           />
         )}
         <AppText size="label" color="muted" className="mb-4 mt-auto text-center">

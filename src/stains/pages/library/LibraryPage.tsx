@@ -1,10 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
+import { useSystemBack } from '@/components/hooks/useSystemBack';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useLanguage } from '@/i18n/useLanguage';
+import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import { NoSearchResults } from '@/stains/components/NoSearchResults';
 import { StainRow } from '@/stains/components/StainRow';
 import { StainSearchField } from '@/stains/components/StainSearchField';
@@ -12,6 +15,7 @@ import { SwatchMessage } from '@/stains/components/SwatchMessage';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
 import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findGuide } from '@/stains/rules/guide-builder.rule';
 import {
@@ -32,6 +36,8 @@ export function LibraryPage() {
   const [filter, setFilter] = useState(NO_FILTER);
   const material = filter.material ?? undefined;
   const openEntry = useOpenEntry(material);
+  const openStainObservations = useOpenStainObservations();
+  useSystemBack(search.hasQuery, search.clearQuery);
 
   const stainsByTitle = useMemo(() => {
     const collator = new Intl.Collator(language);
@@ -47,11 +53,15 @@ export function LibraryPage() {
   const stains =
     search.results === null
       ? filterStains(content, stainsByTitle, filter)
-      : filterSearchResults(content, search.results, filter);
+      : filterSearchResults(search.results, search.namedStains, filter.cause);
 
   const emptyMessage =
     search.results?.length === 0 ? (
-      <NoSearchResults isQueryTooLong={search.isQueryTooLong} onSelect={openEntry} />
+      <NoSearchResults
+        isQueryTooLong={search.isQueryTooLong}
+        onSelect={openEntry}
+        onSelectUnknown={openStainObservations}
+      />
     ) : (
       <SwatchMessage icon="options" title={t('library.noMatchTitle')}>
         <ActionButton
@@ -77,9 +87,17 @@ export function LibraryPage() {
             stain={item}
             material={material}
             isFavourite={favouriteStainIds.has(item.id)}
+            showsCause={filter.cause !== null && item.cause !== filter.cause}
             onPress={openEntry}
           />
         )}
+        ListHeaderComponent={
+          search.isExposure ? (
+            <View className="pb-2.5">
+              <ExposureNotice />
+            </View>
+          ) : null
+        }
         ListEmptyComponent={emptyMessage}
       />
     </Screen>

@@ -25,6 +25,7 @@ export function TriagePage() {
   const { t } = useTranslation();
   const { draft, labelResult } = useEffectiveDraft();
   const resolution = resolveDraft(useContent(), draft);
+  const [hasUnresolvedQuery, setHasUnresolvedQuery] = useState(false);
   const { submitDraft, submitExposure } = useSubmitDraft();
   const [reportedQuestion, setReportedQuestion] = useState<TriageQuestion | null>(null);
   const { scrollRef, scrollToChild } = useScrollControl();
@@ -32,7 +33,9 @@ export function TriagePage() {
   const materialRef = useRef<View>(null);
   const treatedRef = useRef<View>(null);
   const sectionRefs = { cause: causeRef, material: materialRef, treated: treatedRef };
-  const missingQuestion = resolution.status === 'incomplete' ? resolution.missingQuestion : null;
+  const draftQuestion = resolution.status === 'incomplete' ? resolution.missingQuestion : null;
+  // The typed text may name a hazard, so it is resolved first even when a stop is certain.
+  const missingQuestion = hasUnresolvedQuery ? 'cause' : draftQuestion;
 
   const hasLabelResult = labelResult !== null;
 
@@ -70,10 +73,10 @@ export function TriagePage() {
         <QuestionSection
           stepNumber={1}
           title={t('triage.causeQuestion')}
-          isAnswered={draft.stainId !== null}
+          isAnswered={draft.stainId !== null && !hasUnresolvedQuery}
           {...getSectionProps('cause')}
         >
-          <CauseFields />
+          <CauseFields onHasQueryChange={setHasUnresolvedQuery} />
           <ExposureQuestion onConfirm={submitExposure} />
         </QuestionSection>
         <QuestionSection

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
+import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
@@ -12,32 +11,37 @@ import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { CausePicker } from './CausePicker';
 import { SpecificStainChips } from './SpecificStainChips';
 
-export function CauseFields() {
-  const { t } = useTranslation();
+interface CauseFieldsProps {
+  /** Reports whether the search field holds text for which no result has been chosen. */
+  onHasQueryChange: (hasQuery: boolean) => void;
+}
+
+export function CauseFields({ onHasQueryChange }: CauseFieldsProps) {
   const navigation = useNavigation();
   const content = useContent();
   const search = useStainSearch();
   const stainId = useTriageDraftStore(state => state.draft.stainId);
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
   const stain = stainId === null ? null : getStain(content, stainId);
+  const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
 
-  // Typing clears stainId, so that a query with no selected result cannot submit the previous stain.
-  function changeQuery(query: string) {
-    search.setQuery(query);
-    if (stainId !== null) {
-      updateDraft({ stainId: null });
-    }
-  }
+  useEffect(() => onHasQueryChange(search.hasQuery), [onHasQueryChange, search.hasQuery]);
 
   function selectStain(selectedStainId: string) {
     Keyboard.dismiss();
-    search.setQuery('');
+    search.clearQuery();
     updateDraft({ stainId: selectedStainId });
+  }
+
+  function openStainObservations() {
+    Keyboard.dismiss();
+    search.clearQuery();
+    navigation.navigate('StainObservations');
   }
 
   return (
     <>
-      <StainSearchField search={{ ...search, setQuery: changeQuery }} />
+      <StainSearchField search={search} />
       {search.results === null ? (
         <>
           <CausePicker
@@ -48,19 +52,12 @@ export function CauseFields() {
         </>
       ) : (
         <TopSearchResults
-          results={search.results}
-          isQueryTooLong={search.isQueryTooLong}
+          search={search}
           onSelect={result => selectStain(result.id)}
+          onSelectUnknown={openStainObservations}
         />
       )}
-      <ListRow
-        leading={<IconTile icon="help-outline" />}
-        title={t('triage.unknownStain')}
-        onPress={() => {
-          search.setQuery('');
-          navigation.navigate('StainObservations');
-        }}
-      />
+      {!isUnknownRowInResults && <UnknownStainRow onPress={openStainObservations} />}
     </>
   );
 }
