@@ -60,6 +60,9 @@ function FabricSwatchComponent({
           </>
         )}
       </Svg>
+      {color === 'white' && !isPinked && (
+        <View className="absolute inset-0 rounded-field border border-border" />
+      )}
     </View>
   );
 }

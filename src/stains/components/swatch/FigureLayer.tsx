@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { ClipPath, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { BlotLayer, type BlotProps } from './BlotLayer';
 import type { Fabric } from './fabrics';
 import type { Figure } from './figures';
@@ -21,10 +21,12 @@ export function FigureLayer({
 }: FigureLayerProps) {
   const clipId = useId();
   return (
-    <G transform={transform} fill="none" strokeWidth={1.1} strokeLinejoin="round">
-      <ClipPath id={clipId}>
-        <Path d={figure.outlinePath} />
-      </ClipPath>
+    <G transform={transform} fill="none" strokeWidth={1.25} strokeLinejoin="round">
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={figure.outlinePath} />
+        </ClipPath>
+      </Defs>
       <Path d={figure.outlinePath} fill={fabric.color} />
       <Path
         d={fabric.weavePath}

@@ -1,13 +1,14 @@
-/** The colours of everything drawn that is not fabric or stain. Each reads on pale blue and navy. */
+/** The drawing colours, shared by both themes. A weave's own colours are in weaves.ts. */
 export const COLORS = {
   white: '#FFFFFF',
   paper: '#E9EEF5',
   cream: '#FBF1DF',
   steelLight: '#BAC7D7',
   steel: '#8B9DB5',
-  navyLight: '#6189BD',
-  navy: '#41689A',
+  navyLight: '#6A92C7',
+  navy: '#436DA3',
   navyDark: '#2E4F7A',
+  darkDye: '#303852',
   ink: '#1C2B40',
   waterLight: '#C7E6FB',
   water: '#6DBBF0',
@@ -15,8 +16,10 @@ export const COLORS = {
   limeLight: '#D3E88A',
   lime: '#A9CE35',
   limeDark: '#82A51F',
+  yellowLight: '#FCE3A4',
   yellow: '#F9CB4E',
   yellowDark: '#DDA226',
+  red: '#E0564F',
   pink: '#F5A3AE',
   skin: '#EDBC98',
   skinDark: '#CB9069',

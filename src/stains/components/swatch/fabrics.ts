@@ -1,8 +1,6 @@
 import type { ColorCode, ItemCode } from '@/stains/interfaces/codes.interface';
+import { COLORS } from './colors';
 import { ITEM_WEAVES, MATERIAL_WEAVES, type SwatchMaterial, type Weave } from './weaves';
-
-const WHITE = '#FFFFFF';
-const CHARCOAL = '#262C3B';
 
 export interface Fabric extends Weave {
   /** For outlines and seams. */
@@ -25,11 +23,11 @@ function mixColors(fromColor: string, toColor: string, ratio: number): string {
 function getTint({ dyedColor }: Weave, colorCode: ColorCode): string {
   switch (colorCode) {
     case 'white':
-      return WHITE;
+      return COLORS.white;
     case 'colored':
       return dyedColor;
     case 'dark':
-      return mixColors(dyedColor, CHARCOAL, 0.82);
+      return mixColors(dyedColor, COLORS.darkDye, 0.9);
   }
 }
 
@@ -42,13 +40,13 @@ export function getFabric(
   const weave = item === 'washable' ? MATERIAL_WEAVES[material] : ITEM_WEAVES[item];
   const color = colorCode ? getTint(weave, colorCode) : weave.color;
   const isDark = colorCode === 'dark';
-  const contrastColor = isDark ? WHITE : CHARCOAL;
+  const contrastColor = isDark ? COLORS.white : COLORS.ink;
   return {
     ...weave,
     color,
     threadColor: colorCode ? mixColors(color, contrastColor, 0.09) : weave.threadColor,
     shadeColor: mixColors(color, contrastColor, 0.16),
-    edgeColor: mixColors(color, contrastColor, 0.38),
+    edgeColor: mixColors(color, contrastColor, isDark ? 0.45 : 0.38),
     isDark,
   };
 }

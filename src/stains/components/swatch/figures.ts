@@ -77,8 +77,7 @@ export const FIGURES: Record<FigureName, Figure> = {
     outlinePath:
       'M20 21H80Q89 21 89 30V42Q98 41 98 49V69Q98 73 94 73H6Q2 73 2 69V49Q2 41 11 42V30Q11 21 20 21Z',
     shadePath: 'M2 49a7 7 0 0 1 14 0V66H84V49a7 7 0 0 1 14 0V69Q98 73 94 73H6Q2 73 2 69Z',
-    seamPath:
-      'M50 21V66M16 55Q17 51 22 51H45Q50 51 50 55Q50 51 55 51H78Q83 51 84 55M68 35l2 2m0 -2l-2 2',
+    seamPath: 'M50 21V66M16 55Q17 51 22 51H45Q50 51 50 55Q50 51 55 51H78Q83 51 84 55',
     trims: [{ path: 'M10 73h7l-2 6h-4ZM83 73h7l-1 6h-4Z', color: COLORS.wood }],
     blot: { x: 33, y: 48, scale: 0.38 },
     testPoint: { x: 91, y: 68 },
@@ -172,7 +171,7 @@ export const FIGURES: Record<FigureName, Figure> = {
     seamPath: 'M40 23Q22 36 23 67M40 23Q60 34 62 61M52 68Q74 81 90 72M14 46h.5M64 42h.5',
     trims: [],
     blot: { x: 42, y: 48, scale: 0.38 },
-    testPoint: { x: 32, y: 65 },
+    testPoint: { x: 68, y: 58 },
   },
   soft_toy: {
     height: 94,

@@ -60,9 +60,9 @@ export const MATERIAL_WEAVES: Record<SwatchMaterial, Weave> = {
     weavePath: drawRows(5) + drawRows(11) + drawColumns(5) + drawColumns(14),
   },
   polycotton: {
-    color: '#E8ECEC',
+    color: '#F1F1EC',
     dyedColor: '#93C9E0',
-    threadColor: '#C9D5DD',
+    threadColor: '#BFD3E8',
     threadWidth: 1.2,
     weavePath: drawColumns(10) + drawMotifRows(6.25, 'h2m6 0h2'),
   },
@@ -137,7 +137,7 @@ export const ITEM_WEAVES: Record<Exclude<ItemCode, 'washable'>, Weave> = {
     color: '#E2CBAA',
     dyedColor: '#E3A78C',
     threadColor: '#C4A67C',
-    threadWidth: 1.1,
+    threadWidth: 1.5,
     weavePath: drawMotifRows(7.1, 'm1 -2.5l1 2.5l2 -2.5m2 3.5l1 2.5l2 -2.5m1 -1'),
   },
   mattress: {
@@ -177,7 +177,7 @@ export const ITEM_WEAVES: Record<Exclude<ItemCode, 'washable'>, Weave> = {
   },
   cap: {
     color: '#C9D2A6',
-    dyedColor: '#8FC4EA',
+    dyedColor: '#C3A9EA',
     threadColor: '#B8C390',
     threadWidth: 1,
     weavePath: drawTwill(5),
