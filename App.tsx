@@ -18,7 +18,10 @@ export function App({ services }: { services: Services }) {
       <StatusBar barStyle="light-content" />
       <ServicesProvider value={services}>
         <LanguageProvider>
-          <ErrorBoundary FallbackComponent={RenderErrorPage}>
+          <ErrorBoundary
+            FallbackComponent={RenderErrorPage}
+            onError={error => services.logger.logError('render', error)}
+          >
             <QueryProvider>
               <ContentProvider>
                 <RegionProvider>
