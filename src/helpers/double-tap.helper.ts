@@ -1,7 +1,7 @@
 export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Half of the 48 dp minimum target size, so that a tap on an adjacent control is outside it. */
-export const DOUBLE_TAP_RADIUS = 24;
+const TAP_RADIUS = 24;
 
 export interface Tap {
   pageX: number;
@@ -10,8 +10,12 @@ export interface Tap {
   timestamp: number;
 }
 
+export function isSamePosition(firstTap: Tap, secondTap: Tap): boolean {
+  const distance = Math.hypot(secondTap.pageX - firstTap.pageX, secondTap.pageY - firstTap.pageY);
+  return distance <= TAP_RADIUS;
+}
+
 export function isDoubleTap(firstTap: Tap, secondTap: Tap): boolean {
   const elapsedMs = secondTap.timestamp - firstTap.timestamp;
-  const distance = Math.hypot(secondTap.pageX - firstTap.pageX, secondTap.pageY - firstTap.pageY);
-  return elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_TIMEOUT_MS && distance <= DOUBLE_TAP_RADIUS;
+  return elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_TIMEOUT_MS && isSamePosition(firstTap, secondTap);
 }

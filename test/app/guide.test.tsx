@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { emulateAndroid } from '../support/android-driver';
 import { failProgressWrites, findStoredCase, launchOnGuide } from '../support/app-cases';
 import { advanceUntilButton, getControl, pressButton } from '../support/app-driver';
 
@@ -62,10 +63,11 @@ describe('steps', () => {
 });
 
 test('counts the checked supplies', async () => {
+  emulateAndroid();
   await launchOnGuide();
   await pressButton(/Supplies/);
 
-  await pressControl('checkbox', /white cloth/i);
+  fireEvent.press(screen.getAllByRole('checkbox')[0]);
 
   expect(getControl('button', /Supplies/)).toHaveTextContent(/1 of/);
 });

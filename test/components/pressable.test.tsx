@@ -33,6 +33,15 @@ test('a dropped tap does not restart the timeout', () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
+test('drops the press that ends a drag', () => {
+  const { control, onPress } = renderPressable();
+
+  fireEvent(control, 'pressIn', { nativeEvent: { pageX: 200, pageY: 500, timestamp: 5000 } });
+  fireEvent.press(control, { nativeEvent: { pageX: 200, pageY: 560, timestamp: 5300 } });
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
 test.each([
   { role: 'radio', 'aria-checked': true },
   { role: 'checkbox', 'aria-checked': true },

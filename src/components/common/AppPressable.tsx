@@ -1,14 +1,19 @@
+import { useRef } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import { isDoubleTap, type Tap } from '@/helpers/double-tap.helper';
+import { isDoubleTap, isSamePosition, type Tap } from '@/helpers/double-tap.helper';
 
-/** The omitted props would bypass getVoiceOverProps. Use role and aria-* instead. */
+/** accessibilityRole and accessibilityState would bypass getVoiceOverProps: use role and aria-*. */
 interface AppPressableProps
-  extends Omit<PressableProps, 'accessibilityRole' | 'accessibilityState'> {
+  extends Omit<PressableProps, 'accessibilityRole' | 'accessibilityState' | 'onPressIn'> {
   onPress: () => void;
 }
 
 /** Shared by all instances: the second tap may hit a control that replaced the first one. */
 let lastAcceptedTap: Tap | null = null;
+
+function isRepeatedTap(tap: Tap): boolean {
+  return lastAcceptedTap !== null && isDoubleTap(lastAcceptedTap, tap);
+}
 
 /** Returns null for a keyboard or TalkBack activation, whose position is missing or (0, 0). */
 function getTap(event?: GestureResponderEvent): Tap | null {
@@ -35,9 +40,20 @@ function getVoiceOverProps(props: PressableProps): PressableProps {
 
 /** The base of every control. Drops the second tap of a double tap, across controls and pages. */
 export function AppPressable({ onPress, ...props }: AppPressableProps) {
+  const pressStartRef = useRef<Tap | null>(null);
+
+  function handlePressIn(event: GestureResponderEvent) {
+    pressStartRef.current = getTap(event);
+  }
+
+  /** A control in a dragged sheet or row stays under the finger, so the release is inside it. */
+  function isDragEnd(tap: Tap): boolean {
+    return pressStartRef.current !== null && !isSamePosition(pressStartRef.current, tap);
+  }
+
   function handlePress(event: GestureResponderEvent) {
     const tap = getTap(event);
-    if (tap && lastAcceptedTap && isDoubleTap(lastAcceptedTap, tap)) {
+    if (tap !== null && (isRepeatedTap(tap) || isDragEnd(tap))) {
       return;
     }
     lastAcceptedTap = tap;
@@ -45,5 +61,5 @@ export function AppPressable({ onPress, ...props }: AppPressableProps) {
   }
 
   const platformProps = Platform.OS === 'ios' ? getVoiceOverProps(props) : props;
-  return <Pressable {...platformProps} onPress={handlePress} />;
+  return <Pressable {...platformProps} onPressIn={handlePressIn} onPress={handlePress} />;
 }

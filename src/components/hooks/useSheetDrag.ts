@@ -6,7 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const SLIDE_DISTANCE = 160;
 const SLIDE_CONFIG = { duration: 220 };
-const ACTIVATION_DISTANCE = 10;
+/** Below the 8 dp at which an Android ScrollView intercepts the touch and cancels the gesture. */
+const ACTIVATION_DISTANCE = 7;
 const CLOSE_DISTANCE = 120;
 /** The release velocity is extrapolated over this time, so that a short fling closes the sheet. */
 const PROJECTION_SECONDS = 0.1;

@@ -24,14 +24,6 @@ export function SwipeToRemoveRow({
   ...rowProps
 }: SwipeToRemoveRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipingRef = useRef(false);
-
-  /** The row moves with the finger, so the release that ends a swipe can also be a press. */
-  function handlePress() {
-    if (!isSwipingRef.current) {
-      onPress();
-    }
-  }
 
   function removeRow() {
     onRemove().catch(() => swipeableRef.current?.close());
@@ -57,15 +49,13 @@ export function SwipeToRemoveRow({
       containerStyle={styles.container}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={renderRemoveAction}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={removeRow}
     >
       <AppPressable
         role="button"
         accessibilityActions={[{ name: 'remove', label: removeLabel }]}
         onAccessibilityAction={removeRow}
-        onPress={handlePress}
+        onPress={onPress}
         className="rounded-card border border-border bg-surface p-3 active:bg-muted-fill"
       >
         <InfoRow {...rowProps} />
