@@ -7,6 +7,8 @@ import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import type { PreviewOptions } from './preview-options';
 
+const SLOW_DEVICE_DELAY_MS = 8000;
+
 interface FaultTarget {
   services: Services;
   driver: SqlDriver;
@@ -38,6 +40,32 @@ export async function injectFault(
       await services.repositories.cases.countCases();
       const connection = await driver.openConnection();
       await connection.execute({ sql: 'PRAGMA query_only = 1' });
+      break;
+    }
+    case 'row': {
+      const connection = await driver.openConnection();
+      await services.repositories.cases.countCases();
+      await connection.executeTransaction([
+        { sql: "UPDATE cases SET guide_json = '{}' WHERE id = 'sample-1'" },
+        { sql: "UPDATE cases SET stain_titles_json = 'null' WHERE id = 'sample-3'" },
+      ]);
+      break;
+    }
+    case 'paging': {
+      const { cases } = services.repositories;
+      const { listCaseSummaries } = cases;
+      cases.listCaseSummaries = query =>
+        query.offset === 0
+          ? listCaseSummaries(query)
+          : Promise.reject(new Error('Injected fault: fault=paging'));
+      break;
+    }
+    case 'slow_device': {
+      const { getStatus } = services.notificationStatus;
+      services.notificationStatus.getStatus = async () => {
+        await new Promise(resolve => setTimeout(resolve, SLOW_DEVICE_DELAY_MS));
+        return getStatus();
+      };
       break;
     }
     case 'render':

@@ -26,6 +26,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   const services: Services = {
     repositories: createSqlRepositories(driver, logger),
     writeQueue: createTaskQueue(),
+    reminderQueue: createTaskQueue(),
+    photoQueue: createTaskQueue(),
     scheduler: notifications.scheduler,
     reminderCanceller: notifications.reminderCanceller,
     notificationStatus: notifications.notificationStatus,

@@ -30,10 +30,8 @@ function convertToAndroidText(value: SqlValue): string {
 function convertRow(values: ParamsObject): SqlRow {
   const row: SqlRow = {};
   for (const [column, value] of Object.entries(values)) {
-    if (value instanceof Uint8Array) {
-      throw new Error(`BLOB values are not supported: column=${column}`);
-    }
-    row[column] = value;
+    // The native library returns a BLOB as Base64 text.
+    row[column] = value instanceof Uint8Array ? btoa(String.fromCharCode(...value)) : value;
   }
   return row;
 }

@@ -28,6 +28,8 @@ export function createDeviceServices(): Services {
   return {
     repositories: createSqlRepositories(createSqlDriver(), logger),
     writeQueue: createTaskQueue(),
+    reminderQueue: createTaskQueue(),
+    photoQueue: createTaskQueue(),
     scheduler: createNotificationScheduler(getReminderText),
     reminderCanceller,
     notificationStatus: notificationStatusSource,

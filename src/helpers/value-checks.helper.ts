@@ -12,6 +12,11 @@ export function formatMismatch(expected: string, value: unknown): string {
   return `: expected ${expected}, received ${printedValue}`;
 }
 
+/** Removes the printed value from the result of a Check, for input that can hold user text. */
+export function omitReceivedValue(mismatch: string): string {
+  return mismatch.split(', received ')[0];
+}
+
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

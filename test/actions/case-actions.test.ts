@@ -1,7 +1,7 @@
 import { answerStep } from '@/stains/actions/answer-step.action';
 import { confirmAnswers } from '@/stains/actions/confirm-answers.action';
 import { createCase } from '@/stains/actions/create-case.action';
-import { deleteCase } from '@/stains/actions/delete-case.action';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { pauseCase } from '@/stains/actions/pause-case.action';
 import { recordOutcome } from '@/stains/actions/record-outcome.action';
 import { reopenPreviousStep } from '@/stains/actions/reopen-previous-step.action';
@@ -92,7 +92,10 @@ describe('confirmAnswers', () => {
     const timestamp = getTimeAfter(60).toISOString();
     services.fakes.clock.advanceSeconds(60);
 
-    await confirmAnswers(services, CASE_ID);
+    await confirmAnswers(services, {
+      caseId: CASE_ID,
+      lastActiveAt: getTimeAfter(0).toISOString(),
+    });
 
     expect(await readStoredData(services.repositories)).toEqual({
       ...before,
@@ -105,7 +108,10 @@ describe('confirmAnswers', () => {
     const services = await createServicesWithCase(stainCase);
     services.fakes.clock.advanceSeconds(60);
 
-    await confirmAnswers(services, CASE_ID);
+    await confirmAnswers(services, {
+      caseId: CASE_ID,
+      lastActiveAt: getTimeAfter(0).toISOString(),
+    });
 
     expect(await findStoredCase(services)).toEqual(stainCase);
   });
@@ -122,7 +128,7 @@ describe('a double tap', () => {
     const results = await runTwice(() => createCase(services, FAKE_CONTENT, buildNewCaseInput()));
 
     expect(results).toEqual(['created', 'created']);
-    expect(await services.repositories.cases.countCases()).toMatchObject({ totalCount: 1 });
+    expect(await services.repositories.cases.countCases()).toBe(1);
   });
 
   test('advances one step', async () => {
@@ -190,7 +196,7 @@ describe.each<[string, (services: Services) => Promise<void>]>([
 
   test('ignores a deleted case', async () => {
     const services = await createServicesWithReminder();
-    await deleteCase(services, CASE_ID);
+    await deleteCases(services, [CASE_ID]);
 
     await runAction(services);
 

@@ -1,10 +1,8 @@
-import { CASE_CLEANUP_COUNT } from '@/constants/limits';
 import { addFavourite } from '@/stains/actions/add-favourite.action';
 import { attachPhoto } from '@/stains/actions/attach-photo.action';
 import { deleteAllData } from '@/stains/actions/delete-all-data.action';
-import { deleteCase } from '@/stains/actions/delete-case.action';
-import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
-import type { FakeServices } from '../fakes/fake-services';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
+import { drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { EMPTY_DATA, insertCases, readStoredData } from '../repository/stored-data';
 import { buildCaseSeries, CASE_ID } from '../support/case-builders';
 import { createServicesWithReminder } from './action-setup';
@@ -15,24 +13,26 @@ let services: FakeServices;
 
 beforeEach(async () => {
   services = await createServicesWithReminder();
-  await attachPhoto(services, { caseId: CASE_ID, source: 'camera' });
+  await attachPhoto(services, { caseId: CASE_ID, previousFileName: null, source: 'camera' });
 });
 
-describe('deleteCase', () => {
+describe('deleteCases', () => {
   test('deletes the case', async () => {
-    await deleteCase(services, CASE_ID);
+    await deleteCases(services, [CASE_ID]);
 
     expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
   });
 
   test('deletes the photo file', async () => {
-    await deleteCase(services, CASE_ID);
+    await deleteCases(services, [CASE_ID]);
+    await drainDeviceQueues(services);
 
     expect(services.fakes.photoStorage.fileNames.size).toBe(0);
   });
 
   test('cancels the reminder', async () => {
-    await deleteCase(services, CASE_ID);
+    await deleteCases(services, [CASE_ID]);
+    await drainDeviceQueues(services);
 
     expect(services.fakes.notifications.getScheduledReminders()).toEqual([]);
   });
@@ -41,35 +41,21 @@ describe('deleteCase', () => {
     jest.spyOn(services.scheduler, 'cancel').mockRejectedValue(CLEANUP_ERROR);
     jest.spyOn(services.photoStorage, 'deletePhoto').mockRejectedValue(CLEANUP_ERROR);
 
-    await expect(deleteCase(services, CASE_ID)).resolves.toBeUndefined();
+    await expect(deleteCases(services, [CASE_ID])).resolves.toBeUndefined();
   });
 
   test('resolves for a case that is already deleted', async () => {
-    await deleteCase(services, CASE_ID);
+    await deleteCases(services, [CASE_ID]);
 
-    await expect(deleteCase(services, CASE_ID)).resolves.toBeUndefined();
-  });
-});
-
-describe('deleteOldestFinalCases', () => {
-  beforeEach(() =>
-    insertCases(
-      services.repositories,
-      buildCaseSeries(CASE_CLEANUP_COUNT + 1, { state: 'stopped' })
-    )
-  );
-
-  test('keeps open cases and final cases beyond CASE_CLEANUP_COUNT', async () => {
-    await deleteOldestFinalCases(services);
-
-    const { cases } = await readStoredData(services.repositories);
-    expect(cases.map(({ id }) => id)).toEqual([`series-${CASE_CLEANUP_COUNT}`, CASE_ID]);
+    await expect(deleteCases(services, [CASE_ID])).resolves.toBeUndefined();
   });
 
-  test('deletes only the photo files of the deleted cases', async () => {
-    await attachPhoto(services, { caseId: 'series-0', source: 'camera' });
+  test('deletes only the photo files of the listed cases', async () => {
+    await insertCases(services.repositories, buildCaseSeries(2));
+    await attachPhoto(services, { caseId: 'series-0', previousFileName: null, source: 'camera' });
 
-    await deleteOldestFinalCases(services);
+    await deleteCases(services, ['series-0', 'series-1']);
+    await drainDeviceQueues(services);
 
     expect([...services.fakes.photoStorage.fileNames]).toEqual(['photo-1.jpg']);
   });

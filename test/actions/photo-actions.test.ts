@@ -1,9 +1,9 @@
 import type { PhotoImportResult } from '@/interfaces/photo.interface';
 import { attachPhoto } from '@/stains/actions/attach-photo.action';
-import { deleteCase } from '@/stains/actions/delete-case.action';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
 import { removePhoto } from '@/stains/actions/remove-photo.action';
-import type { FakeServices } from '../fakes/fake-services';
+import { drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { buildCase, CASE_ID } from '../support/case-builders';
 import { createServicesWithCase, findStoredCase } from './action-setup';
 
@@ -20,10 +20,15 @@ beforeEach(async () => {
 });
 
 function attachFromGallery() {
-  return attachPhoto(services, { caseId: CASE_ID, source: 'gallery' });
+  return attachPhoto(services, {
+    caseId: CASE_ID,
+    previousFileName: 'previous.jpg',
+    source: 'gallery',
+  });
 }
 
 async function readPhotoState() {
+  await drainDeviceQueues(services);
   const stainCase = await findStoredCase(services);
   return { photoUri: stainCase?.photoUri, fileNames: [...services.fakes.photoStorage.fileNames] };
 }
@@ -75,7 +80,7 @@ describe('attachPhoto', () => {
     }
 
     test('discards the new file when the case was deleted', async () => {
-      runDuringImport(() => deleteCase(services, CASE_ID));
+      runDuringImport(() => deleteCases(services, [CASE_ID]));
 
       expect(await attachFromGallery()).toEqual({ status: 'cancelled' });
 
@@ -94,15 +99,25 @@ describe('attachPhoto', () => {
 
 describe('removePhoto', () => {
   test('clears the reference and deletes the file', async () => {
-    await removePhoto(services, CASE_ID);
+    await removePhoto(services, { caseId: CASE_ID, fileName: 'previous.jpg' });
 
     expect(await readPhotoState()).toEqual({ photoUri: null, fileNames: [] });
+  });
+
+  test('keeps a photo that was attached after the one that it names', async () => {
+    await attachFromGallery();
+
+    await removePhoto(services, { caseId: CASE_ID, fileName: 'previous.jpg' });
+
+    expect(await readPhotoState()).toEqual({ photoUri: 'photo-1.jpg', fileNames: ['photo-1.jpg'] });
   });
 
   test('keeps the file when the write fails', async () => {
     failPhotoWrite();
 
-    await expect(removePhoto(services, CASE_ID)).rejects.toThrow('Disk full');
+    await expect(
+      removePhoto(services, { caseId: CASE_ID, fileName: 'previous.jpg' })
+    ).rejects.toThrow('Disk full');
 
     expect(await readPhotoState()).toEqual(PREVIOUS_PHOTO_STATE);
   });

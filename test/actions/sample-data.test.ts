@@ -37,9 +37,9 @@ test('covers every state in the six newest cases', async () => {
 });
 
 test('closes every older case', async () => {
-  const { finalCount } = await services.repositories.cases.countCases();
+  const finalCaseIds = await services.repositories.cases.listOldestFinalCaseIds(CASE_COUNT);
 
-  expect(finalCount).toBe(CASE_COUNT - 3);
+  expect(finalCaseIds).toHaveLength(CASE_COUNT - 3);
 });
 
 test('leaves the timer of the newest case counting down', async () => {

@@ -41,7 +41,7 @@ test('two activations before a render create one case', async () => {
 
   await activateTwice('Show first action');
 
-  expect(await services.repositories.cases.countCases()).toMatchObject({ totalCount: 1 });
+  expect(await services.repositories.cases.countCases()).toBe(1);
 });
 
 test('two activations before a render advance one step', async () => {

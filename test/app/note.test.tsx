@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { findStoredCase, launchOnCaseDetail } from '../support/app-cases';
+import { findStoredCase, launchOnCaseDetail, launchOnGuide } from '../support/app-cases';
 import {
   advanceTimers,
   choosePhotoSource,
+  finishGuide,
   getControl,
   pressButton,
   setAppState,
@@ -97,6 +98,20 @@ describe('a 1 MB paste', () => {
     expect(screen.getByText('Your note is not saved')).toBeVisible();
   });
 
+  test('makes the footer ask for a confirmation', async () => {
+    await pressButton('Show first action');
+
+    expect(screen.getByText('Your note is not saved')).toBeVisible();
+  });
+
+  test('can be discarded to continue the case', async () => {
+    await pressButton('Show first action');
+
+    await pressButton('Discard changes');
+
+    expect(getControl('button', 'Start full guide')).toBeVisible();
+  });
+
   test('does not keep a deleted case on screen', async () => {
     await pressButton('Delete case');
     await pressButton('Delete');
@@ -111,6 +126,18 @@ describe('a 1 MB paste', () => {
 
     expect(screen.getByText('Spilled something?')).toBeVisible();
   });
+});
+
+test('asks once when the footer returns to the previous page with an unsaved note', async () => {
+  await launchOnGuide();
+  await finishGuide('Removed');
+  await pressButton('Add a photo or note');
+  await typeText('Note', 'x'.repeat(1001));
+  await pressButton('What to do now');
+
+  await pressButton('Discard changes');
+
+  expect(getControl('button', 'Add a photo or note')).toBeVisible();
 });
 
 test('keeps the text for a retry when the write fails', async () => {

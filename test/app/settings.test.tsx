@@ -55,6 +55,6 @@ describe('"Delete all data"', () => {
 
     await pressButton('Delete everything');
 
-    expect(screen.getByText(/^That change could not be saved/)).toBeVisible();
+    expect(screen.getByText(/^Not everything could be deleted/)).toBeVisible();
   });
 });

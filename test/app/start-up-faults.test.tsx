@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createServicesWithCase, createServicesWithGuide } from '../support/app-cases';
 import { launchApp, pressButton, typeText } from '../support/app-driver';
-import { createTestServices } from '../support/test-services';
+import { createTestServices, type TestServices } from '../support/test-services';
 
 describe('invalid content', () => {
+  let services: TestServices;
+
   beforeEach(async () => {
-    const services = await createServicesWithGuide();
+    services = await createServicesWithGuide();
     services.loadContent = () => ({ status: 'invalid', errors: ['steps is empty'] });
     await launchApp(services);
   });
@@ -19,6 +21,10 @@ describe('invalid content', () => {
     await pressButton(/Coffee/);
 
     expect(screen.getByText('Rinse from the back')).toBeVisible();
+  });
+
+  test('is logged', () => {
+    expect(services.fakes.logger.entries).toEqual([expect.stringContaining('steps is empty')]);
   });
 
   test('offers no Resume', async () => {
@@ -82,8 +88,7 @@ describe('a render error', () => {
   });
   afterEach(() => errorLog.mockRestore());
 
-  async function launchWithRenderError() {
-    const services = createTestServices();
+  async function launchWithRenderError(services = createTestServices()) {
     const failingLoad = jest.spyOn(services, 'loadContent').mockImplementation(() => {
       throw new Error('Render failed');
     });
@@ -95,6 +100,14 @@ describe('a render error', () => {
     await launchWithRenderError();
 
     expect(screen.getByText('Something went wrong')).toBeVisible();
+  });
+
+  test('is logged', async () => {
+    const services = createTestServices();
+
+    await launchWithRenderError(services);
+
+    expect(services.fakes.logger.entries).toEqual([expect.stringContaining('Render failed')]);
   });
 
   test('recovers to Home', async () => {

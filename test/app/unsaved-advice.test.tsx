@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { CASE_CLEANUP_COUNT, MAX_CASE_COUNT } from '@/constants/limits';
-import { failNextInsert } from '../support/app-cases';
-import { fillTriage, getControl, launchApp, pressButton } from '../support/app-driver';
+import { failNextInsert, failProgressWrites, launchOnGuide } from '../support/app-cases';
+import {
+  fillTriage,
+  getControl,
+  launchApp,
+  pressButton,
+  waitUntilIdle,
+} from '../support/app-driver';
 import { buildCaseSeries } from '../support/case-builders';
 import { createTestServices } from '../support/test-services';
 
@@ -40,6 +46,17 @@ describe('when the first write fails', () => {
     expect(getControl('radio', 'Cotton')).toBeSelected();
   });
 
+  test('reports each retry that fails', async () => {
+    const services = await submitWithFailingWrite();
+    failNextInsert(services);
+    failNextInsert(services);
+
+    await pressButton('Try saving again');
+    await pressButton('Try saving again');
+
+    expect(screen.getByText(/^Attempt 3 failed too/)).toBeVisible();
+  });
+
   test('continues to the stored case on a retry', async () => {
     await submitWithFailingWrite();
 
@@ -47,6 +64,15 @@ describe('when the first write fails', () => {
 
     expect(getControl('button', 'Start full guide')).toBeVisible();
   });
+});
+
+test('reports a retry that fails to store a stop', async () => {
+  failProgressWrites(await launchOnGuide({ material: 'upholstery_removable_cover' }));
+  await pressButton(/^Stop if/);
+
+  await pressButton('Try saving again');
+
+  expect(screen.getByText(/^Attempt 2 failed too/)).toBeVisible();
 });
 
 describe('when History is full', () => {
@@ -76,7 +102,32 @@ describe('when History is full', () => {
 
     await pressButton('Delete old cases');
 
-    expect(await repositories.cases.countCases()).toMatchObject({ totalCount: MAX_CASE_COUNT });
+    expect(await repositories.cases.countCases()).toBe(MAX_CASE_COUNT);
+  });
+
+  test('deletes 50 cases when the confirmation is pressed twice before the next render', async () => {
+    const { repositories } = await submitAtLimit();
+    await pressButton('Delete old cases');
+    const confirmButton = getControl('button', 'Delete 50 cases');
+
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+    await waitUntilIdle();
+
+    expect(await repositories.cases.countCases()).toBe(451);
+  });
+
+  test('reports no failure after a case is deleted in History', async () => {
+    await submitAtLimit();
+    await pressButton('Choose cases in History');
+    await pressButton(/Coffee/);
+    await pressButton('Delete case');
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Not saved')).toBeNull();
+    expect(getControl('button', 'Save this case')).toBeVisible();
   });
 
   test('replaces the oldest final cases with the new one after the confirmation', async () => {
@@ -85,10 +136,6 @@ describe('when History is full', () => {
     await pressButton('Delete old cases');
     await pressButton('Delete 50 cases');
 
-    const finalCount = MAX_CASE_COUNT - CASE_CLEANUP_COUNT;
-    expect(await repositories.cases.countCases()).toEqual({
-      finalCount,
-      totalCount: finalCount + 1,
-    });
+    expect(await repositories.cases.countCases()).toBe(MAX_CASE_COUNT - CASE_CLEANUP_COUNT + 1);
   });
 });

@@ -41,6 +41,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
   return {
     repositories: createInMemoryRepositories(),
     writeQueue: createTaskQueue(),
+    reminderQueue: createTaskQueue(),
+    photoQueue: createTaskQueue(),
     scheduler: fakes.notifications.scheduler,
     reminderCanceller: fakes.notifications.reminderCanceller,
     notificationStatus: fakes.notifications.notificationStatus,
@@ -59,4 +61,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
     ...overrides,
     fakes,
   };
+}
+
+/** Waits for the reminder and photo tasks that actions leave running in the background. */
+export async function drainDeviceQueues({ reminderQueue, photoQueue }: Services): Promise<void> {
+  await reminderQueue.enqueue(async () => undefined);
+  await photoQueue.enqueue(async () => undefined);
 }

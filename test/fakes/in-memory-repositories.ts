@@ -1,24 +1,10 @@
 import { MAX_CASE_COUNT } from '@/constants/limits';
-import type { Case, CaseSummary } from '@/stains/interfaces/case.interface';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { Favourite } from '@/stains/interfaces/favourite.interface';
 import type { CaseRepository, Repositories } from '@/stains/interfaces/repository.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { summarizeCase } from '@/stains/repository/case-row';
 import { isFinalState } from '@/stains/rules/case-transition.rule';
-
-function summarizeCase(stainCase: Case, timer: Timer | null): CaseSummary {
-  return {
-    id: stainCase.id,
-    createdAt: stainCase.createdAt,
-    stainId: stainCase.stainId,
-    stainTitles: stainCase.stainTitles,
-    material: stainCase.material,
-    state: stainCase.state,
-    outcome: stainCase.outcome,
-    currentStepIndex: stainCase.currentStepIndex,
-    stepCount: stainCase.guide?.steps.length ?? 0,
-    timer,
-  };
-}
 
 function pickProgress(stainCase: Case): Partial<Case> {
   return {
@@ -67,11 +53,11 @@ function createCaseRepository(
         .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
     hasLaterAttempt: async caseId =>
       [...cases.values()].some(({ previousCaseId }) => previousCaseId === caseId),
-    countCases: async () => ({ totalCount: cases.size, finalCount: listFinalCases().length }),
-    listOldestFinalCases: async limit =>
+    countCases: async () => cases.size,
+    listOldestFinalCaseIds: async limit =>
       listFinalCases()
         .slice(0, limit)
-        .map(({ id, photoUri }) => ({ id, photoUri })),
+        .map(({ id }) => id),
     listPhotoFileNames: async () => [...cases.values()].flatMap(({ photoUri }) => photoUri ?? []),
     async insertCase(stainCase) {
       if (cases.size >= MAX_CASE_COUNT) {
@@ -94,10 +80,12 @@ function createCaseRepository(
     updateNote: async ({ id, note, updatedAt }) => updateCase(id, { note, updatedAt }),
     updatePhoto: async ({ id, photoUri, updatedAt }) => updateCase(id, { photoUri, updatedAt }),
     async deleteCases(caseIds) {
+      const deletedCases = caseIds.flatMap(caseId => cases.get(caseId) ?? []);
       for (const caseId of caseIds) {
         cases.delete(caseId);
         timers.delete(caseId);
       }
+      return deletedCases.map(({ id, photoUri }) => ({ id, photoUri }));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { createCase } from '@/stains/actions/create-case.action';
-import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { createFakeServices } from '../fakes/fake-services';
@@ -9,7 +9,10 @@ import { buildCaseSeries, buildNewCaseInput } from '../support/case-builders';
 
 async function createServicesWithFinalCases(caseCount: number): Promise<Services> {
   const repositories = await createSqliteRepositories();
-  await insertCases(repositories, buildCaseSeries(caseCount, { state: 'stopped' }));
+  await insertCases(
+    repositories,
+    buildCaseSeries(caseCount, { state: 'stopped', stopReason: 'mold' })
+  );
   return createFakeServices({ repositories });
 }
 
@@ -24,10 +27,7 @@ test.each([
 
     expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe(expectedResult);
 
-    expect(await services.repositories.cases.countCases()).toEqual({
-      totalCount: expectedCount,
-      finalCount: caseNumber - 1,
-    });
+    expect(await services.repositories.cases.countCases()).toBe(expectedCount);
   }
 );
 
@@ -38,11 +38,11 @@ test('repeating the creation of case 500 does not report the limit', async () =>
   expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
 });
 
-test('a refused case is created after the oldest final cases are deleted', async () => {
+test('a refused case is created after another case is deleted', async () => {
   const services = await createServicesWithFinalCases(500);
   await createCase(services, FAKE_CONTENT, buildNewCaseInput());
 
-  await deleteOldestFinalCases(services);
+  await deleteCases(services, ['series-0']);
 
   expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
 });

@@ -4,10 +4,10 @@ import { attachPhoto } from '@/stains/actions/attach-photo.action';
 import { confirmAnswers } from '@/stains/actions/confirm-answers.action';
 import { createCase } from '@/stains/actions/create-case.action';
 import { deleteAllData } from '@/stains/actions/delete-all-data.action';
-import { deleteCase } from '@/stains/actions/delete-case.action';
-import { deleteOldestFinalCases } from '@/stains/actions/delete-oldest-final-cases.action';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { pauseCase } from '@/stains/actions/pause-case.action';
 import { pauseTimer } from '@/stains/actions/pause-timer.action';
+import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
 import { recordOutcome } from '@/stains/actions/record-outcome.action';
 import { refreshTimers } from '@/stains/actions/refresh-timers.action';
 import { removeFavourite } from '@/stains/actions/remove-favourite.action';
@@ -21,7 +21,9 @@ import { startGuide } from '@/stains/actions/start-guide.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import { stopCase } from '@/stains/actions/stop-case.action';
 import type { StepAnswer } from '@/stains/interfaces/case.interface';
+import { isFinalState } from '@/stains/rules/case-transition.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { START_TIME } from '../fakes/fake-clock';
 import { buildUpdatedContent, FAKE_CONTENT } from '../fakes/fake-content';
 import type { StoredData } from '../repository/stored-data';
 import { buildNewCaseInput, getAdvancingAnswer } from '../support/case-builders';
@@ -34,15 +36,18 @@ interface Target {
   stepId: string;
   fromStepIndex: number;
   answer: StepAnswer;
+  lastActiveAt: string;
+  previousFileName: string | null;
+  finalCaseIds: string[];
 }
 
-const OPERATIONS = {
+export const OPERATIONS = {
   createCase: ({ services }, { caseId }) =>
     createCase(services, FAKE_CONTENT, buildNewCaseInput({ id: caseId })),
   pauseCase: ({ services }, { caseId }) => pauseCase(services, caseId),
   startGuide: ({ services }, { caseId }) => startGuide(services, FAKE_CONTENT, caseId),
   restartGuide: ({ services }, { caseId }) => restartGuide(services, buildUpdatedContent(), caseId),
-  confirmAnswers: ({ services }, { caseId }) => confirmAnswers(services, caseId),
+  confirmAnswers: ({ services }, target) => confirmAnswers(services, target),
   completeStep: ({ services }, target) => answerStep(services, FAKE_CONTENT, target),
   failSpotTest: ({ services }, target) =>
     answerStep(services, FAKE_CONTENT, { ...target, answer: 'failed' }),
@@ -58,13 +63,16 @@ const OPERATIONS = {
   enableReminder: ({ services }, target) => setReminder(services, { ...target, enabled: true }),
   disableReminder: ({ services }, target) => setReminder(services, { ...target, enabled: false }),
   saveNote: ({ services }, { caseId }) => saveNote(services, { caseId, note: 'Edited 🧼' }),
-  attachPhoto: ({ services }, { caseId }) => attachPhoto(services, { caseId, source: 'gallery' }),
-  removePhoto: ({ services }, { caseId }) => removePhoto(services, caseId),
+  attachPhoto: ({ services }, target) => attachPhoto(services, { ...target, source: 'gallery' }),
+  removePhoto: ({ services }, { caseId, previousFileName }) =>
+    removePhoto(services, { caseId, fileName: previousFileName ?? 'removed.jpg' }),
   addFavourite: ({ services }) => addFavourite(services, { guideId: 'cooking_oil.standard' }),
   removeFavourite: ({ services }) => removeFavourite(services, 'coffee.standard'),
-  deleteCase: ({ services }, { caseId }) => deleteCase(services, caseId),
-  deleteOldestFinalCases: ({ services }) => deleteOldestFinalCases(services),
+  deleteCase: ({ services }, { caseId }) => deleteCases(services, [caseId]),
+  deleteFinalCases: ({ services }, { finalCaseIds }) => deleteCases(services, finalCaseIds),
   deleteAllData: ({ services }) => deleteAllData(services),
+  refreshTimers: ({ services }) => refreshTimers(services),
+  reconcileStorage: ({ services }) => reconcileStorage(services),
   advanceClock: async ({ services }) => services.fakes.clock.advanceSeconds(200),
   rewindClockAndRefresh({ services }) {
     services.fakes.clock.advanceSeconds(-3600);
@@ -91,7 +99,7 @@ export interface CommandResult {
   callCount: number;
 }
 
-function buildTarget(data: StoredData, caseId: string): Target {
+export function buildTarget(data: StoredData, caseId: string): Target {
   const stainCase = data.cases.find(({ id }) => id === caseId);
   const step = stainCase && findCurrentStep(stainCase);
   return {
@@ -101,6 +109,9 @@ function buildTarget(data: StoredData, caseId: string): Target {
     stepId: step?.id ?? 'dish_soap',
     fromStepIndex: stainCase?.currentStepIndex ?? 1,
     answer: step ? getAdvancingAnswer(step) : 'done',
+    lastActiveAt: stainCase?.lastActiveAt ?? START_TIME,
+    previousFileName: stainCase?.photoUri ?? null,
+    finalCaseIds: data.cases.filter(({ state }) => isFinalState(state)).map(({ id }) => id),
   };
 }
 

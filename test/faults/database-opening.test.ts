@@ -68,7 +68,7 @@ describe('an empty database', () => {
     await expect(cases.countCases()).rejects.toThrow('readonly');
     database.run('PRAGMA query_only = OFF');
 
-    expect(await cases.countCases()).toEqual({ totalCount: 0, finalCount: 0 });
+    expect(await cases.countCases()).toBe(0);
 
     expect(openConnection).toHaveBeenCalledTimes(1);
   });

@@ -5,7 +5,11 @@ import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createServicesWithReminder } from '../actions/action-setup';
 import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
-import { createTestDatabase, createTestDriver } from '../fakes/test-database';
+import {
+  createSqliteRepositories,
+  createTestDatabase,
+  createTestDriver,
+} from '../fakes/test-database';
 import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
 
 const DELETION_ERROR = new Error('Deletion failed');
@@ -34,6 +38,14 @@ test.each([
   await resetDatabase(createFakeServices({ repositories }));
 
   expect(await readStoredData(repositories)).toEqual(EMPTY_DATA);
+});
+
+test('resetDatabase leaves an empty database when it is called twice concurrently', async () => {
+  const services = createFakeServices({ repositories: await createSqliteRepositories() });
+
+  await Promise.all([resetDatabase(services), resetDatabase(services)]);
+
+  expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
 });
 
 describe('resetDatabase with a photo and a reminder', () => {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Database } from 'sql.js';
-import { deleteCase } from '@/stains/actions/delete-case.action';
+import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices } from '../fakes/fake-services';
@@ -44,7 +44,7 @@ describe('a version 1 database', () => {
       createFakeLogger()
     );
 
-    await deleteCase(createFakeServices({ repositories }), 'timer-running');
+    await deleteCases(createFakeServices({ repositories }), ['timer-running']);
 
     expect(await repositories.cases.findCase('timer-running')).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { type CommandResult, OPERATION_NAMES, type OperationName, runCommand } from './commands';
+import { type CommandResult, OPERATION_NAMES, runCommand } from './commands';
 import type { FaultInjector } from './fault-injector';
 import {
   expectNoChangeAfterRejection,
@@ -6,24 +6,12 @@ import {
   expectNoOrphansAfterRestart,
   expectTimersOnCurrentSteps,
 } from './invariants';
-import { createPopulatedDevice } from './populated-device';
-
-/** The case on which an operation has an effect, if that is not 'timer-running'. */
-const TARGET_CASE_IDS: Partial<Record<OperationName, string>> = {
-  createCase: 'new-case',
-  pauseCase: 'in-triage',
-  startGuide: 'in-triage',
-  failSpotTest: 'at-spot-test',
-  reportStainGone: 'at-check',
-  recordOutcome: 'outcome-pending',
-  startTimer: 'timer-idle',
-  enableReminder: 'reminder-disabled',
-};
+import { createPopulatedDevice, getTargetCaseId } from './populated-device';
 
 describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
   '%s with a failure at each call',
   operation => {
-    const caseId = TARGET_CASE_IDS[operation] ?? 'timer-running';
+    const caseId = getTargetCaseId(operation);
     const runs: Array<{ device: FaultInjector; result: CommandResult }> = [];
     let baselineResult: CommandResult;
 
@@ -44,6 +32,12 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
 
     test('rejects when its first call fails', () => {
       expect(runs[0].result.rejected).toBe(true);
+    });
+
+    test('logs each failure that does not reject', () => {
+      for (const { device } of runs.filter(run => !run.result.rejected)) {
+        expect(device.services.fakes.logger.entries.join()).toContain('injected_failure');
+      }
     });
 
     test('stores either the whole change or nothing', () => {

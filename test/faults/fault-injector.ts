@@ -4,7 +4,7 @@ import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createFakeLogger } from '../fakes/fake-logger';
-import { createFakeServices, type FakeServices } from '../fakes/fake-services';
+import { createFakeServices, drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver, FAILING_STATEMENT } from '../fakes/test-database';
 import { readStoredData, type StoredData } from '../repository/stored-data';
 
@@ -67,7 +67,7 @@ export async function createFaultInjector(): Promise<FaultInjector> {
       deleteDatabase: injectFault(deleteDatabase),
     };
     return {
-      repositories: createSqlRepositories(driver, createFakeLogger()),
+      repositories: createSqlRepositories(driver, baseServices.logger),
       writeQueue: createTaskQueue(),
     };
   }
@@ -98,7 +98,7 @@ export async function createFaultInjector(): Promise<FaultInjector> {
       activeFault = fault;
       callCount = 0;
       try {
-        await task();
+        await task().finally(() => drainDeviceQueues(services));
         return { rejected: false, callCount };
       } catch (error) {
         if (!String(error).includes('injected_failure')) {

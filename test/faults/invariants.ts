@@ -20,7 +20,7 @@ function isRequested(command: Command, stainCase: Case, operations: OperationNam
 function isDeletionRequested(command: Command, stainCase: Case): boolean {
   return (
     command.operation === 'deleteAllData' ||
-    (command.operation === 'deleteOldestFinalCases' && isFinalState(stainCase.state)) ||
+    (command.operation === 'deleteFinalCases' && isFinalState(stainCase.state)) ||
     isRequested(command, stainCase, ['deleteCase'])
   );
 }

@@ -10,7 +10,9 @@ let services: FakeServices;
 // The case is final, so that each test also covers editing the note of a final case.
 beforeEach(async () => {
   services = createFakeServices({ repositories: await createSqliteRepositories() });
-  await services.repositories.cases.insertCase(buildCase({ state: 'stopped', note: 'Previous' }));
+  await services.repositories.cases.insertCase(
+    buildCase({ state: 'stopped', stopReason: 'mold', note: 'Previous' })
+  );
 });
 
 test('stores 1,000 code points of emoji, quotes and SQL unchanged', async () => {

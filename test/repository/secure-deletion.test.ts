@@ -37,7 +37,7 @@ test('a stored note is readable in the database file', () => {
   expect(hasPrivateTextInFile()).toBe(true);
 });
 
-describe.each<[string, () => Promise<void>]>([
+describe.each<[string, () => Promise<unknown>]>([
   ['overwriting a note', () => repositories.cases.updateNote(buildCase({ note: '' }))],
   ['deleting a case', () => repositories.cases.deleteCases([CASE_ID])],
   [

@@ -39,7 +39,7 @@ function buildMethodCalls({
     },
     hasLaterAttempt: () => cases.hasLaterAttempt(CASE_ID),
     countCases: () => cases.countCases(),
-    listOldestFinalCases: () => cases.listOldestFinalCases(3),
+    listOldestFinalCaseIds: () => cases.listOldestFinalCaseIds(3),
     listPhotoFileNames: () => cases.listPhotoFileNames(),
     async updateProgress() {
       await cases.updateProgress(stainCase, buildTimer());

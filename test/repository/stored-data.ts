@@ -13,16 +13,21 @@ export interface StoredData {
 
 export const EMPTY_DATA: StoredData = { cases: [], timers: [], favourites: [] };
 
-export async function readStoredData({ cases, favourites }: Repositories): Promise<StoredData> {
+export async function readStoredData({
+  cases,
+  timers,
+  favourites,
+}: Repositories): Promise<StoredData> {
   const summaries = await cases.listCaseSummaries({
     state: null,
     limit: MAX_CASE_COUNT,
     offset: 0,
   });
   const stainCases = await Promise.all(summaries.map(({ id }) => cases.findCase(id)));
+  const storedTimers = await Promise.all(summaries.map(({ id }) => timers.findTimer(id)));
   return {
     cases: stainCases.filter(stainCase => stainCase !== null),
-    timers: summaries.flatMap(({ timer }) => timer ?? []),
+    timers: storedTimers.filter(timer => timer !== null),
     favourites: await favourites.listFavourites(),
   };
 }

@@ -6,10 +6,11 @@ import { deleteExternalData } from './shared/external-data-deletion';
  * Unlike the other actions, rejects when a clean-up fails after the rows are deleted: the user
  * must not be told that everything is gone while something remains. Calling it again is safe.
  */
-export function deleteAllData(services: Services): Promise<void> {
+export async function deleteAllData(services: Services): Promise<void> {
   const { maintenance } = services.repositories;
-  return services.writeQueue.enqueue(async () => {
-    await maintenance.deleteAllRows();
-    await awaitAllTasks([deleteExternalData(services), maintenance.compactDatabase()]);
-  });
+  await services.writeQueue.enqueue(() => maintenance.deleteAllRows());
+  await awaitAllTasks(services.logger, [
+    deleteExternalData(services),
+    maintenance.compactDatabase(),
+  ]);
 }

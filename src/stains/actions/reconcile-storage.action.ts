@@ -1,31 +1,29 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import type { Timer } from '@/stains/interfaces/timer.interface';
+import { refreshTimers } from './refresh-timers.action';
 import { awaitAllTasks } from './shared/await-all-tasks';
 import { deletePhotosExcept } from './shared/photo-deletion';
-import { refreshTimer } from './shared/timer-refresh';
 
 /** The id of a deleted case's reminder is not stored, so all reminders are cancelled first. */
-async function rebuildReminders(services: Services, runningTimers: Timer[]): Promise<void> {
-  try {
-    await services.reminderCanceller.cancelAll();
-  } finally {
-    await awaitAllTasks(runningTimers.map(timer => refreshTimer(services, timer)));
-  }
+async function rebuildReminders(services: Services): Promise<void> {
+  // Rejects before any reminder is cancelled if the timers cannot be read.
+  await services.repositories.timers.listRunningTimers();
+  await services.reminderQueue
+    .enqueue(() => services.reminderCanceller.cancelAll())
+    .catch(error => services.logger.logError('cancelAllReminders', error));
+  await refreshTimers(services);
+}
+
+/** Reads the references inside photoQueue, so that no photo is attached before the deletion. */
+function deleteOrphanPhotos(services: Services): Promise<void> {
+  return services.photoQueue.enqueue(async () =>
+    deletePhotosExcept(services, await services.repositories.cases.listPhotoFileNames())
+  );
 }
 
 /**
- * Makes reminders and files match the database; call at start. Rejects without removing anything
- * when the database cannot be read. A failed repair does not reject; the next start repeats it.
+ * Makes reminders and files match the database; call at start. Removes nothing when the database
+ * cannot be read.
  */
 export function reconcileStorage(services: Services): Promise<void> {
-  const { cases, timers } = services.repositories;
-  return services.writeQueue.enqueue(async () => {
-    const runningTimers = await timers.listRunningTimers();
-    const referencedFileNames = await cases.listPhotoFileNames();
-    await Promise.allSettled([
-      rebuildReminders(services, runningTimers),
-      deletePhotosExcept(services, referencedFileNames),
-      services.photoStorage.deletePickerCopies(),
-    ]);
-  });
+  return awaitAllTasks(services.logger, [rebuildReminders(services), deleteOrphanPhotos(services)]);
 }

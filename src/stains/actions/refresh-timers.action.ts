@@ -1,11 +1,27 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import { awaitAllTasks } from './shared/await-all-tasks';
-import { refreshTimer } from './shared/timer-refresh';
+import { correctClockRollback } from '@/stains/rules/timer.rule';
+import { syncReminder } from './shared/reminder-sync';
 
-/** Call when the app enters the foreground. Idempotent. */
-export function refreshTimers(services: Services): Promise<void> {
+/** Resolves to the ids of the cases whose timer is running. */
+function correctRunningTimers(services: Services): Promise<string[]> {
+  const { timers } = services.repositories;
   return services.writeQueue.enqueue(async () => {
-    const timers = await services.repositories.timers.listRunningTimers();
-    await awaitAllTasks(timers.map(timer => refreshTimer(services, timer)));
+    const runningTimers = await timers.listRunningTimers();
+    for (const storedTimer of runningTimers) {
+      const timer = correctClockRollback(storedTimer, services.clock.getNow());
+      if (timer !== storedTimer) {
+        await timers.saveTimer(timer);
+      }
+    }
+    return runningTimers.map(({ caseId }) => caseId);
   });
+}
+
+/**
+ * Corrects running timers after the clock moved back and schedules their reminders again, because
+ * Android drops alarms on a force stop or a revoked permission. Call on foreground.
+ */
+export async function refreshTimers(services: Services): Promise<void> {
+  const caseIds = await correctRunningTimers(services);
+  await Promise.all(caseIds.map(caseId => syncReminder(services, caseId)));
 }

@@ -1,11 +1,10 @@
 import type { Services } from '@/stains/interfaces/services.interface';
 import { replacePhoto } from './shared/photo-change';
 
-export function removePhoto(services: Services, caseId: string): Promise<void> {
-  return services.writeQueue.enqueue(async () => {
-    const stainCase = await services.repositories.cases.findCase(caseId);
-    if (stainCase !== null && stainCase.photoUri !== null) {
-      await replacePhoto(services, stainCase, null);
-    }
-  });
+/** Does nothing unless fileName is still the photo of the case. */
+export async function removePhoto(
+  services: Services,
+  { caseId, fileName }: { caseId: string; fileName: string }
+): Promise<void> {
+  await replacePhoto(services, { caseId, previousFileName: fileName }, null);
 }

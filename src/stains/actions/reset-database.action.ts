@@ -5,9 +5,7 @@ import { deleteExternalData } from './shared/external-data-deletion';
  * The equivalent of deleteAllData for a database that cannot be opened, migrated or read. Rejects
  * if anything remains. Calling it again is safe.
  */
-export function resetDatabase(services: Services): Promise<void> {
-  return services.writeQueue.enqueue(async () => {
-    await services.repositories.maintenance.deleteDatabase();
-    await deleteExternalData(services);
-  });
+export async function resetDatabase(services: Services): Promise<void> {
+  await services.writeQueue.enqueue(() => services.repositories.maintenance.deleteDatabase());
+  await deleteExternalData(services);
 }

@@ -10,12 +10,14 @@ export async function saveNote(
   if (countCodePoints(note) > MAX_NOTE_LENGTH) {
     return 'too_long';
   }
-  await services.writeQueue.enqueue(() =>
-    services.repositories.cases.updateNote({
-      id: caseId,
-      note: sanitizeNote(note),
-      updatedAt: services.clock.getNow().toISOString(),
-    })
-  );
+  const { cases } = services.repositories;
+  const sanitizedNote = sanitizeNote(note);
+  await services.writeQueue.enqueue(async () => {
+    const stainCase = await cases.findCase(caseId);
+    if (stainCase !== null && stainCase.note !== sanitizedNote) {
+      const updatedAt = services.clock.getNow().toISOString();
+      await cases.updateNote({ id: caseId, note: sanitizedNote, updatedAt });
+    }
+  });
   return 'saved';
 }

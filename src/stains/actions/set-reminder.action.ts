@@ -5,38 +5,29 @@ import { commitTimerChange, type TimerTarget } from './shared/timer-change';
 
 type ReminderResult = 'enabled' | 'disabled' | 'denied' | 'schedule_failed';
 
-async function disableReminder(services: Services, target: TimerTarget): Promise<void> {
-  await commitTimerChange(services, target, timer => setReminderEnabled(timer, false));
-}
-
-async function enableReminder(services: Services, target: TimerTarget): Promise<ReminderResult> {
+/** Resolves to 'disabled' without a prompt when stepId is no longer the current step. */
+export async function setReminder(
+  services: Services,
+  { enabled, ...target }: TimerTarget & { enabled: boolean },
+  onCommit?: () => void
+): Promise<ReminderResult> {
   const { cases } = services.repositories;
   const stainCase = await services.writeQueue.enqueue(() => cases.findCase(target.caseId));
   if (stainCase === null || findTimerSeconds(stainCase, target.stepId) === null) {
     return 'disabled';
   }
-  // The prompt can stay open indefinitely, so it runs outside writeQueue.
-  if (!(await services.scheduler.requestPermission())) {
-    await disableReminder(services, target);
+  const isDenied = enabled && !(await services.scheduler.requestPermission());
+  const result = await commitTimerChange(
+    services,
+    target,
+    timer => setReminderEnabled(timer, enabled && !isDenied),
+    onCommit
+  );
+  if (isDenied) {
     return 'denied';
   }
-  const result = await commitTimerChange(services, target, timer =>
-    setReminderEnabled(timer, true)
-  );
   if (result === 'schedule_failed') {
     return result;
   }
-  return result === 'applied' ? 'enabled' : 'disabled';
-}
-
-/** Resolves to 'disabled' without a prompt when stepId is no longer the current step. */
-export async function setReminder(
-  services: Services,
-  { enabled, ...target }: TimerTarget & { enabled: boolean }
-): Promise<ReminderResult> {
-  if (enabled) {
-    return enableReminder(services, target);
-  }
-  await disableReminder(services, target);
-  return 'disabled';
+  return enabled && result === 'synced' ? 'enabled' : 'disabled';
 }

@@ -7,31 +7,32 @@ import { useCase, type CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { BackButton } from './BackButton';
 import { QueryFallback } from './QueryFallback';
 import { SwatchMessage } from './SwatchMessage';
+import { UnreadableCaseMessage } from './UnreadableCaseMessage';
 
 interface CaseLoaderProps {
   caseId: string;
   children: (data: CaseWithTimer) => ReactNode;
 }
 
-/** Renders children with the stored case, or a whole page for a loading, failed or missing one. */
+/** Renders children with the stored case, or a whole page that says why there is none. */
 export function CaseLoader({ caseId, children }: CaseLoaderProps) {
   const { t } = useTranslation();
   const { data, isError } = useCase(caseId);
-  if (data) {
+  if (data && data !== 'unreadable') {
     return children(data);
   }
   return (
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('caseDetail.title')} />
       <ScreenScroll>
-        {data === null ? (
+        {data === undefined && <QueryFallback isError={isError} />}
+        {data === 'unreadable' && <UnreadableCaseMessage caseId={caseId} />}
+        {data === null && (
           <SwatchMessage
             icon="trash"
             title={t('caseDetail.missingTitle')}
             text={t('caseDetail.missingText')}
           />
-        ) : (
-          <QueryFallback isError={isError} />
         )}
       </ScreenScroll>
     </Screen>

@@ -12,6 +12,7 @@ interface ConfirmSheetProps extends SheetControlProps {
   onConfirm: () => void;
   /** The write that onConfirm starts. */
   mutation?: { isPending: boolean; isError: boolean; reset(): void };
+  errorText?: string;
 }
 
 /** Confirms an action that cannot be undone. */
@@ -21,6 +22,7 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   mutation,
+  errorText,
   onClose,
   ...sheetProps
 }: ConfirmSheetProps) {
@@ -55,7 +57,7 @@ export function ConfirmSheet({
       }
     >
       <AppText color="muted">{text}</AppText>
-      {mutation?.isError && <SaveErrorNotice />}
+      {mutation?.isError && <SaveErrorNotice text={errorText} />}
     </Sheet>
   );
 }

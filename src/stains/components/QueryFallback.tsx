@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '@/components/hooks/usePalette';
@@ -7,8 +8,13 @@ import { StorageErrorMessage } from './StorageErrorMessage';
 export function QueryFallback({ isError }: { isError: boolean }) {
   const { t } = useTranslation();
   const colors = usePalette();
-  if (isError) {
-    return <StorageErrorMessage />;
+  // A refetch clears isError. The message stays mounted, so that it can report a repeated failure.
+  const [hasFailed, setHasFailed] = useState(isError);
+  if (isError && !hasFailed) {
+    setHasFailed(true);
+  }
+  if (hasFailed) {
+    return <StorageErrorMessage isRefetching={!isError} />;
   }
   return (
     <View className="grow justify-center py-6">

@@ -7,8 +7,9 @@ import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { useResetDatabase } from '@/stains/hooks/cases/useResetDatabase';
 import { QUERY_KEYS } from '@/stains/hooks/query-keys';
 import { ConfirmSheet } from './ConfirmSheet';
+import { RetryReadButton } from './RetryReadButton';
 
-export function StorageErrorMessage() {
+export function StorageErrorMessage({ isRefetching }: { isRefetching: boolean }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const resetMutation = useResetDatabase();
@@ -26,7 +27,7 @@ export function StorageErrorMessage() {
       title={t('errors.storageTitle')}
       text={t('errors.storageText')}
     >
-      <ActionButton label={t('common.retry')} onPress={refetchStoredData} />
+      <RetryReadButton isRefetching={isRefetching} onRetry={refetchStoredData} />
       <ActionButton
         variant="plain"
         size="small"
@@ -39,6 +40,7 @@ export function StorageErrorMessage() {
         text={t('errors.resetText')}
         confirmLabel={t('settings.deleteConfirm')}
         mutation={resetMutation}
+        errorText={t('common.deleteFailed')}
         onConfirm={() => resetMutation.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />

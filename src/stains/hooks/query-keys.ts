@@ -6,7 +6,8 @@ export const QUERY_KEYS = {
   /** Prefix of every query that reads cases or timers. */
   cases: ['cases'],
   latestCases: ['cases', 'latest'],
-  caseCounts: ['cases', 'counts'],
+  caseCount: ['cases', 'count'],
+  oldestFinalCaseIds: ['cases', 'oldestFinalIds'],
   favourites: ['favourites'],
   notificationStatus: ['notificationStatus'],
 };

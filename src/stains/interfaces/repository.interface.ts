@@ -9,25 +9,28 @@ export interface CaseQuery {
   offset: number;
 }
 
-interface CaseCounts {
-  totalCount: number;
-  /** Cases whose state is 'completed' or 'stopped'. */
-  finalCount: number;
-}
-
 /** What deleting a case needs in order to remove its reminder and photo file. */
 export type CaseReference = Pick<Case, 'id' | 'photoUri'>;
 
+/** A case whose row or timer row is invalid. It can only be deleted. */
+interface UnreadableCase {
+  id: string;
+  state: 'unreadable';
+}
+
+export type CaseListItem = CaseSummary | UnreadableCase;
+
 export interface CaseRepository {
+  /** Rejects with InvalidRowError when the row is invalid. */
   findCase(caseId: string): Promise<Case | null>;
   /** Newest first. */
-  listCaseSummaries(query: CaseQuery): Promise<CaseSummary[]>;
+  listCaseSummaries(query: CaseQuery): Promise<CaseListItem[]>;
   /** True when a case has caseId as its previousCaseId. */
   hasLaterAttempt(caseId: string): Promise<boolean>;
-  countCases(): Promise<CaseCounts>;
+  countCases(): Promise<number>;
   /** Oldest first. */
-  listOldestFinalCases(limit: number): Promise<CaseReference[]>;
-  /** The photo files that a case references. */
+  listOldestFinalCaseIds(limit: number): Promise<string[]>;
+  /** The photo files that a case references, including an unreadable case. */
   listPhotoFileNames(): Promise<string[]>;
   /** Counts and inserts atomically. Inserts nothing when MAX_CASE_COUNT cases exist. */
   insertCase(stainCase: Case): Promise<'created' | 'limit_reached'>;
@@ -38,12 +41,14 @@ export interface CaseRepository {
   updateProgress(stainCase: Case, timer: Timer | null): Promise<void>;
   updateNote(change: Pick<Case, 'id' | 'note' | 'updatedAt'>): Promise<void>;
   updatePhoto(change: Pick<Case, 'id' | 'photoUri' | 'updatedAt'>): Promise<void>;
-  /** Deletes the cases and their timers in one transaction. */
-  deleteCases(caseIds: string[]): Promise<void>;
+  /** Deletes the cases and their timers in one transaction. Resolves to those that existed. */
+  deleteCases(caseIds: string[]): Promise<CaseReference[]>;
 }
 
 export interface TimerRepository {
+  /** Rejects with InvalidRowError when the row is invalid. */
   findTimer(caseId: string): Promise<Timer | null>;
+  /** Omits invalid rows. */
   listRunningTimers(): Promise<Timer[]>;
   /** Replaces the timer of timer.caseId without changing the case. */
   saveTimer(timer: Timer): Promise<void>;

@@ -15,8 +15,12 @@ import type { Repositories } from './repository.interface';
 /** Everything that App needs from the device. Each entry point builds one. */
 export interface Services {
   repositories: Repositories;
-  /** Serializes the read-modify-write sequence of each action. */
+  /** Serializes each read-modify-write sequence. Its tasks await only the database. */
   writeQueue: TaskQueue;
+  /** Serializes scheduling and cancelling. Its tasks may await writeQueue. */
+  reminderQueue: TaskQueue;
+  /** Serializes the use and deletion of photo files. Its tasks may await writeQueue. */
+  photoQueue: TaskQueue;
   scheduler: NotificationScheduler;
   reminderCanceller: ReminderCanceller;
   notificationStatus: NotificationStatusSource;

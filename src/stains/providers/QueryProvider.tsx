@@ -7,8 +7,17 @@ import { useServices } from './ServicesProvider';
 const LOCAL_OPTIONS = { networkMode: 'always', retry: false } as const;
 
 function createQueryClient(logger: Logger): QueryClient {
-  return new QueryClient({
+  // A successful read can mean that the database has recovered for the other pages too.
+  function refetchFailedQueries(): void {
+    queryClient.invalidateQueries({
+      fetchStatus: 'idle',
+      predicate: query => query.state.status === 'error',
+    });
+  }
+
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({
+      onSuccess: refetchFailedQueries,
       onError: (error, { queryKey }) => logger.logError(`query ${queryKey.join('.')}`, error),
     }),
     mutationCache: new MutationCache({
@@ -21,6 +30,7 @@ function createQueryClient(logger: Logger): QueryClient {
       mutations: LOCAL_OPTIONS,
     },
   });
+  return queryClient;
 }
 
 export function QueryProvider({ children }: PropsWithChildren) {

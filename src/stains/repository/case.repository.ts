@@ -7,10 +7,10 @@ import {
   buildCaseRow,
   buildProgressRow,
   readCase,
+  readCaseReference,
   readCaseSummary,
-  SUMMARY_COLUMNS,
 } from './case-row';
-import { readNullableText, readNumber, readText } from './sql-row';
+import { readUnsignedInteger, tryReadRow } from './sql-row';
 import { buildSaveTimerStatement, TIMER_COLUMNS } from './timer-row';
 import { tryTruncateLog } from './write-ahead-log';
 
@@ -58,14 +58,17 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
 
     async listCaseSummaries({ state, limit, offset }) {
       const { rows } = await connection.execute({
-        sql: `SELECT ${SUMMARY_COLUMNS}, ${TIMER_COLUMNS}
+        sql: `SELECT cases.*, ${TIMER_COLUMNS}
           FROM cases LEFT JOIN timers ON timers.case_id = cases.id
           ${state === null ? '' : 'WHERE state = ?'}
           ORDER BY created_at DESC, cases.rowid DESC
           LIMIT ${INTEGER_PLACEHOLDER} OFFSET ${INTEGER_PLACEHOLDER}`,
         parameters: state === null ? [limit, offset] : [state, limit, offset],
       });
-      return rows.map(readCaseSummary);
+      return rows.map(
+        row =>
+          tryReadRow(row, readCaseSummary, logger) ?? { id: String(row.id), state: 'unreadable' }
+      );
     },
 
     async hasLaterAttempt(caseId) {
@@ -78,32 +81,25 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
 
     async countCases() {
       const { rows } = await connection.execute({
-        sql: `SELECT (SELECT COUNT(*) FROM cases) AS total_count,
-          (SELECT COUNT(*) FROM cases WHERE ${FINAL_STATE_CONDITION}) AS final_count`,
+        sql: 'SELECT COUNT(*) AS case_count FROM cases',
       });
-      return {
-        totalCount: readNumber(rows[0], 'total_count'),
-        finalCount: readNumber(rows[0], 'final_count'),
-      };
+      return readUnsignedInteger(rows[0], 'case_count');
     },
 
-    async listOldestFinalCases(limit) {
+    async listOldestFinalCaseIds(limit) {
       const { rows } = await connection.execute({
-        sql: `SELECT id, photo_file_name FROM cases WHERE ${FINAL_STATE_CONDITION}
+        sql: `SELECT id FROM cases WHERE ${FINAL_STATE_CONDITION}
           ORDER BY created_at, rowid LIMIT ${INTEGER_PLACEHOLDER}`,
         parameters: [limit],
       });
-      return rows.map(row => ({
-        id: readText(row, 'id'),
-        photoUri: readNullableText(row, 'photo_file_name'),
-      }));
+      return rows.map(row => String(row.id));
     },
 
     async listPhotoFileNames() {
       const { rows } = await connection.execute({
         sql: 'SELECT photo_file_name FROM cases WHERE photo_file_name IS NOT NULL',
       });
-      return rows.map(row => readText(row, 'photo_file_name'));
+      return rows.map(row => String(row.photo_file_name));
     },
 
     async insertCase(stainCase) {
@@ -137,11 +133,16 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
 
     async deleteCases(caseIds) {
       const placeholders = buildPlaceholders(caseIds.length);
+      const { rows } = await connection.execute({
+        sql: `SELECT id, photo_file_name FROM cases WHERE id IN (${placeholders})`,
+        parameters: caseIds,
+      });
       await connection.executeTransaction([
         { sql: `DELETE FROM timers WHERE case_id IN (${placeholders})`, parameters: caseIds },
         { sql: `DELETE FROM cases WHERE id IN (${placeholders})`, parameters: caseIds },
       ]);
       await tryTruncateLog(connection, logger);
+      return rows.map(readCaseReference);
     },
   };
 }

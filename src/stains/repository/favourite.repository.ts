@@ -1,6 +1,5 @@
 import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { FavouriteRepository } from '@/stains/interfaces/repository.interface';
-import { readText } from './sql-row';
 
 export function createFavouriteRepository(connection: SqlConnection): FavouriteRepository {
   return {
@@ -8,9 +7,10 @@ export function createFavouriteRepository(connection: SqlConnection): FavouriteR
       const { rows } = await connection.execute({
         sql: 'SELECT guide_id, added_at FROM favourites ORDER BY added_at DESC, rowid DESC',
       });
+      // No value is invalid: an unknown guideId is shown as unavailable, and addedAt only sorts.
       return rows.map(row => ({
-        guideId: readText(row, 'guide_id'),
-        addedAt: readText(row, 'added_at'),
+        guideId: String(row.guide_id),
+        addedAt: String(row.added_at),
       }));
     },
 

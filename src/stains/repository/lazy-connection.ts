@@ -1,5 +1,6 @@
 import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection, SqlDriver } from '@/interfaces/sql.interface';
+import { DatabaseOpenError } from '@/interfaces/storage-error.interface';
 import { migrateDatabase } from './migrate-database';
 import { MIGRATIONS } from './migrations';
 import { tryTruncateLog } from './write-ahead-log';
@@ -22,7 +23,7 @@ function createConnectionLoader(driver: SqlDriver, logger: Logger): () => Promis
   // Memoized separately, so that retrying a failed migration does not open a second connection.
   const getOpenConnection = memoizeUntilRejected(() => driver.openConnection());
 
-  return memoizeUntilRejected(async () => {
+  async function openAndMigrate(): Promise<SqlConnection> {
     const connection = await getOpenConnection();
     await connection.execute({ sql: 'PRAGMA secure_delete = ON' });
     await migrateDatabase(connection, MIGRATIONS);
@@ -30,7 +31,13 @@ function createConnectionLoader(driver: SqlDriver, logger: Logger): () => Promis
     await connection.execute({ sql: 'PRAGMA foreign_keys = ON' });
     await tryTruncateLog(connection, logger);
     return connection;
-  });
+  }
+
+  return memoizeUntilRejected(() =>
+    openAndMigrate().catch(error => {
+      throw new DatabaseOpenError(String(error));
+    })
+  );
 }
 
 /** Returns a connection that opens and migrates the database before its first statement. */

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { Migration } from './migrations';
-import { readNumber } from './sql-row';
+import { readUnsignedInteger } from './sql-row';
 
 /**
  * Applies each pending migration in one transaction with its user_version. Rejects without
@@ -11,7 +11,7 @@ export async function migrateDatabase(
   migrations: readonly Migration[]
 ): Promise<void> {
   const { rows } = await connection.execute({ sql: 'PRAGMA user_version' });
-  const storedVersion = readNumber(rows[0], 'user_version');
+  const storedVersion = readUnsignedInteger(rows[0], 'user_version');
   if (storedVersion > migrations.length) {
     throw new Error(
       `Unsupported database version: user_version=${storedVersion}, latest=${migrations.length}`

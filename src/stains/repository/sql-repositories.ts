@@ -11,7 +11,7 @@ export function createSqlRepositories(driver: SqlDriver, logger: Logger): Reposi
   const connection = createLazyConnection(driver, logger);
   return {
     cases: createCaseRepository(connection, logger),
-    timers: createTimerRepository(connection),
+    timers: createTimerRepository(connection, logger),
     favourites: createFavouriteRepository(connection),
     maintenance: createMaintenanceRepository(connection),
   };

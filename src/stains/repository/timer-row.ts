@@ -1,17 +1,23 @@
 import type { SqlRow, SqlStatement } from '@/interfaces/sql.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { readBoolean, readNullableText, readNumber, readText } from './sql-row';
+import {
+  readBoolean,
+  readNullableText,
+  readText,
+  readTimestamp,
+  readUnsignedInteger,
+} from './sql-row';
 
 export const TIMER_COLUMNS =
   'case_id, step_id, ends_at, remaining_seconds, reminder_enabled, reminder_id';
 
 export function readTimer(row: SqlRow): Timer {
-  const endsAt = readNullableText(row, 'ends_at');
+  const endsAt = row.ends_at === null ? null : readTimestamp(row, 'ends_at');
   return {
     caseId: readText(row, 'case_id'),
     stepId: readText(row, 'step_id'),
     endsAt,
-    remainingSeconds: readNumber(row, 'remaining_seconds'),
+    remainingSeconds: readUnsignedInteger(row, 'remaining_seconds'),
     running: endsAt !== null,
     reminderEnabled: readBoolean(row, 'reminder_enabled'),
     reminderId: readNullableText(row, 'reminder_id'),

@@ -1,8 +1,10 @@
+import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { TimerRepository } from '@/stains/interfaces/repository.interface';
+import { tryReadRow } from './sql-row';
 import { buildSaveTimerStatement, readTimer, TIMER_COLUMNS } from './timer-row';
 
-export function createTimerRepository(connection: SqlConnection): TimerRepository {
+export function createTimerRepository(connection: SqlConnection, logger: Logger): TimerRepository {
   return {
     async findTimer(caseId) {
       const { rows } = await connection.execute({
@@ -16,7 +18,7 @@ export function createTimerRepository(connection: SqlConnection): TimerRepositor
       const { rows } = await connection.execute({
         sql: `SELECT ${TIMER_COLUMNS} FROM timers WHERE ends_at IS NOT NULL`,
       });
-      return rows.map(readTimer);
+      return rows.flatMap(row => tryReadRow(row, readTimer, logger) ?? []);
     },
 
     async saveTimer(timer) {

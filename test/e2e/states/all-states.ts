@@ -6,6 +6,7 @@ import { LIBRARY_STATES } from './library-states';
 import { RESULT_STATES } from './result-states';
 import { SETTINGS_STATES } from './settings-states';
 import { STOP_STATES } from './stop-states';
+import { STORAGE_STATES } from './storage-states';
 import { TRIAGE_STATES } from './triage-states';
 
 export const ALL_STATES = [
@@ -18,4 +19,5 @@ export const ALL_STATES = [
   ...HISTORY_STATES,
   ...ATTACHMENT_STATES,
   ...SETTINGS_STATES,
+  ...STORAGE_STATES,
 ];

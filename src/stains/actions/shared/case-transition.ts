@@ -1,6 +1,6 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
-import { discardReminder } from './cleanup';
+import { syncReminder } from './reminder-sync';
 
 /**
  * Stores the result of transition. Every transition leaves the current step, so the timer and its
@@ -22,6 +22,6 @@ export function commitTransition(
       return;
     }
     await cases.updateProgress(changedCase, null);
-    await discardReminder(services, caseId);
+    syncReminder(services, caseId);
   });
 }

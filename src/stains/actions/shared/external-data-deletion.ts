@@ -4,12 +4,11 @@ import { deletePhotosExcept } from './photo-deletion';
 
 /**
  * Removes everything that is stored outside the database: reminders, photos and picker copies.
- * Rejects if any of it remains. The caller holds writeQueue.
+ * Rejects if any of it remains.
  */
 export function deleteExternalData(services: Services): Promise<void> {
-  return awaitAllTasks([
-    services.reminderCanceller.cancelAll(),
-    deletePhotosExcept(services, []),
-    services.photoStorage.deletePickerCopies(),
+  return awaitAllTasks(services.logger, [
+    services.reminderQueue.enqueue(() => services.reminderCanceller.cancelAll()),
+    services.photoQueue.enqueue(() => deletePhotosExcept(services, [])),
   ]);
 }

@@ -3,54 +3,51 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { markActive } from '@/stains/rules/case-transition.rule';
 import { findTimerSeconds } from '@/stains/rules/current-step.rule';
 import { buildIdleTimer } from '@/stains/rules/timer.rule';
-import { discardReminder } from './cleanup';
-import { scheduleReminder } from './reminder-scheduling';
+import { syncReminder } from './reminder-sync';
 
 export interface TimerTarget {
   caseId: string;
   stepId: string;
 }
 
-/**
- * Stores the result of change and makes the reminder match it. Resolves to 'outdated' without
- * writing unless stepId is the current, timed step of the case.
- */
-export function commitTimerChange(
+type TimerChange = (timer: Timer, now: Date, durationSeconds: number) => Timer;
+
+function storeTimerChange(
   services: Services,
   { caseId, stepId }: TimerTarget,
-  change: (timer: Timer, now: Date, durationSeconds: number) => Timer
-): Promise<'applied' | 'outdated' | 'schedule_failed'> {
+  change: TimerChange
+): Promise<'applied' | 'outdated'> {
   const { cases, timers } = services.repositories;
   return services.writeQueue.enqueue(async () => {
     const stainCase = await cases.findCase(caseId);
-    if (stainCase === null) {
-      return 'outdated';
-    }
-    const durationSeconds = findTimerSeconds(stainCase, stepId);
-    if (durationSeconds === null) {
+    const durationSeconds = stainCase && findTimerSeconds(stainCase, stepId);
+    if (stainCase === null || durationSeconds === null) {
       return 'outdated';
     }
     const previousTimer =
       (await timers.findTimer(caseId)) ?? buildIdleTimer(caseId, stepId, durationSeconds);
     const now = services.clock.getNow();
-    const requestedTimer = change(previousTimer, now, durationSeconds);
-    if (requestedTimer === previousTimer) {
-      return 'applied';
-    }
-
-    // Scheduling comes first, so that one write stores the timer and the result of scheduling.
-    const timer = await scheduleReminder(services, requestedTimer, now);
-    try {
+    const timer = change(previousTimer, now, durationSeconds);
+    if (timer !== previousTimer) {
       await cases.updateProgress(markActive(stainCase, now), timer);
-    } catch (error) {
-      if (previousTimer.reminderId === null) {
-        await discardReminder(services, caseId);
-      }
-      throw error;
     }
-    if (timer.reminderId === null) {
-      await discardReminder(services, caseId);
-    }
-    return requestedTimer.reminderEnabled && !timer.reminderEnabled ? 'schedule_failed' : 'applied';
+    return 'applied';
   });
+}
+
+/**
+ * Stores the result of change, calls onCommit, then makes the reminder match, which can take
+ * seconds. Resolves to 'outdated' without writing unless target is the current, timed step.
+ */
+export async function commitTimerChange(
+  services: Services,
+  target: TimerTarget,
+  change: TimerChange,
+  onCommit?: () => void
+): Promise<'synced' | 'outdated' | 'schedule_failed'> {
+  if ((await storeTimerChange(services, target, change)) === 'outdated') {
+    return 'outdated';
+  }
+  onCommit?.();
+  return syncReminder(services, target.caseId);
 }

@@ -11,6 +11,8 @@ export interface NoteDraft {
   isSaved: boolean;
   hasSaveError: boolean;
   setText(text: string): void;
+  /** Restores the stored note. */
+  discardText(): void;
   /** Resolves to true when the stored note equals the text. Never rejects. */
   saveText(): Promise<boolean>;
 }
@@ -53,6 +55,7 @@ export function useNoteDraft(stainCase: Case): NoteDraft {
     isSaved: !isDirty && saveResult === 'saved',
     hasSaveError: isDirty && isError,
     setText: setUnsavedText,
+    discardText: () => setUnsavedText(null),
     saveText,
   };
 }

@@ -37,7 +37,7 @@ export function useSubmitDraft() {
   const navigation = useNavigation();
   const caseId = useTriageDraftStore(state => state.caseId);
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
-  const { mutate } = useActionMutation(
+  const { mutate, isError } = useActionMutation(
     services => saveDraft(services, content),
     [QUERY_KEYS.cases]
   );
@@ -62,5 +62,5 @@ export function useSubmitDraft() {
     submitDraft();
   }
 
-  return { submitDraft, submitExposure };
+  return { submitDraft, submitExposure, isError };
 }

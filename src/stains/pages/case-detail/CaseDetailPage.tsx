@@ -50,12 +50,13 @@ function CaseDetail({ stainCase, timer }: CaseWithTimer) {
         <PhotoSection stainCase={stainCase} onBeforePick={noteDraft.saveText} />
         <NoteEditor draft={noteDraft} />
       </ScreenScroll>
+      {/* Precedes ContinueFooter, so that its effects see a discarded note first. */}
+      {!isDeleted && <UnsavedNoteGuard draft={noteDraft} />}
       {hasContent ? (
-        <ContinueFooter stainCase={stainCase} timer={timer} onBeforeLeave={noteDraft.saveText} />
+        <ContinueFooter stainCase={stainCase} timer={timer} noteDraft={noteDraft} />
       ) : (
         <BottomInset />
       )}
-      {!isDeleted && <UnsavedNoteGuard draft={noteDraft} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItemInfo } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { FilterBar } from '@/components/common/FilterBar';
+import { ErrorNotice } from '@/components/common/Notice';
 import { Overline } from '@/components/common/Overline';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -12,13 +13,27 @@ import { getDayNumber } from '@/helpers/date.helper';
 import { BackButton } from '@/stains/components/BackButton';
 import { CaseRow } from '@/stains/components/CaseRow';
 import { QueryFallback } from '@/stains/components/QueryFallback';
+import { RetryReadButton } from '@/stains/components/RetryReadButton';
 import { SwatchMessage } from '@/stains/components/SwatchMessage';
+import { UnreadableCaseRow } from '@/stains/components/UnreadableCaseRow';
 import { useCaseHistory } from '@/stains/hooks/cases/useCaseHistory';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
-import type { CaseState, CaseSummary } from '@/stains/interfaces/case.interface';
+import type { CaseState } from '@/stains/interfaces/case.interface';
+import type { CaseListItem } from '@/stains/interfaces/repository.interface';
 
 /** Display order: the cases that need attention come first. */
 const STATE_FILTERS: CaseState[] = ['in_progress', 'paused', 'triage', 'completed', 'stopped'];
+
+/** Returns the day of the last readable case before index. */
+function findPreviousDayNumber(items: CaseListItem[], index: number): number | null {
+  if (index === 0) {
+    return null;
+  }
+  const item = items[index - 1];
+  return item.state === 'unreadable'
+    ? findPreviousDayNumber(items, index - 1)
+    : getDayNumber(new Date(item.createdAt));
+}
 
 export function HistoryPage() {
   const { t } = useTranslation();
@@ -31,16 +46,17 @@ export function HistoryPage() {
     stateFilter !== null || summaries.length > 0 || historyQuery.isPlaceholderData;
 
   function loadNextPage() {
-    if (historyQuery.hasNextPage && !historyQuery.isFetching) {
+    if (historyQuery.hasNextPage && !historyQuery.isFetching && !historyQuery.isError) {
       historyQuery.fetchNextPage();
     }
   }
 
-  function renderCase({ item, index }: ListRenderItemInfo<CaseSummary>) {
+  function renderCase({ item, index }: ListRenderItemInfo<CaseListItem>) {
+    if (item.state === 'unreadable') {
+      return <UnreadableCaseRow caseId={item.id} />;
+    }
     const createdAt = new Date(item.createdAt);
-    const startsDay =
-      index === 0 ||
-      getDayNumber(new Date(summaries[index - 1].createdAt)) !== getDayNumber(createdAt);
+    const startsDay = findPreviousDayNumber(summaries, index) !== getDayNumber(createdAt);
     return (
       <>
         {startsDay && (
@@ -71,6 +87,19 @@ export function HistoryPage() {
     );
   }
 
+  function renderLoadError() {
+    const { isFetching, isFetchNextPageError, fetchNextPage, refetch } = historyQuery;
+    return (
+      <View className="gap-2 pt-3">
+        <ErrorNotice text={t('history.loadFailed')} />
+        <RetryReadButton
+          isRefetching={isFetching}
+          onRetry={isFetchNextPageError ? fetchNextPage : refetch}
+        />
+      </View>
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -93,6 +122,9 @@ export function HistoryPage() {
         keyExtractor={summary => summary.id}
         renderItem={renderCase}
         ListEmptyComponent={renderEmptyMessage()}
+        ListFooterComponent={
+          historyQuery.isError && summaries.length > 0 ? renderLoadError() : null
+        }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
       />

@@ -29,7 +29,15 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
   const restartMutation = useRestartGuide();
   const startMutation = useStartGuide();
   const confirmMutation = useConfirmAnswers();
-  const continueMutation = stainCase.state === 'paused' ? startMutation : confirmMutation;
+  const hasSaveError = restartMutation.isError || startMutation.isError || confirmMutation.isError;
+
+  function continueCase() {
+    if (stainCase.state === 'paused') {
+      startMutation.mutate(stainCase.id);
+    } else {
+      confirmMutation.mutate({ caseId: stainCase.id, lastActiveAt: stainCase.lastActiveAt });
+    }
+  }
 
   function reviseAnswers() {
     openTriage({
@@ -57,7 +65,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
         />
       </ScreenScroll>
       <ActionFooter>
-        {(restartMutation.isError || continueMutation.isError) && <SaveErrorNotice />}
+        {hasSaveError && <SaveErrorNotice />}
         {check === 'guide_updated' ? (
           <ActionButton
             label={t('resume.restart')}
@@ -66,11 +74,7 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
         ) : (
           <>
             <ActionButton label={t('resume.answerAgain')} onPress={reviseAnswers} />
-            <ActionButton
-              variant="outline"
-              label={t('resume.continue')}
-              onPress={() => continueMutation.mutate(stainCase.id)}
-            />
+            <ActionButton variant="outline" label={t('resume.continue')} onPress={continueCase} />
           </>
         )}
       </ActionFooter>

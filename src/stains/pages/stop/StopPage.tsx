@@ -3,7 +3,9 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { ErrorNotice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { HomeButton } from '@/stains/components/HomeButton';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { StopView } from '@/stains/components/StopView';
+import { useLatestFailure } from '@/stains/hooks/useLatestFailure';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -19,6 +21,7 @@ interface StopPageProps {
 
 export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: StopPageProps) {
   const { t } = useTranslation();
+  const { failureCount } = useLatestFailure();
   return (
     <>
       <StopView
@@ -34,6 +37,7 @@ export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: Sto
         }
       />
       <ActionFooter>
+        {hasSaveError && failureCount > 1 && <SaveErrorNotice />}
         {hasSaveError ? (
           <ActionButton label={t('unsaved.retry')} onPress={() => onStop(reason)} />
         ) : (

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
-import { useDeleteCase } from '@/stains/hooks/cases/useDeleteCase';
+import { DeleteCaseSheet } from '@/stains/components/DeleteCaseSheet';
 
 export function DeleteCaseButton({ caseId, onDeleted }: { caseId: string; onDeleted: () => void }) {
   const { t } = useTranslation();
-  const deleteMutation = useDeleteCase(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -15,13 +13,10 @@ export function DeleteCaseButton({ caseId, onDeleted }: { caseId: string; onDele
         label={t('caseDetail.delete')}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <DeleteCaseSheet
         visible={isConfirming}
-        title={t('caseDetail.deleteTitle')}
-        text={t('caseDetail.deleteText')}
-        confirmLabel={t('caseDetail.deleteConfirm')}
-        mutation={deleteMutation}
-        onConfirm={() => deleteMutation.mutate(caseId)}
+        caseId={caseId}
+        onDeleted={onDeleted}
         onClose={() => setIsConfirming(false)}
       />
     </>

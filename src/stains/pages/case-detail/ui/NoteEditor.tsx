@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { ErrorNotice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import type { NoteDraft } from '@/stains/hooks/cases/useNoteDraft';
 import { countCodePoints } from '@/stains/rules/note.rule';
 
@@ -43,14 +44,15 @@ export function NoteEditor({ draft }: { draft: NoteDraft }) {
       </View>
       {excessLength > 0 && <ErrorNotice text={t('note.tooLong', { count: excessLength })} />}
       {draft.hasSaveError && (
-        <ErrorNotice text={t('common.saveFailed')}>
+        <>
+          <SaveErrorNotice />
           <ActionButton
             variant="outline"
             size="small"
             label={t('note.save')}
             onPress={draft.saveText}
           />
-        </ErrorNotice>
+        </>
       )}
     </Panel>
   );

@@ -35,7 +35,7 @@ export function PhotoSection({ stainCase, onBeforePick }: PhotoSectionProps) {
 
   async function pickPhoto(source: PhotoSource) {
     await onBeforePick();
-    attachMutation.mutate({ caseId, source });
+    attachMutation.mutate({ caseId, previousFileName: photoUri, source });
   }
 
   return (
@@ -81,7 +81,10 @@ export function PhotoSection({ stainCase, onBeforePick }: PhotoSectionProps) {
         text={t('photo.removeText')}
         confirmLabel={t('photo.removeConfirm')}
         mutation={removeMutation}
-        onConfirm={() => removeMutation.mutate(caseId, { onSuccess: closeSheet })}
+        onConfirm={() =>
+          photoUri !== null &&
+          removeMutation.mutate({ caseId, fileName: photoUri }, { onSuccess: closeSheet })
+        }
         onClose={closeSheet}
       />
     </>

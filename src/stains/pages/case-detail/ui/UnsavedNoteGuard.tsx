@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
 import type { NoteDraft } from '@/stains/hooks/cases/useNoteDraft';
+import { UnsavedNoteSheet } from './UnsavedNoteSheet';
 
 /** Saves the note before Back or the iOS swipe closes the page, and asks if it cannot be saved. */
 export function UnsavedNoteGuard({ draft }: { draft: NoteDraft }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -19,13 +17,9 @@ export function UnsavedNoteGuard({ draft }: { draft: NoteDraft }) {
   });
 
   return (
-    <ConfirmSheet
+    <UnsavedNoteSheet
       visible={blockedAction !== null}
-      title={t('note.unsavedTitle')}
-      text={t('note.unsavedText')}
-      confirmLabel={t('note.discard')}
-      cancelLabel={t('note.keepEditing')}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

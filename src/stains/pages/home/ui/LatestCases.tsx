@@ -7,6 +7,7 @@ import { TextButton } from '@/components/common/TextButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { CaseRow } from '@/stains/components/CaseRow';
 import { QueryFallback } from '@/stains/components/QueryFallback';
+import { UnreadableCaseRow } from '@/stains/components/UnreadableCaseRow';
 import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
@@ -40,13 +41,17 @@ export function LatestCases() {
         trailing={<TextButton label={t('home.seeAll')} onPress={() => openTab('History')} />}
       />
       <View className="gap-2.5">
-        {summaries.map(summary => (
-          <CaseRow
-            key={summary.id}
-            summary={summary}
-            dayLabel={formatDay(new Date(summary.createdAt), 'shortDay')}
-          />
-        ))}
+        {summaries.map(summary =>
+          summary.state === 'unreadable' ? (
+            <UnreadableCaseRow key={summary.id} caseId={summary.id} />
+          ) : (
+            <CaseRow
+              key={summary.id}
+              summary={summary}
+              dayLabel={formatDay(new Date(summary.createdAt), 'shortDay')}
+            />
+          )
+        )}
       </View>
     </View>
   );

@@ -6,13 +6,17 @@ import { Panel } from '@/components/common/Panel';
 import { MAX_CASE_COUNT } from '@/constants/limits';
 import { LateReminderNotice } from '@/stains/components/LateReminderNotice';
 import { SystemSettingsButton } from '@/stains/components/SystemSettingsButton';
-import { useCaseCounts } from '@/stains/hooks/cases/useCaseCounts';
+import { useCaseCount } from '@/stains/hooks/cases/useCaseCount';
 import { useNotificationStatus } from '@/stains/hooks/device/useNotificationStatus';
 
 export function DeviceStatusPanel() {
   const { t } = useTranslation();
   const { data: status } = useNotificationStatus();
-  const { data: counts } = useCaseCounts();
+  const { data: caseCount, isError: isStorageError } = useCaseCount();
+  const caseCountLabel =
+    caseCount === undefined
+      ? undefined
+      : t('settings.caseCount', { count: caseCount, limit: MAX_CASE_COUNT });
   return (
     <Panel className="gap-3 p-4">
       <InfoRow
@@ -30,9 +34,7 @@ export function DeviceStatusPanel() {
       <InfoRow
         leading={<IconTile icon="lock-closed-outline" />}
         title={t('settings.data')}
-        subtitle={
-          counts && t('settings.caseCount', { count: counts.totalCount, limit: MAX_CASE_COUNT })
-        }
+        subtitle={isStorageError ? t('settings.dataUnreadable') : caseCountLabel}
       />
       <AppText size="label" color="muted">
         {t('settings.noBackup')}

@@ -2,24 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { CASE_CLEANUP_COUNT } from '@/constants/limits';
 import { ConfirmSheet } from '@/stains/components/ConfirmSheet';
-import { useDeleteOldestFinalCases } from '@/stains/hooks/cases/useDeleteOldestFinalCases';
+import { useDeleteCases } from '@/stains/hooks/cases/useDeleteCases';
+import { useOldestFinalCaseIds } from '@/stains/hooks/cases/useOldestFinalCaseIds';
 
-interface CaseLimitActionsProps {
-  finalCount: number;
-  onDeleted: () => void;
-}
-
-export function CaseLimitActions({ finalCount, onDeleted }: CaseLimitActionsProps) {
+export function CaseLimitActions({ onDeleted }: { onDeleted: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteMutation = useDeleteOldestFinalCases(onDeleted);
+  const deleteMutation = useDeleteCases(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
+  const { data: oldestCaseIds = [] } = useOldestFinalCaseIds();
+  // Fixed when the sheet opens, so that a repeated press names the same cases after a refetch.
+  const [selectedCaseIds, setSelectedCaseIds] = useState<string[]>([]);
+
+  function openSheet() {
+    setSelectedCaseIds(oldestCaseIds);
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      {finalCount > 0 && (
-        <ActionButton label={t('unsaved.deleteOld')} onPress={() => setIsConfirming(true)} />
+      {oldestCaseIds.length > 0 && (
+        <ActionButton label={t('unsaved.deleteOld')} onPress={openSheet} />
       )}
       <ActionButton
         variant="plain"
@@ -31,9 +35,9 @@ export function CaseLimitActions({ finalCount, onDeleted }: CaseLimitActionsProp
         visible={isConfirming}
         title={t('unsaved.confirmTitle')}
         text={t('unsaved.confirmText')}
-        confirmLabel={t('unsaved.confirm', { count: Math.min(finalCount, CASE_CLEANUP_COUNT) })}
+        confirmLabel={t('unsaved.confirm', { count: selectedCaseIds.length })}
         mutation={deleteMutation}
-        onConfirm={() => deleteMutation.mutate()}
+        onConfirm={() => deleteMutation.mutate(selectedCaseIds)}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,0 +1,57 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { drainDeviceQueues } from '../fakes/fake-services';
+import { buildTarget, OPERATION_NAMES, OPERATIONS, type OperationName } from './commands';
+import type { FaultInjector } from './fault-injector';
+import { createPopulatedDevice, getTargetCaseId } from './populated-device';
+
+const CLOCK_OPERATIONS: OperationName[] = ['advanceClock', 'rewindClockAndRefresh'];
+
+async function readDeviceState({ services, readData }: FaultInjector) {
+  await drainDeviceQueues(services);
+  return {
+    ...(await readData()),
+    reminders: services.fakes.notifications.getScheduledReminders(),
+    photoFileNames: [...services.fakes.photoStorage.fileNames],
+  };
+}
+
+/** Each call of runOperation passes the same arguments, as a page does before its next render. */
+async function prepareOperation(operation: OperationName) {
+  const device = await createPopulatedDevice();
+  const target = buildTarget(await device.readData(), getTargetCaseId(operation));
+  return { device, runOperation: () => OPERATIONS[operation](device, target) };
+}
+
+describe.each(OPERATION_NAMES.filter(name => !CLOCK_OPERATIONS.includes(name)))('%s', operation => {
+  test('changes nothing when it is repeated a second later', async () => {
+    const { device, runOperation } = await prepareOperation(operation);
+    await runOperation();
+    const expectedState = await readDeviceState(device);
+    device.services.fakes.clock.advanceSeconds(1);
+
+    await runOperation();
+
+    expect(await readDeviceState(device)).toEqual(expectedState);
+  });
+
+  test('has the effect of one call when it is called twice concurrently', async () => {
+    const single = await prepareOperation(operation);
+    await single.runOperation();
+    const { device, runOperation } = await prepareOperation(operation);
+
+    await Promise.all([runOperation(), runOperation()]);
+
+    expect(await readDeviceState(device)).toEqual(await readDeviceState(single.device));
+  });
+});
+
+test('OPERATIONS covers every action except resetDatabase, which replaces the test database', () => {
+  const commandsSource = readFileSync(path.join(__dirname, 'commands.ts'), 'utf8');
+
+  const uncoveredFileNames = readdirSync(path.join(__dirname, '../../src/stains/actions'))
+    .filter(fileName => fileName.endsWith('.action.ts'))
+    .filter(fileName => !commandsSource.includes(`/${path.basename(fileName, '.ts')}'`));
+
+  expect(uncoveredFileNames).toEqual(['reset-database.action.ts']);
+});
