@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { content } from '../content/support/bundled-content';
 import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import { createTestServices } from '../support/test-services';
 
 describe('the Library', () => {
   beforeEach(async () => {
@@ -57,4 +59,19 @@ describe('the Library', () => {
 
     expect(screen.getByText('Shown for wool')).toBeVisible();
   });
+});
+
+test('offers to clear filters that match no entry', async () => {
+  const stains = content.stains.filter(stain => stain.cause !== 'wax');
+  await launchApp(
+    createTestServices({
+      loadContent: () => ({ status: 'valid', content: { ...content, stains } }),
+    })
+  );
+  await pressButton('Library');
+  await pressControl('radio', 'Wax');
+
+  await pressButton('Clear filters');
+
+  expect(getControl('radio', 'All')).toBeSelected();
 });

@@ -1,4 +1,4 @@
-import { runBundledSearch } from './bundled-search';
+import { runBundledSearch, searchIds } from './bundled-search';
 
 describe('English', () => {
   test.each([
@@ -119,6 +119,10 @@ describe('Russian', () => {
   ])('does not recognize «%s»', query => {
     expect(runBundledSearch(query, 'ru').isExposure).toBe(false);
   });
+});
+
+test('does not list an entry that only shares the body part', () => {
+  expect(searchIds('bleach in my eyes', 'en')).not.toContain('eye_drops');
 });
 
 test('recognizes an exposure in a query that is too long to search', () => {

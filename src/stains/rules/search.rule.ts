@@ -15,9 +15,10 @@ import { normalizeText } from './search/phrase-list';
 import { rankStains } from './search/rank-stains';
 import { selectDescriptionMatches, suggestStainIds } from './search/suggest-stains';
 import { addStain, createVocabulary, type Vocabulary } from './search/vocabulary';
+import { isHazard } from './stain.rule';
 
 /** Entries indexed per task. A batch fits in one frame without a JIT. */
-const INDEX_BATCH_SIZE = 25;
+const INDEX_BATCH_SIZE = 20;
 /** A query that is too long to search is still read for an exposure, up to this length. */
 const MAX_EXPOSURE_TEXT_LENGTH = 2000;
 const TRAILING_SEPARATOR = /[\s.,!?]$/;
@@ -92,11 +93,17 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
     suggestions.length === 0 ? matches : selectDescriptionMatches(matches, mentions),
     queryWords
   );
+  const { namedStains } = ranking;
+  const stains = [...new Set([...ranking.stains, ...suggestions])];
+  const isExposure = describesExposure(text, ranking.hazardTokens, exposurePatterns);
   return {
-    stains: [...ranking.stains, ...suggestions.filter(stain => !ranking.stains.includes(stain))],
-    namedStains: ranking.namedStains,
+    // For "bleach in my eyes", the partial match Eye drops would read as advice.
+    stains: isExposure
+      ? stains.filter(stain => isHazard(stain) || namedStains.includes(stain))
+      : stains,
+    namedStains,
     item: mentions.at(0)?.item ?? null,
-    isExposure: describesExposure(text, ranking.hazardTokens, exposurePatterns),
+    isExposure,
   };
 }
 

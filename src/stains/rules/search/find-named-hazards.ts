@@ -12,7 +12,7 @@ export function isHazardMatch({ name: { stain } }: NameMatch): boolean {
   return isHazard(stain);
 }
 
-function isWholeName(match: NameMatch): boolean {
+export function isWholeName(match: NameMatch): boolean {
   return coversName(match) && match.wordMatches.every(({ kind }) => kind !== 'prefix');
 }
 

@@ -1,6 +1,6 @@
 import type { Lexicon, Word } from './lexicon';
 import type { Vocabulary } from './vocabulary';
-import { hasPrefix } from './word-trees';
+import { findByPrefix } from './word-trees';
 
 const MIN_FIRST_PART_LENGTH = 3;
 
@@ -15,16 +15,26 @@ function hasWordPair(vocabulary: Vocabulary, firstText: string, secondPrefix: st
   );
 }
 
+function isKnownWord(word: Word, vocabulary: Vocabulary): boolean {
+  return word.role !== 'substance' || vocabulary.termsByStem.has(word.stem);
+}
+
 function joinWords(
   first: Word,
   second: Word,
   vocabulary: Vocabulary,
   lexicon: Lexicon
 ): Word | null {
-  if (second.role === 'stop' || !hasPrefix(vocabulary.termTrees, first.text + second.text[0])) {
+  const text = first.text + second.text;
+  // Avoids stemming every pair of unknown words.
+  const isPossibleCompound =
+    vocabulary.termsByText.has(text) ||
+    isKnownWord(first, vocabulary) ||
+    isKnownWord(second, vocabulary);
+  if (second.role === 'stop' || !isPossibleCompound) {
     return null;
   }
-  const compound = lexicon.analyzeToken(first.text + second.text);
+  const compound = lexicon.analyzeToken(text);
   // The stemmer can strip a short second word as if it were an ending of the first.
   const hasBothParts = compound.stem.length > first.text.length + 1;
   const isIndexed = hasBothParts && vocabulary.termsByStem.has(compound.stem);
@@ -32,7 +42,7 @@ function joinWords(
 }
 
 function splitWord(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Word[] {
-  if (word.role !== 'substance' || vocabulary.termsByStem.has(word.stem)) {
+  if (isKnownWord(word, vocabulary)) {
     return [word];
   }
   for (let index = MIN_FIRST_PART_LENGTH; index < word.text.length; index++) {
@@ -40,7 +50,7 @@ function splitWord(word: Word, vocabulary: Vocabulary, lexicon: Lexicon): Word[]
     const secondText = word.text.slice(index);
     if (
       hasWordPair(vocabulary, firstText, secondText) &&
-      !hasPrefix(vocabulary.termTrees, word.text)
+      findByPrefix(vocabulary.termTrees, word.text).length === 0
     ) {
       return [firstText, secondText].map(lexicon.analyzeToken);
     }

@@ -9,6 +9,8 @@ import type { Vocabulary } from './vocabulary';
  */
 const MAX_DISTANCES = [2, 1, 1, 1];
 const MAX_FRAGMENT_LENGTH = 2;
+/** Later in a sentence, a fragment is not worth its hundreds of completions. */
+const MAX_WORDS_BEFORE_FRAGMENT = 8;
 
 export interface QueryWord extends Word {
   /** Index among the words that are not stop words. */
@@ -41,8 +43,10 @@ function findRemedyWords(words: Word[], lexicon: Lexicon): Word[] {
   );
 }
 
-function endsPhrase(words: Word[]): boolean {
-  return words.at(-1)?.role === 'stop' && !words.every(isFiller);
+function shouldCompleteFragment(earlierWords: Word[]): boolean {
+  // Completing the "m" of "coffee on m" would select "coffee with milk".
+  const endsPhrase = earlierWords.at(-1)?.role === 'stop' && !earlierWords.every(isFiller);
+  return !endsPhrase && earlierWords.length <= MAX_WORDS_BEFORE_FRAGMENT;
 }
 
 function analyzeWords(normalizedQuery: string, vocabulary: Vocabulary, lexicon: Lexicon): Word[] {
@@ -86,8 +90,7 @@ export function parseQuery(
     const isUnfinished = word === unfinishedWord;
     const isFragment =
       isUnfinished && (word.role === 'stop' || word.text.length <= MAX_FRAGMENT_LENGTH);
-    // Completing the "m" of "coffee on m" would select "coffee with milk".
-    const isPrefix = isUnfinished && !(isFragment && endsPhrase(words.slice(0, index)));
+    const isPrefix = isUnfinished && (!isFragment || shouldCompleteFragment(words.slice(0, index)));
     if (word.role === 'stop' && !isPrefix) {
       return;
     }

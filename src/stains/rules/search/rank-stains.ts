@@ -1,5 +1,5 @@
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { findNamedHazards, isHazardMatch } from './find-named-hazards';
+import { findNamedHazards, isHazardMatch, isWholeName } from './find-named-hazards';
 import { getQueryWords, type NameMatch } from './match-names';
 import type { QueryWord } from './parse-query';
 import { getCoverage, scoreMatch } from './score-match';
@@ -16,7 +16,7 @@ const MIN_HAZARD_TYPO_LENGTH = 6;
 export interface Ranking {
   /** Each matching stain once, best first. */
   stains: StainEntry[];
-  /** The named hazards, and the stains of which a name reaches MIN_NAME_COVERAGE. */
+  /** Those of stains of which the query contains a whole name. */
   namedStains: StainEntry[];
   /** The tokens of the query that name a hazard. */
   hazardTokens: string[];
@@ -86,10 +86,6 @@ function selectBestMatches(matches: NameMatch[], minScore: number): NameMatch[] 
     .map(({ match }) => match);
 }
 
-function namesStain(match: NameMatch): boolean {
-  return match.wordMatches.every(({ kind }) => kind !== 'prefix') && meetsNameCoverage(match);
-}
-
 function listStains(matches: NameMatch[]): StainEntry[] {
   return [...new Set(matches.map(({ name }) => name.stain))];
 }
@@ -111,7 +107,7 @@ export function rankStains(matches: NameMatch[], queryWords: QueryWord[]): Ranki
 
   return {
     stains: listStains([...topHazards, ...certainHazards, ...bestMatches, ...hazards]),
-    namedStains: listStains([...hazards, ...bestMatches.filter(namesStain)]),
+    namedStains: listStains([...hazards, ...bestMatches.filter(isWholeName)]),
     hazardTokens: certainHazards.flatMap(getQueryWords).map(word => word.text),
   };
 }

@@ -11,10 +11,6 @@ export function addWord<Value>(trees: WordTrees<Value>, text: string, value: Val
   trees.set(text[0], tree.set(text, value));
 }
 
-export function hasPrefix<Value>(trees: WordTrees<Value>, prefix: string): boolean {
-  return (trees.get(prefix[0])?.atPrefix(prefix).size ?? 0) > 0;
-}
-
 export function findByPrefix<Value>(trees: WordTrees<Value>, prefix: string): Value[] {
   const tree = trees.get(prefix[0]);
   return tree ? [...tree.atPrefix(prefix).values()] : [];
