@@ -79,3 +79,14 @@ test('openAlarmSettings opens the exact-alarm permission page', async () => {
 
   expect(NotifeeApiModule.openAlarmPermissionSettings).toHaveBeenCalled();
 });
+
+test('the logger writes to the console, which the system log records', () => {
+  const { services } = loadServices();
+  const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+  services.logger.logError('render', new Error('Failed'));
+
+  expect(consoleError).toHaveBeenCalledWith(
+    expect.stringContaining('[Unblot] render: Error: Failed')
+  );
+});

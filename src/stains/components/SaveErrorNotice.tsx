@@ -15,9 +15,10 @@ export function SaveErrorNotice({ text, earlierFailureCount = 0 }: SaveErrorNoti
   const { t } = useTranslation();
   const { error, failureCount } = useLatestFailure();
   const attemptNumber = earlierFailureCount + failureCount;
-  const prefix = attemptNumber > 1 ? `${t('common.attemptFailed', { attemptNumber })} ` : '';
-  const defaultText = t(
-    error instanceof DatabaseOpenError ? 'common.openFailed' : 'common.saveFailed'
-  );
-  return <ErrorNotice text={prefix + (text ?? defaultText)} />;
+  const specificText = error instanceof DatabaseOpenError ? t('common.openFailed') : text;
+  if (attemptNumber <= 1) {
+    return <ErrorNotice text={specificText ?? t('common.saveFailed')} />;
+  }
+  const attemptText = t('common.attemptFailed', { attemptNumber });
+  return <ErrorNotice text={`${attemptText} ${specificText ?? t('common.checkSpace')}`} />;
 }
