@@ -1,7 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { TouchLockProvider } from '@/components/ui/TouchLockProvider';
 import palette from '@/constants/palette.json';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -9,6 +8,7 @@ import { RenderErrorPage } from '@/stains/pages/errors/RenderErrorPage';
 import { ContentProvider } from '@/stains/providers/ContentProvider';
 import { LanguageProvider } from '@/stains/providers/LanguageProvider';
 import { QueryProvider } from '@/stains/providers/QueryProvider';
+import { RegionProvider } from '@/stains/providers/RegionProvider';
 import { ServicesProvider } from '@/stains/providers/ServicesProvider';
 
 /** The entry point supplies the services and the safe-area insets. */
@@ -18,12 +18,15 @@ export function App({ services }: { services: Services }) {
       <StatusBar barStyle="light-content" />
       <ServicesProvider value={services}>
         <LanguageProvider>
-          <ErrorBoundary FallbackComponent={RenderErrorPage}>
+          <ErrorBoundary
+            FallbackComponent={RenderErrorPage}
+            onError={error => services.logger.logError('render', error)}
+          >
             <QueryProvider>
               <ContentProvider>
-                <TouchLockProvider>
+                <RegionProvider>
                   <RootNavigator />
-                </TouchLockProvider>
+                </RegionProvider>
               </ContentProvider>
             </QueryProvider>
           </ErrorBoundary>

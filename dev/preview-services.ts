@@ -1,3 +1,4 @@
+import { createLogger } from '@/helpers/logger.helper';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -7,6 +8,7 @@ import { failPhotoImports, injectFault } from './faults';
 import type { PreviewOptions } from './preview-options';
 import { seedSampleData } from './sample-data';
 import { createPersistentDriver, createTemporaryDriver } from './stand-ins/browser-database';
+import { createBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
 import { createFakeNotifications } from './stand-ins/notifications';
 
@@ -19,17 +21,21 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     grantsPermission: !denials.includes('notifications'),
     exactAlarmsAllowed: !denials.includes('alarms'),
   });
+  const logger = createLogger(entry => console.warn(entry));
 
   const services: Services = {
-    repositories: createSqlRepositories(driver),
+    repositories: createSqlRepositories(driver, logger),
     writeQueue: createTaskQueue(),
+    reminderQueue: createTaskQueue(),
+    photoQueue: createTaskQueue(),
     scheduler: notifications.scheduler,
     reminderCanceller: notifications.reminderCanceller,
     notificationStatus: notifications.notificationStatus,
     notificationTaps: notifications.notificationTaps,
     photoStorage: await createBrowserPhotoStorage(isTemporary ? 'temporary-photos' : 'photos'),
-    locale: { getLocales: () => [{ languageCode: options.languageCode }] },
+    locale: createBrowserLocale(options.languageCode, options.countryCode),
     clock: { getNow: () => new Date() },
+    logger,
     systemSettings: {
       openAppSettings: async () => console.info('systemSettings.openAppSettings called'),
       openAlarmSettings: async () => console.info('systemSettings.openAlarmSettings called'),

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { emulateAndroid } from '../support/android-driver';
 import { failProgressWrites, findStoredCase, launchOnGuide } from '../support/app-cases';
 import { advanceUntilButton, getControl, pressButton } from '../support/app-driver';
 
@@ -62,6 +63,7 @@ describe('steps', () => {
 });
 
 test('counts the checked supplies', async () => {
+  emulateAndroid();
   await launchOnGuide();
   await pressButton(/Supplies/);
 

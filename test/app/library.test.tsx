@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { content } from '../content/support/bundled-content';
 import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import { createTestServices } from '../support/test-services';
 
 describe('the Library', () => {
   beforeEach(async () => {
@@ -25,13 +27,21 @@ describe('the Library', () => {
     expect(getControl('button', /Drink stain/)).toBeVisible();
   });
 
-  test('offers to clear a filter that hides the matches', async () => {
-    await pressControl('radio', 'Wax');
-    await typeText('Search stains', 'merlot');
+  test('shows a typed stain of another cause with that cause', async () => {
+    await pressControl('radio', 'Food');
 
-    await pressButton('Clear filters');
+    await typeText('Search stains', 'egg');
 
-    expect(screen.getByText('Red wine')).toBeVisible();
+    expect(getControl('button', /^Egg/)).toHaveTextContent(/Protein$/);
+  });
+
+  test('shows a typed stain that has no guide for the fabric as such', async () => {
+    await pressButton('Any fabric');
+    await pressControl('radio', 'Silk');
+
+    await typeText('Search stains', 'rusty water');
+
+    expect(getControl('button', /^Rusty water/)).toHaveTextContent(/No safe home method$/);
   });
 
   test('refuses a 1 MB query', async () => {
@@ -49,4 +59,19 @@ describe('the Library', () => {
 
     expect(screen.getByText('Shown for wool')).toBeVisible();
   });
+});
+
+test('offers to clear filters that match no entry', async () => {
+  const stains = content.stains.filter(stain => stain.cause !== 'wax');
+  await launchApp(
+    createTestServices({
+      loadContent: () => ({ status: 'valid', content: { ...content, stains } }),
+    })
+  );
+  await pressButton('Library');
+  await pressControl('radio', 'Wax');
+
+  await pressButton('Clear filters');
+
+  expect(getControl('radio', 'All')).toBeSelected();
 });

@@ -3,8 +3,13 @@ import { resetDatabase } from '@/stains/actions/reset-database.action';
 import { MIGRATIONS } from '@/stains/repository/migrations';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createServicesWithReminder } from '../actions/action-setup';
+import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
-import { createTestDatabase, createTestDriver } from '../fakes/test-database';
+import {
+  createSqliteRepositories,
+  createTestDatabase,
+  createTestDriver,
+} from '../fakes/test-database';
 import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
 
 const DELETION_ERROR = new Error('Deletion failed');
@@ -24,12 +29,23 @@ test.each([
   ['Unsupported database version', () => createDatabaseWith('PRAGMA user_version = 1000')],
   ['no such table', () => createDatabaseWith(`PRAGMA user_version = ${MIGRATIONS.length}`)],
 ])('resetDatabase replaces a database that fails with "%s"', async (message, createDatabase) => {
-  const repositories = createSqlRepositories(createTestDriver(await createDatabase()));
+  const repositories = createSqlRepositories(
+    createTestDriver(await createDatabase()),
+    createFakeLogger()
+  );
   await expect(readStoredData(repositories)).rejects.toThrow(message);
 
   await resetDatabase(createFakeServices({ repositories }));
 
   expect(await readStoredData(repositories)).toEqual(EMPTY_DATA);
+});
+
+test('resetDatabase leaves an empty database when it is called twice concurrently', async () => {
+  const services = createFakeServices({ repositories: await createSqliteRepositories() });
+
+  await Promise.all([resetDatabase(services), resetDatabase(services)]);
+
+  expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
 });
 
 describe('resetDatabase with a photo and a reminder', () => {

@@ -11,7 +11,7 @@ function loadServices() {
   const nativeModules = {
     NotifeeApiModule: new NotifeeDouble(),
     RNFSManager: new FileSystemDouble(),
-    RNLocalize: { getLocales: jest.fn() },
+    RNLocalize: { getLocales: jest.fn(), uses24HourClock: jest.fn() },
     SQLite: { open: jest.fn() },
   };
   const { Linking } = startNativeRuntime('android', nativeModules);
@@ -50,6 +50,14 @@ test('getLocales follows a change of the device language', () => {
   expect(services.locale.getLocales()).toEqual([{ languageCode: 'ru' }]);
 });
 
+test.each([true, false])('uses24HourClock returns the device setting %s', isEnabled => {
+  const { RNLocalize, services } = loadServices();
+
+  RNLocalize.uses24HourClock.mockReturnValue(isEnabled);
+
+  expect(services.locale.uses24HourClock()).toBe(isEnabled);
+});
+
 test('generateId returns a new id on each call', () => {
   const { services } = loadServices();
 
@@ -70,4 +78,15 @@ test('openAlarmSettings opens the exact-alarm permission page', async () => {
   await services.systemSettings.openAlarmSettings();
 
   expect(NotifeeApiModule.openAlarmPermissionSettings).toHaveBeenCalled();
+});
+
+test('the logger writes to the console, which the system log records', () => {
+  const { services } = loadServices();
+  const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+  services.logger.logError('render', new Error('Failed'));
+
+  expect(consoleError).toHaveBeenCalledWith(
+    expect.stringContaining('[Unblot] render: Error: Failed')
+  );
 });

@@ -1,3 +1,14 @@
+import {
+  allowUndefined,
+  checkBoolean,
+  checkText,
+  createArrayCheck,
+  createMemberCheck,
+  createObjectCheck,
+  createPatternCheck,
+  isObject,
+  type Check,
+} from '@/helpers/value-checks.helper';
 import type { LocalText } from '@/interfaces/locale.interface';
 import {
   CAUSE_CODES,
@@ -22,17 +33,6 @@ import {
   type StopStainEntry,
   type TreatableStainEntry,
 } from '@/stains/interfaces/stain.interface';
-import {
-  allowUndefined,
-  checkBoolean,
-  checkText,
-  createArrayCheck,
-  createMemberCheck,
-  createObjectCheck,
-  createPatternCheck,
-  isObject,
-  type Check,
-} from './value-checks';
 
 /** Each check accepts the ids that exist in one collection. */
 export interface ReferenceChecks {

@@ -1,4 +1,17 @@
 import {
+  allowNull,
+  allowUndefined,
+  checkBoolean,
+  checkPositiveInteger,
+  createArrayCheck,
+  createMemberCheck,
+  createNonEmptyArrayCheck,
+  createObjectCheck,
+  formatMismatch,
+  isObject,
+  type Check,
+} from '@/helpers/value-checks.helper';
+import {
   COLOR_CODES,
   ITEM_CODES,
   MATERIAL_CODES,
@@ -22,19 +35,6 @@ import {
   checkTechnique,
   type ReferenceChecks,
 } from './record-checks';
-import {
-  allowNull,
-  allowUndefined,
-  checkBoolean,
-  checkPositiveInteger,
-  createArrayCheck,
-  createMemberCheck,
-  createNonEmptyArrayCheck,
-  createObjectCheck,
-  formatMismatch,
-  isObject,
-  type Check,
-} from './value-checks';
 
 function createLimitCheck(codes: readonly string[], expected: string): Check {
   return allowUndefined(createNonEmptyArrayCheck(createMemberCheck(codes, expected)));

@@ -1,3 +1,10 @@
+import {
+  createMemberCheck,
+  createNonEmptyArrayCheck,
+  formatMismatch,
+  isObject,
+  type Check,
+} from '@/helpers/value-checks.helper';
 import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
 import type { Content, ContentResult, Stage } from '@/stains/interfaces/content.interface';
 import { getGeneralStainId, isGeneralStain } from '@/stains/rules/stain.rule';
@@ -13,13 +20,6 @@ import {
   type ReferenceChecks,
 } from './record-checks';
 import { createSharedStepsCheck, createStepCheck, createTreatmentCheck } from './treatment-checks';
-import {
-  createMemberCheck,
-  createNonEmptyArrayCheck,
-  formatMismatch,
-  isObject,
-  type Check,
-} from './value-checks';
 
 type RawContent = Partial<Record<keyof Content, unknown>>;
 

@@ -1,4 +1,5 @@
 import type { LocaleSource } from '@/interfaces/locale.interface';
+import type { Logger } from '@/interfaces/logger.interface';
 import type {
   ReminderCanceller,
   NotificationScheduler,
@@ -14,8 +15,12 @@ import type { Repositories } from './repository.interface';
 /** Everything that App needs from the device. Each entry point builds one. */
 export interface Services {
   repositories: Repositories;
-  /** Serializes the read-modify-write sequence of each action. */
+  /** Serializes each read-modify-write sequence. Its tasks await only the database. */
   writeQueue: TaskQueue;
+  /** Serializes scheduling and cancelling. Its tasks may await writeQueue. */
+  reminderQueue: TaskQueue;
+  /** Serializes the use and deletion of photo files. Its tasks may await writeQueue. */
+  photoQueue: TaskQueue;
   scheduler: NotificationScheduler;
   reminderCanceller: ReminderCanceller;
   notificationStatus: NotificationStatusSource;
@@ -23,6 +28,7 @@ export interface Services {
   photoStorage: PhotoStorage;
   locale: LocaleSource;
   clock: Clock;
+  logger: Logger;
   systemSettings: SystemSettings;
   screenWakeLock: ScreenWakeLock;
   loadContent(): ContentResult;

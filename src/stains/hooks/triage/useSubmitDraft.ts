@@ -21,8 +21,8 @@ async function saveDraft(services: Services, content: Content) {
   });
   if (result === 'created' && replacedCaseId !== null) {
     // The new case is stored, so a failure here only leaves the replaced case open.
-    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' }).catch(
-      () => undefined
+    await stopCase(services, { caseId: replacedCaseId, reason: 'user_stop' }).catch(error =>
+      services.logger.logError('stopReplacedCase', error)
     );
   }
   return result;
@@ -37,7 +37,7 @@ export function useSubmitDraft() {
   const navigation = useNavigation();
   const caseId = useTriageDraftStore(state => state.caseId);
   const updateDraft = useTriageDraftStore(state => state.updateDraft);
-  const { mutate } = useActionMutation(
+  const { mutate, isError } = useActionMutation(
     services => saveDraft(services, content),
     [QUERY_KEYS.cases]
   );
@@ -62,5 +62,5 @@ export function useSubmitDraft() {
     submitDraft();
   }
 
-  return { submitDraft, submitExposure };
+  return { submitDraft, submitExposure, isError };
 }
