@@ -18,11 +18,11 @@ import type {
 import { getAgentRating } from '@/stains/rules/agent.rule';
 import { findFabricStopReason } from '@/stains/rules/fabric.rule';
 import { EMPTY_DRAFT, getDraftAnswers, getDraftFabric } from '@/stains/rules/triage-draft.rule';
-import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { buildCareLabel } from '../support/content-builders';
 import { getRating, listMaterials } from './support/agent-table';
 import { DEFAULT_ANSWERS, listSmallSubsets } from './support/answer-values';
-import { content, distinctStains } from './support/bundled-content';
+import { distinctStains } from './support/bundled-content';
+import { serializeResult } from './support/serialize-result';
 import { listViolations } from './support/violations';
 
 const TILES: (MaterialChoice | null)[] = [null, 'polycotton', ...MATERIAL_CODES];
@@ -47,9 +47,8 @@ function allowsHarmfulAgent(fabric: FabricAnswers, composition: Partial<FabricAn
   );
 }
 
-function serializeResult(draft: Partial<TriageDraft>): string {
-  const result = evaluateTriage(content, getDraftAnswers({ ...EMPTY_DRAFT, ...draft }));
-  return result.kind === 'stop' ? result.reason : result.guide.steps.map(step => step.id).join();
+function serializeDraftResult(draft: Partial<TriageDraft>): string {
+  return serializeResult(getDraftAnswers({ ...EMPTY_DRAFT, ...draft }));
 }
 
 describe.each<Partial<CareLabel>>([
@@ -136,8 +135,8 @@ describe.each<Partial<TriageDraft>>([{}, { delicate: true }, { item: 'carpet' }]
       const violations = listViolations(
         distinctStains,
         ({ id: stainId }) =>
-          serializeResult({ ...answers, stainId, material }) !==
-          serializeResult({ ...answers, stainId, careLabel })
+          serializeDraftResult({ ...answers, stainId, material }) !==
+          serializeDraftResult({ ...answers, stainId, careLabel })
       );
 
       expect(violations).toEqual([]);

@@ -2,6 +2,7 @@
 import './guide-safety/agents';
 import './guide-safety/conditions';
 import './guide-safety/endings';
+import './guide-safety/input-classes';
 import './guide-safety/items';
 import './guide-safety/refits';
 import './guide-safety/spot-tests';

@@ -5,7 +5,8 @@ import { isStepAllowed } from '@/stains/rules/step-limits.rule';
 import { selectVariant } from '@/stains/rules/variant-selection.rule';
 import { ANSWER_VALUES, listCombinations } from './support/answer-values';
 import { content, distinctStains, stepRecords } from './support/bundled-content';
-import { deduplicate, listViolations, summarizeViolations } from './support/violations';
+import { deduplicate } from './support/collections';
+import { listViolations, summarizeViolations } from './support/violations';
 
 const { item, material, color, delicate, fresh, heatExposed } = ANSWER_VALUES;
 

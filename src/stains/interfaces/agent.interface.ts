@@ -1,8 +1,6 @@
 import type { CleaningAgent } from './codes.interface';
 
-/** Ordered by strictness, least strict first. */
-export const AGENT_RATINGS = ['allowed', 'spot_test', 'forbidden'] as const;
-export type AgentRating = (typeof AGENT_RATINGS)[number];
+export type AgentRating = 'allowed' | 'spot_test' | 'forbidden';
 
 /** A row of the agent table. 'heat' is anything for which a step sets usesHeat. */
 export type AgentTableRow = CleaningAgent | 'water' | 'heat';

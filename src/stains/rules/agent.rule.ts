@@ -1,8 +1,4 @@
-import {
-  AGENT_RATINGS,
-  type AgentRating,
-  type AgentTableRow,
-} from '@/stains/interfaces/agent.interface';
+import type { AgentRating, AgentTableRow } from '@/stains/interfaces/agent.interface';
 import {
   CLEANING_AGENTS,
   COLOR_CODES,
@@ -66,27 +62,30 @@ export function getAgentRating(row: AgentTableRow, fabric: FabricAnswers): Agent
       material => MATERIAL_RATINGS[row][MATERIAL_CODES.indexOf(material)]
     ),
   ];
-  return AGENT_RATINGS[Math.max(...ratings.map(rating => AGENT_RATINGS.indexOf(rating)))];
+  if (ratings.includes('forbidden')) {
+    return 'forbidden';
+  }
+  return ratings.includes('spot_test') ? 'spot_test' : 'allowed';
+}
+
+/** True when product is one of agents or may have one of them as an ingredient. */
+function mayContainAny(product: CleaningAgent, agents: CleaningAgent[]): boolean {
+  return agents.some(
+    agent => agent === product || AGENT_PROFILES[product].mayContain.includes(agent)
+  );
 }
 
 /** Returns agents and every product that may contain one of them. */
 export function addContainingProducts(agents: CleaningAgent[]): CleaningAgent[] {
-  return CLEANING_AGENTS.filter(
-    agent =>
-      agents.includes(agent) ||
-      AGENT_PROFILES[agent].mayContain.some(ingredient => agents.includes(ingredient))
-  );
+  return CLEANING_AGENTS.filter(product => mayContainAny(product, agents));
 }
 
-/** Returns the agents that react with one of agents or with an ingredient of one. */
-export function listReactiveAgents(agents: CleaningAgent[]): CleaningAgent[] {
-  const ingredients = agents.flatMap(agent => [agent, ...AGENT_PROFILES[agent].mayContain]);
-  const isPresent = (group: CleaningAgent[]) => group.some(agent => ingredients.includes(agent));
-  return addContainingProducts(
-    REACTIVE_GROUPS.flatMap(([first, second]) => [
-      ...(isPresent(first) ? second : []),
-      ...(isPresent(second) ? first : []),
-    ])
+/** True when the two agents, or ingredients that they may contain, react with each other. */
+export function areAgentsReactive(first: CleaningAgent, second: CleaningAgent): boolean {
+  return REACTIVE_GROUPS.some(
+    ([left, right]) =>
+      (mayContainAny(first, left) && mayContainAny(second, right)) ||
+      (mayContainAny(first, right) && mayContainAny(second, left))
   );
 }
 

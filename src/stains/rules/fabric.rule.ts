@@ -57,7 +57,9 @@ export function isLaundered(item: ItemCode): boolean {
 
 /** Returns every material whose limits apply. Known fibres replace 'blend' and 'unknown'. */
 export function listLimitingMaterials({ material, fibres }: Composition): MaterialCode[] {
-  const fibreMaterials = fibres.flatMap(fibre => MATERIAL_BY_FIBRE[fibre] ?? []);
+  const fibreMaterials = fibres
+    .map(fibre => MATERIAL_BY_FIBRE[fibre])
+    .filter(code => code !== null);
   const isReplaced = (material === 'blend' || material === 'unknown') && fibreMaterials.length > 0;
   return isReplaced ? fibreMaterials : [material, ...fibreMaterials];
 }
@@ -74,7 +76,7 @@ export function getHandlingMaterial(fabric: FabricAnswers): MaterialCode {
   if (fabric.delicate) {
     materials.push('unknown');
   }
-  return HANDLING_ORDER[Math.min(...materials.map(material => HANDLING_ORDER.indexOf(material)))];
+  return HANDLING_ORDER.find(material => materials.includes(material)) ?? 'unknown';
 }
 
 /** Returns the reason to stop that follows from the fabric alone, whatever the stain is. */

@@ -3,6 +3,7 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Guide, Step, Substitution, Supply } from '@/stains/interfaces/guide.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { addContainingProducts } from './agent.rule';
 import { chooseClosing, chooseOpening, chooseStages } from './guide/choose-steps';
 import { expandChoices } from './guide/expand-steps';
 import type { GuideContext, GuideProgress, StepChoice } from './guide/guide-context.interface';
@@ -37,14 +38,12 @@ function choosePendingRinse({ content, answers, progress }: GuideContext): StepC
 /** Chooses what follows progress.keptSteps. A section ends when a later one has begun. */
 function chooseRemainingSteps(context: GuideContext): StepChoice[] {
   const { keptSteps, confirmedCheckId } = context.progress;
-  const kept = keptSteps
-    .filter(isMainStep)
-    .map<StepChoice>(({ id, section, stageId }) => ({
-      section,
-      stageId,
-      recordId: getRecordId(id),
-      excludedAgents: [],
-    }));
+  const kept = keptSteps.filter(isMainStep).map<StepChoice>(({ id, section, stageId }) => ({
+    section,
+    stageId,
+    recordId: getRecordId(id),
+    excludedAgents: [],
+  }));
   const isClosing = confirmedCheckId !== null || kept.some(({ section }) => section === 'closing');
   const isOpening = !isClosing && keptSteps.every(({ section }) => section === 'opening');
   const opening = isOpening ? chooseOpening(context, kept) : [];
@@ -89,7 +88,11 @@ export function buildGuide(
   if (variant === null) {
     return null;
   }
-  const context = { content, stain, variant, answers, progress };
+  const forbiddenAgents = addContainingProducts([
+    ...content.treatments[stain.treatmentId].forbiddenAgents,
+    ...(stain.forbiddenAgents ?? []),
+  ]);
+  const context = { content, stain, variant, answers, progress, forbiddenAgents };
   const choices = chooseRemainingSteps(context);
   const hasSuitableStage = choices.some(
     ({ section, recordId, excludedAgents }) =>

@@ -1,6 +1,6 @@
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { getBundledContent } from '../../../dev/bundled-content';
-import { deduplicate } from './violations';
+import { deduplicate } from './collections';
 
 export const content = getBundledContent();
 export const treatableStains = content.stains.filter(stain => !stain.stopCause);

@@ -30,7 +30,7 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
 };
 
 const NEGATION_PATTERN: LocalPattern = {
-  en: /\b(no|not|cannot|never|without|avoid|away)\b|n[’']t\b/i,
+  en: /\b(no|not|nothing|cannot|never|without|avoid|away)\b|n[’']t\b/i,
   ru: /(?<![а-яё])(не|ни|нет|без|нельзя|никогда|никак\S+|вдали|подальше)(?![а-яё])/i,
 };
 

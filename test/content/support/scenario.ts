@@ -2,7 +2,8 @@ import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.inter
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { formatAnswers, type Answers } from './answer-values';
-import { deduplicate, summarizeViolations } from './violations';
+import { deduplicate } from './collections';
+import { summarizeViolations } from './violations';
 
 /** The events that made the case rules refit a guide. */
 export interface Refit {
@@ -18,7 +19,10 @@ export interface Refit {
 /** One path through a guide. */
 export interface Scenario {
   stain: TreatableStainEntry;
+  /** Shared by the scenarios of all entries, so its stainId is not that of stain. */
   answers: Answers;
+  /** Equal for scenarios whose entry, item, initial steps and warnings are equal. */
+  guideKey: string;
   variantId: string;
   warnings: WarningCode[];
   /** Every step that the user carries out, at least in part, in order. */
@@ -26,8 +30,9 @@ export interface Scenario {
   refit?: Refit;
 }
 
-function formatScenario({ answers, refit }: Scenario): string {
-  return `${formatAnswers(answers)}${refit === undefined ? '' : ` after ${refit.description}`}`;
+function formatScenario({ stain, answers, refit }: Scenario): string {
+  const argument = formatAnswers({ ...answers, stainId: stain.id });
+  return refit === undefined ? argument : `${argument} after ${refit.description}`;
 }
 
 /** Returns one example for each treatment with a scenario for which isViolation is true. */

@@ -16,15 +16,3 @@ export function listViolations<T extends { id: string }>(
 ): string[] {
   return summarizeViolations(items.filter(isViolation).map(item => item.id));
 }
-
-/** Keeps the first item for each key. */
-export function deduplicate<T>(items: T[], getKey: (item: T) => unknown): T[] {
-  const itemsByKey = new Map<unknown, T>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) {
-      itemsByKey.set(key, item);
-    }
-  }
-  return [...itemsByKey.values()];
-}

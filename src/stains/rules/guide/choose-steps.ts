@@ -1,13 +1,7 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Stage, StepRecord } from '@/stains/interfaces/content.interface';
 import type { GuideSection } from '@/stains/interfaces/guide.interface';
-import {
-  addContainingProducts,
-  isFlammableSolvent,
-  isLiquidAgent,
-  listReactiveAgents,
-  usesAnyAgent,
-} from '../agent.rule';
+import { areAgentsReactive, isFlammableSolvent, isLiquidAgent, usesAnyAgent } from '../agent.rule';
 import { isLaundered } from '../fabric.rule';
 import { isStepSuitable } from '../step-limits.rule';
 import { listTriedAgents } from '../treated-products.rule';
@@ -20,29 +14,40 @@ import { getRecordId } from './step-ids';
 const NO_PRODUCT_STAGE_ID = 'no_product';
 
 function listRecords({ content }: GuideContext, choices: StepChoice[]): StepRecord[] {
-  return choices.flatMap(({ recordId }) => (recordId === null ? [] : content.steps[recordId]));
+  return choices
+    .map(choice => choice.recordId)
+    .filter(id => id !== null)
+    .map(id => content.steps[id]);
 }
 
 function listAgents(context: GuideContext, choices: StepChoice[]): CleaningAgent[] {
-  return listRecords(context, choices).flatMap(record => record.cleaningAgent ?? []);
+  return listRecords(context, choices)
+    .map(record => record.cleaningAgent)
+    .filter(agent => agent !== null);
+}
+
+/** Returns every agent that the user, an earlier attempt or earlierChoices put on the stain. */
+function listEarlierAgents(context: GuideContext, earlierChoices: StepChoice[]): CleaningAgent[] {
+  return [
+    ...listTriedAgents(context.answers),
+    ...context.progress.appliedAgents,
+    ...listAgents(context, earlierChoices),
+  ];
 }
 
 /** Blotting is not a full rinse, so every earlier agent stays on an item that is not laundered. */
-function listUnsafeAgents(context: GuideContext, earlierChoices: StepChoice[]): CleaningAgent[] {
-  const { content, stain, answers, progress } = context;
-  const forbiddenAgents = addContainingProducts([
-    ...content.treatments[stain.treatmentId].forbiddenAgents,
-    ...(stain.forbiddenAgents ?? []),
-  ]);
-  if (isLaundered(answers.item)) {
-    return forbiddenAgents;
-  }
-  const residue = [
-    ...listTriedAgents(answers),
-    ...progress.appliedAgents,
-    ...listAgents(context, earlierChoices),
-  ];
-  return [...forbiddenAgents, ...listReactiveAgents(residue)];
+function reactsWithResidue(
+  context: GuideContext,
+  { cleaningAgent }: StepRecord,
+  earlierChoices: StepChoice[]
+): boolean {
+  return (
+    cleaningAgent !== null &&
+    !isLaundered(context.answers.item) &&
+    listEarlierAgents(context, earlierChoices).some(agent =>
+      areAgentsReactive(agent, cleaningAgent)
+    )
+  );
 }
 
 /** Returns those of stepIds that suit the stain and the item, whatever the user has at hand. */
@@ -51,12 +56,14 @@ function listSuitableIds(
   stepIds: string[],
   earlierChoices: StepChoice[]
 ): string[] {
-  const { content, answers } = context;
-  const unsafeAgents = listUnsafeAgents(context, earlierChoices);
-  return stepIds.filter(
-    id =>
-      isStepSuitable(content.steps[id], answers) && !usesAnyAgent(content.steps[id], unsafeAgents)
-  );
+  return stepIds.filter(id => {
+    const record = context.content.steps[id];
+    return (
+      isStepSuitable(record, context.answers) &&
+      !usesAnyAgent(record, context.forbiddenAgents) &&
+      !reactsWithResidue(context, record, earlierChoices)
+    );
+  });
 }
 
 function chooseAvailableStep(
@@ -182,18 +189,15 @@ export function chooseStages(context: GuideContext, earlierChoices: StepChoice[]
 }
 
 export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
-  const { content, stain, variant, answers, progress } = context;
+  const { content, stain, variant, progress } = context;
   const { confirmedCheckId } = progress;
   const branch =
     confirmedCheckId === null ? undefined : content.steps[getRecordId(confirmedCheckId)].branch;
   const isStainGone = confirmedCheckId !== null && branch === undefined;
   const isJustWashed = listRecords(context, earlierChoices).at(-1)?.kind === 'wash';
-  const agents = [
-    ...listTriedAgents(answers),
-    ...progress.appliedAgents,
-    ...listAgents(context, earlierChoices),
-  ];
-  const isFlammable = stain.flammableResidue === true || agents.some(isFlammableSolvent);
+  const isFlammable =
+    stain.flammableResidue === true ||
+    listEarlierAgents(context, earlierChoices).some(isFlammableSolvent);
 
   function isApplicable({ kind, usesHeat, requiresStainGone }: StepRecord): boolean {
     const isRepeatedWash = kind === 'wash' && isJustWashed;

@@ -26,6 +26,8 @@ export interface GuideContext {
   variant: Variant;
   answers: TriageAnswers;
   progress: GuideProgress;
+  /** Agents that set the stain or react with it, and the products that may contain them. */
+  forbiddenAgents: CleaningAgent[];
 }
 
 /** The result of choosing from one list of alternatives. */

@@ -1,0 +1,33 @@
+import { getAgentRating } from '@/stains/rules/agent.rule';
+import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { getStepRating, isStepSuitable } from '@/stains/rules/step-limits.rule';
+import { selectVariant } from '@/stains/rules/variant-selection.rule';
+import { ANSWER_VALUES, listCombinations, type Answers } from './answer-values';
+import { content, distinctStains, stepRecords } from './bundled-content';
+import { groupBy } from './collections';
+
+/** Every combination of the single-valued answers, for the default stain. */
+function listSingleValuedInputs(): Answers[] {
+  const entries = Object.entries(ANSWER_VALUES).filter(
+    ([name, [value]]) => name !== 'stainId' && !Array.isArray(value)
+  );
+  return listCombinations(Object.fromEntries(entries));
+}
+
+/** Serializes everything that the guide builder derives from the single-valued answers. */
+function getClassKey(answers: Answers): string {
+  return [
+    answers.item,
+    answers.treatedWith,
+    answers.heatExposed,
+    findFabricStopReason(answers),
+    getAgentRating('water', answers),
+    distinctStains.map(stain => selectVariant(content, stain, answers)?.id),
+    stepRecords.map(step => (isStepSuitable(step, answers) ? getStepRating(step, answers) : '')),
+  ].join();
+}
+
+/** Partitions listSingleValuedInputs into classes whose members get the same guide for any stain. */
+export function listInputClasses(): Answers[][] {
+  return groupBy(listSingleValuedInputs(), getClassKey);
+}
