@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { ProductId } from '@/stains/interfaces/product.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 
 export type TabParamList = {
   Home: undefined;
@@ -18,8 +19,9 @@ export type RootStackParamList = {
   /** First action, Resume check, Guide, Result or Stop, as the stored case decides. */
   CaseFlow: { caseId: string };
   CaseDetail: { caseId: string };
-  /** material is a fabric that the user chose; guideId is a favourite to preview. */
-  Entry: { stainId: string; material?: MaterialCode; guideId?: string };
+  /** prefill holds the answers that the user gave in a query, a filter or a favourite. */
+  Entry: { stainId: string; prefill?: Partial<TriageDraft> };
+  Product: { productId: ProductId };
   Settings: undefined;
   ContentError: undefined;
   /** History with a back button, for when the tabs are unavailable or a draft must be kept. */

@@ -7,11 +7,11 @@ import { StatusPill } from '@/components/common/StatusPill';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels, uppercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { getPreviewAnswers } from '@/stains/rules/preview.rule';
-import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { buildPreviewDraft, evaluatePreview } from '@/stains/rules/preview.rule';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { formatEstimate } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
@@ -19,8 +19,8 @@ const SUBTITLE_ALIAS_COUNT = 2;
 
 interface StainRowProps {
   stain: StainEntry;
-  /** The fabric of the swatch and the time estimate. */
-  material?: MaterialCode;
+  /** The item and fabric of the swatch and the time estimate. */
+  choices?: Partial<TriageDraft>;
   isFavourite?: boolean;
   /** For an entry that is listed under the filter of another cause. */
   showsCause?: boolean;
@@ -29,7 +29,7 @@ interface StainRowProps {
 
 function StainRowComponent({
   stain,
-  material,
+  choices,
   isFavourite = false,
   showsCause = false,
   onPress,
@@ -37,7 +37,9 @@ function StainRowComponent({
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
-  const preview = evaluateTriage(useContent(), getPreviewAnswers(stain.id, material));
+  const draft = buildPreviewDraft(stain.id, choices);
+  const { item, material } = getDraftFabric(draft);
+  const preview = evaluatePreview(useContent(), draft);
 
   const aliases = stain.aliases[language].slice(0, SUBTITLE_ALIAS_COUNT).join(', ');
   const details = [uppercaseFirst(aliases)];
@@ -62,7 +64,7 @@ function StainRowComponent({
 
   return (
     <ListRow
-      leading={<FabricSwatch material={material} blot={stain.blot} />}
+      leading={<FabricSwatch item={item} material={material} blot={stain.blot} />}
       title={stain.titles[language]}
       subtitle={joinLabels(details)}
       badge={renderBadge()}
