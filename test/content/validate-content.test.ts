@@ -134,6 +134,7 @@ describe('treatments', () => {
     ['conditions', { conditions: { fresh: false, heat: true } }],
     ['conditions.old', { conditions: { old: true } }],
     ['conditions.treated[0]', { conditions: { treated: ['vinegar'] } }],
+    ['usesNoLiquid', { usesNoLiquid: 'yes' }],
     ['opening[0]', { opening: [[]] }],
     ['stages[0].stepIds', { stages: buildStages([]) }],
     ['stages[0].stepIds[1]', { stages: buildStages(['rinse', 'missing']) }],

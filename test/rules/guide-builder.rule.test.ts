@@ -10,8 +10,10 @@ import {
   buildVariant,
 } from '../support/content-builders';
 import { evaluateGuide } from '../support/guide-evaluation';
+import { buildContentWithSteps } from '../support/step-overrides';
 
 const TWO_STAGES = { stages: buildStages(['dish_soap'], ['vinegar']) };
+const WASH_AND_DRY = { closingListIds: ['wash', 'dry'] };
 
 function evaluateVariant(variant: Partial<Variant>, answers: Partial<TriageAnswers> = {}) {
   return evaluateGuide(buildContentWithTreatment({ variants: [buildVariant(variant)] }), answers);
@@ -42,6 +44,35 @@ describe('steps', () => {
     });
   });
 
+  test('a warning is shown only on the first step that has it', () => {
+    const content = buildContentWithSteps(
+      { vinegar_test: { warningIds: ['never_mix'] } },
+      TWO_STAGES
+    );
+
+    const { steps } = evaluateGuide(content).guide;
+
+    expect(steps.filter(step => step.warnings.length > 0).map(step => step.id)).toEqual([
+      'vinegar_test',
+    ]);
+  });
+
+  test('no check follows a closing wash', () => {
+    const content = buildContentWithSteps({ wash: { followUpListIds: ['check'] } }, WASH_AND_DRY);
+
+    expect(evaluateGuide(content).stepIds.slice(-2)).toEqual(['wash', 'dry']);
+  });
+
+  test('no closing wash follows a stage that is a wash', () => {
+    const { stepIds } = evaluateVariant({ ...WASH_AND_DRY, stages: buildStages(['wash']) });
+
+    expect(stepIds).toEqual(['wash', 'dry']);
+  });
+
+  test('a wash for a stain that is gone is not chosen before a check confirms that', () => {
+    expect(evaluateVariant({ closingListIds: ['warm_wash'] }).stepIds.at(-1)).toBe('wash');
+  });
+
   test('a carpet is never rinsed under running water', () => {
     expect(evaluateVariant({}, { item: 'carpet' }).stepIds).toEqual([
       'dish_soap_test',
@@ -53,11 +84,43 @@ describe('steps', () => {
   });
 });
 
+describe('a variant with usesNoLiquid', () => {
+  const variant = { usesNoLiquid: true, stages: buildStages(['blot']) };
+  const material = 'upholstery_removable_cover';
+
+  test('omits the item checks', () => {
+    expect(evaluateVariant(variant, { material }).stepIds[0]).toBe('blot');
+  });
+
+  test('keeps the item checks before the rinse of a commercial remover', () => {
+    const { stepIds } = evaluateVariant(variant, { material, treatedWith: 'commercial_remover' });
+
+    expect(stepIds.slice(0, 2)).toEqual(['label_check', 'remover_rinse']);
+  });
+});
+
 describe('spot tests', () => {
   test('water is tested before it wets silk', () => {
     const { stepIds } = evaluateVariant({ opening: [['rinse']] }, { material: 'silk' });
 
     expect(stepIds.slice(0, 2)).toEqual(['water_test', 'rinse']);
+  });
+
+  test('an urgent rinse does not wait for a test of water', () => {
+    const { stepIds } = evaluateVariant({ opening: [['remover_rinse']] }, { material: 'silk' });
+
+    expect(stepIds[0]).toBe('remover_rinse');
+  });
+
+  test('an agent that two steps use is tested once', () => {
+    const content = buildContentWithSteps(
+      { vinegar: { cleaningAgent: 'dish_soap', testIds: ['dish_soap_test'] } },
+      TWO_STAGES
+    );
+
+    const { steps } = evaluateGuide(content, { material: 'wool' }).guide;
+
+    expect(steps.filter(step => step.requiresSpotTest)).toHaveLength(1);
   });
 
   test('a water-based test also tests water', () => {

@@ -5,6 +5,7 @@ import { evaluateTriage } from '@/stains/rules/triage.rule';
 import {
   buildContentWithTreatment,
   buildStages,
+  buildStain,
   buildTriageAnswers,
   buildVariant,
 } from '../support/content-builders';
@@ -70,6 +71,15 @@ describe('alternatives', () => {
     );
 
     expect(chosenIds).toEqual(['dish_soap']);
+  });
+
+  test('an agent that the entry forbids is replaced', () => {
+    const content = {
+      ...buildContentWithTreatment({ variants: [buildVariant({ stages })] }),
+      stains: [buildStain({ forbiddenAgents: ['laundry_detergent'] })],
+    };
+
+    expect(evaluateGuide(content).stepIds[0]).toBe('dish_soap');
   });
 
   test('plain water replaces the stages when every agent is excluded', () => {

@@ -60,7 +60,7 @@ export const DETECTORS: Record<string, Detector> = {
   'boiling water': createTextDetector(/boil/i),
   'chlorine bleach': detectChlorineBleach,
   'chlorine bleach without a spot test': detectChlorineBleach,
-  'continuing to use the item': createOmissionDetector(/stop using|discard/i),
+  'continuing to use the item': createOmissionDetector(/stop using/i),
   'hot water': ({ steps }) => steps.some(step => step.usesHeat),
   'hot-air drying': createTextDetector(/dryer|hot air|radiator/i),
   ironing: createTextDetector(/\b(ironing|an iron|iron (it|the))\b/i),

@@ -3,7 +3,7 @@ import type { ItemCode, Technique } from '@/stains/interfaces/codes.interface';
 import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
 import type { FabricAnswers, TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getAgentRating, usesAnyAgent } from './agent.rule';
-import { getHandlingMaterial, isLaundered } from './fabric.rule';
+import { getHandlingMaterial, hasProteinFibre, isLaundered } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
 
 /** The items that are handled like ordinary clothes. Every other item has steps of its own. */
@@ -30,7 +30,7 @@ function matchesStepLimits(
 }
 
 function isTechniqueAllowed({ technique }: StepRecord, answers: TriageAnswers): boolean {
-  if (technique === 'machine_wash' && answers.delicate) {
+  if (technique === 'machine_wash' && (answers.delicate || hasProteinFibre(answers))) {
     return false;
   }
   return isLaundered(answers.item) || !SATURATING_TECHNIQUES.includes(technique);

@@ -15,6 +15,9 @@ import { listRefitScenarios } from '../support/refit-scenarios';
 import type { Scenario } from '../support/scenario';
 import { deduplicate, groupBy } from '../support/collections';
 
+/** Of the guides for list-valued answers, one in this many is also refitted. */
+const REFIT_SAMPLE_INTERVAL = 30;
+
 export const inputClasses = listInputClasses();
 
 const listValuedInputs = [
@@ -85,8 +88,9 @@ const listValuedScenarios = distinctStains.flatMap(stain =>
 export const triageScenarios = [...singleValuedScenarios, ...listValuedScenarios];
 
 /** Each distinct guide after each skip, missing product, failed spot test and confirmed check. */
-export const refitScenarios = deduplicate(singleValuedScenarios, getBranchKey).flatMap(
-  listRefitScenarios
-);
+export const refitScenarios = [
+  ...deduplicate(singleValuedScenarios, getBranchKey),
+  ...listValuedScenarios.filter((_scenario, index) => index % REFIT_SAMPLE_INTERVAL === 0),
+].flatMap(listRefitScenarios);
 
 export const scenarios = [...triageScenarios, ...refitScenarios];

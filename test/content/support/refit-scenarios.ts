@@ -111,11 +111,11 @@ function listBranches(stainCase: Case, step: Step, earlierSteps: Step[]): Branch
 
 /** Follows the guide of scenario through the case rules, and branches off at every step. */
 export function listRefitScenarios(scenario: Scenario): Scenario[] {
-  const { answers, steps } = scenario;
+  const { stain, answers, steps } = scenario;
   const scenarios: Scenario[] = [];
   let stainCase = applyGuideStart(
     content,
-    { ...NEW_CASE, ...answers },
+    { ...NEW_CASE, ...answers, stainId: stain.id },
     answers.excludedAgents,
     NOW
   );

@@ -1,7 +1,7 @@
 import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
-import { addContainingProducts, isLiquidAgent } from '../agent.rule';
+import { addContainingProducts, isFlammableSolvent, isLiquidAgent } from '../agent.rule';
 import {
   findFailedTest,
   isCompletion,
@@ -22,13 +22,32 @@ function listFollowUps(steps: Step[], startIndex: number): Step[] {
   return endIndex === -1 ? laterSteps : laterSteps.slice(0, endIndex);
 }
 
+/** True for "Skip this product" at an application, which the user may have partly done. */
+function isInterruption({ type, stepKind }: CaseLogEntry): boolean {
+  return type === 'product_skipped' && stepKind === 'apply';
+}
+
+/** Returns the agents that entries interrupted, unless the skip was undone. */
+function listInterruptedAgents(stainCase: Case, entries: CaseLogEntry[]): CleaningAgent[] {
+  const skips = entries.filter(isInterruption);
+  return listSkippedAgents(stainCase).filter(agent => skips.some(entry => entry.agent === agent));
+}
+
+/** An interrupted solvent counts as started, so that its own rinse and airing precede any wash. */
+function countsAsStarted(stainCase: Case, step: Step): boolean {
+  const isInterruptedSolvent =
+    isFlammableSolvent(step.cleaningAgent) &&
+    stainCase.log.some(entry => isInterruption(entry) && entry.stepId === step.id);
+  return isInterruptedSolvent || wasStepStarted(stainCase, step.id);
+}
+
 /** Returns the pending follow-ups, then each started step of remainingSteps with its follow-ups. */
 function listStepsInProgress(stainCase: Case, remainingSteps: Step[]): Step[] {
   const steps = listFollowUps(remainingSteps, 0);
   remainingSteps.forEach((step, index) => {
     // Going back from a closing step leaves nothing on the fabric, and reopens the stages.
     const isRevertedClosing = step.section === 'closing' && index > 0;
-    if (!step.isFollowUp && !isRevertedClosing && wasStepStarted(stainCase, step.id)) {
+    if (!step.isFollowUp && !isRevertedClosing && countsAsStarted(stainCase, step)) {
       steps.push(step, ...listFollowUps(remainingSteps, index + 1));
     }
   });
@@ -38,14 +57,6 @@ function listStepsInProgress(stainCase: Case, remainingSteps: Step[]): Step[] {
 /** Once the stain is gone, an application that was started earlier is only rinsed out. */
 function isNeededAfterConfirmation({ section, isFollowUp, kind }: Step): boolean {
   return section === 'closing' || (isFollowUp && kind !== 'check');
-}
-
-/** Returns the agents that entries skipped at their application, which may have been partly done. */
-function listInterruptedAgents(stainCase: Case, entries: CaseLogEntry[]): CleaningAgent[] {
-  const skips = entries.filter(
-    entry => entry.type === 'product_skipped' && entry.stepKind === 'apply'
-  );
-  return listSkippedAgents(stainCase).filter(agent => skips.some(entry => entry.agent === agent));
 }
 
 function findPendingRinse(stainCase: Case): GuideProgress['pendingRinse'] {

@@ -1,0 +1,130 @@
+import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { refitGuide } from '@/stains/rules/guide-refit.rule';
+import { applyGuideStart } from '@/stains/rules/guide-start.rule';
+import { applyProductSkip } from '@/stains/rules/product-exclusion.rule';
+import { applyStepBack, applyStepEvent, applyStepStart } from '@/stains/rules/step-progress.rule';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { buildCase } from '../support/case-builders';
+import { listRemainingStepIds } from '../support/case-events';
+import { buildStages } from '../support/content-builders';
+import { buildContentWithSteps } from '../support/step-overrides';
+
+const NOW = getTimeAfter(60);
+
+function buildStagedContent(...stepIdLists: string[][]): Content {
+  return buildContentWithSteps(
+    {},
+    { stages: buildStages(...stepIdLists), closingListIds: ['wash', 'dry'] }
+  );
+}
+
+function answerSteps(content: Content, stainCase: Case, answers: StepAnswer[]): Case {
+  return answers.reduce((currentCase, answer) => {
+    const stepId = findCurrentStep(currentCase)?.id ?? '';
+    return applyStepEvent(content, currentCase, { stepId, answer }, NOW);
+  }, stainCase);
+}
+
+/** Starts buildCase(overrides) and answers its first steps. */
+function startCase(content: Content, answers: StepAnswer[], overrides: Partial<Case> = {}): Case {
+  return answerSteps(content, applyGuideStart(content, buildCase(overrides), [], NOW), answers);
+}
+
+test('a refit during the drying adds no wash after it', () => {
+  const content = buildStagedContent(['wash']);
+  const stainCase = applyStepStart(startCase(content, ['done']), NOW);
+
+  expect(listRemainingStepIds(refitGuide(content, stainCase))).toEqual(['dry']);
+});
+
+test('a refit keeps a started wash whose detergent was skipped as a pretreatment', () => {
+  const content = buildContentWithSteps(
+    { wash: { followUpListIds: ['check'] } },
+    { stages: buildStages(['wash']) }
+  );
+  const stainCase = startCase(content, [], { previousSkippedAgents: ['laundry_detergent'] });
+
+  const refittedCase = refitGuide(content, applyStepStart(stainCase, NOW));
+
+  expect(listRemainingStepIds(refittedCase)).toEqual(['wash', 'check', 'dry']);
+});
+
+test('a skipped application is still rinsed after going back and confirming a check', () => {
+  const content = buildStagedContent(['dish_soap'], ['laundry_detergent']);
+  const stainCase = startCase(content, ['done', 'done', 'no']);
+  const skippedCase = applyProductSkip(content, stainCase, 'laundry_detergent', NOW);
+  const reopenedCase = applyStepBack(content, skippedCase, 'check', NOW);
+
+  expect(listRemainingStepIds(answerSteps(content, reopenedCase, ['yes']))[0]).toBe(
+    'skipped_rinse'
+  );
+});
+
+test('a skipped solvent application keeps its own follow-ups', () => {
+  const content = buildStagedContent(['alcohol']);
+
+  const stainCase = applyProductSkip(content, startCase(content, ['passed']), 'alcohol', NOW);
+
+  expect(listRemainingStepIds(stainCase).slice(0, 2)).toEqual(['rinse', 'check']);
+});
+
+test('skipping oxygen bleach also skips a product that may contain it', () => {
+  const content = buildStagedContent(['oxygen_bleach', 'prewash_remover', 'dish_soap']);
+
+  const stainCase = applyProductSkip(content, startCase(content, []), 'oxygen_bleach', NOW);
+
+  expect(findCurrentStep(stainCase)?.id).toBe('dish_soap');
+});
+
+test.each([
+  ['vinegar', 'citric_acid'],
+  ['alcohol', 'acetone'],
+  ['peroxide', 'oxygen_bleach'],
+  ['peroxide', 'prewash_remover'],
+])('a failed test of %s also removes %s', (failedId, harsherId) => {
+  const content = buildStagedContent([failedId], [harsherId]);
+
+  expect(listRemainingStepIds(startCase(content, ['failed']))).not.toContain(harsherId);
+});
+
+test('a failed test keeps a milder agent of the same family', () => {
+  const content = buildStagedContent(['citric_acid', 'vinegar']);
+
+  expect(listRemainingStepIds(startCase(content, ['failed']))).toContain('vinegar');
+});
+
+describe('on a carpet', () => {
+  const content = buildStagedContent(['vinegar', 'peroxide', 'dish_soap']);
+
+  test('a product that was skipped at its test excludes no other', () => {
+    const stainCase = startCase(content, [], { item: 'carpet' });
+
+    expect(listRemainingStepIds(applyProductSkip(content, stainCase, 'vinegar', NOW))).toContain(
+      'peroxide'
+    );
+  });
+
+  test('a product that was skipped at its application excludes those that react with it', () => {
+    const stainCase = startCase(content, ['passed'], { item: 'carpet' });
+
+    expect(
+      listRemainingStepIds(applyProductSkip(content, stainCase, 'vinegar', NOW))
+    ).not.toContain('peroxide');
+  });
+
+  test('a product that ran out after its step started excludes those that react with it', () => {
+    const stainCase = applyStepStart(startCase(content, ['passed'], { item: 'carpet' }), NOW);
+
+    const refittedCase = refitGuide(content, { ...stainCase, missingAgents: ['vinegar'] });
+
+    expect(listRemainingStepIds(refittedCase)).not.toContain('peroxide');
+  });
+
+  test('a product from before an earlier attempt excludes those that react with it', () => {
+    const stainCase = startCase(content, [], { item: 'carpet', previousProducts: ['peroxide'] });
+
+    expect(listRemainingStepIds(stainCase)).not.toContain('vinegar');
+  });
+});
