@@ -9,7 +9,7 @@ import { expandChoices } from './guide/expand-steps';
 import type { GuideContext, GuideProgress, StepChoice } from './guide/guide-context.interface';
 import { getRecordId } from './guide/step-ids';
 import { isMainStep, listRequiredSteps } from './guide-steps.rule';
-import { getFirstAid } from './stain.rule';
+import { getImmediateAction } from './stain.rule';
 import { chooseStepId } from './step-limits.rule';
 import { selectVariant } from './variant-selection.rule';
 
@@ -112,7 +112,7 @@ export function buildGuide(
     stainId: stain.id,
     materials: variant.materials ?? [...MATERIAL_CODES],
     conditions: variant.conditions,
-    immediateAction: getFirstAid(content, stain, answers.item).immediateAction,
+    immediateAction: getImmediateAction(content, stain, answers.item),
     supplies: buildSupplies(content, steps),
     substitutions: buildSubstitutions(content, choices),
     steps,

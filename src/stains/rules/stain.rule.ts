@@ -35,11 +35,15 @@ function listAvoidances(content: Content, avoidIds: string[], item: ItemCode): L
     .map(avoidance => getItemText(avoidance, item));
 }
 
+export function getImmediateAction(content: Content, stain: StainEntry, item: ItemCode): LocalText {
+  return getItemText(content.immediateActions[stain.immediateActionId], item);
+}
+
 export function getFirstAid(content: Content, stain: StainEntry, item: ItemCode): FirstAid {
   const action = content.immediateActions[stain.immediateActionId];
   const { technique, furnishingTechnique = technique } = action;
   const entryTexts = {
-    immediateAction: getItemText(action, item),
+    immediateAction: getImmediateAction(content, stain, item),
     technique: isFurnishing(item) ? furnishingTechnique : technique,
     advice: getItemText(stain.advice, item),
   };

@@ -5,7 +5,7 @@ import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.int
 import { isFlammableSolvent } from './agent.rule';
 import { findFabricStopReason, isFurnishing } from './fabric.rule';
 import { buildGuide } from './guide-builder.rule';
-import { getFirstAid, getStain } from './stain.rule';
+import { getImmediateAction, getStain } from './stain.rule';
 import { isReactiveResidue, listTriedAgents } from './treated-products.rule';
 
 /** A solvent of the guide itself adds dryer_ignition once it is used: see listCaseWarnings. */
@@ -32,7 +32,7 @@ export function evaluateTriage(content: Content, answers: TriageAnswers): Triage
   const stain = getStain(content, answers.stainId);
 
   function buildStop(reason: StopReason): TriageResult {
-    const { immediateAction } = getFirstAid(content, stain, answers.item);
+    const immediateAction = getImmediateAction(content, stain, answers.item);
     return { kind: 'stop', reason, immediateAction };
   }
 
