@@ -6,16 +6,19 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { StepMarker } from '@/components/common/StepMarker';
-import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { formatDuration } from './labels';
+import { StepAmounts } from './StepAmounts';
+import { StepLines } from './StepLines';
 import { StepWarnings } from './StepWarnings';
+
+export type StepStatus = 'done' | 'failed' | 'skipped' | 'current' | 'upcoming';
 
 interface StepRowProps {
   step: Step;
   index: number;
-  status: 'done' | 'skipped' | 'current' | 'upcoming';
+  status: StepStatus;
 }
 
 /** A step's title that expands to its read-only text. */
@@ -25,11 +28,11 @@ export function StepRow({ step, index, status }: StepRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   function getStatusLabel(): string | null {
-    if (status === 'skipped') {
-      return t('guide.skipped');
+    if (status === 'skipped' || status === 'current') {
+      return t(`guide.statuses.${status}`);
     }
-    if (status === 'current') {
-      return t('caseDetail.currentStep');
+    if (status === 'failed') {
+      return t('guide.answers.failed');
     }
     if (status === 'done') {
       return step.requiresSpotTest ? t('guide.answers.passed') : null;
@@ -43,17 +46,23 @@ export function StepRow({ step, index, status }: StepRowProps) {
       <AppPressable
         role="button"
         aria-expanded={isExpanded}
-        accessibilityHint={status === 'done' ? t('guide.done') : undefined}
+        accessibilityHint={status === 'done' ? t('guide.statuses.done') : undefined}
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
       >
-        <StepMarker stepNumber={index + 1} status={status === 'skipped' ? 'upcoming' : status} />
+        <StepMarker
+          stepNumber={index + 1}
+          status={status === 'done' || status === 'current' ? status : 'upcoming'}
+        />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText color={isExpanded ? 'foreground' : 'muted'} className="max-w-full">
+          <AppText
+            weight={isExpanded || status === 'current' ? 'semibold' : 'regular'}
+            className="max-w-full"
+          >
             {step.title[language]}
           </AppText>
           {statusLabel !== null && (
-            <AppText size="label" color="muted">
+            <AppText size="label" color={status === 'failed' ? 'danger' : 'muted'}>
               {statusLabel}
             </AppText>
           )}
@@ -62,7 +71,8 @@ export function StepRow({ step, index, status }: StepRowProps) {
       </AppPressable>
       {isExpanded && (
         <View className="gap-2 pb-3">
-          <AppText>{insertNoBreakSpaces(step.text[language])}</AppText>
+          <StepAmounts amounts={step.amounts} />
+          <StepLines size="body" text={step.text[language]} />
           <StepWarnings step={step} />
           {step.stopConditions.map(condition => (
             <Notice

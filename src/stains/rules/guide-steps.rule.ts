@@ -17,11 +17,17 @@ export function listRequiredSteps(steps: Step[]): Step[] {
   );
 }
 
-/** Returns the duration of the required steps before the wash, rounded to 5 minutes and at least 5. */
+/** Returns the time that steps take when each soak ends at its first check. */
+export function getTotalMinutes(steps: Step[]): number {
+  const timerSeconds = steps.reduce((total, step) => total + (step.timerSeconds ?? 0), 0);
+  return (timerSeconds + steps.length * HANDLING_SECONDS_PER_STEP) / 60;
+}
+
+/** Returns the duration of the required steps without washing and drying, in multiples of 5 minutes. */
 export function estimateMinutes(steps: Step[]): number {
-  const seconds = listRequiredSteps(steps)
-    .filter(step => step.section !== 'closing')
-    .reduce((total, step) => total + HANDLING_SECONDS_PER_STEP + (step.timerSeconds ?? 0), 0);
-  const intervalCount = Math.round(seconds / 60 / ESTIMATE_PRECISION_MINUTES);
+  const minutes = getTotalMinutes(
+    listRequiredSteps(steps).filter(step => step.section !== 'closing' || step.requiresSpotTest)
+  );
+  const intervalCount = Math.round(minutes / ESTIMATE_PRECISION_MINUTES);
   return Math.max(1, intervalCount) * ESTIMATE_PRECISION_MINUTES;
 }
