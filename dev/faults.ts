@@ -5,6 +5,7 @@ import { validateContent } from '@/stains/content/validate-content';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
+import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 import type { PreviewOptions } from './preview-options';
 
 const SLOW_DEVICE_DELAY_MS = 8000;
@@ -83,12 +84,12 @@ export async function injectFault(
       services.photoStorage.getPhotoUri = () => 'data:,';
       break;
     case 'update':
-      // An app update that changed every treatment and removed a favourite guide. The app sees the
+      // An app update that changed every treatment and removed a starred entry. The app sees the
       // new versions because loadContent returns these same treatment objects.
       for (const treatment of Object.values(content.treatments)) {
         treatment.version += 1;
       }
-      await addFavourite(services, { guideId: 'coffee.removed_variant' });
+      await addFavourite(services, { draft: { ...EMPTY_DRAFT, stainId: 'removed_stain' } });
       break;
   }
 }

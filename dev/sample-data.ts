@@ -9,17 +9,16 @@ import { saveNote } from '@/stains/actions/save-note.action';
 import { startGuide } from '@/stains/actions/start-guide.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import type { Outcome, StepAnswer } from '@/stains/interfaces/case.interface';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
-import { getPreviewAnswers } from '@/stains/rules/preview.rule';
-import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { FIRST_ATTEMPT } from '@/stains/rules/new-case.rule';
+import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 
 interface SampleCase {
-  stainId: string;
-  material: MaterialCode;
+  answers: Partial<TriageDraft>;
   ageMinutes: number;
   /** The state or outcome in which seeding leaves the case, unless Triage stops it. */
   target: 'created' | 'paused' | 'timer_running' | Outcome;
@@ -30,12 +29,19 @@ const MINUTES_PER_DAY = 24 * 60;
 
 /** Newest first. */
 const RECENT_CASES: SampleCase[] = [
-  { stainId: 'red_wine', material: 'linen', ageMinutes: 1, target: 'timer_running' },
-  { stainId: 'cooking_oil', material: 'denim', ageMinutes: MINUTES_PER_DAY, target: 'removed' },
-  { stainId: 'general_mold', material: 'wool', ageMinutes: 3 * MINUTES_PER_DAY, target: 'created' },
   {
-    stainId: 'ballpoint_ink',
-    material: 'polyester',
+    answers: { stainId: 'red_wine', material: 'linen', color: 'white' },
+    ageMinutes: 1,
+    target: 'timer_running',
+  },
+  {
+    answers: { stainId: 'cooking_oil', material: 'denim' },
+    ageMinutes: MINUTES_PER_DAY,
+    target: 'removed',
+  },
+  { answers: { stainId: 'general_mold' }, ageMinutes: 3 * MINUTES_PER_DAY, target: 'created' },
+  {
+    answers: { stainId: 'ballpoint_ink', material: 'polyester', color: 'dark' },
     ageMinutes: 3 * MINUTES_PER_DAY + 95,
     target: 'paused',
     note: {
@@ -44,14 +50,12 @@ const RECENT_CASES: SampleCase[] = [
     },
   },
   {
-    stainId: 'lipstick',
-    material: 'blend',
+    answers: { stainId: 'lipstick', item: 'upholstery' },
     ageMinutes: 5 * MINUTES_PER_DAY + 40,
     target: 'improved',
   },
   {
-    stainId: 'coffee',
-    material: 'cotton',
+    answers: { stainId: 'coffee', material: 'cotton' },
     ageMinutes: 5 * MINUTES_PER_DAY + 215,
     target: 'created',
   },
@@ -60,14 +64,18 @@ const RECENT_CASES: SampleCase[] = [
 const OLDER_CASE_INTERVAL_MINUTES = MINUTES_PER_DAY - 67;
 /** A prime stride takes consecutive cases from different causes. */
 const STAIN_INDEX_STRIDE = 37;
-const OLDER_CASE_MATERIALS: MaterialCode[] = [
-  'cotton',
-  'denim',
-  'polyester',
-  'wool',
-  'linen',
-  'blend',
-  'silk',
+const OLDER_CASE_FABRICS: Partial<TriageDraft>[] = [
+  { material: 'cotton', color: 'white' },
+  { material: 'denim' },
+  { item: 'carpet', material: 'wool' },
+  { material: 'polycotton', color: 'colored' },
+  { material: 'wool', color: 'dark' },
+  { item: 'mattress' },
+  { material: 'linen' },
+  { item: 'down', material: 'nylon', color: 'dark' },
+  { material: 'silk' },
+  { item: 'upholstery', color: 'colored' },
+  { item: 'shoes', material: 'cotton', color: 'white' },
 ];
 const OLDER_CASE_OUTCOMES: Outcome[] = [
   'removed',
@@ -78,17 +86,19 @@ const OLDER_CASE_OUTCOMES: Outcome[] = [
   'worse',
 ];
 
-const FAVOURITES: Pick<SampleCase, 'stainId' | 'material'>[] = [
-  { stainId: 'red_wine', material: 'cotton' },
+const FAVOURITES: Partial<TriageDraft>[] = [
+  { stainId: 'red_wine', material: 'cotton', color: 'white' },
   { stainId: 'coffee', material: 'wool' },
-  { stainId: 'blood', material: 'cotton' },
+  { stainId: 'blood', item: 'mattress', fresh: false },
   { stainId: 'grass', material: 'denim' },
 ];
 
 function buildOlderCase(content: Content, index: number): SampleCase {
   return {
-    stainId: content.stains[(index * STAIN_INDEX_STRIDE) % content.stains.length].id,
-    material: OLDER_CASE_MATERIALS[index % OLDER_CASE_MATERIALS.length],
+    answers: {
+      stainId: content.stains[(index * STAIN_INDEX_STRIDE) % content.stains.length].id,
+      ...OLDER_CASE_FABRICS[index % OLDER_CASE_FABRICS.length],
+    },
     ageMinutes: index * OLDER_CASE_INTERVAL_MINUTES,
     target: OLDER_CASE_OUTCOMES[index % OLDER_CASE_OUTCOMES.length],
   };
@@ -101,7 +111,7 @@ function offsetServicesClock(services: Services, ageMinutes: number): Services {
 
 function chooseAnswer(step: Step, target: SampleCase['target']): StepAnswer {
   if (step.kind === 'check') {
-    return target === 'removed' ? 'stain_gone' : 'stain_remains';
+    return target === 'removed' ? 'yes' : 'no';
   }
   return step.kind === 'spot_test' ? 'passed' : 'done';
 }
@@ -115,7 +125,7 @@ async function answerSteps(
 ): Promise<void> {
   const stainCase = await services.repositories.cases.findCase(caseId);
   const step = stainCase && findCurrentStep(stainCase);
-  if (!stainCase?.guideId || !step) {
+  if (!step) {
     return;
   }
   if (target === 'timer_running' && step.timerSeconds !== null && step.kind !== 'spot_test') {
@@ -124,7 +134,6 @@ async function answerSteps(
   }
   await answerStep(services, content, {
     caseId,
-    guideId: stainCase.guideId,
     stepId: step.id,
     answer: chooseAnswer(step, target),
   });
@@ -135,13 +144,14 @@ async function seedCase(
   services: Services,
   content: Content,
   caseId: string,
-  { stainId, material, target, note }: SampleCase
+  { answers, target, note }: SampleCase
 ): Promise<void> {
   await createCase(services, content, {
     id: caseId,
-    answers: getPreviewAnswers(stainId, material),
+    draft: { ...EMPTY_DRAFT, ...answers },
     humanExposure: false,
     previousCaseId: null,
+    history: FIRST_ATTEMPT,
   });
   if (note) {
     await saveNote(services, { caseId, note: note[getDeviceLanguage(services.locale)] });
@@ -160,14 +170,10 @@ async function seedCase(
   }
 }
 
-async function seedFavourites(services: Services, content: Content): Promise<void> {
-  for (const [index, { stainId, material }] of FAVOURITES.entries()) {
-    const result = evaluateTriage(content, getPreviewAnswers(stainId, material));
-    if (result.kind === 'stop') {
-      throw new Error(`Sample favourite has no guide: stainId=${stainId}, material=${material}`);
-    }
+async function seedFavourites(services: Services): Promise<void> {
+  for (const [index, answers] of FAVOURITES.entries()) {
     await addFavourite(offsetServicesClock(services, index * MINUTES_PER_DAY), {
-      guideId: result.guide.id,
+      draft: { ...EMPTY_DRAFT, ...answers },
     });
   }
 }
@@ -188,5 +194,5 @@ export async function seedSampleData(
       await seedCase(offsetServicesClock(services, sample.ageMinutes), content, caseId, sample);
     }
   }
-  await seedFavourites(services, content);
+  await seedFavourites(services);
 }

@@ -3,25 +3,13 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Favourite } from '@/stains/interfaces/favourite.interface';
 import type { CaseRepository, Repositories } from '@/stains/interfaces/repository.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { summarizeCase } from '@/stains/repository/case-row';
+import { PROGRESS_COLUMNS, summarizeCase } from '@/stains/repository/case-row';
+import { listFields } from '@/stains/repository/column-map';
 import { isFinalState } from '@/stains/rules/case-transition.rule';
+import { DEFAULT_PREFERENCES } from '@/stains/rules/preferences.rule';
 
 function pickProgress(stainCase: Case): Partial<Case> {
-  return {
-    updatedAt: stainCase.updatedAt,
-    lastActiveAt: stainCase.lastActiveAt,
-    state: stainCase.state,
-    guideId: stainCase.guideId,
-    guide: stainCase.guide,
-    usesAlternative: stainCase.usesAlternative,
-    warnings: stainCase.warnings,
-    currentStepIndex: stainCase.currentStepIndex,
-    completedStepIds: stainCase.completedStepIds,
-    usedAgents: stainCase.usedAgents,
-    spotTest: stainCase.spotTest,
-    stopReason: stainCase.stopReason,
-    outcome: stainCase.outcome,
-  };
+  return Object.fromEntries(listFields(PROGRESS_COLUMNS).map(field => [field, stainCase[field]]));
 }
 
 function createCaseRepository(
@@ -43,6 +31,20 @@ function createCaseRepository(
     }
   }
 
+  function updateProgress(stainCase: Case, timer: Timer | null): void {
+    updateCase(stainCase.id, pickProgress(stainCase));
+    if (timer === null) {
+      timers.delete(stainCase.id);
+    } else {
+      timers.set(stainCase.id, timer);
+    }
+  }
+
+  function deleteCase(caseId: string): void {
+    cases.delete(caseId);
+    timers.delete(caseId);
+  }
+
   return {
     findCase: async caseId => cases.get(caseId) ?? null,
     listCaseSummaries: async ({ state, limit, offset }) =>
@@ -51,15 +53,23 @@ function createCaseRepository(
         .filter(stainCase => state === null || stainCase.state === state)
         .slice(offset, offset + limit)
         .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
-    hasLaterAttempt: async caseId =>
-      [...cases.values()].some(({ previousCaseId }) => previousCaseId === caseId),
+    findNextCaseId: async caseId =>
+      [...cases.values()].filter(({ previousCaseId }) => previousCaseId === caseId).at(-1)?.id ??
+      null,
     countCases: async () => cases.size,
     listOldestFinalCaseIds: async limit =>
       listFinalCases()
         .slice(0, limit)
         .map(({ id }) => id),
     listPhotoFileNames: async () => [...cases.values()].flatMap(({ photoUri }) => photoUri ?? []),
-    async insertCase(stainCase) {
+    listAwayReminderCaseIds: async () =>
+      [...cases.values()]
+        .filter(({ awayReminderAt }) => awayReminderAt !== null)
+        .map(({ id }) => id),
+    async insertCase(stainCase, { deletedCaseId, stoppedCase, timer } = {}) {
+      if (deletedCaseId) {
+        deleteCase(deletedCaseId);
+      }
       if (cases.size >= MAX_CASE_COUNT) {
         return 'limit_reached';
       }
@@ -67,24 +77,20 @@ function createCaseRepository(
         throw new Error(`Duplicate case: id=${stainCase.id}`);
       }
       cases.set(stainCase.id, stainCase);
-      return 'created';
-    },
-    async updateProgress(stainCase, timer) {
-      updateCase(stainCase.id, pickProgress(stainCase));
-      if (timer === null) {
-        timers.delete(stainCase.id);
-      } else {
+      if (stoppedCase) {
+        updateProgress(stoppedCase, null);
+      }
+      if (timer) {
         timers.set(stainCase.id, timer);
       }
+      return 'created';
     },
+    updateProgress: async (stainCase, timer) => updateProgress(stainCase, timer),
     updateNote: async ({ id, note, updatedAt }) => updateCase(id, { note, updatedAt }),
     updatePhoto: async ({ id, photoUri, updatedAt }) => updateCase(id, { photoUri, updatedAt }),
     async deleteCases(caseIds) {
       const deletedCases = caseIds.flatMap(caseId => cases.get(caseId) ?? []);
-      for (const caseId of caseIds) {
-        cases.delete(caseId);
-        timers.delete(caseId);
-      }
+      caseIds.forEach(deleteCase);
       return deletedCases.map(({ id, photoUri }) => ({ id, photoUri }));
     },
   };
@@ -94,15 +100,18 @@ export function createInMemoryRepositories(): Repositories {
   const cases = new Map<string, Case>();
   const timers = new Map<string, Timer>();
   const favourites = new Map<string, Favourite>();
+  const caseRepository = createCaseRepository(cases, timers);
+  let preferences = DEFAULT_PREFERENCES;
 
   async function deleteAllRows(): Promise<void> {
     cases.clear();
     timers.clear();
     favourites.clear();
+    preferences = DEFAULT_PREFERENCES;
   }
 
   return {
-    cases: createCaseRepository(cases, timers),
+    cases: caseRepository,
     timers: {
       findTimer: async caseId => timers.get(caseId) ?? null,
       listRunningTimers: async () => [...timers.values()].filter(timer => timer.running),
@@ -115,6 +124,8 @@ export function createInMemoryRepositories(): Repositories {
         [...favourites.values()]
           .sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt))
           .reverse(),
+      hasFavourite: async guideId => favourites.has(guideId),
+      countFavourites: async () => favourites.size,
       async insertFavourite(favourite) {
         if (!favourites.has(favourite.guideId)) {
           favourites.set(favourite.guideId, favourite);
@@ -122,6 +133,18 @@ export function createInMemoryRepositories(): Repositories {
       },
       async deleteFavourite(guideId) {
         favourites.delete(guideId);
+      },
+    },
+    preferences: {
+      getPreferences: async () => preferences,
+      async saveMissingAgents(missingAgents, refit) {
+        preferences = { ...preferences, missingAgents };
+        if (refit) {
+          await caseRepository.updateProgress(refit.stainCase, refit.timer);
+        }
+      },
+      async saveUnitSystem(unitSystem) {
+        preferences = { ...preferences, unitSystem };
       },
     },
     maintenance: {

@@ -7,6 +7,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { CaseSummary } from '@/stains/interfaces/case.interface';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { CaseStatusPill } from './CaseStatusPill';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
@@ -22,7 +23,8 @@ function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
   const formatTime = useTimeFormatter();
   const navigation = useNavigation();
   const stain = useOptionalStain(summary.stainId);
-  const { state, stepCount, material } = summary;
+  const { state, stepCount } = summary;
+  const { material } = getDraftFabric(summary.givenAnswers);
 
   function getProgressOrTimeLabel(): string {
     if (state === 'in_progress') {

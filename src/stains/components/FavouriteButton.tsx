@@ -1,23 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { useAddFavourite } from '@/stains/hooks/favourites/useAddFavourite';
-import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
+import { useIsFavourite } from '@/stains/hooks/favourites/useIsFavourite';
 import { useRemoveFavourite } from '@/stains/hooks/favourites/useRemoveFavourite';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { getFavouriteGuideId } from '@/stains/rules/favourite.rule';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { Sheet } from './Sheet';
 
-export function FavouriteButton({ guideId }: { guideId: string }) {
+export function FavouriteButton({ draft }: { draft: TriageDraft }) {
   const { t } = useTranslation();
-  const { data: favourites = [] } = useFavourites();
+  const guideId = getFavouriteGuideId(draft);
+  const { data: isFavourite = false } = useIsFavourite(guideId);
   const addMutation = useAddFavourite();
   const removeMutation = useRemoveFavourite();
-  const isFavourite = favourites.some(favourite => favourite.guideId === guideId);
 
   function toggleFavourite() {
     if (isFavourite) {
       removeMutation.mutate(guideId);
     } else {
-      addMutation.mutate({ guideId });
+      addMutation.mutate({ draft });
     }
   }
 

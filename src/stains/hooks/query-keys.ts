@@ -8,7 +8,11 @@ export const QUERY_KEYS = {
   latestCases: ['cases', 'latest'],
   caseCount: ['cases', 'count'],
   oldestFinalCaseIds: ['cases', 'oldestFinalIds'],
+  /** Prefix of every query that reads favourites. */
   favourites: ['favourites'],
+  favouriteList: ['favourites', 'list'],
+  favouriteCount: ['favourites', 'count'],
+  preferences: ['preferences'],
   notificationStatus: ['notificationStatus'],
 };
 
@@ -18,6 +22,10 @@ export function getCaseKey(caseId: string): QueryKey {
 
 export function getAttemptsKey(lastCaseId: string | null): QueryKey {
   return [...QUERY_KEYS.cases, 'attempts', lastCaseId];
+}
+
+export function getFavouriteKey(guideId: string): QueryKey {
+  return [...QUERY_KEYS.favourites, 'exists', guideId];
 }
 
 export function getHistoryKey(state: CaseState | null): QueryKey {

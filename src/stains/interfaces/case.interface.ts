@@ -115,11 +115,13 @@ export interface CaseSummary
     | 'createdAt'
     | 'stainId'
     | 'stainTitles'
-    | 'material'
+    | 'givenAnswers'
+    | 'attemptNumber'
     | 'state'
     | 'outcome'
     | 'currentStepIndex'
   > {
   stepCount: number;
+  /** Null unless it belongs to the current step. */
   timer: Timer | null;
 }

@@ -9,31 +9,86 @@ import {
 } from '@/stains/interfaces/case.interface';
 import {
   CAUSE_CODES,
+  COLOR_CODES,
+  ITEM_CODES,
   MATERIAL_CODES,
   STOP_REASONS,
   TREATED_CODES,
 } from '@/stains/interfaces/codes.interface';
-import type { CaseReference } from '@/stains/interfaces/repository.interface';
+import type { CaseProgress, CaseReference } from '@/stains/interfaces/repository.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { readEntity, type ColumnMap } from './column-map';
 import {
   checkAgents,
+  checkDraft,
   checkGuide,
+  checkIds,
+  checkFibres,
   checkLocalText,
-  checkStepIds,
+  checkLog,
+  checkTreatedProducts,
   checkWarnings,
 } from './json-column-checks';
 import {
+  createCodeReader,
   createColumnError,
+  createJsonReader,
+  createNullableReader,
   readBoolean,
-  readCode,
-  readJson,
-  readNullableCode,
   readNullableText,
   readText,
   readTimestamp,
   readUnsignedInteger,
 } from './sql-row';
 import { readTimer } from './timer-row';
+
+export const PROGRESS_COLUMNS: ColumnMap<CaseProgress> = {
+  updatedAt: ['updated_at', readTimestamp],
+  lastActiveAt: ['last_active_at', readTimestamp],
+  state: ['state', createCodeReader(CASE_STATES)],
+  guideId: ['guide_id', readNullableText],
+  guide: ['guide_json', createNullableReader(createJsonReader(checkGuide))],
+  warnings: ['warnings_json', createJsonReader(checkWarnings)],
+  currentStepIndex: ['current_step_index', readUnsignedInteger],
+  log: ['log_json', createJsonReader(checkLog)],
+  missingAgents: ['missing_agents_json', createJsonReader(checkAgents)],
+  checkedSupplyIds: ['checked_supply_ids_json', createJsonReader(checkIds)],
+  awayReminderAt: ['away_reminder_at', createNullableReader(readTimestamp)],
+  humanExposure: ['human_exposure', readBoolean],
+  spotTest: ['spot_test', createCodeReader(SPOT_TEST_RESULTS)],
+  stopReason: ['stop_reason', createNullableReader(createCodeReader(STOP_REASONS))],
+  outcome: ['outcome', createNullableReader(createCodeReader(OUTCOMES))],
+};
+
+export const CASE_COLUMNS: ColumnMap<Case> = {
+  id: ['id', readText],
+  createdAt: ['created_at', readTimestamp],
+  stainId: ['stain_id', readText],
+  stainTitles: ['stain_titles_json', createJsonReader(checkLocalText)],
+  cause: ['cause', createCodeReader(CAUSE_CODES)],
+  givenAnswers: ['given_answers_json', createJsonReader(checkDraft)],
+  item: ['item', createCodeReader(ITEM_CODES)],
+  material: ['material', createCodeReader(MATERIAL_CODES)],
+  fibres: ['fibres_json', createJsonReader(checkFibres)],
+  color: ['color', createNullableReader(createCodeReader(COLOR_CODES))],
+  dryCleanOnly: ['dry_clean_only', readBoolean],
+  delicate: ['delicate', readBoolean],
+  fresh: ['fresh', readBoolean],
+  treatedWith: ['treated_with', createNullableReader(createCodeReader(TREATED_CODES))],
+  treatedProducts: ['treated_products_json', createJsonReader(checkTreatedProducts)],
+  heatExposed: ['heat_exposed', readBoolean],
+  previousCaseId: ['previous_case_id', readNullableText],
+  attemptNumber: ['attempt_number', readUnsignedInteger],
+  previousAgents: ['previous_agents_json', createJsonReader(checkAgents)],
+  previousFailedAgents: ['previous_failed_agents_json', createJsonReader(checkAgents)],
+  previousSkippedAgents: ['previous_skipped_agents_json', createJsonReader(checkAgents)],
+  previousProducts: ['previous_products_json', createJsonReader(checkTreatedProducts)],
+  unchangedCount: ['unchanged_count', readUnsignedInteger],
+  note: ['note', readText],
+  photoUri: ['photo_file_name', readNullableText],
+  ...PROGRESS_COLUMNS,
+};
 
 /** A page is derived from these columns, so a null would show a final case as an open one. */
 const REQUIRED_COLUMN_BY_STATE: Partial<Record<CaseState, string>> = {
@@ -48,9 +103,6 @@ function assertConsistentProgress(row: SqlRow, { state, guide, currentStepIndex 
     throw createColumnError(row, requiredColumn, `non-null in state ${state}`);
   }
   const stepCount = guide?.steps.length ?? 0;
-  if (row.step_count !== stepCount) {
-    throw createColumnError(row, 'step_count', String(stepCount));
-  }
   if (currentStepIndex > stepCount) {
     throw createColumnError(row, 'current_step_index', `at most ${stepCount}`);
   }
@@ -58,35 +110,7 @@ function assertConsistentProgress(row: SqlRow, { state, guide, currentStepIndex 
 
 /** Throws InvalidRowError if any column is invalid. */
 export function readCase(row: SqlRow): Case {
-  const stainCase: Case = {
-    id: readText(row, 'id'),
-    createdAt: readTimestamp(row, 'created_at'),
-    updatedAt: readTimestamp(row, 'updated_at'),
-    lastActiveAt: readTimestamp(row, 'last_active_at'),
-    stainId: readText(row, 'stain_id'),
-    stainTitles: readJson(row, 'stain_titles_json', checkLocalText),
-    cause: readCode(row, 'cause', CAUSE_CODES),
-    material: readCode(row, 'material', MATERIAL_CODES),
-    dryCleanOnly: readBoolean(row, 'dry_clean_only'),
-    delicate: readBoolean(row, 'delicate'),
-    fresh: readBoolean(row, 'fresh'),
-    treatedWith: readNullableCode(row, 'treated_with', TREATED_CODES),
-    heatExposed: readBoolean(row, 'heat_exposed'),
-    previousCaseId: readNullableText(row, 'previous_case_id'),
-    state: readCode(row, 'state', CASE_STATES),
-    guideId: readNullableText(row, 'guide_id'),
-    guide: row.guide_json === null ? null : readJson(row, 'guide_json', checkGuide),
-    usesAlternative: readBoolean(row, 'uses_alternative'),
-    warnings: readJson(row, 'warnings_json', checkWarnings),
-    currentStepIndex: readUnsignedInteger(row, 'current_step_index'),
-    completedStepIds: readJson(row, 'completed_step_ids_json', checkStepIds),
-    usedAgents: readJson(row, 'used_agents_json', checkAgents),
-    spotTest: readCode(row, 'spot_test', SPOT_TEST_RESULTS),
-    stopReason: readNullableCode(row, 'stop_reason', STOP_REASONS),
-    outcome: readNullableCode(row, 'outcome', OUTCOMES),
-    note: readText(row, 'note'),
-    photoUri: readNullableText(row, 'photo_file_name'),
-  };
+  const stainCase = readEntity(row, CASE_COLUMNS);
   assertConsistentProgress(row, stainCase);
   return stainCase;
 }
@@ -97,12 +121,13 @@ export function summarizeCase(stainCase: Case, timer: Timer | null): CaseSummary
     createdAt: stainCase.createdAt,
     stainId: stainCase.stainId,
     stainTitles: stainCase.stainTitles,
-    material: stainCase.material,
+    givenAnswers: stainCase.givenAnswers,
+    attemptNumber: stainCase.attemptNumber,
     state: stainCase.state,
     outcome: stainCase.outcome,
     currentStepIndex: stainCase.currentStepIndex,
     stepCount: stainCase.guide?.steps.length ?? 0,
-    timer,
+    timer: timer?.stepId === findCurrentStep(stainCase)?.id ? timer : null,
   };
 }
 
@@ -114,45 +139,4 @@ export function readCaseSummary(row: SqlRow): CaseSummary {
 /** Never throws, so that an unreadable case can be deleted with its photo. */
 export function readCaseReference({ id, photo_file_name: fileName }: SqlRow): CaseReference {
   return { id: String(id), photoUri: fileName === null ? null : String(fileName) };
-}
-
-/** The columns that a transition can change. */
-export function buildProgressRow(stainCase: Case): SqlRow {
-  const { guide } = stainCase;
-  return {
-    updated_at: stainCase.updatedAt,
-    last_active_at: stainCase.lastActiveAt,
-    state: stainCase.state,
-    guide_id: stainCase.guideId,
-    guide_json: guide === null ? null : JSON.stringify(guide),
-    step_count: guide === null ? 0 : guide.steps.length,
-    uses_alternative: Number(stainCase.usesAlternative),
-    warnings_json: JSON.stringify(stainCase.warnings),
-    current_step_index: stainCase.currentStepIndex,
-    completed_step_ids_json: JSON.stringify(stainCase.completedStepIds),
-    used_agents_json: JSON.stringify(stainCase.usedAgents),
-    spot_test: stainCase.spotTest,
-    stop_reason: stainCase.stopReason,
-    outcome: stainCase.outcome,
-  };
-}
-
-/** Every column except note, which needs its own placeholder. */
-export function buildCaseRow(stainCase: Case): SqlRow {
-  return {
-    id: stainCase.id,
-    created_at: stainCase.createdAt,
-    previous_case_id: stainCase.previousCaseId,
-    stain_id: stainCase.stainId,
-    stain_titles_json: JSON.stringify(stainCase.stainTitles),
-    cause: stainCase.cause,
-    material: stainCase.material,
-    dry_clean_only: Number(stainCase.dryCleanOnly),
-    delicate: Number(stainCase.delicate),
-    fresh: Number(stainCase.fresh),
-    treated_with: stainCase.treatedWith,
-    heat_exposed: Number(stainCase.heatExposed),
-    photo_file_name: stainCase.photoUri,
-    ...buildProgressRow(stainCase),
-  };
 }

@@ -1,50 +1,22 @@
-import { MAX_CASE_COUNT } from '@/constants/limits';
 import type { Logger } from '@/interfaces/logger.interface';
-import type { SqlConnection, SqlStatement } from '@/interfaces/sql.interface';
-import type { Case } from '@/stains/interfaces/case.interface';
+import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { CaseRepository } from '@/stains/interfaces/repository.interface';
+import { readCase, readCaseReference, readCaseSummary } from './case-row';
 import {
-  buildCaseRow,
-  buildProgressRow,
-  readCase,
-  readCaseReference,
-  readCaseSummary,
-} from './case-row';
+  buildDeleteStatements,
+  buildIdCondition,
+  buildInsertCaseStatement,
+  buildPostInsertStatements,
+  buildProgressStatements,
+} from './case-statements';
 import { readUnsignedInteger, tryReadRow } from './sql-row';
-import { buildSaveTimerStatement, TIMER_COLUMNS } from './timer-row';
+import { buildPlaceholders, buildUpdateStatement } from './sql-statements';
 import { tryTruncateLog } from './write-ahead-log';
 
 const FINAL_STATE_CONDITION = "state IN ('completed', 'stopped')";
 
 /** Android binds every parameter of a SELECT as text, so that 20 arrives as '20'. */
 const INTEGER_PLACEHOLDER = 'CAST(? AS INTEGER)';
-
-/** iOS can bind an empty string as NULL. */
-const NOTE_PLACEHOLDER = "COALESCE(?, '')";
-
-function buildPlaceholders(count: number): string {
-  return Array(count).fill('?').join(', ');
-}
-
-function buildInsertStatement(stainCase: Case): SqlStatement {
-  const row = buildCaseRow(stainCase);
-  const columns = Object.keys(row);
-  return {
-    sql: `INSERT INTO cases (${columns.join(', ')}, note)
-      SELECT ${buildPlaceholders(columns.length)}, ${NOTE_PLACEHOLDER}
-      WHERE (SELECT COUNT(*) FROM cases) < ${MAX_CASE_COUNT}`,
-    parameters: [...Object.values(row), stainCase.note],
-  };
-}
-
-function buildUpdateProgressStatement(stainCase: Case): SqlStatement {
-  const row = buildProgressRow(stainCase);
-  const assignments = Object.keys(row).map(column => `${column} = ?`);
-  return {
-    sql: `UPDATE cases SET ${assignments.join(', ')} WHERE id = ?`,
-    parameters: [...Object.values(row), stainCase.id],
-  };
-}
 
 export function createCaseRepository(connection: SqlConnection, logger: Logger): CaseRepository {
   return {
@@ -58,8 +30,7 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
 
     async listCaseSummaries({ state, limit, offset }) {
       const { rows } = await connection.execute({
-        sql: `SELECT cases.*, ${TIMER_COLUMNS}
-          FROM cases LEFT JOIN timers ON timers.case_id = cases.id
+        sql: `SELECT * FROM cases LEFT JOIN timers ON timers.case_id = cases.id
           ${state === null ? '' : 'WHERE state = ?'}
           ORDER BY created_at DESC, cases.rowid DESC
           LIMIT ${INTEGER_PLACEHOLDER} OFFSET ${INTEGER_PLACEHOLDER}`,
@@ -71,12 +42,12 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
       );
     },
 
-    async hasLaterAttempt(caseId) {
+    async findNextCaseId(caseId) {
       const { rows } = await connection.execute({
-        sql: 'SELECT 1 FROM cases WHERE previous_case_id = ? LIMIT 1',
+        sql: 'SELECT id FROM cases WHERE previous_case_id = ? ORDER BY rowid DESC LIMIT 1',
         parameters: [caseId],
       });
-      return rows.length > 0;
+      return rows.length === 0 ? null : String(rows[0].id);
     },
 
     async countCases() {
@@ -102,45 +73,47 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
       return rows.map(row => String(row.photo_file_name));
     },
 
-    async insertCase(stainCase) {
-      const { rowsAffected } = await connection.execute(buildInsertStatement(stainCase));
-      return rowsAffected > 0 ? 'created' : 'limit_reached';
+    async listAwayReminderCaseIds() {
+      const { rows } = await connection.execute({
+        sql: 'SELECT id FROM cases WHERE away_reminder_at IS NOT NULL',
+      });
+      return rows.map(row => String(row.id));
+    },
+
+    async insertCase(stainCase, options = {}) {
+      const deletions = options.deletedCaseId ? buildDeleteStatements([options.deletedCaseId]) : [];
+      const results = await connection.executeTransaction([
+        ...deletions,
+        buildInsertCaseStatement(stainCase),
+        ...buildPostInsertStatements(stainCase.id, options),
+      ]);
+      if (deletions.length > 0) {
+        await tryTruncateLog(connection, logger);
+      }
+      return results[deletions.length].rowsAffected > 0 ? 'created' : 'limit_reached';
     },
 
     async updateProgress(stainCase, timer) {
-      await connection.executeTransaction([
-        buildUpdateProgressStatement(stainCase),
-        timer === null
-          ? { sql: 'DELETE FROM timers WHERE case_id = ?', parameters: [stainCase.id] }
-          : buildSaveTimerStatement(timer),
-      ]);
+      await connection.executeTransaction(buildProgressStatements(stainCase, timer));
     },
 
     async updateNote({ id, note, updatedAt }) {
-      await connection.execute({
-        sql: `UPDATE cases SET note = ${NOTE_PLACEHOLDER}, updated_at = ? WHERE id = ?`,
-        parameters: [note, updatedAt, id],
-      });
+      const row = { note, updated_at: updatedAt };
+      await connection.execute(buildUpdateStatement('cases', row, buildIdCondition(id)));
       await tryTruncateLog(connection, logger);
     },
 
     async updatePhoto({ id, photoUri, updatedAt }) {
-      await connection.execute({
-        sql: 'UPDATE cases SET photo_file_name = ?, updated_at = ? WHERE id = ?',
-        parameters: [photoUri, updatedAt, id],
-      });
+      const row = { photo_file_name: photoUri, updated_at: updatedAt };
+      await connection.execute(buildUpdateStatement('cases', row, buildIdCondition(id)));
     },
 
     async deleteCases(caseIds) {
-      const placeholders = buildPlaceholders(caseIds.length);
       const { rows } = await connection.execute({
-        sql: `SELECT id, photo_file_name FROM cases WHERE id IN (${placeholders})`,
+        sql: `SELECT id, photo_file_name FROM cases WHERE id IN (${buildPlaceholders(caseIds)})`,
         parameters: caseIds,
       });
-      await connection.executeTransaction([
-        { sql: `DELETE FROM timers WHERE case_id IN (${placeholders})`, parameters: caseIds },
-        { sql: `DELETE FROM cases WHERE id IN (${placeholders})`, parameters: caseIds },
-      ]);
+      await connection.executeTransaction(buildDeleteStatements(caseIds));
       await tryTruncateLog(connection, logger);
       return rows.map(readCaseReference);
     },

@@ -1,23 +1,51 @@
-import type { SqlConnection } from '@/interfaces/sql.interface';
+import type { Logger } from '@/interfaces/logger.interface';
+import type { SqlConnection, SqlRow } from '@/interfaces/sql.interface';
 import type { FavouriteRepository } from '@/stains/interfaces/repository.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
+import { checkDraft } from './json-column-checks';
+import { createJsonReader, readUnsignedInteger, tryReadRow } from './sql-row';
 
-export function createFavouriteRepository(connection: SqlConnection): FavouriteRepository {
+function readDraft(row: SqlRow): TriageDraft {
+  return createJsonReader<TriageDraft>(checkDraft)(row, 'draft_json');
+}
+
+export function createFavouriteRepository(
+  connection: SqlConnection,
+  logger: Logger
+): FavouriteRepository {
   return {
     async listFavourites() {
       const { rows } = await connection.execute({
-        sql: 'SELECT guide_id, added_at FROM favourites ORDER BY added_at DESC, rowid DESC',
+        sql: 'SELECT * FROM favourites ORDER BY added_at DESC, rowid DESC',
       });
-      // No value is invalid: an unknown guideId is shown as unavailable, and addedAt only sorts.
+      // guideId is only a key and addedAt only sorts, so neither can be invalid.
       return rows.map(row => ({
         guideId: String(row.guide_id),
+        draft: tryReadRow(row, readDraft, logger) ?? EMPTY_DRAFT,
         addedAt: String(row.added_at),
       }));
     },
 
-    async insertFavourite({ guideId, addedAt }) {
+    async hasFavourite(guideId) {
+      const { rows } = await connection.execute({
+        sql: 'SELECT 1 FROM favourites WHERE guide_id = ?',
+        parameters: [guideId],
+      });
+      return rows.length > 0;
+    },
+
+    async countFavourites() {
+      const { rows } = await connection.execute({
+        sql: 'SELECT COUNT(*) AS favourite_count FROM favourites',
+      });
+      return readUnsignedInteger(rows[0], 'favourite_count');
+    },
+
+    async insertFavourite({ guideId, draft, addedAt }) {
       await connection.execute({
-        sql: 'INSERT OR IGNORE INTO favourites (guide_id, added_at) VALUES (?, ?)',
-        parameters: [guideId, addedAt],
+        sql: 'INSERT OR IGNORE INTO favourites (guide_id, draft_json, added_at) VALUES (?, ?, ?)',
+        parameters: [guideId, JSON.stringify(draft), addedAt],
       });
     },
 

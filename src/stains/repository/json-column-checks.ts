@@ -8,17 +8,43 @@ import {
   createMemberCheck,
   createNonEmptyArrayCheck,
   createObjectCheck,
+  formatMismatch,
+  type Check,
 } from '@/helpers/value-checks.helper';
 import type { LocalText } from '@/interfaces/locale.interface';
 import {
+  COVER_CODES,
+  FIBRE_CODES,
+  WASH_INSTRUCTIONS,
+  type CareLabel,
+} from '@/stains/interfaces/care-label.interface';
+import { CASE_LOG_TYPES, type CaseLogEntry } from '@/stains/interfaces/case.interface';
+import {
   CLEANING_AGENTS,
+  COLOR_CODES,
+  ITEM_CODES,
   MATERIAL_CODES,
   STEP_KINDS,
   STOP_REASONS,
+  TECHNIQUES,
   TREATED_CODES,
+  TREATED_PRODUCTS,
   type WarningCode,
 } from '@/stains/interfaces/codes.interface';
-import type { Guide, GuideConditions, Step, Supply } from '@/stains/interfaces/guide.interface';
+import {
+  GUIDE_SECTIONS,
+  UNIT_SYSTEMS,
+  type Amount,
+  type CheckLabels,
+  type Guide,
+  type GuideConditions,
+  type Step,
+  type StopCondition,
+  type Substitution,
+  type Supply,
+} from '@/stains/interfaces/guide.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { isTimestamp } from './sql-row';
 
 // The type argument of createObjectCheck makes the compiler require a check for each field.
 
@@ -31,13 +57,57 @@ const WARNING_CODES = Object.keys({
 const LANGUAGE_CHECKS = { en: checkText, ru: checkText };
 
 const checkAgent = createMemberCheck(CLEANING_AGENTS, 'a CleaningAgent');
+const checkStepKind = createMemberCheck(STEP_KINDS, 'a StepKind');
+const checkTimestamp: Check = value =>
+  isTimestamp(value) ? null : formatMismatch('an ISO 8601 timestamp', value);
 
 export const checkLocalText = createObjectCheck<LocalText>(LANGUAGE_CHECKS);
-export const checkStepIds = createArrayCheck(checkText);
+export const checkIds = createArrayCheck(checkText);
 export const checkAgents = createArrayCheck(checkAgent);
 export const checkWarnings = createArrayCheck(createMemberCheck(WARNING_CODES, 'a WarningCode'));
+export const checkFibres = createArrayCheck(createMemberCheck(FIBRE_CODES, 'a FibreCode'));
+export const checkUnitSystem = allowNull(createMemberCheck(UNIT_SYSTEMS, 'a UnitSystem'));
+export const checkTreatedProducts = createArrayCheck(
+  createMemberCheck(TREATED_PRODUCTS, 'a TreatedProduct')
+);
 
-const checkStopCondition = createObjectCheck<Step['stopConditions'][number]>({
+const checkCareLabel = createObjectCheck<CareLabel>({
+  fibres: checkFibres,
+  washInstruction: allowNull(createMemberCheck(WASH_INSTRUCTIONS, 'a WashInstruction')),
+  coverCode: allowNull(createMemberCheck(COVER_CODES, 'a CoverCode')),
+});
+
+export const checkDraft = createObjectCheck<TriageDraft>({
+  stainId: allowNull(checkText),
+  item: allowNull(createMemberCheck(ITEM_CODES, 'an ItemCode')),
+  material: allowNull(createMemberCheck([...MATERIAL_CODES, 'polycotton'], 'a MaterialChoice')),
+  color: allowNull(createMemberCheck(COLOR_CODES, 'a ColorCode')),
+  careLabel: allowNull(checkCareLabel),
+  dryCleanOnly: checkBoolean,
+  delicate: checkBoolean,
+  fresh: allowNull(checkBoolean),
+  treated: checkBoolean,
+  treatedProducts: checkTreatedProducts,
+  heatExposed: checkBoolean,
+});
+
+export const checkLog = createArrayCheck(
+  createObjectCheck<CaseLogEntry>({
+    type: createMemberCheck(CASE_LOG_TYPES, 'a CaseLogType'),
+    at: checkTimestamp,
+    stepId: allowNull(checkText),
+    stepKind: allowNull(checkStepKind),
+    agent: allowNull(checkAgent),
+  })
+);
+
+const checkAmount = createObjectCheck<Amount>({
+  label: checkLocalText,
+  metric: checkLocalText,
+  us: checkLocalText,
+});
+
+const checkStopCondition = createObjectCheck<StopCondition>({
   id: checkText,
   text: checkLocalText,
   reason: createMemberCheck(STOP_REASONS, 'a StopReason'),
@@ -45,14 +115,23 @@ const checkStopCondition = createObjectCheck<Step['stopConditions'][number]>({
 
 const checkStep = createObjectCheck<Step>({
   id: checkText,
+  section: createMemberCheck(GUIDE_SECTIONS, 'a GuideSection'),
+  stageId: allowNull(checkText),
+  isFollowUp: checkBoolean,
   title: checkLocalText,
   text: checkLocalText,
-  kind: createMemberCheck(STEP_KINDS, 'a StepKind'),
+  amounts: createArrayCheck(checkAmount),
+  kind: checkStepKind,
+  technique: createMemberCheck(TECHNIQUES, 'a Technique'),
   cleaningAgent: allowNull(checkAgent),
   usesHeat: checkBoolean,
   warnings: createArrayCheck(checkLocalText),
   stopConditions: createArrayCheck(checkStopCondition),
   timerSeconds: allowNull(checkPositiveInteger),
+  maxTimerSeconds: allowNull(checkPositiveInteger),
+  checkLabels: allowNull(
+    createObjectCheck<CheckLabels>({ yes: checkLocalText, no: checkLocalText })
+  ),
   requiresSpotTest: checkBoolean,
 });
 
@@ -60,6 +139,12 @@ const checkSupply = createObjectCheck<Supply>({
   ...LANGUAGE_CHECKS,
   id: checkText,
   optional: checkBoolean,
+  agent: allowNull(checkAgent),
+});
+
+const checkSubstitution = createObjectCheck<Substitution>({
+  excludedAgent: checkAgent,
+  substitute: allowNull(checkAgent),
 });
 
 const checkConditions = createObjectCheck<GuideConditions>({
@@ -75,6 +160,7 @@ export const checkGuide = createObjectCheck<Guide>({
   conditions: checkConditions,
   immediateAction: checkLocalText,
   supplies: createArrayCheck(checkSupply),
+  substitutions: createArrayCheck(checkSubstitution),
   steps: createNonEmptyArrayCheck(checkStep),
   safeAlternativeGuideId: allowNull(checkText),
   version: checkPositiveInteger,

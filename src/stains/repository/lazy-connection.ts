@@ -26,7 +26,7 @@ function createConnectionLoader(driver: SqlDriver, logger: Logger): () => Promis
   async function openAndMigrate(): Promise<SqlConnection> {
     const connection = await getOpenConnection();
     await connection.execute({ sql: 'PRAGMA secure_delete = ON' });
-    await migrateDatabase(connection, MIGRATIONS);
+    await migrateDatabase(connection, MIGRATIONS, logger);
     // Enabled after migrating: rebuilding a referenced table requires foreign_keys to be off.
     await connection.execute({ sql: 'PRAGMA foreign_keys = ON' });
     await tryTruncateLog(connection, logger);

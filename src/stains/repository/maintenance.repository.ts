@@ -9,6 +9,7 @@ export function createMaintenanceRepository(connection: LazyConnection): Mainten
         { sql: 'DELETE FROM timers' },
         { sql: 'DELETE FROM cases' },
         { sql: 'DELETE FROM favourites' },
+        { sql: 'DELETE FROM preferences' },
       ]);
     },
 

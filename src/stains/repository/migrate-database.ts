@@ -1,3 +1,4 @@
+import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { Migration } from './migrations';
 import { readUnsignedInteger } from './sql-row';
@@ -8,7 +9,8 @@ import { readUnsignedInteger } from './sql-row';
  */
 export async function migrateDatabase(
   connection: SqlConnection,
-  migrations: readonly Migration[]
+  migrations: readonly Migration[],
+  logger: Logger
 ): Promise<void> {
   const { rows } = await connection.execute({ sql: 'PRAGMA user_version' });
   const storedVersion = readUnsignedInteger(rows[0], 'user_version');
@@ -18,8 +20,10 @@ export async function migrateDatabase(
     );
   }
   for (let version = storedVersion; version < migrations.length; version += 1) {
-    // PRAGMA statements take no bound parameters.
-    const statements = [...migrations[version], `PRAGMA user_version = ${version + 1}`];
-    await connection.executeTransaction(statements.map(sql => ({ sql })));
+    await connection.executeTransaction([
+      ...(await migrations[version](connection, logger)),
+      // PRAGMA statements take no bound parameters.
+      { sql: `PRAGMA user_version = ${version + 1}` },
+    ]);
   }
 }

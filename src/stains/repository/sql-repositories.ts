@@ -5,6 +5,7 @@ import { createCaseRepository } from './case.repository';
 import { createFavouriteRepository } from './favourite.repository';
 import { createLazyConnection } from './lazy-connection';
 import { createMaintenanceRepository } from './maintenance.repository';
+import { createPreferenceRepository } from './preference.repository';
 import { createTimerRepository } from './timer.repository';
 
 export function createSqlRepositories(driver: SqlDriver, logger: Logger): Repositories {
@@ -12,7 +13,8 @@ export function createSqlRepositories(driver: SqlDriver, logger: Logger): Reposi
   return {
     cases: createCaseRepository(connection, logger),
     timers: createTimerRepository(connection, logger),
-    favourites: createFavouriteRepository(connection),
+    favourites: createFavouriteRepository(connection, logger),
+    preferences: createPreferenceRepository(connection, logger),
     maintenance: createMaintenanceRepository(connection),
   };
 }

@@ -8,6 +8,9 @@ const MAX_INTEGER = 2 ** 31 - 1;
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
 
+/** Throws InvalidRowError if the value of column is invalid. */
+export type ColumnReader<Value> = (row: SqlRow, column: string) => Value;
+
 /** Omits the value, because the error is logged and a damaged row can hold a note in any column. */
 export function createColumnError(row: SqlRow, column: string, expected: string): Error {
   const type = row[column] === null ? 'null' : typeof row[column];
@@ -36,13 +39,23 @@ export function readText(row: SqlRow, column: string): string {
   return value;
 }
 
-export function readNullableText(row: SqlRow, column: string): string | null {
-  return row[column] === null ? null : readText(row, column);
+export function createNullableReader<Value>(
+  readValue: ColumnReader<Value>
+): ColumnReader<Value | null> {
+  return (row, column) => (row[column] === null ? null : readValue(row, column));
+}
+
+export const readNullableText = createNullableReader(readText);
+
+export function isTimestamp(value: unknown): value is string {
+  return (
+    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value))
+  );
 }
 
 export function readTimestamp(row: SqlRow, column: string): string {
-  const value = readText(row, column);
-  if (!TIMESTAMP_PATTERN.test(value) || Number.isNaN(Date.parse(value))) {
+  const value = row[column];
+  if (!isTimestamp(value)) {
     throw createColumnError(row, column, 'ISO 8601 timestamp');
   }
   return value;
@@ -63,24 +76,14 @@ export function readBoolean(row: SqlRow, column: string): boolean {
   return row[column] === 1;
 }
 
-export function readCode<Code extends string>(
-  row: SqlRow,
-  column: string,
-  codes: readonly Code[]
-): Code {
-  const code = codes.find(candidate => candidate === row[column]);
-  if (code === undefined) {
-    throw createColumnError(row, column, codes.join('|'));
-  }
-  return code;
-}
-
-export function readNullableCode<Code extends string>(
-  row: SqlRow,
-  column: string,
-  codes: readonly Code[]
-): Code | null {
-  return row[column] === null ? null : readCode(row, column, codes);
+export function createCodeReader<Code extends string>(codes: readonly Code[]): ColumnReader<Code> {
+  return (row, column) => {
+    const code = codes.find(candidate => candidate === row[column]);
+    if (code === undefined) {
+      throw createColumnError(row, column, codes.join('|'));
+    }
+    return code;
+  };
 }
 
 function parseJson<Value>(row: SqlRow, column: string): Value {
@@ -92,11 +95,13 @@ function parseJson<Value>(row: SqlRow, column: string): Value {
   }
 }
 
-export function readJson<Value>(row: SqlRow, column: string, checkValue: Check): Value {
-  const value = parseJson<Value>(row, column);
-  const mismatch = checkValue(value);
-  if (mismatch !== null) {
-    throw new InvalidRowError(`Invalid column: name=${column}${omitReceivedValue(mismatch)}`);
-  }
-  return value;
+export function createJsonReader<Value>(checkValue: Check): ColumnReader<Value> {
+  return (row, column) => {
+    const value = parseJson<Value>(row, column);
+    const mismatch = checkValue(value);
+    if (mismatch !== null) {
+      throw new InvalidRowError(`Invalid column: name=${column}${omitReceivedValue(mismatch)}`);
+    }
+    return value;
+  };
 }

@@ -1,40 +1,33 @@
 import type { SqlRow, SqlStatement } from '@/interfaces/sql.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { buildRow, readEntity, type ColumnMap } from './column-map';
 import {
+  createNullableReader,
   readBoolean,
   readNullableText,
   readText,
   readTimestamp,
   readUnsignedInteger,
 } from './sql-row';
+import { buildInsertStatement, type SqlCondition } from './sql-statements';
 
-export const TIMER_COLUMNS =
-  'case_id, step_id, ends_at, remaining_seconds, reminder_enabled, reminder_id';
+const TIMER_COLUMNS: ColumnMap<Omit<Timer, 'running'>> = {
+  caseId: ['case_id', readText],
+  stepId: ['step_id', readText],
+  endsAt: ['ends_at', createNullableReader(readTimestamp)],
+  remainingSeconds: ['remaining_seconds', readUnsignedInteger],
+  durationSeconds: ['duration_seconds', readUnsignedInteger],
+  maxDurationSeconds: ['max_duration_seconds', createNullableReader(readUnsignedInteger)],
+  reminderEnabled: ['reminder_enabled', readBoolean],
+  reminderId: ['reminder_id', readNullableText],
+};
 
 export function readTimer(row: SqlRow): Timer {
-  const endsAt = row.ends_at === null ? null : readTimestamp(row, 'ends_at');
-  return {
-    caseId: readText(row, 'case_id'),
-    stepId: readText(row, 'step_id'),
-    endsAt,
-    remainingSeconds: readUnsignedInteger(row, 'remaining_seconds'),
-    running: endsAt !== null,
-    reminderEnabled: readBoolean(row, 'reminder_enabled'),
-    reminderId: readNullableText(row, 'reminder_id'),
-  };
+  const timer = readEntity(row, TIMER_COLUMNS);
+  return { ...timer, running: timer.endsAt !== null };
 }
 
-export function buildSaveTimerStatement(timer: Timer): SqlStatement {
-  return {
-    // Not REPLACE INTO: Android binds null and numbers only after INSERT, UPDATE or DELETE.
-    sql: `INSERT OR REPLACE INTO timers (${TIMER_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
-    parameters: [
-      timer.caseId,
-      timer.stepId,
-      timer.endsAt,
-      timer.remainingSeconds,
-      Number(timer.reminderEnabled),
-      timer.reminderId,
-    ],
-  };
+export function buildSaveTimerStatement(timer: Timer, condition?: SqlCondition): SqlStatement {
+  const row = buildRow(timer, TIMER_COLUMNS);
+  return buildInsertStatement('INSERT OR REPLACE', 'timers', row, condition);
 }

@@ -2,13 +2,13 @@ import type { Logger } from '@/interfaces/logger.interface';
 import type { SqlConnection } from '@/interfaces/sql.interface';
 import type { TimerRepository } from '@/stains/interfaces/repository.interface';
 import { tryReadRow } from './sql-row';
-import { buildSaveTimerStatement, readTimer, TIMER_COLUMNS } from './timer-row';
+import { buildSaveTimerStatement, readTimer } from './timer-row';
 
 export function createTimerRepository(connection: SqlConnection, logger: Logger): TimerRepository {
   return {
     async findTimer(caseId) {
       const { rows } = await connection.execute({
-        sql: `SELECT ${TIMER_COLUMNS} FROM timers WHERE case_id = ?`,
+        sql: 'SELECT * FROM timers WHERE case_id = ?',
         parameters: [caseId],
       });
       return rows.length === 0 ? null : readTimer(rows[0]);
@@ -16,7 +16,7 @@ export function createTimerRepository(connection: SqlConnection, logger: Logger)
 
     async listRunningTimers() {
       const { rows } = await connection.execute({
-        sql: `SELECT ${TIMER_COLUMNS} FROM timers WHERE ends_at IS NOT NULL`,
+        sql: 'SELECT * FROM timers WHERE ends_at IS NOT NULL',
       });
       return rows.flatMap(row => tryReadRow(row, readTimer, logger) ?? []);
     },

@@ -3,5 +3,9 @@ import { QUERY_KEYS } from '../query-keys';
 import { useActionMutation } from '../useActionMutation';
 
 export function useResetDatabase() {
-  return useActionMutation(resetDatabase, [QUERY_KEYS.cases, QUERY_KEYS.favourites]);
+  return useActionMutation(resetDatabase, [
+    QUERY_KEYS.cases,
+    QUERY_KEYS.favourites,
+    QUERY_KEYS.preferences,
+  ]);
 }

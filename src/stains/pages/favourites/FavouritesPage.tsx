@@ -55,7 +55,7 @@ export function FavouritesPage() {
         data={favourites}
         keyExtractor={favourite => favourite.guideId}
         renderItem={({ item }) => (
-          <FavouriteRow guideId={item.guideId} onRemove={() => removeFavourite(item)} />
+          <FavouriteRow draft={item.draft} onRemove={() => removeFavourite(item)} />
         )}
         ListHeaderComponent={favourites?.length ? swipeHint : null}
         ListEmptyComponent={

@@ -1,32 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { SwipeToRemoveRow } from '@/components/ui/SwipeToRemoveRow';
-import { joinLabels, joinPhrases, lowercaseFirst } from '@/helpers/text.helper';
+import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { getAgeLabel, getExtraConditionLabels } from '@/stains/components/labels';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { findFavouritePreview } from '@/stains/rules/preview.rule';
-import { getStain } from '@/stains/rules/stain.rule';
+import { findStain } from '@/stains/rules/stain.rule';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 
 interface FavouriteRowProps {
-  guideId: string;
+  draft: TriageDraft;
   onRemove: () => Promise<void>;
 }
 
-export function FavouriteRow({ guideId, onRemove }: FavouriteRowProps) {
+export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const content = useContent();
-  const preview = useMemo(() => findFavouritePreview(content, guideId), [content, guideId]);
+  const stain = draft.stainId === null ? null : findStain(content, draft.stainId);
   const removeProps = { removeLabel: t('favourites.swipeAction'), onRemove };
 
-  if (preview === null) {
+  if (stain === null) {
     return (
       <SwipeToRemoveRow
         {...removeProps}
@@ -38,18 +38,17 @@ export function FavouriteRow({ guideId, onRemove }: FavouriteRowProps) {
     );
   }
 
-  const { guide, answers } = preview;
-  const stain = getStain(content, guide.stainId);
-  const fabrics = joinPhrases(guide.materials.map(material => t(`materials.${material}`)));
-  const conditions = [getAgeLabel(t, answers.fresh), ...getExtraConditionLabels(t, answers)];
   return (
     <SwipeToRemoveRow
       {...removeProps}
-      leading={<FabricSwatch material={answers.material} blot={stain.blot} />}
+      leading={<FabricSwatch material={getDraftFabric(draft).material} blot={stain.blot} />}
       title={stain.titles[language]}
-      subtitle={joinLabels([fabrics, ...conditions.map(lowercaseFirst)])}
+      subtitle={joinLabels([
+        ...listGivenFabricLabels(t, draft),
+        ...listGivenConditionLabels(t, draft),
+      ])}
       trailing={<Icon name="star" color="star" />}
-      onPress={() => navigation.navigate('Entry', { stainId: stain.id, guideId })}
+      onPress={() => navigation.navigate('Entry', { stainId: stain.id, prefill: draft })}
     />
   );
 }

@@ -1,12 +1,7 @@
-/** The statements of one schema version, one statement per string. */
-export type Migration = readonly string[];
+import type { SqlStatement } from '@/interfaces/sql.interface';
 
-/**
- * The migration at index i upgrades user_version i to i + 1. A released migration never changes;
- * append a new one.
- */
-export const MIGRATIONS: readonly Migration[] = [
-  [
+export async function buildVersion1Statements(): Promise<SqlStatement[]> {
+  return [
     // note and guide_json come last, so that a list query never reads a row's overflow pages.
     `CREATE TABLE cases (
       id TEXT PRIMARY KEY NOT NULL,
@@ -53,5 +48,5 @@ export const MIGRATIONS: readonly Migration[] = [
       guide_id TEXT PRIMARY KEY NOT NULL,
       added_at TEXT NOT NULL
     )`,
-  ],
-];
+  ].map(sql => ({ sql }));
+}

@@ -1,0 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '@/stains/providers/ServicesProvider';
+import { QUERY_KEYS } from '../query-keys';
+
+export function useFavouriteCount() {
+  const { favourites } = useServices().repositories;
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: QUERY_KEYS.favouriteCount,
+    queryFn: () => favourites.countFavourites(),
+    // A star on another page must not wait for the count.
+    subscribed: isFocused,
+  });
+}
