@@ -10,6 +10,8 @@ import { seedSampleData } from './sample-data';
 import { createPersistentDriver, createTemporaryDriver } from './stand-ins/browser-database';
 import { createBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
+import { browserShareSheet } from './stand-ins/browser-share-sheet';
+import { browserVibrator } from './stand-ins/browser-vibrator';
 import { createFakeNotifications } from './stand-ins/notifications';
 
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
@@ -41,6 +43,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
       openAlarmSettings: async () => console.info('systemSettings.openAlarmSettings called'),
     },
     screenWakeLock: { acquire: () => {}, release: () => {} },
+    vibration: browserVibrator,
+    sharing: browserShareSheet,
     loadContent,
     generateId: () => crypto.randomUUID(),
   };

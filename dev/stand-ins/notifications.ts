@@ -1,5 +1,5 @@
 import { getReminderId } from '@/helpers/reminder-id.helper';
-import type { NotificationStatus } from '@/interfaces/notification.interface';
+import type { NotificationStatus, ReminderText } from '@/interfaces/notification.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 
 interface FakeNotificationOptions {
@@ -10,8 +10,9 @@ interface FakeNotificationOptions {
 interface ScheduledReminder {
   id: string;
   caseId: string;
-  stepId: string;
+  stepId: string | null;
   fireAt: Date;
+  text: ReminderText;
 }
 
 export interface FakeNotifications
@@ -48,9 +49,9 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
         permissionRequestCount += 1;
         return grantsPermission;
       },
-      async schedule(caseId, stepId, fireAt) {
+      async schedule(caseId, stepId, fireAt, text) {
         const id = getReminderId(caseId);
-        reminders.set(id, { id, caseId, stepId, fireAt });
+        reminders.set(id, { id, caseId, stepId, fireAt, text });
         return id;
       },
       async cancel(id) {

@@ -1,18 +1,18 @@
 import { v4 as generateUuid } from 'uuid';
 import { createLogger } from '@/helpers/logger.helper';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
-import { i18n } from '@/i18n/i18n';
 import { localeSource } from '@/lib/locale.module';
 import { createNotificationTapSource } from '@/lib/notification-tap.module';
 import {
   createNotificationScheduler,
   reminderCanceller,
   notificationStatusSource,
-  type ReminderText,
 } from '@/lib/notification.module';
 import { createPhotoStorage } from '@/lib/photo.module';
+import { shareSheet } from '@/lib/sharing.module';
 import { createSqlDriver } from '@/lib/sql.module';
 import { systemSettings } from '@/lib/system-settings.module';
+import { vibrator } from '@/lib/vibration.module';
 import { createScreenWakeLock } from '@/lib/wake-lock.module';
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -30,7 +30,7 @@ export function createDeviceServices(): Services {
     writeQueue: createTaskQueue(),
     reminderQueue: createTaskQueue(),
     photoQueue: createTaskQueue(),
-    scheduler: createNotificationScheduler(getReminderText),
+    scheduler: createNotificationScheduler(),
     reminderCanceller,
     notificationStatus: notificationStatusSource,
     notificationTaps: createNotificationTapSource(logger),
@@ -40,16 +40,10 @@ export function createDeviceServices(): Services {
     logger,
     systemSettings,
     screenWakeLock: createScreenWakeLock(),
+    vibration: vibrator,
+    sharing: shareSheet,
     // With Metro's inline requires, the wrapper defers evaluating the JSON until the first call.
     loadContent: () => loadContent(),
     generateId: () => generateUuid(),
-  };
-}
-
-function getReminderText(): ReminderText {
-  return {
-    title: i18n.t('reminder.title'),
-    body: i18n.t('reminder.body'),
-    channelName: i18n.t('reminder.channelName'),
   };
 }

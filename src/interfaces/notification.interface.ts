@@ -1,8 +1,23 @@
+export interface ReminderText {
+  title: string;
+  body: string;
+  /** Shown in Android's notification settings. */
+  channelName: string;
+}
+
 export interface NotificationScheduler {
   /** Shows the system prompt if the system still allows one. Resolves to true when granted. */
   requestPermission(): Promise<boolean>;
-  /** Replaces the reminder of caseId. Resolves to its id, which equals getReminderId(caseId). */
-  schedule(caseId: string, stepId: string, fireAt: Date): Promise<string>;
+  /**
+   * Replaces the reminder of caseId. Resolves to its id, which equals getReminderId(caseId).
+   * stepId is null for the away-from-home reminder.
+   */
+  schedule(
+    caseId: string,
+    stepId: string | null,
+    fireAt: Date,
+    text: ReminderText
+  ): Promise<string>;
   /** Removes a pending or displayed reminder. An unknown id is not an error. */
   cancel(id: string): Promise<void>;
 }

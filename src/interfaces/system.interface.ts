@@ -12,3 +12,12 @@ export interface ScreenWakeLock {
   acquire(): void;
   release(): void;
 }
+
+export interface Vibrator {
+  vibrate(): void;
+}
+
+export interface ShareSheet {
+  /** Opens the system share sheet. Resolves also when the user dismisses it. */
+  shareText(text: string): Promise<void>;
+}

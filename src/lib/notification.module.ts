@@ -14,14 +14,8 @@ import type {
   NotificationScheduler,
   NotificationStatus,
   NotificationStatusSource,
+  ReminderText,
 } from '@/interfaces/notification.interface';
-
-export interface ReminderText {
-  title: string;
-  body: string;
-  /** Shown in Android's notification settings. */
-  channelName: string;
-}
 
 /** Android fixes the sound and importance of a channel at creation. Changing them needs a new id. */
 const CHANNEL_ID = 'reminders';
@@ -51,8 +45,7 @@ export const reminderCanceller: ReminderCanceller = {
   cancelAll: () => notifee.cancelAllNotifications(),
 };
 
-/** getText is called for each reminder, so that the text follows the current language. */
-export function createNotificationScheduler(getText: () => ReminderText): NotificationScheduler {
+export function createNotificationScheduler(): NotificationScheduler {
   let pendingRequest: Promise<boolean> | null = null;
 
   return {
@@ -63,7 +56,7 @@ export function createNotificationScheduler(getText: () => ReminderText): Notifi
       });
       return pendingRequest;
     },
-    schedule: (caseId, stepId, fireAt) => scheduleReminder(caseId, stepId, fireAt, getText()),
+    schedule: scheduleReminder,
     cancel: id => notifee.cancelNotification(id),
   };
 }
@@ -76,7 +69,7 @@ async function requestNativePermission(): Promise<boolean> {
 
 async function scheduleReminder(
   caseId: string,
-  stepId: string,
+  stepId: string | null,
   fireAt: Date,
   { title, body, channelName }: ReminderText
 ): Promise<string> {
@@ -102,8 +95,10 @@ async function scheduleReminder(
     return id;
   }
 
+  // Notifee throws for a null value in data.
+  const data = { caseId, stepId: stepId ?? '', fireAt: fireAt.toISOString() };
   return notifee.createTriggerNotification(
-    { ...PRESENTATION, id, title, body, data: { caseId, stepId, fireAt: fireAt.toISOString() } },
+    { ...PRESENTATION, id, title, body, data },
     { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type: alarmType } }
   );
 }

@@ -1,5 +1,10 @@
 import { createTaskQueue } from '@/helpers/task-queue.helper';
-import type { ScreenWakeLock, SystemSettings } from '@/interfaces/system.interface';
+import type {
+  ScreenWakeLock,
+  ShareSheet,
+  SystemSettings,
+  Vibrator,
+} from '@/interfaces/system.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createFakeNotifications, type FakeNotifications } from '../../dev/stand-ins/notifications';
 import { createFakeClock, type FakeClock } from './fake-clock';
@@ -19,6 +24,8 @@ export interface FakeServices extends Services {
     photoStorage: FakePhotoStorage;
     systemSettings: jest.Mocked<SystemSettings>;
     screenWakeLock: jest.Mocked<ScreenWakeLock>;
+    vibration: jest.Mocked<Vibrator>;
+    sharing: jest.Mocked<ShareSheet>;
   };
 }
 
@@ -35,6 +42,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
       openAlarmSettings: jest.fn().mockResolvedValue(undefined),
     },
     screenWakeLock: { acquire: jest.fn(), release: jest.fn() },
+    vibration: { vibrate: jest.fn() },
+    sharing: { shareText: jest.fn().mockResolvedValue(undefined) },
   };
   let generatedIdCount = 0;
 
@@ -53,6 +62,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
     logger: fakes.logger,
     systemSettings: fakes.systemSettings,
     screenWakeLock: fakes.screenWakeLock,
+    vibration: fakes.vibration,
+    sharing: fakes.sharing,
     loadContent: () => ({ status: 'valid', content: FAKE_CONTENT }),
     generateId() {
       generatedIdCount += 1;

@@ -3,13 +3,14 @@ import { findElements, getAttributeValues, getElement, readXmlFile } from './xml
 const mainManifest = readXmlFile('android/app/src/main/AndroidManifest.xml');
 const releaseManifest = readXmlFile('android/app/src/release/AndroidManifest.xml');
 
-test('the main manifest requests permissions only for Metro and reminders', () => {
+test('the main manifest requests permissions only for Metro, reminders and vibration', () => {
   const permissions = findElements(mainManifest, 'uses-permission');
 
   expect(getAttributeValues(permissions, 'android:name')).toEqual([
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.SCHEDULE_EXACT_ALARM',
+    'android.permission.VIBRATE',
   ]);
 });
 

@@ -1,21 +1,13 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import { isFinalState, markActive } from '@/stains/rules/case-transition.rule';
+import { applyAnswerConfirmation } from '@/stains/rules/case-transition.rule';
+import { commitTransition } from './shared/case-transition';
 
-/**
- * Ends the idle period that began at lastActiveAt, after which the answers count as stale. The
- * timer is kept.
- */
+/** Answers the 'stale_answers' check for the idle period that began at lastActiveAt. */
 export function confirmAnswers(
   services: Services,
   { caseId, lastActiveAt }: { caseId: string; lastActiveAt: string }
 ): Promise<void> {
-  const { cases, timers } = services.repositories;
-  return services.writeQueue.enqueue(async () => {
-    const stainCase = await cases.findCase(caseId);
-    if (stainCase?.lastActiveAt !== lastActiveAt || isFinalState(stainCase.state)) {
-      return;
-    }
-    const timer = await timers.findTimer(caseId);
-    await cases.updateProgress(markActive(stainCase, services.clock.getNow()), timer);
-  });
+  return commitTransition(services, caseId, (stainCase, now) =>
+    applyAnswerConfirmation(stainCase, lastActiveAt, now)
+  );
 }

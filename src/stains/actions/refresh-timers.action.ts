@@ -18,10 +18,14 @@ function correctRunningTimers(services: Services): Promise<string[]> {
 }
 
 /**
- * Corrects running timers after the clock moved back and schedules their reminders again, because
- * Android drops alarms on a force stop or a revoked permission. Call on foreground.
+ * Corrects running timers after the clock moved back. Schedules every reminder again, because the
+ * language may have changed and Android drops alarms on a force stop or a revoked permission. Call
+ * on foreground.
  */
 export async function refreshTimers(services: Services): Promise<void> {
-  const caseIds = await correctRunningTimers(services);
+  const caseIds = [
+    ...(await correctRunningTimers(services)),
+    ...(await services.repositories.cases.listAwayReminderCaseIds()),
+  ];
   await Promise.all(caseIds.map(caseId => syncReminder(services, caseId)));
 }

@@ -1,33 +1,41 @@
 import type { Services } from '@/stains/interfaces/services.interface';
-import { findTimerSeconds } from '@/stains/rules/current-step.rule';
 import { setReminderEnabled } from '@/stains/rules/timer.rule';
-import { commitTimerChange, type TimerTarget } from './shared/timer-change';
+import { switchReminder, type ReminderResult } from './shared/reminder-switch';
+import { findTimedStep, type TimerTarget } from './shared/timer-change';
 
-type ReminderResult = 'enabled' | 'disabled' | 'denied' | 'schedule_failed';
+function storeReminderEnabled(
+  services: Services,
+  target: TimerTarget,
+  isEnabled: boolean
+): Promise<boolean> {
+  return services.writeQueue.enqueue(async () => {
+    const timedStep = await findTimedStep(services, target);
+    if (timedStep === null) {
+      return false;
+    }
+    // The setting covers the whole case, so a stored timer of another step is not replaced.
+    const previousTimer = timedStep.storedTimer ?? timedStep.currentTimer;
+    const timer = setReminderEnabled(previousTimer, isEnabled);
+    if (timer !== previousTimer) {
+      await services.repositories.timers.saveTimer(timer);
+    }
+    return true;
+  });
+}
 
 /** Resolves to 'disabled' without a prompt when stepId is no longer the current step. */
 export async function setReminder(
   services: Services,
-  { enabled, ...target }: TimerTarget & { enabled: boolean },
+  request: TimerTarget & { enabled: boolean },
   onCommit?: () => void
 ): Promise<ReminderResult> {
-  const { cases } = services.repositories;
-  const stainCase = await services.writeQueue.enqueue(() => cases.findCase(target.caseId));
-  if (stainCase === null || findTimerSeconds(stainCase, target.stepId) === null) {
+  if ((await services.writeQueue.enqueue(() => findTimedStep(services, request))) === null) {
     return 'disabled';
   }
-  const isDenied = enabled && !(await services.scheduler.requestPermission());
-  const result = await commitTimerChange(
+  return switchReminder(
     services,
-    target,
-    timer => setReminderEnabled(timer, enabled && !isDenied),
+    request,
+    isEnabled => storeReminderEnabled(services, request, isEnabled),
     onCommit
   );
-  if (isDenied) {
-    return 'denied';
-  }
-  if (result === 'schedule_failed') {
-    return result;
-  }
-  return enabled && result === 'synced' ? 'enabled' : 'disabled';
 }

@@ -28,7 +28,7 @@ export type StepAnswer = 'done' | 'passed' | 'failed' | 'yes' | 'no';
 
 /**
  * step_started: its timer was started. check_confirmed: a check was answered 'yes'.
- * harm_reported: a stop condition of the step was pressed.
+ * harm_reported: a stop condition of the step was pressed. stop_undone: a linked case continues.
  */
 export const CASE_LOG_TYPES = [
   'step_started',
@@ -40,6 +40,7 @@ export const CASE_LOG_TYPES = [
   'product_skipped',
   'skip_undone',
   'harm_reported',
+  'stop_undone',
   'guide_restarted',
 ] as const;
 export type CaseLogType = (typeof CASE_LOG_TYPES)[number];

@@ -7,7 +7,13 @@ import type {
   NotificationTapSource,
 } from '@/interfaces/notification.interface';
 import type { PhotoStorage } from '@/interfaces/photo.interface';
-import type { Clock, ScreenWakeLock, SystemSettings } from '@/interfaces/system.interface';
+import type {
+  Clock,
+  ScreenWakeLock,
+  ShareSheet,
+  SystemSettings,
+  Vibrator,
+} from '@/interfaces/system.interface';
 import type { TaskQueue } from '@/interfaces/task-queue.interface';
 import type { ContentResult } from './content.interface';
 import type { Repositories } from './repository.interface';
@@ -31,6 +37,8 @@ export interface Services {
   logger: Logger;
   systemSettings: SystemSettings;
   screenWakeLock: ScreenWakeLock;
+  vibration: Vibrator;
+  sharing: ShareSheet;
   loadContent(): ContentResult;
   generateId(): string;
 }

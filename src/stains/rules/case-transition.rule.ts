@@ -25,11 +25,35 @@ export function applyPause(stainCase: Case, now: Date): Case {
   return { ...markActive(stainCase, now), state: 'paused' };
 }
 
+/** A tick does not count as activity on the case. */
+export function applySupplyCheck(stainCase: Case, supplyId: string, isChecked: boolean): Case {
+  const { state, checkedSupplyIds } = stainCase;
+  if (isFinalState(state) || checkedSupplyIds.includes(supplyId) === isChecked) {
+    return stainCase;
+  }
+  const otherIds = checkedSupplyIds.filter(id => id !== supplyId);
+  return { ...stainCase, checkedSupplyIds: isChecked ? [...otherIds, supplyId] : otherIds };
+}
+
+/** Ends the idle period that began at lastActiveAt, after which the answers count as stale. */
+export function applyAnswerConfirmation(stainCase: Case, lastActiveAt: string, now: Date): Case {
+  if (stainCase.lastActiveAt !== lastActiveAt || isFinalState(stainCase.state)) {
+    return stainCase;
+  }
+  return markActive(stainCase, now);
+}
+
 /** A final case keeps its state and reason, but remembers an exposure. */
 export function applyStop(stainCase: Case, stopReason: StopReason, now: Date): Case {
   const humanExposure = stainCase.humanExposure || stopReason === 'human_exposure';
   if (!isFinalState(stainCase.state)) {
-    return { ...markActive(stainCase, now), state: 'stopped', stopReason, humanExposure };
+    return {
+      ...markActive(stainCase, now),
+      state: 'stopped',
+      stopReason,
+      humanExposure,
+      awayReminderAt: null,
+    };
   }
   if (humanExposure === stainCase.humanExposure) {
     return stainCase;

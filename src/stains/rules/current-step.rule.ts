@@ -12,9 +12,3 @@ export function findCurrentStep(stainCase: Case): Step | null {
 export function isOutcomePending(stainCase: Case): boolean {
   return stainCase.state === 'in_progress' && findCurrentStep(stainCase) === null;
 }
-
-/** Returns null unless stepId is the current step and that step is timed. */
-export function findTimerSeconds(stainCase: Case, stepId: string): number | null {
-  const step = findCurrentStep(stainCase);
-  return step?.id === stepId ? step.timerSeconds : null;
-}

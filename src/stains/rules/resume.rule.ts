@@ -1,10 +1,13 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { listGuideEntries } from './case-log.rule';
+import { findCurrentTimer } from './case-timer.rule';
 import { isFinalState } from './case-transition.rule';
 import { findCurrentStep } from './current-step.rule';
 import { getGuideVersion } from './guide-builder.rule';
 import { findStain } from './stain.rule';
+import { isTimerIdle } from './timer.rule';
 
 /** A stain counts as fresh for one hour. */
 const STALE_AFTER_MS = 60 * 60 * 1000;
@@ -31,26 +34,67 @@ function hasProductToApply({ guide, currentStepIndex }: Case): boolean {
   );
 }
 
-function hasStaleAnswers(stainCase: Case, timer: Timer | null, now: Date): boolean {
+function hasStaleAnswers(stainCase: Case, storedTimer: Timer | null, now: Date): boolean {
   if (isFinalState(stainCase.state) || !hasProductToApply(stainCase)) {
     return false;
   }
   const idleSinceMs = Math.max(
     Date.parse(stainCase.lastActiveAt),
-    Date.parse(timer?.endsAt ?? stainCase.lastActiveAt)
+    Date.parse(findCurrentTimer(stainCase, storedTimer)?.endsAt ?? stainCase.lastActiveAt)
   );
   return now.getTime() - idleSinceMs >= STALE_AFTER_MS;
 }
 
-/** Returns what the user must confirm before the case continues, or null. */
+/** True at a started application or soak, and at the airing and the rinse that follow a product. */
+function hasProductOnFabric(stainCase: Case, storedTimer: Timer | null): boolean {
+  const step = findCurrentStep(stainCase);
+  if (step === null) {
+    return false;
+  }
+  if (step.kind === 'apply' || step.maxTimerSeconds !== null) {
+    const timer = findCurrentTimer(stainCase, storedTimer);
+    return timer !== null && !isTimerIdle(timer);
+  }
+  if (step.isFollowUp) {
+    return step.kind !== 'check';
+  }
+  return (
+    step.kind === 'rinse' && listGuideEntries(stainCase.log).some(({ agent }) => agent !== null)
+  );
+}
+
+/**
+ * Returns changedCase with the lastActiveAt of storedCase while 'stale_answers' waits for a rinse,
+ * so that the question still follows it.
+ */
+export function preserveStaleAnswers(
+  changedCase: Case,
+  storedCase: Case,
+  storedTimer: Timer | null,
+  now: Date
+): Case {
+  const isQuestionDeferred =
+    hasProductOnFabric(storedCase, storedTimer) && hasStaleAnswers(storedCase, storedTimer, now);
+  return isQuestionDeferred
+    ? { ...changedCase, lastActiveAt: storedCase.lastActiveAt }
+    : changedCase;
+}
+
+/**
+ * Returns what the user must confirm before the case continues, or null. A product on the fabric
+ * is rinsed out first, because either check can lead to a guide that applies it again.
+ */
 export function getResumeCheck(
   content: Content,
   stainCase: Case,
-  timer: Timer | null,
+  storedTimer: Timer | null,
   now: Date
 ): ResumeCheck | null {
+  if (hasProductOnFabric(stainCase, storedTimer)) {
+    return null;
+  }
   if (needsGuideRestart(content, stainCase)) {
     return 'guide_updated';
   }
-  return hasStaleAnswers(stainCase, timer, now) ? 'stale_answers' : null;
+  return hasStaleAnswers(stainCase, storedTimer, now) ? 'stale_answers' : null;
 }

@@ -42,21 +42,41 @@ export function isCountingDown(timer: Timer, now: Date): boolean {
   return timer.running && getRemainingSeconds(timer, now) > 0;
 }
 
-export function getTimerStatus(
-  timer: Timer | null,
-  durationSeconds: number,
-  now: Date
-): TimerStatus {
-  if (timer === null) {
+/** True before the first start and after a reset. */
+export function isTimerIdle(timer: Timer): boolean {
+  return !timer.running && timer.remainingSeconds === timer.durationSeconds;
+}
+
+export function getTimerStatus(timer: Timer | null, now: Date): TimerStatus {
+  if (timer === null || isTimerIdle(timer)) {
     return 'idle';
   }
   if (getRemainingSeconds(timer, now) === 0) {
     return 'ready';
   }
-  if (timer.running) {
-    return 'running';
-  }
-  return timer.remainingSeconds === durationSeconds ? 'idle' : 'paused';
+  return timer.running ? 'running' : 'paused';
+}
+
+/** Includes the time since endsAt, because the product stays on the fabric after the countdown. */
+export function getElapsedSeconds(timer: Timer, now: Date): number {
+  const msSinceEnd = timer.endsAt === null ? 0 : now.getTime() - Date.parse(timer.endsAt);
+  const secondsSinceEnd = Math.max(0, Math.floor(msSinceEnd / 1000));
+  return timer.durationSeconds - getRemainingSeconds(timer, now) + secondsSinceEnd;
+}
+
+/**
+ * Returns null until a soak has lasted its maximum. From then on returns the time since endsAt,
+ * which is the end that the user was shown and reminded of.
+ */
+export function getOverdueSeconds(timer: Timer, now: Date): number | null {
+  const elapsedSeconds = getElapsedSeconds(timer, now);
+  const isOverdue = timer.maxDurationSeconds !== null && elapsedSeconds >= timer.maxDurationSeconds;
+  return isOverdue ? elapsedSeconds - timer.durationSeconds : null;
+}
+
+/** False for an overdue soak, because a reset would offer the whole soak again. */
+export function canResetTimer(timer: Timer, now: Date): boolean {
+  return !isTimerIdle(timer) && getOverdueSeconds(timer, now) === null;
 }
 
 export function startCountdown(timer: Timer, now: Date): Timer {
@@ -70,9 +90,13 @@ export function pauseCountdown(timer: Timer, now: Date): Timer {
   return isCountingDown(timer, now) ? stopCountdown(timer, getRemainingSeconds(timer, now)) : timer;
 }
 
-export function resetCountdown(timer: Timer, now: Date, durationSeconds: number): Timer {
-  const isIdle = getTimerStatus(timer, durationSeconds, now) === 'idle';
-  return isIdle ? timer : stopCountdown(timer, durationSeconds);
+/** Returns an idle timer that keeps reminderEnabled. */
+export function clearCountdown(timer: Timer): Timer {
+  return stopCountdown(timer, timer.durationSeconds);
+}
+
+export function resetCountdown(timer: Timer, now: Date): Timer {
+  return canResetTimer(timer, now) ? clearCountdown(timer) : timer;
 }
 
 export function setReminderEnabled(timer: Timer, reminderEnabled: boolean): Timer {

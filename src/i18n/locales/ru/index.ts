@@ -4,6 +4,7 @@ import codes from './codes.json';
 import common from './common.json';
 import guide from './guide.json';
 import library from './library.json';
+import reminder from './reminder.json';
 import storedData from './stored-data.json';
 import triage from './triage.json';
 
@@ -14,6 +15,7 @@ export const ru = {
   ...common,
   ...guide,
   ...library,
+  ...reminder,
   ...storedData,
   ...triage,
 };

@@ -1,24 +1,47 @@
 import { getReminderId } from '@/helpers/reminder-id.helper';
+import { getDeviceLanguage } from '@/i18n/language';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { isCountingDown } from '@/stains/rules/timer.rule';
+import { applyAwayReminder, findReminder, type Reminder } from '@/stains/rules/reminder.rule';
+import { setReminderEnabled } from '@/stains/rules/timer.rule';
+import { buildReminderText } from './reminder-text';
 
-type SyncResult = 'synced' | 'schedule_failed';
+export type SyncResult = 'synced' | 'denied' | 'schedule_failed';
 
-/** Resolves to the reminder id, or to null when the permission was revoked or scheduling failed. */
-async function scheduleReminder(
-  services: Services,
-  { caseId, stepId }: Timer,
-  fireAt: Date
-): Promise<string | null> {
-  try {
-    const { permission } = await services.notificationStatus.getStatus();
-    return permission === 'denied'
-      ? null
-      : await services.scheduler.schedule(caseId, stepId, fireAt);
-  } catch (error) {
-    services.logger.logError('scheduleReminder', error);
+interface StoredReminder extends Reminder {
+  stainCase: Case;
+  timer: Timer | null;
+}
+
+async function findStoredReminder(
+  { repositories: { cases, timers } }: Services,
+  caseId: string
+): Promise<StoredReminder | null> {
+  const stainCase = await cases.findCase(caseId);
+  if (stainCase === null) {
     return null;
+  }
+  const timer = await timers.findTimer(caseId);
+  const reminder = findReminder(stainCase, timer);
+  return reminder && { ...reminder, stainCase, timer };
+}
+
+async function scheduleReminder(
+  { notificationStatus, scheduler, locale, logger }: Services,
+  { stainCase, stepId, fireAt }: StoredReminder
+): Promise<SyncResult> {
+  try {
+    const { permission } = await notificationStatus.getStatus();
+    if (permission === 'denied') {
+      return 'denied';
+    }
+    const text = buildReminderText(stainCase, getDeviceLanguage(locale));
+    await scheduler.schedule(stainCase.id, stepId, new Date(fireAt), text);
+    return 'synced';
+  } catch (error) {
+    logger.logError('scheduleReminder', error);
+    return 'schedule_failed';
   }
 }
 
@@ -29,52 +52,60 @@ function cancelReminder({ scheduler, logger }: Services, caseId: string): Promis
 }
 
 /**
- * A null reminderId disables the reminder. Writes nothing if the timer changed during scheduling,
- * because that change has enqueued its own syncReminder.
+ * 'schedule_failed' turns the reminder off. 'denied' keeps it, so that the page can explain the
+ * revoked permission. Writes nothing if the reminder changed during scheduling, because that
+ * change has enqueued its own syncReminder.
  */
-function storeReminderId(
+function storeSyncResult(
   services: Services,
-  { caseId, endsAt }: Timer,
-  reminderId: string | null
+  caseId: string,
+  fireAt: string,
+  result: SyncResult
 ): Promise<void> {
-  const { timers } = services.repositories;
+  const { cases, timers } = services.repositories;
   return services.writeQueue.enqueue(async () => {
-    const timer = await timers.findTimer(caseId);
-    if (timer?.reminderEnabled && timer.endsAt === endsAt) {
-      await timers.saveTimer({ ...timer, reminderId, reminderEnabled: reminderId !== null });
+    const reminder = await findStoredReminder(services, caseId);
+    if (reminder?.fireAt !== fireAt) {
+      return;
+    }
+    const { stainCase, timer } = reminder;
+    const reminderId = result === 'synced' ? getReminderId(caseId) : null;
+    if (result === 'schedule_failed') {
+      await cases.updateProgress(
+        applyAwayReminder(stainCase, null),
+        timer && setReminderEnabled(timer, false)
+      );
+    } else if (timer !== null && timer.reminderId !== reminderId) {
+      await timers.saveTimer({ ...timer, reminderId });
     }
   });
 }
 
-async function applyStoredTimer(services: Services, caseId: string): Promise<SyncResult> {
-  const timer = await services.repositories.timers.findTimer(caseId);
-  if (!timer?.reminderEnabled || timer.endsAt === null) {
+async function applyStoredReminder(services: Services, caseId: string): Promise<SyncResult> {
+  const reminder = await findStoredReminder(services, caseId);
+  if (reminder === null) {
     await cancelReminder(services, caseId);
     return 'synced';
   }
-  // The reminder of an ended timer is displayed or about to arrive, so it is kept.
-  if (!isCountingDown(timer, services.clock.getNow())) {
+  // A reminder whose time has passed is displayed or about to arrive, so it is kept.
+  if (new Date(reminder.fireAt) <= services.clock.getNow()) {
     return 'synced';
   }
-  const reminderId = await scheduleReminder(services, timer, new Date(timer.endsAt));
-  if (reminderId === null) {
+  const result = await scheduleReminder(services, reminder);
+  if (result !== 'synced') {
     await cancelReminder(services, caseId);
-    await storeReminderId(services, timer, null);
-    return 'schedule_failed';
   }
-  if (reminderId !== timer.reminderId) {
-    await storeReminderId(services, timer, reminderId);
-  }
-  return 'synced';
+  await storeSyncResult(services, caseId, reminder.fireAt, result);
+  return result;
 }
 
 /**
- * Makes the reminder of caseId match the timer that is stored when the task runs. Call it after
- * each write that changes or deletes a timer. Never rejects, so the caller need not await it.
+ * Makes the reminder of caseId match what is stored when the task runs. Call it after each write
+ * that changes or deletes a case or its timer. Never rejects, so the caller need not await it.
  */
 export function syncReminder(services: Services, caseId: string): Promise<SyncResult> {
   return services.reminderQueue
-    .enqueue(() => applyStoredTimer(services, caseId))
+    .enqueue(() => applyStoredReminder(services, caseId))
     .catch(error => {
       services.logger.logError('syncReminder', error);
       return 'schedule_failed';

@@ -1,38 +1,49 @@
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findCurrentTimer } from '@/stains/rules/case-timer.rule';
 import { markActive } from '@/stains/rules/case-transition.rule';
-import { findTimerSeconds } from '@/stains/rules/current-step.rule';
-import { buildIdleTimer } from '@/stains/rules/timer.rule';
-import { syncReminder } from './reminder-sync';
+import { preserveStaleAnswers } from '@/stains/rules/resume.rule';
+import { applyStepStart } from '@/stains/rules/step-progress.rule';
+import { syncReminder, type SyncResult } from './reminder-sync';
 
 export interface TimerTarget {
   caseId: string;
   stepId: string;
 }
 
-type TimerChange = (timer: Timer, now: Date, durationSeconds: number) => Timer;
+interface TimedStep {
+  storedCase: Case;
+  /** It may belong to another step. */
+  storedTimer: Timer | null;
+  currentTimer: Timer;
+}
 
-function storeTimerChange(
+/** Resolves to null unless stepId is the current, timed step. The caller holds writeQueue. */
+export async function findTimedStep(
+  { repositories: { cases, timers } }: Services,
+  { caseId, stepId }: TimerTarget
+): Promise<TimedStep | null> {
+  const storedCase = await cases.findCase(caseId);
+  if (storedCase === null) {
+    return null;
+  }
+  const storedTimer = await timers.findTimer(caseId);
+  const currentTimer = findCurrentTimer(storedCase, storedTimer);
+  return currentTimer?.stepId === stepId ? { storedCase, storedTimer, currentTimer } : null;
+}
+
+function storeTimer(
   services: Services,
-  { caseId, stepId }: TimerTarget,
-  change: TimerChange
-): Promise<'applied' | 'outdated'> {
-  const { cases, timers } = services.repositories;
-  return services.writeQueue.enqueue(async () => {
-    const stainCase = await cases.findCase(caseId);
-    const durationSeconds = stainCase && findTimerSeconds(stainCase, stepId);
-    if (stainCase === null || durationSeconds === null) {
-      return 'outdated';
-    }
-    const previousTimer =
-      (await timers.findTimer(caseId)) ?? buildIdleTimer(caseId, stepId, durationSeconds);
-    const now = services.clock.getNow();
-    const timer = change(previousTimer, now, durationSeconds);
-    if (timer !== previousTimer) {
-      await cases.updateProgress(markActive(stainCase, now), timer);
-    }
-    return 'applied';
-  });
+  { storedCase, storedTimer }: TimedStep,
+  timer: Timer,
+  now: Date
+): Promise<void> {
+  const changedCase = markActive(timer.running ? applyStepStart(storedCase, now) : storedCase, now);
+  return services.repositories.cases.updateProgress(
+    preserveStaleAnswers(changedCase, storedCase, storedTimer, now),
+    timer
+  );
 }
 
 /**
@@ -42,10 +53,22 @@ function storeTimerChange(
 export async function commitTimerChange(
   services: Services,
   target: TimerTarget,
-  change: TimerChange,
+  change: (timer: Timer, now: Date) => Timer,
   onCommit?: () => void
-): Promise<'synced' | 'outdated' | 'schedule_failed'> {
-  if ((await storeTimerChange(services, target, change)) === 'outdated') {
+): Promise<SyncResult | 'outdated'> {
+  const isCurrent = await services.writeQueue.enqueue(async () => {
+    const timedStep = await findTimedStep(services, target);
+    if (timedStep === null) {
+      return false;
+    }
+    const now = services.clock.getNow();
+    const timer = change(timedStep.currentTimer, now);
+    if (timer !== timedStep.currentTimer) {
+      await storeTimer(services, timedStep, timer, now);
+    }
+    return true;
+  });
+  if (!isCurrent) {
     return 'outdated';
   }
   onCommit?.();

@@ -10,7 +10,7 @@ function subscribeToClock(listener: () => void): () => void {
 }
 
 /** Re-renders the calling component only when selectValue returns a different value. */
-export function useClockValue<Value extends string | number>(
+export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: Date) => Value
 ): Value {
   const { clock } = useServices();
