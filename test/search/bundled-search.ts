@@ -7,9 +7,11 @@ import {
 } from '@/stains/rules/search.rule';
 import { content } from '../content/support/bundled-content';
 
+export const products = Object.values(content.products);
+
 const indexes = {
-  en: createSearchIndex(content.stains, 'en'),
-  ru: createSearchIndex(content.stains, 'ru'),
+  en: createSearchIndex(content.stains, 'en', products),
+  ru: createSearchIndex(content.stains, 'ru', products),
 };
 
 export function runBundledSearch(query: string, language: Language): SearchResults {

@@ -14,6 +14,7 @@ import type {
   Treatment,
   Variant,
 } from '@/stains/interfaces/content.interface';
+import { PRODUCT_IDS, type Product, type ProductId } from '@/stains/interfaces/product.interface';
 import type { StopStainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 
@@ -178,6 +179,21 @@ export function buildStopStain(overrides: Partial<StopStainEntry> = {}): StopSta
   };
 }
 
+function buildProduct(id: ProductId): Product {
+  const text = buildLocalText(id);
+  return {
+    id,
+    titles: text,
+    aliases: { en: [], ru: [] },
+    pack: { shape: 'bottle', color: '#3FA35B' },
+    summary: text,
+    packaging: { us: text, uk: text, russia: text },
+    cautions: [text],
+    substituteAdvice: text,
+    substituteIds: [],
+  };
+}
+
 /** Returns valid content with the general entries, coffee, mildew and one treatment, tannin. */
 export function buildContent(overrides: Partial<Content> = {}): Content {
   return {
@@ -211,6 +227,9 @@ export function buildContent(overrides: Partial<Content> = {}): Content {
     },
     warnings: { never_mix: buildLocalText('Never mix') },
     stopConditions: { dye_runs: { text: buildLocalText('Stop if dye runs'), reason: 'user_stop' } },
+    products: Object.fromEntries(
+      PRODUCT_IDS.map(id => [id, buildProduct(id)])
+    ) as Content['products'],
     ...overrides,
   };
 }

@@ -1,4 +1,7 @@
 import type { ContentResult } from '@/stains/interfaces/content.interface';
+import detergents from './products/detergents.json';
+import householdProducts from './products/household.json';
+import unusedProducts from './products/unused.json';
 import sharedSteps from './shared-steps.json';
 import { RAW_STAINS } from './stain-files';
 import { RAW_STEPS } from './step-files';
@@ -27,5 +30,6 @@ export function loadContent(): ContentResult {
     supplies,
     warnings,
     stopConditions,
+    products: { ...detergents, ...householdProducts, ...unusedProducts },
   });
 }

@@ -60,6 +60,12 @@ export const checkItemText = createObjectCheck<ItemText>(itemTextChecks);
 const checkStopReason = createMemberCheck(STOP_REASONS, 'a StopReason');
 const checkTextArray = createArrayCheck(checkText);
 
+export const checkHexColor = createPatternCheck(/^#[0-9A-Fa-f]{6}$/, 'a #RRGGBB color');
+export const checkAliases = createObjectCheck<StainEntry['aliases']>({
+  en: checkTextArray,
+  ru: checkTextArray,
+});
+
 export const checkStopCondition = createObjectCheck<StopConditionRecord>({
   text: checkLocalText,
   reason: checkStopReason,
@@ -92,9 +98,9 @@ export function createStainCheck(references: ReferenceChecks): Check {
     id: checkId,
     cause: createMemberCheck(CAUSE_CODES, 'a CauseCode'),
     titles: checkLocalText,
-    aliases: createObjectCheck<StainEntry['aliases']>({ en: checkTextArray, ru: checkTextArray }),
+    aliases: checkAliases,
     blot: createObjectCheck<Blot>({
-      color: createPatternCheck(/^#[0-9A-Fa-f]{6}$/, 'a #RRGGBB color'),
+      color: checkHexColor,
       shape: createMemberCheck(BLOT_SHAPES, 'a BlotShape'),
     }),
     immediateActionId: references.immediateAction,

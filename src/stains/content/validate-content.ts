@@ -8,6 +8,7 @@ import {
 import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
 import type { Content, ContentResult, Stage } from '@/stains/interfaces/content.interface';
 import { getGeneralStainId, isGeneralStain } from '@/stains/rules/stain.rule';
+import { checkProducts } from './product-checks';
 import {
   checkAvoidance,
   checkAwayAdvice,
@@ -79,6 +80,7 @@ function listTableErrors(raw: RawContent, name: keyof Content, checkRecord: Chec
 function listSchemaErrors(raw: RawContent): string[] {
   const references = createReferenceChecks(raw);
   const sharedStepsError = createSharedStepsCheck(references)(raw.sharedSteps);
+  const productsError = checkProducts(raw.products);
   return [
     ...listStainErrors(raw.stains, createStainCheck(references)),
     ...listTableErrors(raw, 'treatments', createTreatmentCheck(references)),
@@ -91,6 +93,7 @@ function listSchemaErrors(raw: RawContent): string[] {
     ...listTableErrors(raw, 'supplies', checkSupply),
     ...listTableErrors(raw, 'warnings', checkLocalText),
     ...listTableErrors(raw, 'stopConditions', checkStopCondition),
+    ...(productsError === null ? [] : [`products${productsError}`]),
   ];
 }
 

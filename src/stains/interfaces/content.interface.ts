@@ -9,6 +9,7 @@ import type {
   Technique,
 } from './codes.interface';
 import type { Amount, CheckLabels, GuideConditions } from './guide.interface';
+import type { Product, ProductId } from './product.interface';
 import type { ItemText, StainEntry } from './stain.interface';
 
 /** Replaces the question "Is the stain gone?" of a check step. */
@@ -153,6 +154,7 @@ export interface Content {
   supplies: Record<string, SupplyRecord>;
   warnings: Record<string, LocalText>;
   stopConditions: Record<string, StopConditionRecord>;
+  products: Record<ProductId, Product>;
 }
 
 export type ContentResult =

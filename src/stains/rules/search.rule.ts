@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
+import type { Product } from '@/stains/interfaces/product.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import {
   compileExposurePatterns,
@@ -10,17 +11,20 @@ import {
 import { findItemMentions } from './search/find-item-mentions';
 import { createLexicon, type Lexicon } from './search/lexicon';
 import { matchNames } from './search/match-names';
+import { matchProducts, type ProductMatches } from './search/match-products';
 import { parseQuery } from './search/parse-query';
 import { normalizeText } from './search/phrase-list';
 import { rankStains } from './search/rank-stains';
 import { selectDescriptionMatches, suggestStainIds } from './search/suggest-stains';
-import { addStain, createVocabulary, type Vocabulary } from './search/vocabulary';
+import { addProduct, addStain, createVocabulary, type Vocabulary } from './search/vocabulary';
 import { isHazard } from './stain.rule';
 
 /** Entries indexed per task. A batch fits in one frame without a JIT. */
 const INDEX_BATCH_SIZE = 20;
 /** A query that is too long to search is still read for an exposure, up to this length. */
 const MAX_EXPOSURE_TEXT_LENGTH = 2000;
+/** Stains listed above a product that the query does not name exactly. */
+const LEADING_STAIN_COUNT = 2;
 const TRAILING_SEPARATOR = /[\s.,!?]$/;
 
 export interface SearchIndex {
@@ -29,7 +33,7 @@ export interface SearchIndex {
   exposurePatterns: ExposurePatterns;
 }
 
-export interface SearchResults {
+export interface SearchResults extends ProductMatches {
   /** Best match first. */
   stains: StainEntry[];
   /** Those of stains that the query names, as opposed to sharing a word or a prefix with it. */
@@ -40,26 +44,47 @@ export interface SearchResults {
   isExposure: boolean;
 }
 
+export const NO_RESULTS: SearchResults = {
+  stains: [],
+  namedStains: [],
+  products: [],
+  isProductName: false,
+  item: null,
+  isExposure: false,
+};
+
 /** Within each cause, stains must be ordered most common first: the order breaks ties. */
-export function createSearchIndex(stains: StainEntry[], language: Language): SearchIndex {
+export function createSearchIndex(
+  stains: StainEntry[],
+  language: Language,
+  products: Product[] = []
+): SearchIndex {
   const lexicon = createLexicon(language);
   const vocabulary = createVocabulary();
   stains.forEach(stain => addStain(vocabulary, stain, lexicon));
+  products.forEach(product => addProduct(vocabulary, product, lexicon));
   return { lexicon, vocabulary, exposurePatterns: compileExposurePatterns(language) };
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /** Like createSearchIndex, but yields to the event loop between batches of entries. */
 export async function createSearchIndexInBatches(
   stains: StainEntry[],
-  language: Language
+  language: Language,
+  products: Product[]
 ): Promise<SearchIndex> {
   const index = createSearchIndex([], language);
   for (let start = 0; start < stains.length; start += INDEX_BATCH_SIZE) {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     stains
       .slice(start, start + INDEX_BATCH_SIZE)
       .forEach(stain => addStain(index.vocabulary, stain, index.lexicon));
   }
+  await yieldToEventLoop();
+  products.forEach(product => addProduct(index.vocabulary, product, index.lexicon));
   return index;
 }
 
@@ -73,12 +98,16 @@ export function findQueryItem(query: string, language: Language): ItemCode | nul
   return mentions.at(0)?.item ?? null;
 }
 
+function isDamage(stain: StainEntry): boolean {
+  return stain.stopCause && stain.stopKind === 'damage';
+}
+
 export function runSearch(index: SearchIndex, query: string): SearchResults {
   const { lexicon, vocabulary, exposurePatterns } = index;
   const text = normalizeText(query.slice(0, MAX_EXPOSURE_TEXT_LENGTH));
   if (isQueryTooLong(query)) {
     const isExposure = describesExposure(text, [], exposurePatterns);
-    return { stains: [], namedStains: [], item: null, isExposure };
+    return { ...NO_RESULTS, isExposure };
   }
 
   const mentions = findItemMentions(text, lexicon.language);
@@ -94,7 +123,12 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
     queryWords
   );
   const { namedStains } = ranking;
-  const stains = [...new Set([...ranking.stains, ...suggestions])];
+  const productMatches = matchProducts(queryWords);
+  // "bleached" has the stem of a product, but names the damage.
+  const isProductName = productMatches.isProductName && !namedStains.slice(0, 1).some(isDamage);
+  const stains = [...new Set([...ranking.stains, ...suggestions])].filter(
+    stain => !(isProductName && isDamage(stain))
+  );
   const isExposure = describesExposure(text, ranking.hazardTokens, exposurePatterns);
   return {
     // For "bleach in my eyes", the partial match Eye drops would read as advice.
@@ -102,6 +136,8 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
       ? stains.filter(stain => isHazard(stain) || namedStains.includes(stain))
       : stains,
     namedStains,
+    products: isExposure ? [] : productMatches.products,
+    isProductName,
     item: mentions.at(0)?.item ?? null,
     isExposure,
   };
@@ -110,4 +146,15 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
 /** Returns the best match first, and [] for a blank, filler-only, unrelated or too long query. */
 export function searchStains(index: SearchIndex, query: string): StainEntry[] {
   return runSearch(index, query).stains;
+}
+
+/** Returns stains with products among them, below the hazards that lead the list. */
+export function insertProducts(
+  stains: StainEntry[],
+  { products, isProductName }: ProductMatches
+): (StainEntry | Product)[] {
+  const firstOtherIndex = stains.findIndex(stain => !isHazard(stain));
+  const hazardCount = firstOtherIndex === -1 ? stains.length : firstOtherIndex;
+  const index = Math.max(hazardCount, isProductName ? 0 : LEADING_STAIN_COUNT);
+  return [...stains.slice(0, index), ...products, ...stains.slice(index)];
 }

@@ -6,6 +6,7 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import {
   createSearchIndexInBatches,
   isQueryTooLong,
+  NO_RESULTS,
   runSearch,
   type SearchResults,
 } from '@/stains/rules/search.rule';
@@ -23,7 +24,7 @@ export interface StainSearch extends Omit<SearchResults, 'stains'> {
   prepareIndex(): void;
 }
 
-const INACTIVE_SEARCH = { stains: null, namedStains: [], item: null, isExposure: false };
+const INACTIVE_SEARCH = { ...NO_RESULTS, stains: null };
 
 /** The index is built on first use, not at start, and is shared by every search field. */
 export function useStainSearch(): StainSearch {
@@ -36,7 +37,8 @@ export function useStainSearch(): StainSearch {
 
   const { data: index } = useQuery({
     queryKey: getSearchIndexKey(language),
-    queryFn: () => createSearchIndexInBatches(content.stains, language),
+    queryFn: () =>
+      createSearchIndexInBatches(content.stains, language, Object.values(content.products)),
     enabled: isIndexRequested || hasQuery,
     gcTime: Infinity,
     throwOnError: true,

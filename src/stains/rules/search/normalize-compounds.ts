@@ -1,5 +1,5 @@
 import type { Lexicon, Word } from './lexicon';
-import type { Vocabulary } from './vocabulary';
+import type { Term, Vocabulary } from './vocabulary';
 import { findByPrefix } from './word-trees';
 
 const MIN_FIRST_PART_LENGTH = 3;
@@ -10,9 +10,9 @@ function hasWordPair(vocabulary: Vocabulary, firstText: string, secondPrefix: st
   if (!firstTerm) {
     return false;
   }
-  return firstTerm.names.some(({ terms }) =>
-    terms[terms.indexOf(firstTerm) + 1]?.text.startsWith(secondPrefix)
-  );
+  const hasPair = ({ terms }: { terms: Term[] }) =>
+    terms[terms.indexOf(firstTerm) + 1]?.text.startsWith(secondPrefix);
+  return firstTerm.names.some(hasPair) || firstTerm.productNames.some(hasPair);
 }
 
 function isKnownWord(word: Word, vocabulary: Vocabulary): boolean {

@@ -1,0 +1,41 @@
+import type { Product } from '@/stains/interfaces/product.interface';
+import type { QueryWord } from './parse-query';
+import type { ProductName, Term } from './vocabulary';
+
+const MAX_PRODUCT_COUNT = 3;
+
+export interface ProductMatches {
+  /** Best match first. Empty when the query also names another substance. */
+  products: Product[];
+  /** The query is a whole name of the first of products, and nothing else. */
+  isProductName: boolean;
+}
+
+function hasWord(name: ProductName, word: QueryWord): boolean {
+  return word.termMatches.some(({ term }) => name.terms.includes(term));
+}
+
+function spellsTerm(word: QueryWord, term: Term): boolean {
+  return word.termMatches.some(match => match.term === term && match.kind !== 'prefix');
+}
+
+/** Finds a whole name among context words ("vinegar on silk"), or a part of one alone ("oxyg"). */
+export function matchProducts(queryWords: QueryWord[]): ProductMatches {
+  const words = queryWords.filter(word => !word.isFragment);
+  const substanceWords = words.filter(word => word.role === 'substance');
+  const names = words
+    .flatMap(word => word.termMatches)
+    .flatMap(({ term }) => term.productNames)
+    .filter(name => substanceWords.every(word => hasWord(name, word)));
+
+  const wholeNames = names.filter(name =>
+    name.terms.every(term => queryWords.some(word => spellsTerm(word, term)))
+  );
+  const namesWithEveryWord = names.filter(name => queryWords.every(word => hasWord(name, word)));
+  const exactNames = wholeNames.filter(name => namesWithEveryWord.includes(name));
+  const products = [...exactNames, ...wholeNames, ...namesWithEveryWord].map(name => name.product);
+  return {
+    products: [...new Set(products)].slice(0, MAX_PRODUCT_COUNT),
+    isProductName: exactNames.length > 0,
+  };
+}
