@@ -27,6 +27,10 @@ export function getDayNumber(date: Date): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY;
 }
 
+export function getMsUntilMidnight(now: Date): number {
+  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime() - now.getTime();
+}
+
 /** Formats as m:ss, or as h:mm:ss from one hour up. */
 export function formatCountdown(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);

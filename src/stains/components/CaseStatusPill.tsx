@@ -21,7 +21,7 @@ const TONES: Record<CaseState | Outcome, Tone> = {
 
 function TimerPill({ timer }: { timer: Timer }) {
   const { t } = useTranslation();
-  const remainingSeconds = useClockValue(now => getRemainingSeconds(timer, now));
+  const remainingSeconds = useClockValue(timer, now => getRemainingSeconds(timer, now));
   if (remainingSeconds === 0) {
     return <StatusPill tone="warning" icon="alarm" label={t('timer.ready')} />;
   }

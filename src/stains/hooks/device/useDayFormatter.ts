@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate, getDayNumber } from '@/helpers/date.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useClockValue } from './useClockValue';
+import { useTodayNumber } from './useTodayNumber';
 
 /** From this age a day and month alone could be read as this year's. */
 const YEAR_SHOWN_AFTER_DAYS = 300;
@@ -10,7 +10,7 @@ const YEAR_SHOWN_AFTER_DAYS = 300;
 export function useDayFormatter(): (date: Date, format: 'shortDay' | 'longDay') => string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const todayNumber = useClockValue(getDayNumber);
+  const todayNumber = useTodayNumber();
   return (date, format) => {
     const ageInDays = todayNumber - getDayNumber(date);
     if (ageInDays === 0) {
