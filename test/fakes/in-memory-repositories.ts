@@ -114,7 +114,10 @@ export function createInMemoryRepositories(): Repositories {
     cases: caseRepository,
     timers: {
       findTimer: async caseId => timers.get(caseId) ?? null,
-      listRunningTimers: async () => [...timers.values()].filter(timer => timer.running),
+      listRunningTimers: async () =>
+        [...timers.values()].filter(
+          timer => timer.running && cases.get(timer.caseId)?.state === 'in_progress'
+        ),
       async saveTimer(timer) {
         timers.set(timer.caseId, timer);
       },
@@ -124,6 +127,9 @@ export function createInMemoryRepositories(): Repositories {
         [...favourites.values()]
           .sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt))
           .reverse(),
+      listFavouriteStainIds: async () => [
+        ...new Set([...favourites.values()].flatMap(({ draft }) => draft.stainId ?? [])),
+      ],
       hasFavourite: async guideId => favourites.has(guideId),
       countFavourites: async () => favourites.size,
       async insertFavourite(favourite) {

@@ -12,6 +12,7 @@ export const QUERY_KEYS = {
   favourites: ['favourites'],
   favouriteList: ['favourites', 'list'],
   favouriteCount: ['favourites', 'count'],
+  favouriteStainIds: ['favourites', 'stainIds'],
   preferences: ['preferences'],
   notificationStatus: ['notificationStatus'],
 };

@@ -79,7 +79,7 @@ export interface CaseRepository {
 export interface TimerRepository {
   /** Rejects with InvalidRowError when the row is invalid. */
   findTimer(caseId: string): Promise<Timer | null>;
-  /** Omits invalid rows. */
+  /** Omits invalid rows and the timers of cases that are not in progress. */
   listRunningTimers(): Promise<Timer[]>;
   /** Replaces the timer of timer.caseId without changing the case. */
   saveTimer(timer: Timer): Promise<void>;
@@ -88,6 +88,8 @@ export interface TimerRepository {
 export interface FavouriteRepository {
   /** Newest first. */
   listFavourites(): Promise<Favourite[]>;
+  /** Each stain that has at least one favourite, once. */
+  listFavouriteStainIds(): Promise<string[]>;
   hasFavourite(guideId: string): Promise<boolean>;
   countFavourites(): Promise<number>;
   /** Keeps the stored addedAt when favourite.guideId is already a favourite. */

@@ -27,6 +27,15 @@ export function createFavouriteRepository(
       }));
     },
 
+    async listFavouriteStainIds() {
+      const { rows } = await connection.execute({
+        // A guide id starts with `<stainId>.`, so the primary key index answers this alone.
+        sql: `SELECT DISTINCT SUBSTR(guide_id, 1, INSTR(guide_id, '.') - 1) AS stain_id
+          FROM favourites`,
+      });
+      return rows.map(row => String(row.stain_id));
+    },
+
     async hasFavourite(guideId) {
       const { rows } = await connection.execute({
         sql: 'SELECT 1 FROM favourites WHERE guide_id = ?',

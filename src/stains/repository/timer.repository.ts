@@ -16,7 +16,8 @@ export function createTimerRepository(connection: SqlConnection, logger: Logger)
 
     async listRunningTimers() {
       const { rows } = await connection.execute({
-        sql: 'SELECT * FROM timers WHERE ends_at IS NOT NULL',
+        sql: `SELECT timers.* FROM timers JOIN cases ON cases.id = timers.case_id
+          WHERE ends_at IS NOT NULL AND state = 'in_progress'`,
       });
       return rows.flatMap(row => tryReadRow(row, readTimer, logger) ?? []);
     },
