@@ -1,4 +1,4 @@
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const NO_BREAK_PATTERN = /\d |[Dd]o not |Не /g;
 
 export function lowercaseFirst(text: string): string {

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
-import typeScale from '@/constants/type-scale.json';
 import { usePalette } from '../hooks/usePalette';
 
-const SIZE = 128;
-const STROKE_WIDTH = 9;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const VIEW_BOX_SIZE = 128;
+const STROKE_WIDTH = 7;
+const CENTER = VIEW_BOX_SIZE / 2;
+const RADIUS = (VIEW_BOX_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
@@ -17,18 +16,19 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 interface ProgressRingProps {
   /** The filled part of the ring, from 0 to 1. */
   fraction: number;
+  /** The diameter in dp. */
+  size: number;
   children: ReactNode;
 }
 
-export function ProgressRing({ fraction, children }: ProgressRingProps) {
+export function ProgressRing({ fraction, size, children }: ProgressRingProps) {
   const colors = usePalette();
-  const scaledSize = SIZE * Math.min(useWindowDimensions().fontScale, typeScale.timer.maxScale);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - fraction)),
   }));
   return (
     <View>
-      <Svg aria-hidden width={scaledSize} height={scaledSize} viewBox={`0 0 ${SIZE} ${SIZE}`}>
+      <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
         <Circle {...CIRCLE_PROPS} stroke={colors.border} />
         <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
           <AnimatedCircle

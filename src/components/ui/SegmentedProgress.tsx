@@ -20,10 +20,12 @@ function Segment({ isDone, isCurrent }: SegmentProps) {
 interface SegmentedProgressProps {
   label: string;
   segmentCount: number;
-  currentIndex: number;
+  /** Null before the first segment has begun. */
+  currentIndex: number | null;
 }
 
 export function SegmentedProgress({ label, segmentCount, currentIndex }: SegmentedProgressProps) {
+  const doneCount = currentIndex ?? 0;
   return (
     <View
       accessible
@@ -31,11 +33,11 @@ export function SegmentedProgress({ label, segmentCount, currentIndex }: Segment
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={segmentCount}
-      aria-valuenow={currentIndex}
+      aria-valuenow={doneCount}
       className="flex-row gap-1"
     >
       {Array.from({ length: segmentCount }, (_, index) => (
-        <Segment key={index} isDone={index < currentIndex} isCurrent={index === currentIndex} />
+        <Segment key={index} isDone={index < doneCount} isCurrent={index === currentIndex} />
       ))}
     </View>
   );

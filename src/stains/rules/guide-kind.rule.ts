@@ -6,11 +6,11 @@ export function isRinseOnlyGuide(guide: Guide): boolean {
   return guide.conditions.treated?.includes('bleach') ?? false;
 }
 
+export function hasUnknownFibres({ material, fibres }: Composition): boolean {
+  return (material === 'blend' || material === 'unknown') && fibres.length === 0;
+}
+
 /** True when knowing the fibres could select a stronger guide. */
-export function isLimitedByUnknownFibres(guide: Guide, { material, fibres }: Composition): boolean {
-  return (
-    (material === 'blend' || material === 'unknown') &&
-    fibres.length === 0 &&
-    !isRinseOnlyGuide(guide)
-  );
+export function isLimitedByUnknownFibres(guide: Guide, composition: Composition): boolean {
+  return hasUnknownFibres(composition) && !isRinseOnlyGuide(guide);
 }

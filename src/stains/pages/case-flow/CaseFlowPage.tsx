@@ -23,8 +23,15 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
     findStain(content, stainCase.stainId) ?? getStain(content, getGeneralStainId(stainCase.cause));
   // The stop advice does not wait for the write, and stays when the write fails.
   const stopReason = stopMutation.variables?.reason ?? stainCase.stopReason;
-  const stopCase = (reason: StopReason) => stopMutation.mutate({ caseId: stainCase.id, reason });
   const pageProps = { stainCase, stain };
+
+  function stopCase(reason: StopReason, conditionId?: string) {
+    // A retry from the Stop page repeats the failed write, including its stop condition.
+    const isRetry = stopMutation.isError && stopMutation.variables.reason === reason;
+    stopMutation.mutate(
+      isRetry ? stopMutation.variables : { caseId: stainCase.id, reason, conditionId }
+    );
+  }
 
   function renderPage() {
     if (stopReason !== null) {
@@ -41,12 +48,10 @@ function PageForCaseState({ stainCase, timer }: CaseWithTimer) {
       return <ResultPage {...pageProps} outcome={outcome} />;
     }
     if (resumeCheck !== null) {
-      return <ResumeCheckPage {...pageProps} check={resumeCheck} />;
+      return <ResumeCheckPage {...pageProps} check={resumeCheck} onStop={stopCase} />;
     }
     if (guide !== null) {
-      return (
-        <GuidePage {...pageProps} key={guide.id} guide={guide} timer={timer} onStop={stopCase} />
-      );
+      return <GuidePage {...pageProps} guide={guide} timer={timer} onStop={stopCase} />;
     }
     return <ImmediateActionPage {...pageProps} onStop={stopCase} />;
   }

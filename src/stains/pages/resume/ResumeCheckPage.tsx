@@ -1,28 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
-import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { CaseHeader } from '@/stains/components/CaseHeader';
+import { ExposureButton } from '@/stains/components/ExposureButton';
+import { IllustrationPanel } from '@/stains/components/illustration/IllustrationPanel';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
-import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
+import { StepLines } from '@/stains/components/StepLines';
 import { useConfirmAnswers } from '@/stains/hooks/cases/useConfirmAnswers';
 import { useRestartGuide } from '@/stains/hooks/cases/useRestartGuide';
 import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { buildRevisedDraft } from '@/stains/rules/next-attempt.rule';
+import { getRinseTechnique } from '@/stains/rules/guide-notices.rule';
+import { buildRevisedOrigin } from '@/stains/rules/next-attempt.rule';
 import type { ResumeCheck } from '@/stains/rules/resume.rule';
 
 interface ResumeCheckPageProps {
   stainCase: Case;
   stain: StainEntry;
   check: ResumeCheck;
+  onStop: (reason: StopReason) => void;
 }
 
-export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProps) {
+export function ResumeCheckPage({ stainCase, stain, check, onStop }: ResumeCheckPageProps) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
   const openTriage = useOpenTriage();
@@ -30,6 +35,8 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
   const startMutation = useStartGuide();
   const confirmMutation = useConfirmAnswers();
   const hasSaveError = restartMutation.isError || startMutation.isError || confirmMutation.isError;
+  const isUpdated = check === 'guide_updated';
+  const rinseTechnique = getRinseTechnique(stainCase);
 
   function continueCase() {
     if (stainCase.state === 'paused') {
@@ -39,41 +46,43 @@ export function ResumeCheckPage({ stainCase, stain, check }: ResumeCheckPageProp
     }
   }
 
-  function reviseAnswers() {
-    openTriage({
-      prefill: buildRevisedDraft(stainCase),
-      previousCaseId: stainCase.id,
-      replacedCaseId: stainCase.id,
-    });
-  }
-
   return (
     <>
-      <CaseHeader stainTitles={stainCase.stainTitles} material={stainCase.material} />
+      <CaseHeader
+        stainTitles={stainCase.stainTitles}
+        draft={stainCase.givenAnswers}
+        trailing={<ExposureButton onConfirm={() => onStop('human_exposure')} />}
+      />
       <ScreenScroll>
-        <IllustratedMessage
-          illustration={
-            <FabricSwatch
-              edge="pinked"
-              size={isCompact ? 72 : 124}
-              material={stainCase.material}
-              blot={stain.blot}
-            />
-          }
-          title={t(`resume.titles.${check}`)}
-          text={t(`resume.texts.${check}`)}
-        />
+        <AppText role="heading" size="title" weight="bold">
+          {t(`resume.titles.${check}`)}
+        </AppText>
+        {!isCompact && (
+          <IllustrationPanel
+            technique={isUpdated ? rinseTechnique : 'inspect'}
+            item={stainCase.item}
+            material={stainCase.material}
+            color={stainCase.color}
+            blot={stain.blot}
+            height={180}
+          />
+        )}
+        <AppText color="muted">{t(`resume.texts.${check}`)}</AppText>
+        <StepLines text={t(isUpdated ? `resume.${rinseTechnique}` : 'resume.changes')} />
       </ScreenScroll>
       <ActionFooter>
         {hasSaveError && <SaveErrorNotice />}
-        {check === 'guide_updated' ? (
+        {isUpdated ? (
           <ActionButton
             label={t('resume.restart')}
             onPress={() => restartMutation.mutate(stainCase.id)}
           />
         ) : (
           <>
-            <ActionButton label={t('resume.answerAgain')} onPress={reviseAnswers} />
+            <ActionButton
+              label={t('resume.answerAgain')}
+              onPress={() => openTriage(buildRevisedOrigin(stainCase))}
+            />
             <ActionButton variant="outline" label={t('resume.continue')} onPress={continueCase} />
           </>
         )}

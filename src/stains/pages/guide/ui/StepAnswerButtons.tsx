@@ -1,46 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
-import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { StepAnswer } from '@/stains/interfaces/case.interface';
-import type { StepKind } from '@/stains/interfaces/codes.interface';
-
-const QUESTION_ANSWERS = {
-  spot_test: [
-    { answer: 'failed', variant: 'danger', icon: 'close' },
-    { answer: 'passed', variant: 'tonal', icon: 'checkmark' },
-  ],
-  check: [
-    { answer: 'stain_remains', variant: 'outline', icon: undefined },
-    { answer: 'stain_gone', variant: 'primary', icon: undefined },
-  ],
-} as const;
+import type { Step } from '@/stains/interfaces/guide.interface';
 
 interface StepAnswerButtonsProps {
-  kind: StepKind;
+  step: Step;
   isLastStep: boolean;
+  /** False until the timer of step has ended. */
+  isMainAction: boolean;
   onAnswer: (answer: StepAnswer) => void;
 }
 
-export function StepAnswerButtons({ kind, isLastStep, onAnswer }: StepAnswerButtonsProps) {
+export function StepAnswerButtons({
+  step,
+  isLastStep,
+  isMainAction,
+  onAnswer,
+}: StepAnswerButtonsProps) {
   const { t } = useTranslation();
-  const isCompact = useCompactLayout();
-  if (kind !== 'spot_test' && kind !== 'check') {
+  const language = useLanguage();
+  const size = isMainAction ? 'medium' : 'small';
+  if (step.kind !== 'spot_test' && step.kind !== 'check') {
     return (
       <ActionButton
+        variant={isMainAction ? 'primary' : 'plain'}
+        size={size}
         label={t(isLastStep ? 'guide.finish' : 'guide.next')}
         onPress={() => onAnswer('done')}
       />
     );
   }
+  const isTest = step.kind === 'spot_test';
+  const buttons = [
+    { answer: isTest ? 'failed' : 'no', variant: isTest ? 'danger' : 'outline' },
+    { answer: isTest ? 'passed' : 'yes', variant: isMainAction ? 'primary' : 'tonal' },
+  ] as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {QUESTION_ANSWERS[kind].map(({ answer, variant, icon }) => (
+      {buttons.map(({ answer, variant }) => (
         <ActionButton
           key={answer}
           variant={variant}
-          icon={isCompact ? undefined : icon}
-          label={t(`guide.answers.${answer}`)}
+          size={size}
+          label={
+            step.checkLabels !== null && (answer === 'yes' || answer === 'no')
+              ? step.checkLabels[answer][language]
+              : t(`guide.answers.${answer}`)
+          }
           className="max-w-full grow"
           onPress={() => onAnswer(answer)}
         />

@@ -1,75 +1,77 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
-import { CheckboxRow } from '@/components/common/CheckboxRow';
-import { Icon } from '@/components/common/Icon';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
-import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { toggleItem } from '@/helpers/array.helper';
-import { joinLabels } from '@/helpers/text.helper';
-import { useLanguage } from '@/i18n/useLanguage';
-import type { Supply } from '@/stains/interfaces/guide.interface';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { listChecklistItems, type ChecklistItem } from '@/stains/rules/guide-supplies.rule';
+import { ExcludedProducts } from './ExcludedProducts';
+import { SubstituteChoices } from './SubstituteChoices';
+import { SupplyRow } from './SupplyRow';
 
-/** Starts collapsed: a long list would push the first step off screen while "Next" stays visible. */
-export function SuppliesChecklist({ supplies }: { supplies: Supply[] }) {
+export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const isCompact = useCompactLayout();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const requiredSupplies = supplies.filter(supply => !supply.optional);
-  const optionalSupplies = supplies.filter(supply => supply.optional);
-  const checkedCount = requiredSupplies.filter(supply => checkedIds.includes(supply.id)).length;
+  const { mutate, isError } = useSetProductMissing();
+  // The row that replaces this agent lists the further substitutes.
+  const [lastMissingAgent, setLastMissingAgent] = useState<CleaningAgent | null>(null);
+  const caseId = stainCase.id;
+  const items = listChecklistItems(stainCase);
+  const optionalItems = items.filter(item => item.optional);
 
-  function renderSupply(supply: Supply) {
+  function setMissing(agents: CleaningAgent[], isMissing: boolean) {
+    agents.forEach(agent => mutate({ agent, isMissing, caseId }));
+    setLastMissingAgent(null);
+  }
+
+  function markMissing(agent: CleaningAgent) {
+    mutate({ agent, isMissing: true, caseId });
+    setLastMissingAgent(agent);
+  }
+
+  function renderItem(item: ChecklistItem) {
+    const isChecked = stainCase.checkedSupplyIds.includes(item.id);
+    const isNewSubstitute = item.replacedAgents.some(agent => agent === lastMissingAgent);
     return (
-      <CheckboxRow
-        key={supply.id}
-        label={supply[language]}
-        checked={checkedIds.includes(supply.id)}
-        onPress={() => setCheckedIds(toggleItem(checkedIds, supply.id))}
-      />
+      <View key={item.id}>
+        <SupplyRow
+          caseId={caseId}
+          item={item}
+          isChecked={isChecked}
+          onMissing={markMissing}
+          onUndo={() => setMissing(item.replacedMissingAgents, false)}
+        />
+        {item.agent !== null && isNewSubstitute && !isChecked && (
+          <SubstituteChoices
+            stainCase={stainCase}
+            agent={item.agent}
+            onChoose={missingAgents => setMissing(missingAgents, true)}
+          />
+        )}
+      </View>
     );
   }
 
   return (
-    <Panel className="px-4">
-      <AppPressable
-        role="button"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
-      >
-        <Icon name="basket-outline" color="accent" size={24} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText weight="semibold" className="max-w-full">
-            {t('guide.supplies')}
-          </AppText>
-          <AppText size="secondary" color="muted">
-            {t('guide.countOfTotal', { done: checkedCount, total: requiredSupplies.length })}
-          </AppText>
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
-      </AppPressable>
-      {!isExpanded && !isCompact && requiredSupplies.length > 0 && (
-        <AppText size="secondary" color="muted" className="-mt-1 pb-3">
-          {joinLabels(requiredSupplies.map(supply => supply[language]))}
-        </AppText>
-      )}
-      {isExpanded && (
-        <View className="pb-2">
-          {requiredSupplies.map(renderSupply)}
-          {optionalSupplies.length > 0 && (
-            <View className="pt-4">
+    <>
+      {isError && <SaveErrorNotice />}
+      {items.length > 0 && (
+        <Panel className="px-4 pb-2 pt-4">
+          <View className="pb-1">
+            <Overline text={t('guide.supplies')} />
+          </View>
+          {items.filter(item => !item.optional).map(renderItem)}
+          {optionalItems.length > 0 && (
+            <View className="mt-2 border-t border-border pb-1 pt-4">
               <Overline text={t('guide.optionalSupplies')} />
-              {optionalSupplies.map(renderSupply)}
             </View>
           )}
-        </View>
+          {optionalItems.map(renderItem)}
+        </Panel>
       )}
-    </Panel>
+      <ExcludedProducts stainCase={stainCase} onRestore={agent => setMissing([agent], false)} />
+    </>
   );
 }

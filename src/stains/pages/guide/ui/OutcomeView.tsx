@@ -1,23 +1,29 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
-import { Notice } from '@/components/common/Notice';
+import { AppText } from '@/components/common/AppText';
 import { RadioGrid } from '@/components/common/RadioGrid';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
-import { Sheet } from '@/stains/components/Sheet';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { OUTCOME_BLOT_PROPS } from '@/stains/components/swatch/outcome-blots';
 import { useRecordOutcome } from '@/stains/hooks/cases/useRecordOutcome';
 import { OUTCOMES, type Case, type Outcome } from '@/stains/interfaces/case.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 
-/** Opens the outcome sheet on mount, and leaves a button that reopens it. */
-export function OutcomePrompt({ stainCase, blot }: { stainCase: Case; blot: Blot }) {
+interface OutcomeViewProps {
+  stainCase: Case;
+  blot: Blot;
+  toolbar: ReactNode;
+}
+
+export function OutcomeView({ stainCase, blot, toolbar }: OutcomeViewProps) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
   const { mutate, isError } = useRecordOutcome();
-  const [isSheetOpen, setIsSheetOpen] = useState(true);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const options = OUTCOMES.map(value => ({
@@ -26,8 +32,10 @@ export function OutcomePrompt({ stainCase, blot }: { stainCase: Case; blot: Blot
     illustration: (
       <FabricSwatch
         edge="pinked"
-        size={isCompact ? 60 : 84}
+        size={isCompact ? 60 : 116}
+        item={stainCase.item}
         material={stainCase.material}
+        color={stainCase.color}
         blot={blot}
         {...OUTCOME_BLOT_PROPS[value]}
       />
@@ -42,22 +50,16 @@ export function OutcomePrompt({ stainCase, blot }: { stainCase: Case; blot: Blot
 
   return (
     <>
-      <ActionButton label={t('guide.recordOutcome')} onPress={() => setIsSheetOpen(true)} />
-      <Sheet
-        visible={isSheetOpen}
-        title={t('outcome.question')}
-        onClose={() => setIsSheetOpen(false)}
-        footer={
-          <>
-            {isError && <SaveErrorNotice />}
-            <ActionButton
-              label={t('outcome.save')}
-              disabled={outcome === null}
-              onPress={saveOutcome}
-            />
-          </>
-        }
-      >
+      <ScreenScroll>
+        <View className="-my-4">{toolbar}</View>
+        <View className="gap-1">
+          <AppText role="heading" size="title" weight="bold">
+            {t('outcome.question')}
+          </AppText>
+          <AppText size="secondary" color="muted">
+            {t('outcome.hint')}
+          </AppText>
+        </View>
         <RadioGrid
           label={t('outcome.question')}
           maxColumnCount={2}
@@ -65,8 +67,11 @@ export function OutcomePrompt({ stainCase, blot }: { stainCase: Case; blot: Blot
           value={outcome}
           onChange={setOutcome}
         />
-        <Notice tone="warning" icon="thermometer-outline" text={t('outcome.airDry')} />
-      </Sheet>
+      </ScreenScroll>
+      <ActionFooter>
+        {isError && <SaveErrorNotice />}
+        <ActionButton label={t('outcome.save')} disabled={outcome === null} onPress={saveOutcome} />
+      </ActionFooter>
     </>
   );
 }

@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { GuidePlan } from '@/stains/components/GuidePlan';
+import { formatDuration } from '@/stains/components/labels';
+import { WarningNotices } from '@/stains/components/WarningNotices';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import { listCaseWarnings } from '@/stains/rules/case-log.rule';
+import { estimateMinutes, listRequiredSteps } from '@/stains/rules/guide-steps.rule';
+import { FitReasons } from './FitReasons';
+import { SuppliesChecklist } from './SuppliesChecklist';
+
+function formatTotalTime(t: TFunction, { steps }: Guide): string {
+  const hasOptionalSteps = listRequiredSteps(steps).length < steps.length;
+  const total = t(hasOptionalSteps ? 'plan.totalIfFirstWorks' : 'plan.total', {
+    duration: formatDuration(t, estimateMinutes(steps)),
+  });
+  if (steps.some(step => step.kind === 'wash')) {
+    return t('plan.plusWash', { total });
+  }
+  return steps.some(step => step.kind === 'dry') ? t('plan.plusDrying', { total }) : total;
+}
+
+interface GetReadyViewProps {
+  stainCase: Case;
+  guide: Guide;
+  onStart: () => void;
+}
+
+export function GetReadyView({ stainCase, guide, onStart }: GetReadyViewProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenScroll>
+        <View className="gap-0.5">
+          <AppText role="heading" size="title" weight="bold">
+            {t('guide.getReady')}
+          </AppText>
+          <AppText size="secondary" color="muted">
+            {formatTotalTime(t, guide)}
+          </AppText>
+        </View>
+        <WarningNotices warnings={listCaseWarnings(stainCase)} />
+        <SuppliesChecklist stainCase={stainCase} />
+        <GuidePlan guide={guide} />
+        <FitReasons stainCase={stainCase} />
+      </ScreenScroll>
+      <ActionFooter>
+        <ActionButton label={t('guide.startSteps')} onPress={onStart} />
+      </ActionFooter>
+    </>
+  );
+}

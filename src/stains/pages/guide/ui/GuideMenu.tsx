@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { FavouriteButton } from '@/stains/components/FavouriteButton';
+import { Sheet } from '@/stains/components/Sheet';
+import { useShareGuide } from '@/stains/hooks/sharing/useShareGuide';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { listCaseWarnings } from '@/stains/rules/case-log.rule';
+
+interface GuideMenuProps {
+  stainCase: Case;
+  stain: StainEntry;
+  guide: Guide;
+  onStop: () => void;
+}
+
+/** The confirmation replaces the menu in one sheet: iOS cannot open a modal while another closes. */
+export function GuideMenu({ stainCase, stain, guide, onStop }: GuideMenuProps) {
+  const { t } = useTranslation();
+  const shareGuide = useShareGuide();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const draft = stainCase.givenAnswers;
+  const closeSheet = () => setIsOpen(false);
+
+  function openMenu() {
+    setIsConfirmingStop(false);
+    setIsOpen(true);
+  }
+
+  const confirmationButtons = (
+    <>
+      <ActionButton variant="danger" label={t('guide.stopConfirm')} onPress={onStop} />
+      <ActionButton
+        variant="plain"
+        size="small"
+        label={t('guide.keepGoing')}
+        onPress={closeSheet}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('guide.menu')} onPress={openMenu} />
+      <Sheet
+        visible={isOpen}
+        title={t(isConfirmingStop ? 'guide.stopTitle' : 'guide.menu')}
+        onClose={closeSheet}
+        footer={isConfirmingStop && confirmationButtons}
+      >
+        {isConfirmingStop ? (
+          <AppText color="muted">{t('guide.stopText')}</AppText>
+        ) : (
+          <>
+            <FavouriteButton variant="row" draft={draft} />
+            <ListRow
+              leading={<IconTile icon="share-outline" />}
+              title={t('guide.share')}
+              trailing={false}
+              onPress={() => shareGuide(stain, draft, guide, listCaseWarnings(stainCase))}
+            />
+            <ListRow
+              leading={<IconTile icon="stop-circle-outline" color="danger" />}
+              title={t('guide.stop')}
+              trailing={false}
+              onPress={() => setIsConfirmingStop(true)}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

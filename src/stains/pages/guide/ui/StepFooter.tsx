@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '@/components/common/Notice';
+import { ActionFooter } from '@/components/layout/ActionFooter';
+import { Snackbar } from '@/components/ui/Snackbar';
+import { lowercaseFirst } from '@/helpers/text.helper';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { useAnswerStep } from '@/stains/hooks/cases/useAnswerStep';
+import { useUndoSkip } from '@/stains/hooks/cases/useUndoSkip';
+import { useTimerStatus } from '@/stains/hooks/timers/useTimerStatus';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findJustSkippedAgent } from '@/stains/rules/guide-notices.rule';
+import { StepAnswerButtons } from './StepAnswerButtons';
+import { TimerControls } from './TimerControls';
+
+interface StepFooterProps {
+  stainCase: Case;
+  step: Step;
+  /** Null when step is not timed. */
+  timer: Timer | null;
+}
+
+export function StepFooter({ stainCase, step, timer }: StepFooterProps) {
+  const { t } = useTranslation();
+  const answerMutation = useAnswerStep();
+  const undoMutation = useUndoSkip();
+  const timerStatus = useTimerStatus(timer);
+  const caseId = stainCase.id;
+  const skippedAgent = findJustSkippedAgent(stainCase);
+
+  function renderError() {
+    if (answerMutation.isError && answerMutation.variables.answer === 'failed') {
+      return <ErrorNotice text={t('guide.failedNotSaved')} />;
+    }
+    return (answerMutation.isError || undoMutation.isError) && <SaveErrorNotice />;
+  }
+
+  return (
+    <ActionFooter>
+      {renderError()}
+      {skippedAgent !== null && (
+        <Snackbar
+          text={t('guide.productSkipped', { product: lowercaseFirst(t(`agents.${skippedAgent}`)) })}
+          actionLabel={t('guide.undo')}
+          onActionPress={() => undoMutation.mutate({ caseId, agent: skippedAgent })}
+        />
+      )}
+      {timer !== null && <TimerControls timer={timer} status={timerStatus} />}
+      <StepAnswerButtons
+        step={step}
+        isLastStep={stainCase.guide?.steps.at(-1)?.id === step.id}
+        isMainAction={timer === null || timerStatus === 'ready'}
+        onAnswer={answer => answerMutation.mutate({ caseId, stepId: step.id, answer })}
+      />
+    </ActionFooter>
+  );
+}

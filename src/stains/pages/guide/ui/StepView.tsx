@@ -1,0 +1,74 @@
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { TextButton } from '@/components/common/TextButton';
+import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { useLanguage } from '@/i18n/useLanguage';
+import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
+import { StepAmounts } from '@/stains/components/StepAmounts';
+import { StepLines } from '@/stains/components/StepLines';
+import { StepWarnings } from '@/stains/components/StepWarnings';
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import type { Blot } from '@/stains/interfaces/stain.interface';
+import type { Timer } from '@/stains/interfaces/timer.interface';
+import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
+import { SkipProductButton } from './SkipProductButton';
+import { StepFooter } from './StepFooter';
+import { StepPicture } from './StepPicture';
+
+interface StepViewProps {
+  stainCase: Case;
+  step: Step;
+  /** Null when step is not timed. */
+  timer: Timer | null;
+  blot: Blot;
+  toolbar: ReactNode;
+  onStop: (reason: StopReason, conditionId: string) => void;
+}
+
+export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: StepViewProps) {
+  const language = useLanguage();
+  const scrollRef = useRef<ScrollView>(null);
+  const { item, material, color } = stainCase;
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step.id]);
+
+  return (
+    <>
+      <ScreenScroll ref={scrollRef}>
+        <View className="-my-4">{toolbar}</View>
+        <View key={step.id} className="grow gap-2.5">
+          {isAfterFailedTest(stainCase) && <AlternativeNotice stainCase={stainCase} />}
+          <AppText role="heading" size="title" weight="bold">
+            {step.title[language]}
+          </AppText>
+          <StepPicture
+            illustration={{ technique: step.technique, item, material, color, blot }}
+            timer={timer}
+          />
+          <View testID="step-instructions" className="gap-2.5">
+            <StepAmounts amounts={step.amounts} />
+            <StepLines text={step.text[language]} />
+            <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
+          </View>
+          <View className="-mt-2">
+            <SkipProductButton stainCase={stainCase} />
+            {step.stopConditions.map(({ id, text, reason }) => (
+              <TextButton
+                key={id}
+                icon="hand-left-outline"
+                color="danger"
+                label={text[language]}
+                onPress={() => onStop(reason, id)}
+              />
+            ))}
+          </View>
+        </View>
+      </ScreenScroll>
+      <StepFooter key={step.id} stainCase={stainCase} step={step} timer={timer} />
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { formatDuration } from '@/stains/components/labels';
+import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
+import { useClockValue } from '@/stains/hooks/device/useClockValue';
+import { useExtendTimer } from '@/stains/hooks/timers/useExtendTimer';
+import { usePauseTimer } from '@/stains/hooks/timers/usePauseTimer';
+import { useReminderSwitch } from '@/stains/hooks/timers/useReminderSwitch';
+import { useResetTimer } from '@/stains/hooks/timers/useResetTimer';
+import { useStartTimer } from '@/stains/hooks/timers/useStartTimer';
+import type { Timer, TimerStatus } from '@/stains/interfaces/timer.interface';
+import {
+  canResetTimer,
+  findExtendedDuration,
+  findExtensionSeconds,
+} from '@/stains/rules/timer.rule';
+import { ReminderNotice } from './ReminderNotice';
+import { TimerTile } from './TimerTile';
+
+interface ExtendButtonProps {
+  timer: Timer;
+  onExtend: (durationSeconds: number) => void;
+}
+
+function ExtendButton({ timer, onExtend }: ExtendButtonProps) {
+  const { t } = useTranslation();
+  const durationSeconds = useClockValue(now => findExtendedDuration(timer, now));
+  const extensionSeconds = useClockValue(now => findExtensionSeconds(timer, now));
+  if (durationSeconds === null || extensionSeconds === null) {
+    return null;
+  }
+  return (
+    <ActionButton
+      variant="tonal"
+      label={t('timer.extend', { duration: formatDuration(t, extensionSeconds / 60) })}
+      className="max-w-full grow"
+      onPress={() => onExtend(durationSeconds)}
+    />
+  );
+}
+
+export function TimerControls({ timer, status }: { timer: Timer; status: TimerStatus }) {
+  const { t } = useTranslation();
+  const isCompact = useCompactLayout();
+  const startMutation = useStartTimer();
+  const pauseMutation = usePauseTimer();
+  const resetMutation = useResetTimer();
+  const extendMutation = useExtendTimer();
+  const latestMutation = [startMutation, pauseMutation, resetMutation, extendMutation].reduce(
+    (latest, mutation) => (mutation.submittedAt > latest.submittedAt ? mutation : latest)
+  );
+  const reminder = useReminderSwitch(timer, latestMutation.data === 'schedule_failed');
+  const canReset = useClockValue(now => canResetTimer(timer, now));
+  const target = { caseId: timer.caseId, stepId: timer.stepId };
+
+  function renderMainButton() {
+    if (status === 'ready') {
+      return (
+        <ExtendButton
+          timer={timer}
+          onExtend={durationSeconds => extendMutation.mutate({ ...target, durationSeconds })}
+        />
+      );
+    }
+    const isRunning = status === 'running';
+    const icon = isRunning ? 'pause' : 'play';
+    const labels = {
+      idle: t('timer.start', { duration: formatDuration(t, timer.durationSeconds / 60) }),
+      running: t('timer.pause'),
+      paused: t('timer.resume'),
+    };
+    return (
+      <ActionButton
+        icon={isCompact ? undefined : icon}
+        label={labels[status]}
+        className="max-w-full grow"
+        onPress={() => (isRunning ? pauseMutation : startMutation).mutate(target)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {latestMutation.isError && <SaveErrorNotice />}
+      {status !== 'ready' && <ReminderNotice problem={reminder.problem} />}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        {renderMainButton()}
+        {canReset && (
+          <TimerTile
+            icon="refresh"
+            label={t('timer.reset')}
+            onPress={() => resetMutation.mutate(target)}
+          />
+        )}
+        {status !== 'ready' && (
+          <TimerTile
+            icon={reminder.isEnabled ? 'notifications' : 'notifications-off-outline'}
+            label={t('reminder.toggle')}
+            checked={reminder.isEnabled}
+            onPress={reminder.toggleReminder}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import { isMildestDetergent } from './agent.rule';
+import { findFailedTest, listCaseWarnings, listGuideEntries } from './case-log.rule';
+import { isLaundered } from './fabric.rule';
+
+/** What a failed spot test changed in the guide. */
+export type FailureChange = { failedAgent: CleaningAgent } & (
+  | { kind: 'substitute'; substitute: CleaningAgent }
+  | { kind: 'omitted' | 'waterOnly' }
+);
+
+/** True once a step of the stored guide has been started, answered or skipped. */
+export function hasGuideBegun({ currentStepIndex, log }: Case): boolean {
+  return currentStepIndex > 0 || listGuideEntries(log).some(entry => entry.stepId !== null);
+}
+
+/** Returns those of listCaseWarnings that apply at step, dangers to people first. */
+export function listStepWarnings(stainCase: Case, step: Step): WarningCode[] {
+  const steps = stainCase.guide?.steps ?? [];
+  const isFirstRinse = steps.find(({ kind }) => kind === 'rinse')?.id === step.id;
+  const isDrying = step.section === 'closing' && step.kind === 'dry';
+  // A load often goes from the washer into the dryer before the next step is read.
+  const isMachineWash = step.technique === 'machine_wash';
+  const applicability: [WarningCode, boolean][] = [
+    ['rinse_first', isFirstRinse],
+    ['dryer_ignition', isMachineWash || isDrying],
+    ['no_heat_drying', isDrying],
+  ];
+  const caseWarnings = listCaseWarnings(stainCase);
+  return applicability
+    .filter(([code, isApplicable]) => isApplicable && caseWarnings.includes(code))
+    .map(([code]) => code);
+}
+
+/** True on the step that directly follows a failed spot test. */
+export function isAfterFailedTest({ guide, currentStepIndex, log }: Case): boolean {
+  const previousStepId = guide?.steps[currentStepIndex - 1]?.id;
+  return listGuideEntries(log).some(
+    entry => entry.type === 'test_failed' && entry.stepId === previousStepId
+  );
+}
+
+/** Returns null unless a cleaning agent failed a spot test in this attempt. */
+export function findFailureChange(stainCase: Case): FailureChange | null {
+  const failedAgent = findFailedTest(stainCase)?.agent ?? null;
+  if (failedAgent === null) {
+    return null;
+  }
+  if (isMildestDetergent(failedAgent)) {
+    return { failedAgent, kind: 'waterOnly' };
+  }
+  const substitute = stainCase.guide?.substitutions.find(
+    ({ excludedAgent }) => excludedAgent === failedAgent
+  )?.substitute;
+  return substitute
+    ? { failedAgent, kind: 'substitute', substitute }
+    : { failedAgent, kind: 'omitted' };
+}
+
+/** Returns the agent of the latest log entry if that entry is a skip, and otherwise null. */
+export function findJustSkippedAgent({ log }: Case): CleaningAgent | null {
+  const lastEntry = log.at(-1);
+  return lastEntry?.type === 'product_skipped' ? lastEntry.agent : null;
+}
+
+/** Returns how a product is removed before a restart. A cover may still be on its cushion. */
+export function getRinseTechnique({ item, material }: Case): 'rinse' | 'sponge' {
+  return isLaundered(item) && material !== 'upholstery_removable_cover' ? 'rinse' : 'sponge';
+}
