@@ -35,7 +35,7 @@ function CountdownDial({
 }: CountdownProps & { caption: string }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const remainingSeconds = useClockValue(now => getRemainingSeconds(timer, now));
+  const remainingSeconds = useClockValue(timer, now => getRemainingSeconds(timer, now));
   const remainingText = formatCountdown(remainingSeconds);
   const isEnclosing = height >= MIN_ENCLOSING_RING_SIZE;
   const ringSize = isEnclosing ? height : Math.min(height, width - WIDTH_BESIDE_RING);

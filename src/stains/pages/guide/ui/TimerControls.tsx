@@ -26,8 +26,8 @@ interface ExtendButtonProps {
 
 function ExtendButton({ timer, onExtend }: ExtendButtonProps) {
   const { t } = useTranslation();
-  const durationSeconds = useClockValue(now => findExtendedDuration(timer, now));
-  const extensionSeconds = useClockValue(now => findExtensionSeconds(timer, now));
+  const durationSeconds = useClockValue(timer, now => findExtendedDuration(timer, now));
+  const extensionSeconds = useClockValue(timer, now => findExtensionSeconds(timer, now));
   if (durationSeconds === null || extensionSeconds === null) {
     return null;
   }
@@ -52,7 +52,7 @@ export function TimerControls({ timer, status }: { timer: Timer; status: TimerSt
     (latest, mutation) => (mutation.submittedAt > latest.submittedAt ? mutation : latest)
   );
   const reminder = useReminderSwitch(timer, latestMutation.data === 'schedule_failed');
-  const canReset = useClockValue(now => canResetTimer(timer, now));
+  const canReset = useClockValue(timer, now => canResetTimer(timer, now));
   const target = { caseId: timer.caseId, stepId: timer.stepId };
 
   function renderMainButton() {

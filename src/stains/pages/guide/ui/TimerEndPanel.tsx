@@ -12,7 +12,7 @@ import { getOverdueSeconds } from '@/stains/rules/timer.rule';
 
 export function TimerEndPanel({ timer }: { timer: Timer }) {
   const { t } = useTranslation();
-  const overdueMinutes = useClockValue(now => {
+  const overdueMinutes = useClockValue(timer, now => {
     const overdueSeconds = getOverdueSeconds(timer, now);
     return overdueSeconds === null ? null : Math.floor(overdueSeconds / 60);
   });
