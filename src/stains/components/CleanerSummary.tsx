@@ -1,58 +1,69 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
+import { ErrorNotice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { joinPhrases } from '@/helpers/text.helper';
-import { useEarlierAttempts } from '@/stains/hooks/cases/useEarlierAttempts';
+import { formatDate } from '@/helpers/date.helper';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useShareText } from '@/stains/hooks/device/useShareText';
+import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { getAgeLabel, getFabricLabels, getTreatedLabel } from './labels';
+import { getItemGroup } from '@/stains/rules/stop-advice.rule';
+import { listSummaryRows, type SummaryRow } from './summary-labels';
 
-/** A stored case, or a draft that could not be stored. */
-export type Attempt = TriageAnswers & Pick<Case, 'usedAgents' | 'previousCaseId'>;
-
-/** The facts for a professional cleaner, including the products of earlier attempts. */
-export function CleanerSummary({ stainTitle, attempt }: { stainTitle: string; attempt: Attempt }) {
-  const { t } = useTranslation();
+function SummaryLine({ label, value }: SummaryRow) {
   const isCompact = useCompactLayout();
-  const { data: earlierAttempts = [] } = useEarlierAttempts(attempt.previousCaseId);
-  const attempts = [...earlierAttempts, attempt];
+  return (
+    <View accessible className={isCompact ? '' : 'flex-row gap-4'}>
+      <AppText size="secondary" color="muted">
+        {label}
+      </AppText>
+      <AppText size="secondary" weight="semibold" className={isCompact ? '' : 'flex-1 text-right'}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
 
-  function listProducts({ treatedWith, usedAgents }: Attempt): string[] {
-    const agentLabels = usedAgents.map(agent => t(`agents.${agent}`));
-    return treatedWith === null ? agentLabels : [getTreatedLabel(t, treatedWith), ...agentLabels];
+/** The facts for a dry cleaner or a professional cleaner. Sharing sends exactly these rows. */
+export function CleanerSummary({ stainCase }: { stainCase: Case }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatTime = useTimeFormatter();
+  const shareMutation = useShareText();
+  const createdAt = new Date(stainCase.createdAt);
+  const title = t(`summary.titles.${getItemGroup(stainCase.item)}`);
+  const rows = [
+    {
+      label: t('summary.date'),
+      value: `${formatDate(createdAt, 'dayWithYear', language)}, ${formatTime(createdAt)}`,
+    },
+    ...listSummaryRows(t, language, stainCase),
+  ];
+
+  function shareSummary() {
+    shareMutation.mutate([title, ...rows.map(row => `${row.label}: ${row.value}`)].join('\n'));
   }
 
-  const products = [...new Set(attempts.flatMap(listProducts))];
-  const rows = [
-    { label: t('summary.stain'), values: [stainTitle, getAgeLabel(t, attempt.fresh)] },
-    { label: t('summary.fabric'), values: getFabricLabels(t, attempt) },
-    { label: t('summary.used'), values: products.length > 0 ? products : [t('summary.nothing')] },
-    {
-      label: t('summary.heat'),
-      values: [t(attempt.heatExposed ? 'summary.heated' : 'summary.notHeated')],
-    },
-  ];
   return (
     <Panel className="gap-2.5 p-4">
       <AppText role="heading" weight="bold">
-        {t('summary.title')}
+        {title}
       </AppText>
-      {rows.map(({ label, values }) => (
-        <View key={label} accessible className={isCompact ? '' : 'flex-row gap-4'}>
-          <AppText size="secondary" color="muted">
-            {label}
-          </AppText>
-          <AppText
-            size="secondary"
-            weight="semibold"
-            className={isCompact ? '' : 'flex-1 text-right'}
-          >
-            {joinPhrases(values)}
-          </AppText>
-        </View>
+      {rows.map(row => (
+        <SummaryLine key={row.label} {...row} />
       ))}
+      <ActionButton
+        variant="tonal"
+        size="small"
+        icon="share-outline"
+        label={t('share.summary')}
+        onPress={shareSummary}
+        className="mt-1"
+      />
+      {shareMutation.isError && <ErrorNotice text={t('share.failed')} />}
     </Panel>
   );
 }

@@ -8,47 +8,53 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
+import { listCaseWarnings } from '@/stains/rules/case-log.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { AvoidPanel } from './AvoidPanel';
+import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
-import { ExposureQuestion } from './ExposureQuestion';
+import { ExposureButton } from './ExposureButton';
+import { TechniqueIllustration } from './illustration/TechniqueIllustration';
 import { SafetyPanel } from './SafetyPanel';
-import { FabricSwatch } from './swatch/FabricSwatch';
 import { WarningNotices } from './WarningNotices';
 
 interface ImmediateActionViewProps {
+  stainCase: Case;
   stain: StainEntry;
-  answers: TriageAnswers;
   onExposure: () => void;
   /** Shown directly below the action. */
   notice?: ReactNode;
 }
 
 export function ImmediateActionView({
+  stainCase,
   stain,
-  answers,
   onExposure,
   notice,
 }: ImmediateActionViewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
-  const content = useContent();
-  const { material } = answers;
-  const firstAid = getFirstAid(content, stain);
-  const result = evaluateTriage(content, { ...answers, stainId: stain.id });
+  const { item, material, color, givenAnswers } = stainCase;
+  const firstAid = getFirstAid(useContent(), stain, item);
 
   const hero = (
-    <View className="gap-2 pt-2">
-      {!isCompact && (
-        <View className="mb-2 -rotate-6 self-center">
-          <FabricSwatch edge="pinked" size={104} material={material} blot={stain.blot} />
-        </View>
-      )}
+    <View className="gap-2">
+      <View className="items-center">
+        <TechniqueIllustration
+          isOnHeader
+          technique={firstAid.technique}
+          item={item}
+          material={material}
+          color={color}
+          blot={stain.blot}
+          height={isCompact ? 80 : 140}
+        />
+      </View>
       <Overline color="lime" text={t('immediateAction.overline')} />
       <AppText size={isCompact ? 'title' : 'display'} weight="bold" color="on-header">
         {insertNoBreakSpaces(firstAid.immediateAction[language])}
@@ -58,15 +64,22 @@ export function ImmediateActionView({
 
   return (
     <>
-      <CaseHeader aboveHero stainTitles={stain.titles} material={material} />
+      <CaseHeader
+        aboveHero
+        stainTitles={stain.titles}
+        draft={givenAnswers}
+        trailing={<ExposureButton onConfirm={onExposure} />}
+      />
       <ScreenScroll hero={hero}>
         {notice}
-        {result.kind === 'guide' && <WarningNotices warnings={result.warnings} />}
+        <WarningNotices warnings={listCaseWarnings(stainCase)} />
+        {isAwaitingTreatment(stainCase) && (
+          <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
+        )}
         <SafetyPanel />
         <AvoidPanel items={firstAid.avoid} />
-        <TextPanel title={t('immediateAction.about')} text={stain.advice[language]} />
+        <TextPanel title={t('immediateAction.about')} text={firstAid.advice[language]} />
         <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
-        <ExposureQuestion onConfirm={onExposure} />
       </ScreenScroll>
     </>
   );

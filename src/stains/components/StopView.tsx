@@ -1,90 +1,93 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { IconDisc } from '@/components/common/IconDisc';
 import { IconTile } from '@/components/common/IconTile';
-import { Overline } from '@/components/common/Overline';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
-import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useStopExplanation } from '@/stains/hooks/content/useStopExplanation';
+import { useStopText } from '@/stains/hooks/content/useStopText';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
+import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { isChemicalStop, type StopAction } from '@/stains/rules/stop-advice.rule';
+import { getStopAction } from '@/stains/rules/stop-action.rule';
+import { getExposureStatus } from '@/stains/rules/stop-advice.rule';
 import { AvoidPanel } from './AvoidPanel';
+import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
-import { CleanerSummary, type Attempt } from './CleanerSummary';
+import { CleanerSummary } from './CleanerSummary';
+import { ExposureButton } from './ExposureButton';
+import { ExposureFirstAid } from './ExposureFirstAid';
 import { ExposureNotice } from './ExposureNotice';
-import { ExposureQuestion } from './ExposureQuestion';
-import { getStopTitle } from './stop-labels';
+import { FailedTestNotice } from './FailedTestNotice';
+import { StopActionCard } from './StopActionCard';
+import { WarningNotices } from './WarningNotices';
 
 interface StopViewProps {
+  stainCase: Case;
   stain: StainEntry;
-  attempt: Attempt;
+  /** The latest reason, which may not be stored yet. */
   reason: StopReason;
-  action: StopAction;
   onExposure: () => void;
   /** Shown directly below the action. */
   notice?: ReactNode;
 }
 
-export function StopView({ stain, attempt, reason, action, onExposure, notice }: StopViewProps) {
+export function StopView({ stainCase, stain, reason, onExposure, notice }: StopViewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isCompact = useCompactLayout();
-  const content = useContent();
-  const firstAid = getFirstAid(content, stain);
-  const explanation = useStopExplanation(stain, reason);
-  const isChemical = isChemicalStop(stain, reason);
-  const title = getStopTitle(t, reason, stain);
-  const actionText =
-    action === 'immediate_action'
-      ? firstAid.immediateAction[language]
-      : t(`stop.actions.${action}`);
-  useAnnouncement(title);
+  const { givenAnswers } = stainCase;
+  const firstAid = getFirstAid(useContent(), stain, stainCase.item);
+  const exposureStatus = getExposureStatus(stainCase, stain, reason);
+  const isExposed = exposureStatus === 'confirmed';
+  // A final case keeps its reason when an exposure is confirmed later.
+  const stopReason = stainCase.stopReason ?? reason;
+  const action = getStopAction(stainCase, stain, stopReason);
+  const { title, explanation } = useStopText(stain, stopReason, givenAnswers);
+  const heading = isExposed ? t('stop.titles.human_exposure') : title;
+  useAnnouncement(heading);
 
   return (
     <>
-      <CaseHeader backVariant="close" stainTitles={stain.titles} material={attempt.material} />
-      <ScreenScroll key={reason}>
-        {isChemical && <ExposureNotice isConfirmed={reason === 'human_exposure'} />}
-        {isChemical || isCompact ? (
-          <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={title} />
-        ) : (
-          <View className="items-center gap-3 py-1">
-            <IconDisc icon="hand-left" tone="danger" />
-            <AppText role="heading" size="title" weight="bold" className="text-center">
-              {title}
-            </AppText>
-          </View>
+      <CaseHeader
+        backVariant="close"
+        stainTitles={stainCase.stainTitles}
+        draft={givenAnswers}
+        trailing={<ExposureButton onConfirm={onExposure} />}
+      />
+      {/* The key scrolls a confirmed exposure into view. */}
+      <ScreenScroll key={exposureStatus}>
+        {exposureStatus === 'possible' && <ExposureNotice />}
+        <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={heading} />
+        {isExposed && <ExposureFirstAid />}
+        {action !== null && (
+          <StopActionCard
+            stainCase={stainCase}
+            stain={stain}
+            action={action}
+            overline={t(isExposed ? 'stop.itemAction' : 'immediateAction.overline')}
+            isIllustrated={exposureStatus === 'none'}
+          />
         )}
-        <View className="gap-2 rounded-card border border-header-control bg-header p-4">
-          <Overline color="lime" text={t('immediateAction.overline')} />
-          <AppText size="lead" weight="bold" color="on-header">
-            {insertNoBreakSpaces(actionText)}
-          </AppText>
-        </View>
         {notice}
-        {action === 'help_person' && stain.stopCause && (
-          <TextPanel title={t('stop.itemAction')} text={firstAid.immediateAction[language]} />
-        )}
+        <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
+        <WarningNotices warnings={listIgnitionWarnings(stainCase)} />
+        {!isExposed && isAwaitingTreatment(stainCase) && (
+          <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
+        )}
         {stain.stopCause && (
           <TextPanel
             title={t('immediateAction.expect')}
             text={firstAid.expectedOutcome[language]}
           />
         )}
-        <CleanerSummary stainTitle={stain.titles[language]} attempt={attempt} />
+        <CleanerSummary stainCase={stainCase} />
         <AvoidPanel items={firstAid.avoid} />
-        {!isChemical && <ExposureQuestion onConfirm={onExposure} />}
       </ScreenScroll>
     </>
   );

@@ -21,10 +21,6 @@ export function getCaseKey(caseId: string): QueryKey {
   return [...QUERY_KEYS.cases, 'detail', caseId];
 }
 
-export function getAttemptsKey(lastCaseId: string | null): QueryKey {
-  return [...QUERY_KEYS.cases, 'attempts', lastCaseId];
-}
-
 export function getFavouriteKey(guideId: string): QueryKey {
   return [...QUERY_KEYS.favourites, 'exists', guideId];
 }
@@ -37,6 +33,6 @@ export function getSearchIndexKey(language: Language): QueryKey {
   return ['searchIndex', language];
 }
 
-export function getLaterAttemptKey(caseId: string): QueryKey {
-  return [...QUERY_KEYS.cases, 'laterAttempt', caseId];
+export function getNextCaseIdKey(caseId: string): QueryKey {
+  return [...QUERY_KEYS.cases, 'nextCaseId', caseId];
 }

@@ -1,60 +1,88 @@
-import type { Case } from '@/stains/interfaces/case.interface';
-import type { TreatedCode } from '@/stains/interfaces/codes.interface';
+import type { AttemptHistory, Case, DraftOrigin } from '@/stains/interfaces/case.interface';
+import type { TreatedProduct } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { isRinseOnlyGuide } from './guide-kind.rule';
-import { getResidueCode } from './residue.rule';
-import { buildDraft } from './triage-draft.rule';
-import { isReactiveResidue } from './triage.rule';
+import { listFailedAgents, listSkippedAgents, listUsedAgents } from './case-log.rule';
+import { listResidueProducts, listUserProducts } from './residue.rule';
+import { isReactiveResidue } from './treated-products.rule';
 
-interface OutcomeAdvice {
-  next: 'none' | 'next_attempt' | 'professional' | 'stop';
-  hasIgnitionWarning: boolean;
+/** An attempt without an outcome, or with the rinse-only guide, leaves the count as it is. */
+function countUnchangedAttempts({ outcome, treatedWith, unchangedCount }: Case): number {
+  if (outcome === null || isReactiveResidue(treatedWith)) {
+    return unchangedCount;
+  }
+  return outcome === 'unchanged' ? unchangedCount + 1 : 0;
 }
 
-function buildOldStainDraft(stainCase: Case, treatedWith: TreatedCode | null): TriageDraft {
-  return buildDraft({ ...stainCase, fresh: false, treatedWith });
+/** Returns what the attempt after stainCase copies from it. */
+export function buildNextHistory(stainCase: Case): AttemptHistory {
+  return {
+    attemptNumber: stainCase.attemptNumber + 1,
+    previousAgents: [...new Set([...stainCase.previousAgents, ...listUsedAgents(stainCase)])],
+    previousFailedAgents: listFailedAgents(stainCase),
+    previousSkippedAgents: listSkippedAgents(stainCase),
+    previousProducts: listUserProducts(stainCase),
+    unchangedCount: countUnchangedAttempts(stainCase),
+  };
 }
 
-/** True when the next attempt is rinse-only unless the user confirms a full wash. */
+function getHistory(stainCase: Case): AttemptHistory {
+  return {
+    attemptNumber: stainCase.attemptNumber,
+    previousAgents: stainCase.previousAgents,
+    previousFailedAgents: stainCase.previousFailedAgents,
+    previousSkippedAgents: stainCase.previousSkippedAgents,
+    previousProducts: stainCase.previousProducts,
+    unchangedCount: stainCase.unchangedCount,
+  };
+}
+
+function buildOldStainDraft(stainCase: Case, treatedProducts: TreatedProduct[]): TriageDraft {
+  return {
+    ...stainCase.givenAnswers,
+    fresh: false,
+    treated: treatedProducts.length > 0,
+    treatedProducts,
+  };
+}
+
+/** True when no next attempt may start until the user has confirmed a full wash. */
 export function needsWashConfirmation(stainCase: Case): boolean {
-  return isReactiveResidue(getResidueCode(stainCase));
+  return isReactiveResidue(stainCase.treatedWith);
 }
 
 /** An ordinary wash with nothing applied since is answered as 'soap'. */
 export function buildNextAttemptDraft(stainCase: Case, isFullWashConfirmed: boolean): TriageDraft {
-  return buildOldStainDraft(stainCase, isFullWashConfirmed ? 'soap' : getResidueCode(stainCase));
+  return buildOldStainDraft(
+    stainCase,
+    isFullWashConfirmed ? ['soap'] : listResidueProducts(stainCase)
+  );
 }
 
-/** The draft for "Answer again". The agent of an unfinished step counts as applied. */
-export function buildRevisedDraft(stainCase: Case): TriageDraft {
-  return buildOldStainDraft(stainCase, getResidueCode(stainCase));
-}
-
-/** False for an attempt without an outcome or with a rinse-only guide. */
-function isFullTreatment({ outcome, guide }: Case): boolean {
-  const isRinseOnly = guide !== null && isRinseOnlyGuide(guide);
-  return outcome !== null && !isRinseOnly;
-}
-
-function getNextAction(stainCase: Case, earlierAttempts: Case[]): OutcomeAdvice['next'] {
-  const { outcome } = stainCase;
-  if (outcome === null || outcome === 'removed') {
-    return 'none';
-  }
-  if (outcome === 'worse') {
-    return 'stop';
-  }
-  const previousOutcome = earlierAttempts.filter(isFullTreatment).at(-1)?.outcome;
-  const isUnchangedTwice =
-    isFullTreatment(stainCase) && outcome === 'unchanged' && previousOutcome === 'unchanged';
-  // After a failed spot test, another attempt would offer the agent that failed it.
-  return isUnchangedTwice || stainCase.usesAlternative ? 'professional' : 'next_attempt';
-}
-
-/** earlierAttempts is ordered oldest first. */
-export function getOutcomeAdvice(stainCase: Case, earlierAttempts: Case[]): OutcomeAdvice {
+/** The origin for "Try another round". */
+export function buildNextAttemptOrigin(stainCase: Case, isFullWashConfirmed: boolean): DraftOrigin {
   return {
-    next: getNextAction(stainCase, earlierAttempts),
-    hasIgnitionWarning: stainCase.warnings.includes('dryer_ignition'),
+    prefill: buildNextAttemptDraft(stainCase, isFullWashConfirmed),
+    previousAttempt: { caseId: stainCase.id, history: buildNextHistory(stainCase) },
   };
+}
+
+/** The origin for "Change answers": the same attempt, on a case that has not started its guide. */
+export function buildCorrectionOrigin(stainCase: Case): DraftOrigin {
+  const { id, givenAnswers, previousCaseId } = stainCase;
+  return {
+    prefill: givenAnswers,
+    previousAttempt:
+      previousCaseId === null
+        ? undefined
+        : { caseId: previousCaseId, history: getHistory(stainCase) },
+    replacedCaseId: id,
+  };
+}
+
+/** The origin for "Answer again". It begins another attempt only if this one has a logged step. */
+export function buildRevisedOrigin(stainCase: Case): DraftOrigin {
+  const nextOrigin = { ...buildNextAttemptOrigin(stainCase, false), replacedCaseId: stainCase.id };
+  return stainCase.log.length > 0
+    ? nextOrigin
+    : { ...buildCorrectionOrigin(stainCase), prefill: nextOrigin.prefill };
 }

@@ -1,50 +1,75 @@
-import type { Case } from '@/stains/interfaces/case.interface';
-import type { CleaningAgent, StepKind, TreatedCode } from '@/stains/interfaces/codes.interface';
-import type { Step } from '@/stains/interfaces/guide.interface';
-import { collectUsedAgents } from './current-step.rule';
-import { getClosingStepIndex } from './guide-steps.rule';
-import { getHighestRiskCode } from './triage-draft.rule';
-import { isReactiveResidue } from './triage.rule';
+import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
+import {
+  TREATED_PRODUCTS,
+  type CleaningAgent,
+  type TreatedProduct,
+} from '@/stains/interfaces/codes.interface';
+import { isCompletion, listAppliedAgents, listUnrevertedEntries } from './case-log.rule';
+import { findCurrentStep } from './current-step.rule';
+import { isLaundered } from './fabric.rule';
+import { isReactiveResidue } from './treated-products.rule';
 
-/** The "Already treated" answer for each agent. Null for an agent that leaves nothing to mix. */
-const TREATED_CODE_BY_AGENT: Record<CleaningAgent, TreatedCode | null> = {
+/** The "Already treated" chip of each agent. Null for an agent that leaves nothing to mix. */
+const PRODUCT_BY_AGENT: Record<CleaningAgent, TreatedProduct | null> = {
   dish_soap: 'soap',
   laundry_detergent: 'soap',
   enzyme_detergent: 'soap',
+  washing_powder: 'soap',
   wool_wash: 'soap',
+  down_wash: 'soap',
   bar_soap: 'soap',
-  // The code 'bleach' means chlorine; oxygen bleach is sold as a stain remover.
+  prewash_remover: 'commercial_remover',
+  enzyme_cleaner: 'commercial_remover',
+  // The chip 'bleach' means chlorine; oxygen bleach is sold as a stain remover.
   oxygen_bleach: 'commercial_remover',
-  vinegar: 'unknown',
-  citric_acid: 'unknown',
-  baking_soda: 'unknown',
-  peroxide: 'unknown',
-  alcohol: 'unknown',
-  acetone: 'unknown',
-  glycerin: 'unknown',
+  acetone: 'commercial_remover',
+  glycerin: 'commercial_remover',
+  vinegar: 'vinegar',
+  citric_acid: 'vinegar',
+  baking_soda: 'salt',
+  peroxide: 'peroxide',
+  alcohol: 'alcohol',
   absorbent: null,
   ice: null,
 };
 
-function hasCompletedStep(stainCase: Case, steps: Step[], kind: StepKind): boolean {
-  return steps.some(step => step.kind === kind && stainCase.completedStepIds.includes(step.id));
+function listAgentProducts(agents: CleaningAgent[]): TreatedProduct[] {
+  return agents.flatMap(agent => PRODUCT_BY_AGENT[agent] ?? []);
 }
 
-/** Returns the highest-risk product on the stain since its last full wash, or null. */
-export function getResidueCode(stainCase: Case): TreatedCode | null {
-  const { treatedWith } = stainCase;
-  // Only the user's confirmation of a full wash clears these codes; a completed step does not.
-  if (isReactiveResidue(treatedWith)) {
-    return treatedWith;
+/** Returns -1 without a full wash. Only the user can confirm one after a reactive residue. */
+function findLastWashIndex({ item, treatedWith }: Case, entries: CaseLogEntry[]): number {
+  if (!isLaundered(item) || isReactiveResidue(treatedWith)) {
+    return -1;
   }
-  const steps = stainCase.guide?.steps ?? [];
-  if (hasCompletedStep(stainCase, steps.slice(getClosingStepIndex(steps)), 'wash')) {
-    return 'soap';
+  return entries
+    .map(entry => isCompletion(entry) && entry.stepKind === 'wash' && entry.agent !== null)
+    .lastIndexOf(true);
+}
+
+/**
+ * Returns the chips for what is on the stain since its last full wash. The agent of a current
+ * application counts, because that step may be partly done.
+ */
+export function listResidueProducts(stainCase: Case): TreatedProduct[] {
+  const entries = listUnrevertedEntries(stainCase.log);
+  const washIndex = findLastWashIndex(stainCase, entries);
+  const currentStep = findCurrentStep(stainCase);
+  const agents = listAppliedAgents(entries.slice(washIndex + 1));
+  if (currentStep?.kind === 'apply' && currentStep.cleaningAgent !== null) {
+    agents.push(currentStep.cleaningAgent);
   }
-  const codes: Array<TreatedCode | null> = [
-    treatedWith,
-    hasCompletedStep(stainCase, steps, 'rinse') ? 'water' : null,
-    ...collectUsedAgents(stainCase).map(agent => TREATED_CODE_BY_AGENT[agent]),
-  ];
-  return getHighestRiskCode(codes.filter(code => code !== null));
+  const earlierProducts: TreatedProduct[] = washIndex === -1 ? stainCase.treatedProducts : ['soap'];
+  const products = [...earlierProducts, ...listAgentProducts(agents)];
+  const isRinsed = entries.some(entry => isCompletion(entry) && entry.stepKind === 'rinse');
+  return products.length === 0 && isRinsed
+    ? ['water']
+    : TREATED_PRODUCTS.filter(product => products.includes(product));
+}
+
+/** Returns the chips of all attempts, except those that stand for an agent of an earlier guide. */
+export function listUserProducts(stainCase: Case): TreatedProduct[] {
+  const guideProducts = listAgentProducts(stainCase.previousAgents);
+  const ownProducts = stainCase.treatedProducts.filter(product => !guideProducts.includes(product));
+  return [...new Set([...stainCase.previousProducts, ...ownProducts])];
 }

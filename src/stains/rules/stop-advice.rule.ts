@@ -1,80 +1,88 @@
 import type { LocalText } from '@/interfaces/locale.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { CleaningAgent, StopReason } from '@/stains/interfaces/codes.interface';
+import type { ItemCode, StopReason } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { findFabricStopReason, isFurnishing, SPECIALIST_FIBRES } from './fabric.rule';
 import { getFirstAid, isHazard } from './stain.rule';
+import { getDraftFabric } from './triage-draft.rule';
 
-/** 'immediate_action' stands for the entry's own immediate action. */
-export type StopAction = 'help_person' | 'rinse_off' | 'blot_dry' | 'immediate_action';
+/** A StopReason, or the more exact cause where several causes share one reason. */
+export type StopTopic =
+  | StopReason
+  | 'hazard'
+  | 'damage'
+  | 'specialist_material'
+  | 'solvent_only'
+  | 'vacuum_only'
+  | 'no_water'
+  | 'water_sensitive_fibre';
 
-type GuideProgress = Pick<
-  Case,
-  'guide' | 'currentStepIndex' | 'completedStepIds' | 'usedAgents' | 'warnings'
->;
-
-function isLiquidAgent(agent: CleaningAgent | null): boolean {
-  return agent !== null && agent !== 'absorbent' && agent !== 'ice';
-}
-
-function usesPlainWater({ kind, cleaningAgent }: Step): boolean {
-  return cleaningAgent === null && ['spot_test', 'apply', 'rinse', 'wash'].includes(kind);
-}
-
-/** Returns the completed steps and the current one, which may be partly done. */
-function getStartedSteps({ guide, currentStepIndex, completedStepIds }: GuideProgress): Step[] {
-  const steps = guide?.steps ?? [];
-  return steps.filter(
-    (step, index) => index === currentStepIndex || completedStepIds.includes(step.id)
-  );
-}
-
-/** True while a product from before the case is on the fabric and the guide allows rinsing it. */
-function needsEarlierProductRinse(progress: GuideProgress): boolean {
-  const { guide, currentStepIndex, completedStepIds, warnings } = progress;
-  if (guide === null || !warnings.includes('rinse_first')) {
-    return false;
+/** Returns 'dry_clean_only' only if the user said so about an item that a dry cleaner can take. */
+function getNoWaterTopic(draft: TriageDraft): StopTopic {
+  const { item, fibres } = getDraftFabric(draft);
+  if (fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
+    return 'specialist_material';
   }
-  const isRinsed = guide.steps.some(
-    step => step.kind === 'rinse' && completedStepIds.includes(step.id)
-  );
-  const stopConditions = guide.steps.at(currentStepIndex)?.stopConditions ?? [];
-  const isLabelCheckPending = stopConditions.some(({ reason }) => reason === 'dry_clean_only');
-  return !isRinsed && !isLabelCheckPending;
+  if (draft.careLabel?.coverCode === 'X') {
+    return 'vacuum_only';
+  }
+  if (draft.careLabel?.coverCode === 'S') {
+    return 'solvent_only';
+  }
+  const isStated = draft.dryCleanOnly || draft.careLabel?.washInstruction === 'dry_clean_only';
+  return isStated && !isFurnishing(item) ? 'dry_clean_only' : 'no_water';
 }
 
-/** Advises a rinse only when there is a product to rinse off and water is safe for the item. */
-export function getStopAction(reason: StopReason, progress: GuideProgress | null): StopAction {
-  if (reason === 'human_exposure') {
-    return 'help_person';
+/** stain is null when the content does not have the entry. */
+export function getStopTopic(
+  stain: StainEntry | null,
+  reason: StopReason,
+  draft: TriageDraft
+): StopTopic {
+  if (reason === 'dry_clean_only') {
+    return getNoWaterTopic(draft);
   }
-  if (progress === null || reason === 'dry_clean_only') {
-    return 'immediate_action';
+  if (reason !== 'no_safe_guide') {
+    return reason;
   }
-  const startedSteps = getStartedSteps(progress);
-  const failedWaterTest =
-    reason === 'spot_test_failed' && startedSteps.at(-1)?.cleaningAgent === null;
-  const agents = [...progress.usedAgents, ...startedSteps.map(step => step.cleaningAgent)];
-  if (!failedWaterTest && (agents.some(isLiquidAgent) || needsEarlierProductRinse(progress))) {
-    return 'rinse_off';
+  if (stain?.stopCause) {
+    return stain.stopKind === 'professional' ? reason : stain.stopKind;
   }
-  return startedSteps.some(usesPlainWater) ? 'blot_dry' : 'immediate_action';
+  return findFabricStopReason(getDraftFabric(draft)) === reason ? 'water_sensitive_fibre' : reason;
 }
 
-/** A chemical stop shows the exposure notice first, without being asked. */
-export function isChemicalStop(stain: StainEntry, reason: StopReason): boolean {
-  return reason === 'human_exposure' || reason === 'unknown_chemical' || isHazard(stain);
-}
-
-/** Returns the content's own explanation, or null when the general text for reason applies. */
+/** Returns the content's own explanation, or null when the general text for topic applies. */
 export function findStopExplanation(
   content: Content,
   stain: StainEntry,
-  reason: StopReason
+  topic: StopTopic,
+  item: ItemCode
 ): LocalText | null {
+  const { advice, noGuideAdvice } = getFirstAid(content, stain, item);
   if (stain.stopCause) {
-    return stain.advice;
+    return advice;
   }
-  return reason === 'no_safe_guide' ? getFirstAid(content, stain).noGuideAdvice : null;
+  return topic === 'no_safe_guide' ? noGuideAdvice : null;
+}
+
+/**
+ * 'possible' is a chemical stop, which shows the notice unasked. reason may not be stored yet,
+ * because the advice does not wait for the write.
+ */
+export function getExposureStatus(
+  stainCase: Case,
+  stain: StainEntry,
+  reason: StopReason
+): 'confirmed' | 'possible' | 'none' {
+  if (stainCase.humanExposure || reason === 'human_exposure') {
+    return 'confirmed';
+  }
+  return reason === 'unknown_chemical' || isHazard(stain) ? 'possible' : 'none';
+}
+
+/** Selects the wording for item: a furnishing stays where it is, and a professional comes to it. */
+export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
+  return isFurnishing(item) ? 'furnishing' : 'portable';
 }

@@ -10,12 +10,14 @@ import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import { CaseLoader } from '@/stains/components/CaseLoader';
+import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { useNoteDraft } from '@/stains/hooks/cases/useNoteDraft';
 import { useOptionalContent } from '@/stains/providers/ContentProvider';
 import { CaseOverview } from './ui/CaseOverview';
 import { ContinueFooter } from './ui/ContinueFooter';
 import { DeleteCaseButton } from './ui/DeleteCaseButton';
+import { LinkedCases } from './ui/LinkedCases';
 import { NoteEditor } from './ui/NoteEditor';
 import { PhotoSection } from './ui/PhotoSection';
 import { ProgressSection } from './ui/ProgressSection';
@@ -44,7 +46,9 @@ function CaseDetail({ stainCase, timer }: CaseWithTimer) {
         trailing={<DeleteCaseButton caseId={stainCase.id} onDeleted={() => setIsDeleted(true)} />}
       />
       <ScreenScroll ref={scrollRef}>
+        {stainCase.humanExposure && <ExposureNotice isConfirmed />}
         <CaseOverview stainCase={stainCase} timer={timer} />
+        <LinkedCases stainCase={stainCase} />
         {stainCase.guide && <ProgressSection stainCase={stainCase} guide={stainCase.guide} />}
         <SectionHeading title={t('caseDetail.photoAndNote')} />
         <PhotoSection stainCase={stainCase} onBeforePick={noteDraft.saveText} />

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Notice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { ImmediateActionView } from '@/stains/components/ImmediateActionView';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePauseCase } from '@/stains/hooks/cases/usePauseCase';
 import { useStartGuide } from '@/stains/hooks/cases/useStartGuide';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
+import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { isFabricUnanswered } from '@/stains/rules/away-advice.rule';
+import { buildCorrectionOrigin } from '@/stains/rules/next-attempt.rule';
 
 interface ImmediateActionPageProps {
   stainCase: Case;
@@ -19,14 +24,20 @@ interface ImmediateActionPageProps {
 export function ImmediateActionPage({ stainCase, stain, onStop }: ImmediateActionPageProps) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const openTriage = useOpenTriage();
   const startMutation = useStartGuide();
   const pauseMutation = usePauseCase();
   return (
     <>
       <ImmediateActionView
+        stainCase={stainCase}
         stain={stain}
-        answers={stainCase}
         onExposure={() => onStop('human_exposure')}
+        notice={
+          isFabricUnanswered(stainCase.givenAnswers) && (
+            <Notice tone="info" icon="shirt-outline" text={t('immediateAction.fabricMissing')} />
+          )
+        }
       />
       <ActionFooter>
         {(startMutation.isError || pauseMutation.isError) && <SaveErrorNotice />}
@@ -34,12 +45,22 @@ export function ImmediateActionPage({ stainCase, stain, onStop }: ImmediateActio
           label={t('immediateAction.start')}
           onPress={() => startMutation.mutate(stainCase.id)}
         />
-        <ActionButton
-          variant="plain"
-          size="small"
-          label={t('immediateAction.pause')}
-          onPress={() => pauseMutation.mutate(stainCase.id, { onSuccess: () => openTab('Home') })}
-        />
+        <View className="flex-row">
+          <ActionButton
+            variant="plain"
+            size="small"
+            label={t('immediateAction.changeAnswers')}
+            onPress={() => openTriage(buildCorrectionOrigin(stainCase))}
+            className="shrink grow"
+          />
+          <ActionButton
+            variant="plain"
+            size="small"
+            label={t('immediateAction.pause')}
+            onPress={() => pauseMutation.mutate(stainCase.id, { onSuccess: () => openTab('Home') })}
+            className="shrink grow"
+          />
+        </View>
       </ActionFooter>
     </>
   );

@@ -9,7 +9,8 @@ import { useLatestFailure } from '@/stains/hooks/useLatestFailure';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { getStopAction } from '@/stains/rules/stop-advice.rule';
+import { canContinueStoppedCase } from '@/stains/rules/case-continuation.rule';
+import { UndoStopButton } from './ui/UndoStopButton';
 
 interface StopPageProps {
   stainCase: Case;
@@ -26,9 +27,8 @@ export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: Sto
     <>
       <StopView
         stain={stain}
-        attempt={stainCase}
+        stainCase={stainCase}
         reason={reason}
-        action={getStopAction(reason, stainCase)}
         onExposure={() => onStop('human_exposure')}
         notice={
           hasSaveError && (
@@ -43,6 +43,7 @@ export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: Sto
         ) : (
           <HomeButton />
         )}
+        {canContinueStoppedCase(stainCase) && <UndoStopButton stoppedCaseId={stainCase.id} />}
       </ActionFooter>
     </>
   );

@@ -6,13 +6,15 @@ import { Panel } from '@/components/common/Panel';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CaseStatusPill } from '@/stains/components/CaseStatusPill';
-import { getAgeLabel, getFabricLabels, getTreatedLabel } from '@/stains/components/labels';
-import { getStopTitle } from '@/stains/components/stop-labels';
+import { FailedTestNotice } from '@/stains/components/FailedTestNotice';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
+import { findCurrentTimer } from '@/stains/rules/case-timer.rule';
+import { getStopTopic } from '@/stains/rules/stop-advice.rule';
 
 export function CaseOverview({ stainCase, timer }: CaseWithTimer) {
   const { t } = useTranslation();
@@ -20,31 +22,57 @@ export function CaseOverview({ stainCase, timer }: CaseWithTimer) {
   const formatDay = useDayFormatter();
   const formatTime = useTimeFormatter();
   const stain = useOptionalStain(stainCase.stainId);
-  const { treatedWith, stopReason } = stainCase;
+  const { item, material, color, givenAnswers, attemptNumber, stopReason } = stainCase;
   const createdAt = new Date(stainCase.createdAt);
   const answerLabels = [
-    ...getFabricLabels(t, stainCase),
-    getAgeLabel(t, stainCase.fresh),
-    treatedWith === null ? t('condition.notTreated') : getTreatedLabel(t, treatedWith),
-    t(stainCase.heatExposed ? 'condition.heated' : 'condition.notHeated'),
+    ...listGivenFabricLabels(t, givenAnswers),
+    ...listGivenConditionLabels(t, givenAnswers),
   ];
 
   return (
     <Panel className="gap-3 p-4">
       <InfoRow
-        leading={<FabricSwatch size={64} material={stainCase.material} blot={stain?.blot} />}
+        leading={
+          <FabricSwatch
+            size={64}
+            item={item}
+            material={material}
+            color={color}
+            blot={stain?.blot}
+          />
+        }
         title={stainCase.stainTitles[language]}
         subtitle={`${formatDay(createdAt, 'shortDay')}, ${formatTime(createdAt)}`}
-        badge={<CaseStatusPill state={stainCase.state} outcome={stainCase.outcome} timer={timer} />}
+        badge={
+          <CaseStatusPill
+            state={stainCase.state}
+            outcome={stainCase.outcome}
+            timer={findCurrentTimer(stainCase, timer)}
+          />
+        }
       />
-      <View className="flex-row flex-wrap gap-2">
-        {answerLabels.map(label => (
-          <StatusPill key={label} tone="muted" label={label} />
-        ))}
-      </View>
-      {stopReason !== null && (
-        <Notice tone="danger" icon="hand-left-outline" text={getStopTitle(t, stopReason, stain)} />
+      {answerLabels.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {attemptNumber > 1 && (
+            <StatusPill
+              tone="accent"
+              icon="repeat"
+              label={t('caseDetail.attempt', { attemptNumber })}
+            />
+          )}
+          {answerLabels.map(label => (
+            <StatusPill key={label} tone="muted" label={label} />
+          ))}
+        </View>
       )}
+      {stopReason !== null && (
+        <Notice
+          tone="danger"
+          icon="hand-left-outline"
+          text={t(`stop.titles.${getStopTopic(stain, stopReason, givenAnswers)}`)}
+        />
+      )}
+      <FailedTestNotice stainCase={stainCase} />
     </Panel>
   );
 }

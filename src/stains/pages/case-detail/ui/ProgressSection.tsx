@@ -2,29 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
 import { PastSteps } from '@/stains/components/PastSteps';
 import { StepRow } from '@/stains/components/StepRow';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
+import { listCompletedSteps } from '@/stains/rules/case-log.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 
 export function ProgressSection({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
   const { t } = useTranslation();
   const currentStep = findCurrentStep(stainCase);
-  const completedCount = stainCase.completedStepIds.length;
+  const completedCount = listCompletedSteps(stainCase).length;
   return (
     <>
       <SectionHeading
         title={t('caseDetail.stepsDone')}
         trailing={
           <AppText size="secondary" weight="semibold" color="accent">
-            {t('guide.countOfTotal', { done: completedCount, total: guide.steps.length })}
+            {t('caseDetail.stepCount', { done: completedCount, total: guide.steps.length })}
           </AppText>
         }
       />
-      {stainCase.usesAlternative && <AlternativeNotice />}
-      {(completedCount > 0 || currentStep) && (
+      {(stainCase.currentStepIndex > 0 || currentStep) && (
         <Panel className="py-1">
           <PastSteps stainCase={stainCase} guide={guide} />
           {currentStep && (

@@ -8,17 +8,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
+import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 
-interface FadingBlotSwatchProps {
-  material: MaterialCode;
+interface FadingBlotSwatchProps extends Pick<FabricAnswers, 'item' | 'material' | 'color'> {
   blot: Blot;
   size: number;
 }
 
 /** A clean swatch with a tick fades in over the stained one. */
-export function FadingBlotSwatch({ material, blot, size }: FadingBlotSwatchProps) {
+export function FadingBlotSwatch({ blot, ...swatchProps }: FadingBlotSwatchProps) {
   const opacity = useSharedValue(0);
   const cleanStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
@@ -27,9 +26,9 @@ export function FadingBlotSwatch({ material, blot, size }: FadingBlotSwatchProps
 
   return (
     <View>
-      <FabricSwatch edge="pinked" size={size} material={material} blot={blot} />
+      <FabricSwatch edge="pinked" {...swatchProps} blot={blot} />
       <Animated.View style={[StyleSheet.absoluteFill, cleanStyle]}>
-        <FabricSwatch edge="pinked" size={size} material={material} />
+        <FabricSwatch edge="pinked" {...swatchProps} />
         <View className="absolute inset-0 items-center justify-center">
           <View className="h-12 w-12 items-center justify-center rounded-full bg-header">
             <Icon name="checkmark" color="lime" size={30} />

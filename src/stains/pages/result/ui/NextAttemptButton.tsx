@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Sheet } from '@/stains/components/Sheet';
 import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { buildNextAttemptDraft, needsWashConfirmation } from '@/stains/rules/next-attempt.rule';
+import { buildNextAttemptOrigin, needsWashConfirmation } from '@/stains/rules/next-attempt.rule';
 
 export function NextAttemptButton({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
@@ -14,10 +14,7 @@ export function NextAttemptButton({ stainCase }: { stainCase: Case }) {
 
   function startNextAttempt(isFullWashConfirmed: boolean) {
     setIsSheetOpen(false);
-    openTriage({
-      prefill: buildNextAttemptDraft(stainCase, isFullWashConfirmed),
-      previousCaseId: stainCase.id,
-    });
+    openTriage(buildNextAttemptOrigin(stainCase, isFullWashConfirmed));
   }
 
   return (
@@ -43,7 +40,7 @@ export function NextAttemptButton({ stainCase }: { stainCase: Case }) {
             <ActionButton
               variant="outline"
               label={t('result.notWashed')}
-              onPress={() => startNextAttempt(false)}
+              onPress={() => setIsSheetOpen(false)}
             />
           </>
         }

@@ -6,22 +6,23 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { OUTCOME_BLOT_PROPS } from '@/stains/components/swatch/outcome-blots';
 import type { Outcome } from '@/stains/interfaces/case.interface';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
+import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
+import type { NextAction } from '@/stains/rules/outcome-advice.rule';
 import { FadingBlotSwatch } from './FadingBlotSwatch';
 
 interface ResultHeroProps {
   outcome: Outcome;
-  /** True when a professional is advised instead of another attempt. */
-  isLastAttempt: boolean;
-  material: MaterialCode;
+  next: NextAction;
+  fabric: FabricAnswers;
   blot: Blot;
 }
 
-export function ResultHero({ outcome, isLastAttempt, material, blot }: ResultHeroProps) {
+export function ResultHero({ outcome, next, fabric, blot }: ResultHeroProps) {
   const { t } = useTranslation();
-  const swatchProps = { material, blot, size: useCompactLayout() ? 72 : 148 };
-  const messageKey = isLastAttempt ? 'professional' : outcome;
+  const { item, material, color } = fabric;
+  const swatchProps = { item, material, color, blot, size: useCompactLayout() ? 72 : 148 };
+  const messageKey = next === 'professional' || next === 'buy_product' ? next : outcome;
   const title = t(`result.titles.${messageKey}`);
   useAnnouncement(title);
   return (

@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+import { joinPhrases } from '@/helpers/text.helper';
+import type { Language } from '@/interfaces/locale.interface';
+import type { Case } from '@/stains/interfaces/case.interface';
+import { listFailedAgents } from '@/stains/rules/case-log.rule';
+import { buildNextHistory } from '@/stains/rules/next-attempt.rule';
+import { hasFailedWaterTest } from '@/stains/rules/stop-action.rule';
+import { listGivenFabricLabels } from './labels';
+
+export interface SummaryRow {
+  label: string;
+  value: string;
+}
+
+export function listFailedProductLabels(t: TFunction, stainCase: Case): string[] {
+  const labels = listFailedAgents(stainCase).map(agent => t(`agents.${agent}`));
+  return hasFailedWaterTest(stainCase) ? [...labels, t('summary.plainWater')] : labels;
+}
+
+function listUsedProductLabels(t: TFunction, stainCase: Case): string[] {
+  const { previousProducts, previousAgents } = buildNextHistory(stainCase);
+  const labels = [
+    ...previousProducts.map(product =>
+      product === 'unknown' ? t('summary.unknownProduct') : t(`treated.${product}`)
+    ),
+    ...previousAgents.map(agent => t(`agents.${agent}`)),
+  ];
+  const isUnnamed = labels.length === 0 && stainCase.givenAnswers.treated;
+  return isUnnamed ? [t('summary.unnamedProduct')] : [...new Set(labels)];
+}
+
+function listStainLabels(t: TFunction, language: Language, stainCase: Case): string[] {
+  const { stainId, fresh } = stainCase.givenAnswers;
+  const labels = stainId === null ? [] : [stainCase.stainTitles[language]];
+  return fresh === null ? labels : [...labels, t(fresh ? 'summary.fresh' : 'summary.old')];
+}
+
+/** Reports only what the user said and what the log records, over all attempts. */
+export function listSummaryRows(t: TFunction, language: Language, stainCase: Case): SummaryRow[] {
+  const { givenAnswers, attemptNumber } = stainCase;
+  return [
+    { label: t('summary.stain'), values: listStainLabels(t, language, stainCase) },
+    { label: t('summary.item'), values: listGivenFabricLabels(t, givenAnswers) },
+    { label: t('summary.attempt'), values: attemptNumber > 1 ? [String(attemptNumber)] : [] },
+    { label: t('summary.used'), values: listUsedProductLabels(t, stainCase) },
+    { label: t('summary.failed'), values: listFailedProductLabels(t, stainCase) },
+    { label: t('summary.heat'), values: givenAnswers.heatExposed ? [t('summary.heated')] : [] },
+  ]
+    .filter(({ values }) => values.length > 0)
+    .map(({ label, values }) => ({ label, value: joinPhrases(values) }));
+}

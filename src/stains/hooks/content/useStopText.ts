@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { findStopExplanation, getItemGroup, getStopTopic } from '@/stains/rules/stop-advice.rule';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
+
+/** The explanation is the content's own, or else the general one and where to take the item. */
+export function useStopText(
+  stain: StainEntry,
+  reason: StopReason,
+  draft: TriageDraft
+): { title: string; explanation: string } {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { item } = getDraftFabric(draft);
+  const topic = getStopTopic(stain, reason, draft);
+  const referral = topic === 'user_stop' || topic === 'human_exposure' ? topic : 'default';
+  return {
+    title: t(`stop.titles.${topic}`),
+    explanation:
+      findStopExplanation(useContent(), stain, topic, item)?.[language] ??
+      `${t(`stop.reasons.${topic}`)} ${t(`stop.referrals.${referral}.${getItemGroup(item)}`)}`,
+  };
+}

@@ -1,0 +1,90 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { ItemCode, MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { AwayAdvice, Content } from '@/stains/interfaces/content.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
+import {
+  findFabricStopReason,
+  isFurnishing,
+  isLaundered,
+  listLimitingMaterials,
+} from './fabric.rule';
+import { suggestAwayReminderTime } from './reminder.rule';
+import { isReactiveResidue } from './treated-products.rule';
+import { getDraftAnswers } from './triage-draft.rule';
+import { evaluateTriage } from './triage.rule';
+
+const WATER_SAFE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
+const WATER_SAFE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester', 'nylon', 'denim'];
+
+const MS_PER_HOUR = 60 * 60 * 1000;
+const REMINDER_PRECISION_MS = MS_PER_HOUR / 4;
+const REMINDER_DELAY_HOURS = [1, 3];
+
+/** Away from home there is no spot test, so water needs a fabric that is known to take it. */
+function isWaterSafe(fabric: FabricAnswers): boolean {
+  return (
+    WATER_SAFE_ITEMS.includes(fabric.item) &&
+    !fabric.delicate &&
+    findFabricStopReason(fabric) === null &&
+    listLimitingMaterials(fabric).every(material => WATER_SAFE_MATERIALS.includes(material))
+  );
+}
+
+/**
+ * Returns null for a furnishing, and for what must not wait: a stop entry, and bleach or an unknown
+ * product on the fabric. isWaterSafeConfirmed counts only while draft names no fabric.
+ */
+export function findAwayAdvice(
+  content: Content,
+  stain: StainEntry,
+  draft: TriageDraft,
+  isWaterSafeConfirmed = false
+): AwayAdvice | null {
+  const isAssumedCotton = isWaterSafeConfirmed && isFabricUnanswered(draft);
+  const answers = getDraftAnswers(isAssumedCotton ? { ...draft, material: 'cotton' } : draft);
+  if (stain.stopCause || isFurnishing(answers.item) || isReactiveResidue(answers.treatedWith)) {
+    return null;
+  }
+  const record = content.awayAdvice[content.treatments[stain.treatmentId].awayAdviceId];
+  return isWaterSafe(answers) ? record : record.withoutWater ?? record;
+}
+
+/** Triage requires this answer, but the entry page and a case saved from it may lack it. */
+export function isFabricUnanswered({ item, material, careLabel }: TriageDraft): boolean {
+  return material === null && careLabel === null && isLaundered(item ?? 'washable');
+}
+
+/** True when draft names no fabric, and naming one could change the advice. */
+export function needsFabricAnswer(
+  content: Content,
+  stain: StainEntry,
+  draft: TriageDraft
+): boolean {
+  return findAwayAdvice(content, stain, draft) !== findAwayAdvice(content, stain, draft, true);
+}
+
+/** False once treatment has begun, in this attempt or an earlier one. */
+export function isAwaitingTreatment({ guide, attemptNumber }: Case): boolean {
+  return guide === null && attemptNumber === 1;
+}
+
+/** False when draft would stop, so that a reminder would have no guide to lead to. */
+export function canSaveForLater(content: Content, draft: TriageDraft): boolean {
+  return evaluateTriage(content, getDraftAnswers(draft)).kind === 'guide';
+}
+
+/** Returns the timestamp of the next quarter hour, from which the reminder times are counted. */
+export function getReminderBaseTime(now: Date): number {
+  return Math.ceil(now.getTime() / REMINDER_PRECISION_MS) * REMINDER_PRECISION_MS;
+}
+
+/** times holds ascending timestamps, one of which is defaultTime. */
+export function getReminderTimes(baseTime: number): { times: number[]; defaultTime: number } {
+  const delayedTimes = REMINDER_DELAY_HOURS.map(hours => baseTime + hours * MS_PER_HOUR);
+  const defaultTime = suggestAwayReminderTime(new Date(baseTime)).getTime();
+  const times = [...new Set([...delayedTimes, defaultTime])].sort(
+    (first, second) => first - second
+  );
+  return { times, defaultTime };
+}

@@ -1,0 +1,119 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { Guide } from '@/stains/interfaces/guide.interface';
+import { findFailedTest, listCaseWarnings } from './case-log.rule';
+import { isFurnishing, isLaundered } from './fabric.rule';
+import { applyGuideStart } from './guide-start.rule';
+import { buildNewCase } from './new-case.rule';
+import {
+  buildNextAttemptDraft,
+  buildNextHistory,
+  needsWashConfirmation,
+} from './next-attempt.rule';
+import { findStain } from './stain.rule';
+
+const MAX_UNCHANGED_ATTEMPTS = 2;
+
+/** 'buy_product': another attempt helps only with one of agentsToBuy. */
+export type NextAction = 'none' | 'next_attempt' | 'buy_product' | 'professional' | 'stop';
+
+export interface OutcomeAdvice {
+  next: NextAction;
+  /** Missing agents that the next attempt would use. */
+  agentsToBuy: CleaningAgent[];
+  /** How to remove what the rinse-only guide has left of bleach or an unknown product. */
+  residueRemoval: 'wash' | 'professional' | null;
+  needsProfessional: boolean;
+  /** True when a mark can rise from the padding again as the item dries. */
+  mayWickBack: boolean;
+  warnings: WarningCode[];
+}
+
+/** Returns the guide that the pre-filled next attempt would get, or null if it would stop. */
+function findNextGuide(
+  content: Content,
+  stainCase: Case,
+  missingAgents: CleaningAgent[]
+): Guide | null {
+  const time = new Date(stainCase.updatedAt);
+  const input = {
+    id: stainCase.id,
+    draft: buildNextAttemptDraft(stainCase, needsWashConfirmation(stainCase)),
+    humanExposure: false,
+    previousCaseId: stainCase.id,
+    history: buildNextHistory(stainCase),
+  };
+  return applyGuideStart(content, buildNewCase(content, input, time), missingAgents, time).guide;
+}
+
+function listStageAgents(guide: Guide | null): CleaningAgent[] {
+  const stageSteps = (guide?.steps ?? []).filter(step => step.section === 'stage');
+  return [...new Set(stageSteps.flatMap(step => step.cleaningAgent ?? []))];
+}
+
+/** False when exclusions leave only water. A method that needs no product has no substitutions. */
+function isEffectiveGuide(guide: Guide | null): boolean {
+  return guide !== null && (listStageAgents(guide).length > 0 || guide.substitutions.length === 0);
+}
+
+function findResidueRemoval(stainCase: Case): OutcomeAdvice['residueRemoval'] {
+  if (!needsWashConfirmation(stainCase) || stainCase.outcome === 'worse') {
+    return null;
+  }
+  return isLaundered(stainCase.item) ? 'wash' : 'professional';
+}
+
+function getNextAction(
+  content: Content,
+  stainCase: Case
+): Pick<OutcomeAdvice, 'next' | 'agentsToBuy'> {
+  const { outcome, missingAgents } = stainCase;
+  if (outcome !== 'improved' && outcome !== 'unchanged') {
+    return { next: outcome === 'worse' ? 'stop' : 'none', agentsToBuy: [] };
+  }
+  // Database version 1 did not name the agent of a failed test, so no attempt could exclude it.
+  const hasUnnamedFailure = findFailedTest(stainCase)?.agent === null;
+  const isEntryRemoved = findStain(content, stainCase.stainId) === null;
+  if (hasUnnamedFailure || isEntryRemoved || findResidueRemoval(stainCase) === 'professional') {
+    return { next: 'professional', agentsToBuy: [] };
+  }
+  const agentsToBuy = listStageAgents(findNextGuide(content, stainCase, [])).filter(agent =>
+    missingAgents.includes(agent)
+  );
+  if (
+    buildNextHistory(stainCase).unchangedCount < MAX_UNCHANGED_ATTEMPTS &&
+    isEffectiveGuide(findNextGuide(content, stainCase, missingAgents))
+  ) {
+    return { next: 'next_attempt', agentsToBuy };
+  }
+  return { next: agentsToBuy.length > 0 ? 'buy_product' : 'professional', agentsToBuy };
+}
+
+/** Returns the one warning that outlasts a case: the risk of a fire in the dryer. */
+export function listIgnitionWarnings(stainCase: Case): WarningCode[] {
+  return listCaseWarnings(stainCase).filter(code => code === 'dryer_ignition');
+}
+
+export function getOutcomeAdvice(content: Content, stainCase: Case): OutcomeAdvice {
+  const { next, agentsToBuy } = getNextAction(content, stainCase);
+  const residueRemoval = findResidueRemoval(stainCase);
+  const needsProfessional =
+    next === 'professional' || next === 'stop' || residueRemoval === 'professional';
+  return {
+    next,
+    agentsToBuy,
+    residueRemoval,
+    needsProfessional,
+    mayWickBack: isFurnishing(stainCase.item) && !needsProfessional,
+    warnings: listIgnitionWarnings(stainCase),
+  };
+}
+
+/** missingAgents is the current preference, which changes when the user gets a product. */
+export function canStartNextAttempt(
+  { next, agentsToBuy }: OutcomeAdvice,
+  missingAgents: CleaningAgent[]
+): boolean {
+  return next === 'next_attempt' || agentsToBuy.some(agent => !missingAgents.includes(agent));
+}

@@ -1,0 +1,107 @@
+import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
+import type {
+  CleaningAgent,
+  ItemCode,
+  StepKind,
+  StopReason,
+} from '@/stains/interfaces/codes.interface';
+import type { Step } from '@/stains/interfaces/guide.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { isLiquidAgent } from './agent.rule';
+import { isCompletion, isStepActivity, listUnrevertedEntries } from './case-log.rule';
+
+/**
+ * rinse_off uses running water, and sponge_off a damp cloth. immediate_action is the entry's own,
+ * which is safe on any fabric.
+ */
+export type StopAction =
+  | 'rinse_off'
+  | 'sponge_off'
+  | 'remove_powder'
+  | 'blot_dry'
+  | 'immediate_action';
+
+/** Every other item has a filling, backing or stiffener that running water would soak. */
+const RINSABLE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
+
+const WET_STEP_KINDS: Array<StepKind | null> = ['spot_test', 'apply', 'rinse', 'wash'];
+
+/** Returns the step that was open at the stop. It may be partly done. */
+function findInterruptedStep({ guide, currentStepIndex }: Case): Step | null {
+  return guide?.steps[currentStepIndex] ?? null;
+}
+
+function isRinseCompletion(entry: CaseLogEntry): boolean {
+  const isWaterRinse = entry.stepKind === 'rinse' && entry.agent === null;
+  return isCompletion(entry) && (isWaterRinse || entry.stepKind === 'wash');
+}
+
+function findLastRinseIndex({ log }: Case): number {
+  const lastRinse = listUnrevertedEntries(log).filter(isRinseCompletion).at(-1);
+  return lastRinse === undefined ? -1 : log.indexOf(lastRinse);
+}
+
+function mayHaveTouchedFabric(entry: CaseLogEntry): boolean {
+  const isSkippedApplication = entry.type === 'product_skipped' && entry.stepKind === 'apply';
+  return isStepActivity(entry) || entry.type === 'test_failed' || isSkippedApplication;
+}
+
+/** Includes the agents of reopened steps, of spot tests and of the interrupted step. */
+function listUnrinsedAgents(stainCase: Case): Array<CleaningAgent | null> {
+  const entries = stainCase.log.slice(findLastRinseIndex(stainCase) + 1);
+  return [
+    ...entries.filter(mayHaveTouchedFabric).map(entry => entry.agent),
+    findInterruptedStep(stainCase)?.cleaningAgent ?? null,
+  ];
+}
+
+/** True while a product from before the case is on the fabric and the label allows water. */
+function needsEarlierProductRinse(stainCase: Case): boolean {
+  const { guide, currentStepIndex, warnings } = stainCase;
+  if (guide === null || !warnings.includes('rinse_first')) {
+    return false;
+  }
+  const isLabelCheckPending = guide.steps
+    .slice(currentStepIndex)
+    .filter(step => step.section === 'opening')
+    .some(step => step.stopConditions.some(({ reason }) => reason === 'dry_clean_only'));
+  return findLastRinseIndex(stainCase) === -1 && !isLabelCheckPending;
+}
+
+function mayBeWet(stainCase: Case): boolean {
+  const stepKinds = [
+    ...stainCase.log.filter(mayHaveTouchedFabric).map(entry => entry.stepKind),
+    findInterruptedStep(stainCase)?.kind ?? null,
+  ];
+  return stepKinds.some(kind => WET_STEP_KINDS.includes(kind));
+}
+
+export function hasFailedWaterTest(stainCase: Case): boolean {
+  return (
+    stainCase.stopReason === 'spot_test_failed' &&
+    findInterruptedStep(stainCase)?.cleaningAgent === null
+  );
+}
+
+/**
+ * Returns the action that removes any product that may be on the item, by a method that suits it.
+ * Returns null after an exposure, when the item can wait unless the stain itself is a danger.
+ */
+export function getStopAction(
+  stainCase: Case,
+  stain: StainEntry,
+  reason: StopReason
+): StopAction | null {
+  if (reason === 'human_exposure') {
+    return stain.stopCause ? 'immediate_action' : null;
+  }
+  const agents = listUnrinsedAgents(stainCase);
+  const isWaterSafe = reason !== 'dry_clean_only' && !hasFailedWaterTest(stainCase);
+  if (isWaterSafe && (agents.some(isLiquidAgent) || needsEarlierProductRinse(stainCase))) {
+    return RINSABLE_ITEMS.includes(stainCase.item) ? 'rinse_off' : 'sponge_off';
+  }
+  if (agents.includes('absorbent')) {
+    return 'remove_powder';
+  }
+  return mayBeWet(stainCase) ? 'blot_dry' : 'immediate_action';
+}
