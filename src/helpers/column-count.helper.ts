@@ -4,14 +4,15 @@ import typeScale from '@/constants/type-scale.json';
 const LETTER_WIDTH_EM = 0.63;
 /** Both screen gutters, less the negative margins of the grid. */
 const GRID_MARGIN = 24;
-/** Gap, border and padding of one tile. */
-const TILE_MARGIN = 16;
+const CARD_TILE_MARGIN = 16;
 
 interface ColumnCountOptions {
   labels: string[];
   maxColumnCount: number;
   windowWidth: number;
   fontScale: number;
+  /** Gap, border and padding of one tile. */
+  tileMargin?: number;
 }
 
 /** Returns the largest column count at which no word of labels has to break. */
@@ -20,10 +21,11 @@ export function getColumnCount({
   maxColumnCount,
   windowWidth,
   fontScale,
+  tileMargin = CARD_TILE_MARGIN,
 }: ColumnCountOptions): number {
   const wordLengths = labels.flatMap(label => label.split(' ')).map(word => word.length);
   const fontSize = typeScale.label.fontSize * Math.min(fontScale, typeScale.label.maxScale);
-  const tileWidth = Math.max(...wordLengths) * LETTER_WIDTH_EM * fontSize + TILE_MARGIN;
+  const tileWidth = Math.max(...wordLengths) * LETTER_WIDTH_EM * fontSize + tileMargin;
   const columnCount = Math.floor((windowWidth - GRID_MARGIN) / tileWidth);
   return Math.max(1, Math.min(columnCount, maxColumnCount));
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ProductId } from '@/stains/interfaces/product.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import type { SubmissionOverrides, TriageDraft } from '@/stains/interfaces/triage.interface';
 
 export type TabParamList = {
   Home: undefined;
@@ -15,7 +15,7 @@ export type RootStackParamList = {
   Triage: undefined;
   CareLabel: undefined;
   StainObservations: undefined;
-  UnsavedAdvice: { failure: 'limit_reached' | 'write_failed' };
+  UnsavedAdvice: { failure: 'limit_reached' | 'write_failed'; overrides: SubmissionOverrides };
   /** First action, Resume check, Guide, Result or Stop, as the stored case decides. */
   CaseFlow: { caseId: string };
   CaseDetail: { caseId: string };

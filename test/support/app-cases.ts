@@ -2,29 +2,27 @@ import { createCase } from '@/stains/actions/create-case.action';
 import { startGuide } from '@/stains/actions/start-guide.action';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { getPreviewAnswers } from '@/stains/rules/preview.rule';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { getBundledContent } from '../../dev/bundled-content';
 import { advanceUntilButton, choosePhotoSource, launchApp, pressButton } from './app-driver';
-import { CASE_ID } from './case-builders';
+import { buildNewCaseInput, buildTriageDraft, CASE_ID } from './case-builders';
 import { createTestServices, type TestServices } from './test-services';
 
 /** Stores the case CASE_ID: fresh coffee on cotton, unless answers says otherwise. */
 export async function createServicesWithCase(
-  answers: Partial<TriageAnswers> = {}
+  answers: Partial<TriageDraft> = {}
 ): Promise<TestServices> {
   const services = createTestServices();
-  await createCase(services, getBundledContent(), {
-    id: CASE_ID,
-    answers: { ...getPreviewAnswers('coffee'), ...answers },
-    humanExposure: false,
-    previousCaseId: null,
-  });
+  await createCase(
+    services,
+    getBundledContent(),
+    buildNewCaseInput({ draft: buildTriageDraft(answers) })
+  );
   return services;
 }
 
 export async function createServicesWithGuide(
-  answers?: Partial<TriageAnswers>
+  answers?: Partial<TriageDraft>
 ): Promise<TestServices> {
   const services = await createServicesWithCase(answers);
   await startGuide(services, getBundledContent(), CASE_ID);
@@ -37,7 +35,7 @@ export function launchOnCase(services: TestServices): Promise<TestServices> {
   return launchApp(services);
 }
 
-export async function launchOnGuide(answers?: Partial<TriageAnswers>): Promise<TestServices> {
+export async function launchOnGuide(answers?: Partial<TriageDraft>): Promise<TestServices> {
   return launchOnCase(await createServicesWithGuide(answers));
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { getColumnCount } from '@/helpers/column-count.helper';
+import { View } from 'react-native';
+import { useTileWidth } from '../hooks/useTileWidth';
 import { RadioCard } from './RadioCard';
 
 interface RadioGridOption<Value> {
@@ -29,13 +29,10 @@ export function RadioGrid<Value extends string>({
   value,
   onChange,
 }: RadioGridProps<Value>) {
-  const { width, fontScale } = useWindowDimensions();
   const tileOptions = options.filter(option => !option.spansRow);
   const rowOptions = options.filter(option => option.spansRow);
   const labels = tileOptions.map(option => option.label);
-  const columnCount = getColumnCount({ labels, maxColumnCount, windowWidth: width, fontScale });
-  // A row totals at most 99.99%, so that floating-point error cannot wrap its last tile.
-  const widthPercent = Math.floor(9999 / columnCount) / 100;
+  const width = useTileWidth(labels, maxColumnCount);
 
   function renderCard(option: RadioGridOption<Value>) {
     return (
@@ -55,7 +52,7 @@ export function RadioGrid<Value extends string>({
     <View role="radiogroup" aria-label={label} className="gap-2">
       <View className="-m-1 flex-row flex-wrap">
         {tileOptions.map(option => (
-          <View key={option.value} className="p-1" style={{ width: `${widthPercent}%` }}>
+          <View key={option.value} className="p-1" style={{ width }}>
             {renderCard(option)}
           </View>
         ))}

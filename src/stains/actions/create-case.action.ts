@@ -1,18 +1,48 @@
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
-import { buildNewCase, type NewCaseInput } from '@/stains/rules/new-case.rule';
+import { applyStop } from '@/stains/rules/case-transition.rule';
+import { buildNewCase, buildReplacement, type NewCaseInput } from '@/stains/rules/new-case.rule';
+import { syncReminder } from './shared/reminder-sync';
 
-/** Idempotent per input.id: an existing case stays unchanged and the result is 'created'. */
+type CreateCaseResult = 'created' | 'limit_reached';
+
+async function replaceCase(
+  services: Services,
+  replacedCase: Case,
+  newCase: Case
+): Promise<CreateCaseResult> {
+  const { cases } = services.repositories;
+  const result =
+    replacedCase.guide === null
+      ? await cases.insertCase(buildReplacement(replacedCase, newCase), {
+          deletedCaseId: replacedCase.id,
+        })
+      : await cases.insertCase(newCase, {
+          stoppedCase: applyStop(replacedCase, 'user_stop', services.clock.getNow()),
+        });
+  syncReminder(services, replacedCase.id);
+  return result;
+}
+
+/**
+ * In the same transaction, deletes the case replacedCaseId if it never started its guide, and stops
+ * it otherwise. Idempotent per input.id: an existing case stays unchanged and counts as 'created'.
+ */
 export function createCase(
   services: Services,
   content: Content,
-  input: NewCaseInput
-): Promise<'created' | 'limit_reached'> {
+  { replacedCaseId, ...input }: NewCaseInput & { replacedCaseId?: string }
+): Promise<CreateCaseResult> {
   const { cases } = services.repositories;
   return services.writeQueue.enqueue(async () => {
     if ((await cases.findCase(input.id)) !== null) {
       return 'created';
     }
-    return cases.insertCase(buildNewCase(content, input, services.clock.getNow()));
+    const newCase = buildNewCase(content, input, services.clock.getNow());
+    const replacedCase = replacedCaseId === undefined ? null : await cases.findCase(replacedCaseId);
+    return replacedCase === null
+      ? cases.insertCase(newCase)
+      : replaceCase(services, replacedCase, newCase);
   });
 }

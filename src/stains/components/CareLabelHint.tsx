@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { Composition } from '@/stains/rules/fabric.rule';
 import { isLimitedByUnknownFibres } from '@/stains/rules/guide-kind.rule';
 
-export function CareLabelHint({ guide, material }: { guide: Guide; material: MaterialCode }) {
+export function CareLabelHint({ guide, fabric }: { guide: Guide; fabric: Composition }) {
   const { t } = useTranslation();
-  if (!isLimitedByUnknownFibres(guide, material)) {
+  if (!isLimitedByUnknownFibres(guide, fabric)) {
     return null;
   }
-  return <Notice tone="info" icon="pricetag-outline" text={t('guide.labelHint')} />;
+  return <Notice tone="info" icon="pricetag-outline" text={t('careLabel.hint')} />;
 }

@@ -1,32 +1,116 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RadioGrid } from '@/components/common/RadioGrid';
-import { MATERIAL_CODES, type MaterialCode } from '@/stains/interfaces/codes.interface';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { useTileWidth, type TileWidth } from '@/components/hooks/useTileWidth';
+import type { ItemCode } from '@/stains/interfaces/codes.interface';
+import { MATERIAL_CHOICES, type MaterialChoice } from '@/stains/interfaces/triage.interface';
+import { listMaterialTiles } from '@/stains/rules/triage-form.rule';
+import { getMaterialTileKey } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
-interface MaterialPickerProps {
-  value: MaterialCode | null;
-  onChange: (material: MaterialCode) => void;
+const MAX_COLUMN_COUNT = 4;
+const TILE_MARGIN = 2;
+const TILE_CLASSES = 'items-center gap-1 pb-2.5 active:opacity-70';
+
+interface MaterialTileProps {
+  material: MaterialChoice;
+  label: string;
+  width: TileWidth;
+  selected: boolean;
+  onSelect: (material: MaterialChoice) => void;
 }
 
-export function MaterialPicker({ value, onChange }: MaterialPickerProps) {
-  const { t } = useTranslation();
-  const options = MATERIAL_CODES.map(material => {
-    const hasHint = material === 'blend' || material === 'unknown';
-    return {
-      value: material,
-      label: t(`materials.${material}`),
-      hint: hasHint ? t(`materialHints.${material}`) : undefined,
-      illustration: <FabricSwatch material={material} />,
-      spansRow: hasHint,
-    };
-  });
+function MaterialTileComponent({ material, label, width, selected, onSelect }: MaterialTileProps) {
+  const borderClass = selected ? 'border-primary' : 'border-transparent';
   return (
-    <RadioGrid
-      label={t('triage.materialQuestion')}
-      maxColumnCount={4}
-      options={options}
-      value={value}
-      onChange={onChange}
-    />
+    <AppPressable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onSelect(material)}
+      className={TILE_CLASSES}
+      style={{ width }}
+    >
+      <View className={`rounded-card border-2 p-0.5 ${borderClass}`}>
+        {material === 'unknown' ? (
+          <View className="h-12 w-12 items-center justify-center rounded-field bg-muted-fill">
+            <Icon name="help" />
+          </View>
+        ) : (
+          <FabricSwatch material={material} />
+        )}
+        {selected && (
+          <View className="absolute -right-2 -top-1 h-5 w-5 items-center justify-center rounded-full bg-primary">
+            <Icon name="checkmark" color="on-primary" size={14} />
+          </View>
+        )}
+      </View>
+      <AppText size="label" weight="medium" className="text-center">
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const MaterialTile = memo(MaterialTileComponent);
+
+function ReadLabelTileComponent({ width, onPress }: { width: TileWidth; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <AppPressable
+      role="button"
+      aria-label={t('triage.readLabel')}
+      onPress={onPress}
+      className={TILE_CLASSES}
+      style={{ width }}
+    >
+      <View className="m-1 h-12 w-12 items-center justify-center rounded-field bg-accent-fill">
+        <Icon name="pricetag-outline" color="accent" />
+      </View>
+      <AppText size="label" weight="semibold" color="accent" className="text-center">
+        {t('triage.readLabel')}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const ReadLabelTile = memo(ReadLabelTileComponent);
+
+export interface MaterialPickerProps {
+  /** Selects the tiles. Null is 'washable'. */
+  item?: ItemCode | null;
+  value: MaterialChoice | null;
+  /** Also called for the tile that is already selected. */
+  onChange: (material: MaterialChoice) => void;
+  /** Adds the "Read label" tile. */
+  onReadLabel?: () => void;
+}
+
+export function MaterialPicker({ item, value, onChange, onReadLabel }: MaterialPickerProps) {
+  const { t } = useTranslation();
+  // Sized for every tile, so that the columns stay when the item changes.
+  const allLabels = MATERIAL_CHOICES.map(material => t(getMaterialTileKey(material)));
+  const width = useTileWidth(allLabels, MAX_COLUMN_COUNT, TILE_MARGIN);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('triage.materialQuestion')}
+      className="-mx-1 -mb-2 flex-row flex-wrap"
+    >
+      {listMaterialTiles(item ?? 'washable', value).map(material => (
+        <MaterialTile
+          key={material}
+          material={material}
+          label={t(getMaterialTileKey(material))}
+          width={width}
+          selected={material === value}
+          onSelect={onChange}
+        />
+      ))}
+      {onReadLabel && <ReadLabelTile width={width} onPress={onReadLabel} />}
+    </View>
   );
 }

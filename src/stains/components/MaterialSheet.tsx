@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
-import { MaterialPicker } from './MaterialPicker';
+import { MaterialPicker, type MaterialPickerProps } from './MaterialPicker';
 import { Sheet, type SheetControlProps } from './Sheet';
 
-interface MaterialSheetProps extends SheetControlProps {
-  value: MaterialCode | null;
-  onChange: (material: MaterialCode) => void;
+interface MaterialSheetProps extends SheetControlProps, Omit<MaterialPickerProps, 'onReadLabel'> {
   footer?: ReactNode;
 }
 
-export function MaterialSheet({ value, onChange, ...sheetProps }: MaterialSheetProps) {
+export function MaterialSheet({ item, value, onChange, ...sheetProps }: MaterialSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('triage.materialQuestion')} {...sheetProps}>
-      <MaterialPicker value={value} onChange={onChange} />
+      <MaterialPicker item={item} value={value} onChange={onChange} />
     </Sheet>
   );
 }

@@ -1,5 +1,3 @@
-import type { MaterialCode } from './codes.interface';
-
 /**
  * Each code also stands for its close relatives. polyamide: nylon. elastane: spandex, Lycra.
  * viscose: rayon, modal, cupro. acetate: triacetate. acrylic: modacrylic. wool: merino, mohair,
@@ -39,42 +37,31 @@ export type WashInstruction = (typeof WASH_INSTRUCTIONS)[number];
 export const COVER_CODES = ['W', 'WS', 'S', 'X'] as const;
 type CoverCode = (typeof COVER_CODES)[number];
 
-/** decidingFibre is non-null exactly for the reasons whose comment names it. */
-type CareLabelReason =
-  /** Stop: decidingFibre is leather, suede or fur, which only a specialist can clean. */
-  | 'specialist_material'
-  /** Stop: the label forbids washing, and every guide uses water. */
-  | 'do_not_wash'
-  /** Stop: the label allows dry cleaning only. */
-  | 'dry_clean_only'
-  /** Stop: cover code S or X allows no water. */
-  | 'cover_no_water'
-  /** Cover code W or WS allows water, so the cover guide applies. */
-  | 'cover_washable'
-  /** The cover guide could harm decidingFibre, so delicate is set. */
-  | 'cover_sensitive_fibre'
-  /** The label allows hand washing only, so delicate is set. */
-  | 'hand_wash'
-  /** decidingFibre is the only fibre, elastane aside, and has a guide of its own. */
-  | 'main_fibre'
-  /** decidingFibre is the most sensitive of several fibres; its guide is safe for the others. */
-  | 'most_sensitive_fibre'
-  /** Strong removers can harm decidingFibre, so the cautious blend or unknown guide applies. */
-  | 'sensitive_fibre'
-  /** fibres has 'other' or is empty, so a guide that is safe for any washable fibre applies. */
-  | 'unknown_fibre';
-
 export interface CareLabel {
   fibres: FibreCode[];
   washInstruction: WashInstruction | null;
   coverCode: CoverCode | null;
 }
 
-export interface CareLabelResult {
-  material: MaterialCode;
-  delicate: boolean;
-  dryCleanOnly: boolean;
-  reason: CareLabelReason;
-  /** Never 'other'. */
-  decidingFibre: FibreCode | null;
-}
+export type CareLabelStopReason =
+  | 'stop_stain'
+  | 'specialist_material'
+  | 'do_not_wash'
+  | 'dry_clean_only'
+  | 'cover_no_water'
+  | 'delicate'
+  | 'water_sensitive'
+  | 'no_method';
+
+export type CareLabelGuideReason =
+  | 'rinse_only'
+  | 'delicate_fabric'
+  | 'sensitive_fibre'
+  | 'unknown_fibre'
+  | 'known_fibres';
+
+/** What submitting a draft would lead to. It is 'open' while that depends on a missing stain. */
+export type CareLabelResult =
+  | { kind: 'stop'; reason: CareLabelStopReason }
+  | { kind: 'guide'; reason: CareLabelGuideReason }
+  | { kind: 'open'; reason: 'no_stain' };

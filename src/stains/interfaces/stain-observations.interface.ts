@@ -1,3 +1,6 @@
+export const HAZARD_SIGNS = ['skin', 'holes', 'fumes'] as const;
+export type HazardSign = (typeof HAZARD_SIGNS)[number];
+
 /** colorless: a darker or translucent patch with no hue. faded: lighter than the fabric. */
 export const OBSERVATION_COLORS = [
   'brown',

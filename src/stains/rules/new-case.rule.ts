@@ -67,3 +67,9 @@ export function buildNewCase(content: Content, input: NewCaseInput, now: Date): 
     ? applyStop(stainCase, result.reason, now)
     : { ...stainCase, warnings: result.warnings };
 }
+
+/** Returns newCase with the note and photo of deletedCase, and without a link to it. */
+export function buildReplacement(deletedCase: Case, newCase: Case): Case {
+  const { previousCaseId } = newCase.previousCaseId === deletedCase.id ? deletedCase : newCase;
+  return { ...newCase, previousCaseId, note: deletedCase.note, photoUri: deletedCase.photoUri };
+}

@@ -1,8 +1,15 @@
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
+import type {
+  HazardSign,
+  StainObservations,
+} from '@/stains/interfaces/stain-observations.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { SubmissionOverrides, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { OBSERVATION_ROWS, type ObservationRow } from './stain-observations/observation-rows';
-import { getStain } from './stain.rule';
+import { getGeneralStainId, getStain } from './stain.rule';
+
+/** The entry whose guide is written for an unidentified stain. */
+export const UNKNOWN_STAIN_ID = 'unknown_stain';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -41,4 +48,23 @@ export function suggestStains(content: Content, observations: StainObservations)
     .filter(({ score }) => score >= candidates[0].score * MIN_RELATIVE_SCORE)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ stainId }) => getStain(content, stainId));
+}
+
+/** Any hazard sign makes the mark an unknown chemical, and a skin reaction is an exposure. */
+export function getHazardOverrides(sign: HazardSign): SubmissionOverrides {
+  return { stainId: getGeneralStainId('unknown_chemical'), humanExposure: sign === 'skin' };
+}
+
+/** Returns the condition answers that observations imply. Keeps the products that draft lists. */
+export function getObservedCondition(
+  draft: TriageDraft,
+  { context }: StainObservations
+): Partial<TriageDraft> {
+  if (context !== 'after_storage' && context !== 'after_wash') {
+    return {};
+  }
+  if (context === 'after_storage' || draft.treated) {
+    return { fresh: false };
+  }
+  return { fresh: false, treated: true, treatedProducts: ['soap'] };
 }

@@ -1,4 +1,5 @@
 import type { CareLabel } from '@/stains/interfaces/care-label.interface';
+import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type {
   FabricAnswers,
@@ -34,37 +35,74 @@ export const EMPTY_DRAFT: TriageDraft = {
 };
 
 /** A label does not replace these tiles: it may list only a lining, and it names no weave or backing. */
-const TILES_KEPT_WITH_LABEL = ['upholstery_removable_cover', 'denim', 'wool', 'silk'] as const;
+const TILES_KEPT_WITH_LABEL: MaterialChoice[] = [
+  'upholstery_removable_cover',
+  'denim',
+  'wool',
+  'silk',
+  'viscose',
+  'jute',
+  'leather',
+  'suede',
+];
 
 function getTileComposition(tile: MaterialChoice | null): Composition {
-  return tile === 'polycotton'
-    ? { material: 'blend', fibres: ['cotton', 'polyester'] }
-    : { material: tile ?? 'unknown', fibres: [] };
+  switch (tile) {
+    case 'polycotton':
+      return { material: 'blend', fibres: ['cotton', 'polyester'] };
+    case 'synthetic':
+      return { material: 'blend', fibres: ['polyester', 'polyamide'] };
+    case 'viscose':
+    case 'jute':
+    case 'leather':
+    case 'suede':
+      return { material: 'blend', fibres: [tile] };
+    default:
+      return { material: tile ?? 'unknown', fibres: [] };
+  }
 }
 
-function getComposition(draft: TriageDraft, label: CareLabel): Composition {
+/** True when the fibres of the label describe the fabric instead of the tile. */
+export function isTileReplaced({ material, careLabel }: TriageDraft): boolean {
+  const hasMainFibre = careLabel?.fibres.some(fibre => fibre !== 'elastane') ?? false;
+  return hasMainFibre && (material === null || !TILES_KEPT_WITH_LABEL.includes(material));
+}
+
+function combineTileWithFibres(draft: TriageDraft, { fibres }: CareLabel): Composition {
+  if (isTileReplaced(draft)) {
+    const materials = [...new Set(listLimitingMaterials({ material: 'blend', fibres }))];
+    return { material: materials.length === 1 ? materials[0] : 'blend', fibres };
+  }
   const tile = getTileComposition(draft.material);
-  const keptTile = TILES_KEPT_WITH_LABEL.find(material => material === draft.material);
-  if (label.coverCode !== null && isLaundered(draft.item ?? 'washable')) {
-    const tileFibres = keptTile === 'wool' || keptTile === 'silk' ? [keptTile] : [];
-    return {
-      material: 'upholstery_removable_cover',
-      fibres: [...new Set([...label.fibres, ...tileFibres])],
-    };
+  return { material: tile.material, fibres: [...new Set([...tile.fibres, ...fibres])] };
+}
+
+/** A cleaning code on ordinary laundry marks it as a removable cover. */
+function getComposition(draft: TriageDraft, label: CareLabel): Composition {
+  const { material, fibres } = combineTileWithFibres(draft, label);
+  if (label.coverCode === null || getDraftItem(draft) !== 'washable') {
+    return { material, fibres };
   }
-  if (keptTile !== undefined || label.fibres.every(fibre => fibre === 'elastane')) {
-    return { material: tile.material, fibres: [...tile.fibres, ...label.fibres] };
-  }
-  const materials = [
-    ...new Set(listLimitingMaterials({ material: 'blend', fibres: label.fibres })),
-  ];
-  return { material: materials.length === 1 ? materials[0] : 'blend', fibres: label.fibres };
+  const tileFibres = draft.material === 'wool' || draft.material === 'silk' ? [draft.material] : [];
+  return {
+    material: 'upholstery_removable_cover',
+    fibres: [...new Set([...fibres, ...tileFibres])],
+  };
+}
+
+export function getDraftItem(draft: TriageDraft): ItemCode {
+  return draft.item ?? 'washable';
+}
+
+/** True when a tile is selected or a label was read. */
+export function hasFabricAnswer(draft: TriageDraft): boolean {
+  return draft.material !== null || draft.careLabel !== null;
 }
 
 /** Combines the tiles and switches with the care label. The label never turns a switch off. */
 export function getDraftFabric(draft: TriageDraft): FabricAnswers {
   const label = draft.careLabel ?? EMPTY_CARE_LABEL;
-  const item = draft.item ?? 'washable';
+  const item = getDraftItem(draft);
   const composition = getComposition(draft, label);
   const forbidsWater =
     label.coverCode === 'S' ||
@@ -106,7 +144,7 @@ export function findMissingQuestion(content: Content, draft: TriageDraft): Triag
   if (draft.stainId === null) {
     return 'cause';
   }
-  if (draft.material === null && draft.careLabel === null && isLaundered(answers.item)) {
+  if (!hasFabricAnswer(draft) && isLaundered(answers.item)) {
     return 'material';
   }
   return draft.treated && draft.treatedProducts.length === 0 ? 'treated' : null;

@@ -1,47 +1,113 @@
 import { create } from 'zustand';
-import type { CareLabel } from '@/stains/interfaces/care-label.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
+import { useShallow } from 'zustand/react/shallow';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type {
+  DraftOrigin,
+  TriageDraft,
+  TriageQuestion,
+} from '@/stains/interfaces/triage.interface';
+import {
+  EMPTY_DRAFT,
+  findMissingQuestion,
+  hasFabricAnswer,
+} from '@/stains/rules/triage-draft.rule';
 
-const EMPTY_CARE_LABEL: CareLabel = { fibres: [], washInstruction: null, coverCode: null };
-
-export interface DraftOrigin {
-  prefill?: Partial<TriageDraft>;
-  /** The previous attempt on the same stain. */
-  previousCaseId?: string;
-  /** The open case whose stale answers this draft replaces. */
-  replacedCaseId?: string;
-}
+export type CollapsibleQuestion = Exclude<TriageQuestion, 'treated'>;
 
 interface TriageDraftState {
   /** Generated once per draft, so that submitting it twice creates one case. */
   caseId: string;
-  previousCaseId: string | null;
-  replacedCaseId: string | null;
-  /** The user's own answers. useEffectiveDraft combines them with careLabel. */
+  origin: DraftOrigin;
   draft: TriageDraft;
-  careLabel: CareLabel;
-  beginDraft(caseId: string, origin: DraftOrigin): void;
-  updateDraft(changes: Partial<TriageDraft>): void;
-  updateCareLabel(changes: Partial<CareLabel>): void;
-  clearCareLabel(): void;
+  /** Non-null while the search field holds text for which no result has been chosen. */
+  pendingSearch: { namedStains: StainEntry[] } | null;
+  isCollapsed: Record<CollapsibleQuestion, boolean>;
+  /** True from the choice of a cause tile until another question is answered. */
+  areStainChipsVisible: boolean;
+  /** The question that was missing at the last submission. */
+  reportedQuestion: TriageQuestion | null;
+  /** The question that Triage has yet to scroll to. */
+  scrollTarget: TriageQuestion | null;
+  observations: StainObservations;
+  observationStepIndex: number;
 }
 
-export const useTriageDraftStore = create<TriageDraftState>(set => ({
-  caseId: '',
-  previousCaseId: null,
-  replacedCaseId: null,
-  draft: EMPTY_DRAFT,
-  careLabel: EMPTY_CARE_LABEL,
-  beginDraft: (caseId, { prefill, previousCaseId = null, replacedCaseId = null }) =>
-    set({
-      caseId,
-      previousCaseId,
-      replacedCaseId,
-      draft: { ...EMPTY_DRAFT, ...prefill },
-      careLabel: EMPTY_CARE_LABEL,
-    }),
-  updateDraft: changes => set(({ draft }) => ({ draft: { ...draft, ...changes } })),
-  clearCareLabel: () => set({ careLabel: EMPTY_CARE_LABEL }),
-  updateCareLabel: changes => set(({ careLabel }) => ({ careLabel: { ...careLabel, ...changes } })),
-}));
+function buildState(caseId: string, origin: DraftOrigin): TriageDraftState {
+  const draft = { ...EMPTY_DRAFT, ...origin.prefill };
+  return {
+    caseId,
+    origin,
+    draft,
+    pendingSearch: null,
+    isCollapsed: { cause: draft.stainId !== null, material: hasFabricAnswer(draft) },
+    areStainChipsVisible: false,
+    reportedQuestion: null,
+    scrollTarget: null,
+    observations: { color: null, texture: null, context: null },
+    observationStepIndex: 0,
+  };
+}
+
+export const useTriageDraftStore = create(() => buildState('', {}));
+
+const { setState } = useTriageDraftStore;
+
+/** Re-renders only when the result of selector, or one of its fields, changes. */
+export function useDraftValue<Value>(selector: (draft: TriageDraft) => Value): Value {
+  return useTriageDraftStore(useShallow(state => selector(state.draft)));
+}
+
+/** Typed search text may name a hazard, so it is resolved first even when a stop is certain. */
+export function findOpenQuestion(content: Content, state: TriageDraftState): TriageQuestion | null {
+  return state.pendingSearch === null ? findMissingQuestion(content, state.draft) : 'cause';
+}
+
+export function beginDraft(caseId: string, origin: DraftOrigin): void {
+  setState(buildState(caseId, origin));
+}
+
+export function updateDraft(changes: Partial<TriageDraft>): void {
+  setState(({ draft }) => ({ draft: { ...draft, ...changes } }));
+}
+
+/** Applies changes, collapses question and scrolls to it, so that the next question is in view. */
+export function answerQuestion(question: CollapsibleQuestion, changes: Partial<TriageDraft>): void {
+  setState(({ draft, isCollapsed }) => ({
+    draft: { ...draft, ...changes },
+    isCollapsed: { ...isCollapsed, [question]: true },
+    areStainChipsVisible: false,
+    scrollTarget: question,
+  }));
+}
+
+export function showStainChips(): void {
+  setState({ areStainChipsVisible: true });
+}
+
+export function expandQuestion(question: CollapsibleQuestion): void {
+  setState(({ isCollapsed }) => ({ isCollapsed: { ...isCollapsed, [question]: false } }));
+}
+
+export function reportMissingQuestion(question: TriageQuestion): void {
+  setState({ reportedQuestion: question, scrollTarget: question });
+}
+
+export function clearScrollTarget(): void {
+  setState({ scrollTarget: null });
+}
+
+export function setPendingSearch(pendingSearch: TriageDraftState['pendingSearch']): void {
+  setState({ pendingSearch });
+}
+
+export function showObservationStep(
+  observationStepIndex: number,
+  changes: Partial<StainObservations> = {}
+): void {
+  setState(({ observations }) => ({
+    observations: { ...observations, ...changes },
+    observationStepIndex,
+  }));
+}

@@ -4,8 +4,11 @@ import type { ParseKeys } from 'i18next';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/helpers/double-tap.helper';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/interfaces/locale.interface';
+import { getMaterialTileKey } from '@/stains/components/labels';
 import type { Outcome } from '@/stains/interfaces/case.interface';
-import type { MaterialCode, TreatedCode } from '@/stains/interfaces/codes.interface';
+import type { ColorCode, ItemCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
+import { isFurnishing } from '@/stains/rules/fabric.rule';
 import { getStain } from '@/stains/rules/stain.rule';
 import { getBundledContent } from '../../../dev/bundled-content';
 
@@ -13,9 +16,11 @@ type Role = Parameters<Page['getByRole']>[0];
 
 interface TriageInput {
   stainId: string;
-  material?: MaterialCode;
+  item?: ItemCode;
+  material?: MaterialChoice;
+  color?: ColorCode;
   switches?: ParseKeys[];
-  treatedWith?: TreatedCode;
+  treatedWith?: TreatedProduct;
 }
 
 const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../fixtures/stain-photo.jpg');
@@ -108,11 +113,28 @@ export class PreviewDriver {
     await this.pressStainRow(stainId);
   }
 
-  async fillTriage({ stainId, material, switches = [], treatedWith }: TriageInput): Promise<void> {
+  async selectItem(item: ItemCode): Promise<void> {
+    if (item === 'washable' || isFurnishing(item)) {
+      return this.selectRadio(`items.${item}`);
+    }
+    const isOutdoor = item === 'waterproof' || item === 'down';
+    await this.selectRadio(`triage.itemGroups.${isOutdoor ? 'outdoor' : 'other'}`);
+    await this.selectRadio(`items.${item}`);
+    await this.page.getByRole('dialog').waitFor({ state: 'detached' });
+  }
+
+  async fillTriage(input: TriageInput): Promise<void> {
+    const { stainId, item, material, color, switches = [], treatedWith } = input;
     await this.pressButton('common.newStain');
     await this.selectSearchResult(stainId);
+    if (item) {
+      await this.selectItem(item);
+    }
     if (material) {
-      await this.selectRadio(`materials.${material}`);
+      await this.selectRadio(getMaterialTileKey(material));
+    }
+    if (color) {
+      await this.selectRadio(`colors.${color}`);
     }
     for (const key of switches) {
       await this.toggleSwitch(key);
@@ -135,10 +157,7 @@ export class PreviewDriver {
   }
 
   /** Passes each spot test and gives checkAnswer at each check, until the button with key appears. */
-  async advanceUntilButton(
-    key: ParseKeys,
-    checkAnswer: 'stain_gone' | 'stain_remains' = 'stain_gone'
-  ): Promise<void> {
+  async advanceUntilButton(key: ParseKeys, checkAnswer: 'yes' | 'no' = 'yes'): Promise<void> {
     const forwardButton = this.getControl('button', 'guide.next')
       .or(this.getControl('button', 'guide.finish'))
       .or(this.getControl('button', 'guide.answers.passed'))

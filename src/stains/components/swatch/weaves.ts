@@ -1,4 +1,5 @@
-import type { ItemCode, MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { ItemCode } from '@/stains/interfaces/codes.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 
 /** All paths are drawn in a 100 × 100 viewBox. */
 const EXTENT = 100;
@@ -32,7 +33,7 @@ function drawMotifRows(spacing: number, motif: string): string {
   return repeatPath(spacing, y => `M0 ${y}${motif.repeat(10)}`);
 }
 
-export type SwatchMaterial = MaterialCode | 'polycotton';
+export type SwatchMaterial = MaterialChoice;
 
 export interface Weave {
   color: string;
@@ -107,6 +108,41 @@ export const MATERIAL_WEAVES: Record<SwatchMaterial, Weave> = {
     threadColor: '#C9C5D5',
     threadWidth: 1,
     weavePath: drawTwill(10) + drawReverseTwill(10),
+  },
+  synthetic: {
+    color: '#D9E0E8',
+    dyedColor: '#9DB9DD',
+    threadColor: '#B4C1D1',
+    threadWidth: 1.6,
+    weavePath: drawMotifRows(8.3, 'm1.5 2a3.5 4 0 0 1 7 0m1.5 -2'),
+  },
+  viscose: {
+    color: '#E2DCF0',
+    dyedColor: '#B7A8E8',
+    threadColor: '#F4F1FB',
+    threadWidth: 3,
+    weavePath: repeatPath(14, x => `M${x} 0C${x - 9} 30 ${x + 9} 65 ${x} 100`),
+  },
+  jute: {
+    color: '#DCC394',
+    dyedColor: '#DDAE72',
+    threadColor: '#BE9F66',
+    threadWidth: 3.5,
+    weavePath: drawMotifRows(12.5, 'm2 4l6 -8m2 4'),
+  },
+  leather: {
+    color: '#B98058',
+    dyedColor: '#D08B6A',
+    threadColor: '#E6C9A8',
+    threadWidth: 2,
+    weavePath: drawMotifRows(50, 'm2 0h6m2 0'),
+  },
+  suede: {
+    color: '#CFAE8B',
+    dyedColor: '#D9A58C',
+    threadColor: '#D8BB9C',
+    threadWidth: 12,
+    weavePath: drawTwill(50),
   },
   upholstery_removable_cover: {
     color: '#D9DDC6',

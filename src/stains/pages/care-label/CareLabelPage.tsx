@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -12,19 +13,20 @@ import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
-import { joinPhrases } from '@/helpers/text.helper';
 import type { RootPageProps } from '@/navigation/routes';
 import { BackButton } from '@/stains/components/BackButton';
 import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
-import { getFabricLabels } from '@/stains/components/labels';
-import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
+import { useUnsavedCase } from '@/stains/hooks/triage/useUnsavedCase';
 import {
   COVER_CODES,
   FIBRE_CODES,
   WASH_INSTRUCTIONS,
+  type CareLabel,
   type WashInstruction,
 } from '@/stains/interfaces/care-label.interface';
-import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { isLabelEmpty, mayHaveCoverCode } from '@/stains/rules/care-label.rule';
+import { EMPTY_CARE_LABEL } from '@/stains/rules/triage-draft.rule';
+import { answerQuestion, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 /** General icons: the care symbols are trademarks, so the page describes them in words. */
 const WASH_ICONS: Record<WashInstruction, IconName> = {
@@ -35,12 +37,26 @@ const WASH_ICONS: Record<WashInstruction, IconName> = {
   dry_clean_only: 'shirt-outline',
 };
 
+/** Any other item has its label where a garment does. */
+const ITEMS_WITH_LOCATION = [
+  'upholstery',
+  'carpet',
+  'mattress',
+  'shoes',
+  'cap',
+  'soft_toy',
+] as const;
+
+/** Edits a copy of the draft's label. Only the footer button applies it. */
 export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const { careLabel, updateCareLabel } = useTriageDraftStore();
-  const result = useEffectiveDraft().labelResult;
-  const resultNotice = result && <CareLabelResultNotice result={result} />;
+  const draft = useTriageDraftStore(state => state.draft);
+  const [careLabel, setCareLabel] = useState(draft.careLabel ?? EMPTY_CARE_LABEL);
+  const unsavedCase = useUnsavedCase({ ...draft, careLabel });
+  const { item } = unsavedCase;
+  const hasAnswers = !isLabelEmpty(careLabel);
+  const location = ITEMS_WITH_LOCATION.find(code => code === item) ?? 'garment';
   const washOptions = WASH_INSTRUCTIONS.map(instruction => ({
     value: instruction,
     icon: WASH_ICONS[instruction],
@@ -48,11 +64,20 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
     hint: t(`careLabel.washSymbols.${instruction}`),
   }));
 
+  function updateCareLabel(changes: Partial<CareLabel>) {
+    setCareLabel({ ...careLabel, ...changes });
+  }
+
+  function applyCareLabel() {
+    answerQuestion('material', { careLabel });
+    navigation.popTo('Triage');
+  }
+
   return (
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('careLabel.title')} />
       <ScreenScroll>
-        <Notice tone="info" icon="search-outline" text={t('careLabel.intro')} />
+        <Notice tone="info" icon="search-outline" text={t(`careLabel.locations.${location}`)} />
         <View>
           <SectionHeading title={t('careLabel.fibreQuestion')} />
           <AppText size="secondary" color="muted">
@@ -77,27 +102,26 @@ export function CareLabelPage({ navigation }: RootPageProps<'CareLabel'>) {
           }
         />
 
-        <SectionHeading title={t('careLabel.coverQuestion')} />
-        <SingleChipGroup
-          label={t('careLabel.coverQuestion')}
-          options={COVER_CODES}
-          getOptionLabel={code => t(`careLabel.coverCodes.${code}`)}
-          value={careLabel.coverCode}
-          onChange={coverCode => updateCareLabel({ coverCode })}
-        />
-        {isCompact && resultNotice}
+        {(mayHaveCoverCode(item) || draft.careLabel?.coverCode) && (
+          <>
+            <SectionHeading title={t('careLabel.coverQuestion')} />
+            <SingleChipGroup
+              label={t('careLabel.coverQuestion')}
+              options={COVER_CODES}
+              getOptionLabel={code => t(`careLabel.coverCodes.${code}`)}
+              value={careLabel.coverCode}
+              onChange={coverCode => updateCareLabel({ coverCode })}
+            />
+          </>
+        )}
+        {hasAnswers && isCompact && <CareLabelResultNotice unsavedCase={unsavedCase} />}
       </ScreenScroll>
       <ActionFooter>
-        {!isCompact && resultNotice}
-        {isCompact && result && (
-          <AppText size="label" weight="semibold" color={result.dryCleanOnly ? 'danger' : 'accent'}>
-            {joinPhrases(getFabricLabels(t, result))}
-          </AppText>
-        )}
+        {hasAnswers && <CareLabelResultNotice unsavedCase={unsavedCase} isTitleOnly={isCompact} />}
         <ActionButton
           label={t('careLabel.apply')}
-          disabled={result === null}
-          onPress={navigation.goBack}
+          disabled={!hasAnswers}
+          onPress={applyCareLabel}
         />
       </ActionFooter>
     </Screen>

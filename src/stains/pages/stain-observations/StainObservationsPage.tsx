@@ -1,19 +1,23 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { useSystemBack } from '@/components/hooks/useSystemBack';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import type { RootPageProps } from '@/navigation/routes';
-import { BackButton } from '@/stains/components/BackButton';
 import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
-import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { getObservedCondition, UNKNOWN_STAIN_ID } from '@/stains/rules/stain-observations.rule';
+import {
+  answerQuestion,
+  showObservationStep,
+  useTriageDraftStore,
+} from '@/stains/store/triage-draft.store';
 import { ColorOptions } from './ui/ColorOptions';
 import { ContextOptions, TextureOptions } from './ui/DescriptionOptions';
 import { HazardSigns } from './ui/HazardSigns';
@@ -21,42 +25,47 @@ import { SuggestedStains } from './ui/SuggestedStains';
 
 const STEPS = ['hazard', 'color', 'texture', 'context', 'result'] as const;
 
-/** The entry whose guide is written for an unidentified stain. */
-const UNKNOWN_STAIN_ID = 'unknown_stain';
+/** The iOS back swipe dispatches POP, and Android's Back dispatches GO_BACK. */
+const BACK_ACTION_TYPES = ['POP', 'GO_BACK'];
 
 export function StainObservationsPage({ navigation }: RootPageProps<'StainObservations'>) {
   const { t } = useTranslation();
-  const updateDraft = useTriageDraftStore(state => state.updateDraft);
-  const [stepIndex, setStepIndex] = useState(0);
-  const [observations, setObservations] = useState<StainObservations>({
-    color: null,
-    texture: null,
-    context: null,
-  });
+  const stepIndex = useTriageDraftStore(state => state.observationStepIndex);
+  const observations = useTriageDraftStore(state => state.observations);
   const step = STEPS[stepIndex];
   const question = t(`observations.questions.${step}`);
   useAnnouncement(question);
-  useSystemBack(stepIndex > 0, showPreviousStep);
+
+  usePreventRemove(stepIndex > 0, ({ data: { action } }) =>
+    BACK_ACTION_TYPES.includes(action.type) ? showPreviousStep() : navigation.dispatch(action)
+  );
 
   function showPreviousStep() {
-    setStepIndex(stepIndex - 1);
+    showObservationStep(stepIndex - 1);
   }
 
-  function answerQuestion(changes: Partial<StainObservations>) {
-    setObservations({ ...observations, ...changes });
-    setStepIndex(stepIndex + 1);
+  function showNextStep(changes: Partial<StainObservations>) {
+    showObservationStep(stepIndex + 1, changes);
+  }
+
+  function closePage() {
+    navigation.popTo('Triage');
   }
 
   function selectStain(stainId: string) {
-    updateDraft({ stainId });
-    navigation.goBack();
+    const { draft } = useTriageDraftStore.getState();
+    answerQuestion('cause', { stainId, ...getObservedCondition(draft, observations) });
+    closePage();
   }
 
   return (
     <Screen>
-      <ScreenHeader leading={<BackButton variant="close" />} title={t('observations.title')}>
+      <ScreenHeader
+        leading={<IconButton icon="close" label={t('common.close')} onPress={closePage} />}
+        title={t('observations.title')}
+      >
         <SegmentedProgress
-          label={t('guide.progress', { stepNumber: stepIndex + 1, stepCount: STEPS.length })}
+          label={t('observations.progress', { stepNumber: stepIndex + 1, stepCount: STEPS.length })}
           segmentCount={STEPS.length}
           currentIndex={stepIndex}
         />
@@ -68,18 +77,18 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
         </AppText>
         {step === 'hazard' && <HazardSigns />}
         {step === 'color' && (
-          <ColorOptions value={observations.color} onChange={color => answerQuestion({ color })} />
+          <ColorOptions value={observations.color} onChange={color => showNextStep({ color })} />
         )}
         {step === 'texture' && (
           <TextureOptions
             value={observations.texture}
-            onChange={texture => answerQuestion({ texture })}
+            onChange={texture => showNextStep({ texture })}
           />
         )}
         {step === 'context' && (
           <ContextOptions
             value={observations.context}
-            onChange={context => answerQuestion({ context })}
+            onChange={context => showNextStep({ context })}
           />
         )}
         {step === 'result' && (
@@ -88,7 +97,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
       </ScreenScroll>
       <ActionFooter>
         {step === 'hazard' ? (
-          <ActionButton label={t('observations.noHazard')} onPress={() => answerQuestion({})} />
+          <ActionButton label={t('observations.noHazard')} onPress={() => showNextStep({})} />
         ) : (
           <View className="flex-row gap-2">
             <ActionButton
@@ -108,7 +117,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
                 variant="outline"
                 label={t('observations.skip')}
                 className="grow"
-                onPress={() => answerQuestion({ [step]: null })}
+                onPress={() => showNextStep({ [step]: null })}
               />
             )}
           </View>

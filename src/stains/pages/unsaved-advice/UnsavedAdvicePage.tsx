@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
+import { TextButton } from '@/components/common/TextButton';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { Screen } from '@/components/layout/Screen';
 import { MAX_CASE_COUNT } from '@/constants/limits';
@@ -9,14 +10,10 @@ import { ImmediateActionView } from '@/stains/components/ImmediateActionView';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { StopView } from '@/stains/components/StopView';
 import { useCaseCount } from '@/stains/hooks/cases/useCaseCount';
-import { useEffectiveDraft } from '@/stains/hooks/triage/useEffectiveDraft';
 import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
+import { useUnsavedCase } from '@/stains/hooks/triage/useUnsavedCase';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { findInitialStopReason } from '@/stains/rules/new-case.rule';
 import { getStain } from '@/stains/rules/stain.rule';
-import { getStopAction } from '@/stains/rules/stop-advice.rule';
-import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
-import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { CaseLimitActions } from './ui/CaseLimitActions';
 
@@ -44,46 +41,59 @@ function SaveStatusNotice({
 }
 
 /** The first action or stop advice for a draft that could not be stored. */
-export function UnsavedAdvicePage({ route }: RootPageProps<'UnsavedAdvice'>) {
+export function UnsavedAdvicePage({ navigation, route }: RootPageProps<'UnsavedAdvice'>) {
+  const { failure, overrides } = route.params;
   const { t } = useTranslation();
   const content = useContent();
-  const { draft } = useEffectiveDraft();
-  const previousCaseId = useTriageDraftStore(state => state.previousCaseId);
+  const draft = useTriageDraftStore(state => state.draft);
+  const stainCase = useUnsavedCase(draft, overrides);
   const { data: caseCount } = useCaseCount();
-  const { submitDraft, submitExposure, isError } = useSubmitDraft();
+  const { submitDraft, isError } = useSubmitDraft();
 
-  const answers = getDraftAnswers(draft);
-  const stopReason = findInitialStopReason(evaluateTriage(content, answers), draft.humanExposure);
+  function saveCase() {
+    submitDraft(overrides);
+  }
+
+  function setExposure(humanExposure: boolean) {
+    navigation.setParams({ overrides: { ...overrides, humanExposure } });
+  }
+
   // The user may have deleted cases in History since the draft was refused.
   const isBelowLimit = caseCount !== undefined && caseCount < MAX_CASE_COUNT;
-  const { failure } = route.params;
   const status = failure === 'limit_reached' && isBelowLimit ? 'below_limit' : failure;
   const viewProps = {
-    stain: getStain(content, answers.stainId),
-    onExposure: submitExposure,
-    notice: <SaveStatusNotice status={status} />,
+    stainCase,
+    stain: getStain(content, stainCase.stainId),
+    onExposure: () => setExposure(true),
+    notice: (
+      <>
+        {stainCase.humanExposure && (
+          <TextButton
+            icon="arrow-undo-outline"
+            label={t('unsaved.withdrawExposure')}
+            onPress={() => setExposure(false)}
+          />
+        )}
+        <SaveStatusNotice status={status} />
+      </>
+    ),
   };
 
   return (
     <Screen>
-      {stopReason === null ? (
-        <ImmediateActionView {...viewProps} answers={answers} />
+      {stainCase.stopReason === null ? (
+        <ImmediateActionView {...viewProps} />
       ) : (
-        <StopView
-          {...viewProps}
-          attempt={{ ...answers, usedAgents: [], previousCaseId }}
-          reason={stopReason}
-          action={getStopAction(stopReason, null)}
-        />
+        <StopView {...viewProps} reason={stainCase.stopReason} />
       )}
       <ActionFooter>
         {isError && <SaveErrorNotice earlierFailureCount={1} />}
         {status === 'limit_reached' ? (
-          <CaseLimitActions onDeleted={submitDraft} />
+          <CaseLimitActions onDeleted={saveCase} />
         ) : (
           <ActionButton
             label={t(status === 'below_limit' ? 'unsaved.save' : 'unsaved.retry')}
-            onPress={submitDraft}
+            onPress={saveCase}
           />
         )}
       </ActionFooter>

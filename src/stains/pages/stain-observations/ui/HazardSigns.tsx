@@ -1,41 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
-import { getGeneralStainId } from '@/stains/rules/stain.rule';
-import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { HAZARD_SIGNS, type HazardSign } from '@/stains/interfaces/stain-observations.interface';
+import { getHazardOverrides } from '@/stains/rules/stain-observations.rule';
 
-const HAZARD_SIGNS = [
-  { sign: 'skin', icon: 'bandage-outline' },
-  { sign: 'holes', icon: 'shirt-outline' },
-  { sign: 'fumes', icon: 'cloud-outline' },
-] as const;
+const SIGN_ICONS: Record<HazardSign, IconName> = {
+  skin: 'bandage-outline',
+  holes: 'shirt-outline',
+  fumes: 'cloud-outline',
+};
 
-/** Any sign ends the questions: the mark is treated as an unknown chemical. */
+/** Any sign ends the questions and submits the draft. */
 export function HazardSigns() {
   const { t } = useTranslation();
-  const updateDraft = useTriageDraftStore(state => state.updateDraft);
-  const { submitDraft, submitExposure } = useSubmitDraft();
-
-  function reportHazard(isPersonExposed: boolean) {
-    updateDraft({ stainId: getGeneralStainId('unknown_chemical') });
-    if (isPersonExposed) {
-      submitExposure();
-    } else {
-      submitDraft();
-    }
-  }
-
+  const { submitDraft } = useSubmitDraft();
   return (
     <>
       <Notice tone="warning" icon="eye-outline" text={t('observations.hazardHint')} />
-      {HAZARD_SIGNS.map(({ sign, icon }) => (
+      {HAZARD_SIGNS.map(sign => (
         <ListRow
           key={sign}
-          leading={<IconTile icon={icon} color="danger" />}
+          leading={<IconTile icon={SIGN_ICONS[sign]} color="danger" />}
           title={t(`observations.hazards.${sign}`)}
-          onPress={() => reportHazard(sign === 'skin')}
+          onPress={() => submitDraft(getHazardOverrides(sign))}
         />
       ))}
     </>

@@ -1,41 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
 import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
-import { useContent } from '@/stains/providers/ContentProvider';
-import { getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
-import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import type { CauseCode, ItemCode } from '@/stains/interfaces/codes.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { getGeneralStainId } from '@/stains/rules/stain.rule';
+import {
+  answerQuestion,
+  expandQuestion,
+  setPendingSearch,
+  showStainChips,
+  updateDraft,
+} from '@/stains/store/triage-draft.store';
 import { CausePicker } from './CausePicker';
-import { SpecificStainChips } from './SpecificStainChips';
 
-interface CauseFieldsProps {
-  /** Reports whether the search field holds text for which no result has been chosen. */
-  onHasQueryChange: (hasQuery: boolean) => void;
+/** Expands the item question, so that the user sees the item that the query named. */
+function leaveSearch(queryItem: ItemCode | null) {
+  Keyboard.dismiss();
+  if (queryItem !== null) {
+    updateDraft({ item: queryItem });
+    expandQuestion('material');
+  }
 }
 
-export function CauseFields({ onHasQueryChange }: CauseFieldsProps) {
+export function CauseFields({ stain }: { stain: StainEntry | null }) {
   const navigation = useNavigation();
-  const content = useContent();
   const search = useStainSearch();
-  const stainId = useTriageDraftStore(state => state.draft.stainId);
-  const updateDraft = useTriageDraftStore(state => state.updateDraft);
-  const stain = stainId === null ? null : getStain(content, stainId);
+  const { hasQuery, namedStains, item } = search;
   const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
 
-  useEffect(() => onHasQueryChange(search.hasQuery), [onHasQueryChange, search.hasQuery]);
+  useEffect(() => {
+    if (hasQuery) {
+      setPendingSearch({ namedStains });
+      return () => setPendingSearch(null);
+    }
+  }, [hasQuery, namedStains]);
 
-  function selectStain(selectedStainId: string) {
+  const selectResult = useCallback(
+    (result: StainEntry) => {
+      leaveSearch(item);
+      answerQuestion('cause', { stainId: result.id });
+    },
+    [item]
+  );
+
+  /** The cause that is already selected keeps its specific stain. */
+  function selectCause(cause: CauseCode) {
     Keyboard.dismiss();
-    search.clearQuery();
-    updateDraft({ stainId: selectedStainId });
+    answerQuestion('cause', cause === stain?.cause ? {} : { stainId: getGeneralStainId(cause) });
+    showStainChips();
   }
 
   function openStainObservations() {
-    Keyboard.dismiss();
-    search.clearQuery();
+    leaveSearch(item);
     navigation.navigate('StainObservations');
   }
 
@@ -43,17 +63,11 @@ export function CauseFields({ onHasQueryChange }: CauseFieldsProps) {
     <>
       <StainSearchField search={search} />
       {search.results === null ? (
-        <>
-          <CausePicker
-            value={stain?.cause ?? null}
-            onChange={cause => selectStain(getGeneralStainId(cause))}
-          />
-          {stain && <SpecificStainChips stain={stain} onChange={selectStain} />}
-        </>
+        <CausePicker value={stain?.cause ?? null} onChange={selectCause} />
       ) : (
         <TopSearchResults
           search={search}
-          onSelect={result => selectStain(result.id)}
+          onSelect={selectResult}
           onSelectUnknown={openStainObservations}
         />
       )}

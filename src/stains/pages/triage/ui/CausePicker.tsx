@@ -23,7 +23,6 @@ const CAUSE_ICONS: Record<CauseCode, { icon: IconName; color: ColorName }> = {
 
 interface CausePickerProps {
   value: CauseCode | null;
-  /** Not called for the cause that is already selected, so that a specific stain stays chosen. */
   onChange: (cause: CauseCode) => void;
 }
 
@@ -37,19 +36,13 @@ export function CausePicker({ value, onChange }: CausePickerProps) {
     spansRow: cause === 'unknown_chemical',
   }));
 
-  function selectCause(cause: CauseCode) {
-    if (cause !== value) {
-      onChange(cause);
-    }
-  }
-
   return (
     <RadioGrid
       label={t('triage.causeQuestion')}
       maxColumnCount={4}
       options={options}
       value={value}
-      onChange={selectCause}
+      onChange={onChange}
     />
   );
 }

@@ -3,32 +3,36 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { getAgeLabel } from '@/stains/components/labels';
+import { formatItemLabel, getAgeLabel } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { useStainExtent } from '@/stains/hooks/triage/useStainExtent';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getStain } from '@/stains/rules/stain.rule';
+import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import { useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
-export function DraftSummary({ draft }: { draft: TriageDraft }) {
+export function DraftSummary() {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
+  const draft = useTriageDraftStore(state => state.draft);
+  const hasAge = useStainExtent() === 'spot';
   if (draft.stainId === null) {
     return null;
   }
   const { titles, blot } = getStain(content, draft.stainId);
-  const materialLabels = draft.material === null ? [] : [t(`materials.${draft.material}`)];
+  const { item, material, color, fresh } = getDraftAnswers(draft);
   // The defaults are named, because the form can be submitted without scrolling to them.
-  const conditionLabels = [
-    getAgeLabel(t, draft.fresh),
+  const answerLabels = [
+    formatItemLabel(t, draft),
+    hasAge ? getAgeLabel(t, fresh) : null,
     t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated'),
-  ];
-  const answerLabels = [...materialLabels, ...conditionLabels].map(lowercaseFirst);
+  ].filter(label => label !== null);
   return (
     <View className="flex-row items-center gap-2">
-      <FabricSwatch size={30} material={draft.material ?? 'unknown'} blot={blot} />
-      <AppText size="label" color="muted" className="flex-1">
-        {joinLabels([titles[language], ...answerLabels])}
+      <FabricSwatch size={30} item={item} material={material} color={color} blot={blot} />
+      <AppText size="subtitle" color="muted" className="flex-1">
+        {joinLabels([titles[language], ...answerLabels.map(lowercaseFirst)])}
       </AppText>
     </View>
   );

@@ -6,25 +6,22 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getGeneralStainId, getStain, isGeneralStain } from '@/stains/rules/stain.rule';
+import { updateDraft, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 /** Each content file lists its most common stains first. */
 const COMMON_STAIN_COUNT = 6;
 
-interface SpecificStainChipsProps {
-  stain: StainEntry;
-  onChange: (stainId: string) => void;
-}
-
-export function SpecificStainChips({ stain, onChange }: SpecificStainChipsProps) {
+export function SpecificStainChips({ stain }: { stain: StainEntry }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
+  const isVisible = useTriageDraftStore(state => state.areStainChipsVisible);
   const stainIds = content.stains
     .filter(other => other.cause === stain.cause && !isGeneralStain(other))
     .filter((other, index) => index < COMMON_STAIN_COUNT || other.id === stain.id)
     .map(other => other.id);
 
-  if (stainIds.length === 0) {
+  if (!isVisible || stainIds.length === 0) {
     return null;
   }
   return (
@@ -37,7 +34,7 @@ export function SpecificStainChips({ stain, onChange }: SpecificStainChipsProps)
         options={stainIds}
         getOptionLabel={stainId => getStain(content, stainId).titles[language]}
         value={stain.id}
-        onChange={stainId => onChange(stainId ?? getGeneralStainId(stain.cause))}
+        onChange={stainId => updateDraft({ stainId: stainId ?? getGeneralStainId(stain.cause) })}
       />
     </View>
   );

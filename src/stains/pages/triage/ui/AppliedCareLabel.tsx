@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '@/components/common/Panel';
+import { TextButton } from '@/components/common/TextButton';
+import { CareLabelResultNotice } from '@/stains/components/CareLabelResultNotice';
+import { useUnsavedCase } from '@/stains/hooks/triage/useUnsavedCase';
+import {
+  expandQuestion,
+  updateDraft,
+  useTriageDraftStore,
+} from '@/stains/store/triage-draft.store';
+
+function clearCareLabel() {
+  updateDraft({ careLabel: null });
+  expandQuestion('material');
+}
+
+function DraftResultNotice() {
+  const draft = useTriageDraftStore(state => state.draft);
+  return <CareLabelResultNotice unsavedCase={useUnsavedCase(draft)} />;
+}
+
+export function AppliedCareLabel() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <DraftResultNotice />
+      <Panel className="px-4 py-1">
+        <TextButton
+          icon="pricetag-outline"
+          label={t('careLabel.edit')}
+          onPress={() => navigation.navigate('CareLabel')}
+        />
+        <TextButton icon="apps-outline" label={t('careLabel.clear')} onPress={clearCareLabel} />
+      </Panel>
+    </>
+  );
+}

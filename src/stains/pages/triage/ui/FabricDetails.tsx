@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '@/components/common/Icon';
+import { Overline } from '@/components/common/Overline';
+import { Panel } from '@/components/common/Panel';
+import { ColorChips } from '@/stains/components/ColorChips';
+import { getSwitchLabel } from '@/stains/components/labels';
+import { getDraftItem } from '@/stains/rules/triage-draft.rule';
+import { listFabricSwitches, type FabricSwitch } from '@/stains/rules/triage-form.rule';
+import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
+import { DraftSwitch } from './DraftSwitch';
+
+const SWITCH_ICONS: Record<FabricSwitch, IconName> = {
+  dryCleanOnly: 'ban-outline',
+  delicate: 'flower-outline',
+};
+
+function ColorField() {
+  const selectedColor = useDraftValue(draft => draft.color);
+  return <ColorChips value={selectedColor} onChange={color => updateDraft({ color })} />;
+}
+
+function FabricSwitches() {
+  const { t } = useTranslation();
+  const item = useDraftValue(getDraftItem);
+  const fields = useDraftValue(listFabricSwitches);
+  if (fields.length === 0) {
+    return null;
+  }
+  return (
+    <Panel className="px-4 py-1">
+      {fields.map(field => (
+        <DraftSwitch
+          key={field}
+          field={field}
+          icon={SWITCH_ICONS[field]}
+          label={getSwitchLabel(t, field, item)}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+/** The optional answers of step 2. They stay visible when its item and fabric are collapsed. */
+export function FabricDetails() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="mt-1 gap-2">
+        <Overline text={t('triage.color')} />
+        <ColorField />
+      </View>
+      <FabricSwitches />
+    </>
+  );
+}

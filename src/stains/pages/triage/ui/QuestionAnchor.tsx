@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { TriageQuestion } from '@/stains/interfaces/triage.interface';
+import { clearScrollTarget, useTriageDraftStore } from '@/stains/store/triage-draft.store';
+
+interface QuestionAnchorProps {
+  question: TriageQuestion;
+  onScrollRequest: (view: View | null) => void;
+  children: ReactNode;
+}
+
+/** Calls onScrollRequest when question is the scroll target and Triage is the visible page. */
+export function QuestionAnchor({ question, onScrollRequest, children }: QuestionAnchorProps) {
+  const viewRef = useRef<View>(null);
+  const isScrollTarget = useTriageDraftStore(state => state.scrollTarget === question);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isScrollTarget) {
+        onScrollRequest(viewRef.current);
+        clearScrollTarget();
+      }
+    }, [isScrollTarget, onScrollRequest])
+  );
+
+  return (
+    <View className="gap-3 pt-2" ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
