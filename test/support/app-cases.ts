@@ -8,6 +8,8 @@ import { advanceUntilButton, choosePhotoSource, launchApp, pressButton } from '.
 import { buildNewCaseInput, buildTriageDraft, CASE_ID } from './case-builders';
 import { createTestServices, type TestServices } from './test-services';
 
+export const START_TIMER_PATTERN = /^Start .+ timer$/;
+
 /** Stores the case CASE_ID: fresh coffee on cotton, unless answers says otherwise. */
 export async function createServicesWithCase(
   answers: Partial<TriageDraft> = {}
@@ -35,15 +37,18 @@ export function launchOnCase(services: TestServices): Promise<TestServices> {
   return launchApp(services);
 }
 
+/** Launches the app on the first step of the guide. */
 export async function launchOnGuide(answers?: Partial<TriageDraft>): Promise<TestServices> {
-  return launchOnCase(await createServicesWithGuide(answers));
+  const services = await launchOnCase(await createServicesWithGuide(answers));
+  await pressButton('Start step 1');
+  return services;
 }
 
 /** Starts the 300 s timer of the spot test for coffee on an unknown fabric. */
 export async function launchOnRunningTimer(): Promise<TestServices> {
   const services = await launchOnGuide({ material: 'unknown' });
-  await advanceUntilButton('Start timer');
-  await pressButton('Start timer');
+  await advanceUntilButton(START_TIMER_PATTERN);
+  await pressButton(START_TIMER_PATTERN);
   return services;
 }
 

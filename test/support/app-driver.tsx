@@ -92,9 +92,9 @@ export async function fillTriage(cause: string, material: string): Promise<void>
 }
 
 /** Passes each spot test and reports the stain as gone until a button matches name. */
-export async function advanceUntilButton(name: string): Promise<void> {
+export async function advanceUntilButton(name: string | RegExp): Promise<void> {
   while (screen.queryByRole('button', { name }) === null) {
-    await pressButton(/^(Next step|Finish|Passed|Yes, it’s gone)$/);
+    await pressButton(/^(Start step 1|Next step|Finish|Passed|Yes, it’s gone)$/);
   }
 }
 

@@ -33,17 +33,27 @@ export class PreviewDriver {
     return i18n.getResource(this.language, 'translation', key);
   }
 
+  /** Returns the text of key, or a pattern if it has placeholders. */
+  getMatcher(key: ParseKeys): string | RegExp {
+    const parts = this.getText(key).split(/{{.+?}}/);
+    const escapedParts = parts.map(part => part.replace(/[.*+?^$()|[\]\\]/g, '\\$&'));
+    return parts.length === 1 ? parts[0] : new RegExp(`^${escapedParts.join('.+')}$`);
+  }
+
   getStainTitle(stainId: string): string {
     return getStain(getBundledContent(), stainId).titles[this.language];
   }
 
   /** The last match is the one in the open sheet, if there is one. */
   getControl(role: Role, key: ParseKeys): Locator {
-    return this.page.getByRole(role, { name: this.getText(key), exact: true }).last();
+    return this.page.getByRole(role, { name: this.getMatcher(key), exact: true }).last();
   }
 
   getVisibleText(key: ParseKeys): Locator {
-    return this.page.getByText(this.getText(key), { exact: true }).filter({ visible: true }).last();
+    return this.page
+      .getByText(this.getMatcher(key), { exact: true })
+      .filter({ visible: true })
+      .last();
   }
 
   /** Finds a button that has title as one of its texts. */
@@ -153,7 +163,7 @@ export class PreviewDriver {
   async startGuide(input: TriageInput): Promise<void> {
     await this.submitTriage(input);
     await this.pressButton('immediateAction.start');
-    await this.page.getByRole('progressbar').waitFor();
+    await this.pressButton('guide.startSteps');
   }
 
   /** Passes each spot test and gives checkAnswer at each check, until the button with key appears. */
@@ -170,7 +180,7 @@ export class PreviewDriver {
   }
 
   async finishGuide(outcome: Outcome): Promise<void> {
-    await this.advanceUntilButton('guide.recordOutcome');
+    await this.advanceUntilButton('outcome.save');
     await this.selectRadio(`outcomes.${outcome}`);
     await this.pressButton('outcome.save');
   }
