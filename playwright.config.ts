@@ -31,6 +31,11 @@ export default defineConfig({
       testMatch: 'screen-states.spec.ts',
       use: { baseURL: `http://127.0.0.1:${BUILD_SERVER_PORT}`, actionTimeout: 15_000 },
     },
+    {
+      name: 'step-fit',
+      testMatch: 'step-fit.spec.ts',
+      use: { baseURL: `http://127.0.0.1:${BUILD_SERVER_PORT}` },
+    },
   ],
   webServer: [
     {

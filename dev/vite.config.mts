@@ -61,7 +61,7 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      input: path.join(DEV_DIRECTORY, 'app.html'),
+      input: ['app.html', 'step-fit.html'].map(page => path.join(DEV_DIRECTORY, page)),
       moduleTypes,
       onLog: (level, log, handleLog) => {
         // Libraries mark modules with 'use client', which has no meaning in this bundle.

@@ -4,5 +4,5 @@ import { useClockValue } from '../device/useClockValue';
 
 /** Re-renders the caller when the status changes, not on each tick. Null counts as 'idle'. */
 export function useTimerStatus(timer: Timer | null): TimerStatus {
-  return useClockValue(timer, now => (timer === null ? 'idle' : getTimerStatus(timer, now)));
+  return useClockValue(timer, now => getTimerStatus(timer, now));
 }

@@ -68,7 +68,9 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
           </View>
         </View>
       </ScreenScroll>
-      <StepFooter key={step.id} stainCase={stainCase} step={step} timer={timer} />
+      <View testID="step-footer">
+        <StepFooter key={step.id} stainCase={stainCase} step={step} timer={timer} />
+      </View>
     </>
   );
 }

@@ -11,11 +11,8 @@ import { useReminderSwitch } from '@/stains/hooks/timers/useReminderSwitch';
 import { useResetTimer } from '@/stains/hooks/timers/useResetTimer';
 import { useStartTimer } from '@/stains/hooks/timers/useStartTimer';
 import type { Timer, TimerStatus } from '@/stains/interfaces/timer.interface';
-import {
-  canResetTimer,
-  findExtendedDuration,
-  findExtensionSeconds,
-} from '@/stains/rules/timer.rule';
+import { findExtendedDuration, findExtensionSeconds } from '@/stains/rules/soak-extension.rule';
+import { canResetTimer } from '@/stains/rules/timer.rule';
 import { ReminderNotice } from './ReminderNotice';
 import { TimerTile } from './TimerTile';
 
