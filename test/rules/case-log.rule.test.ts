@@ -83,3 +83,11 @@ test('listCaseWarnings adds dryer_ignition once a solvent was used', () => {
 
   expect(listCaseWarnings(buildCase({ log }))).toEqual(['dryer_ignition']);
 });
+
+test('listCaseWarnings adds dryer_ignition once a solvent has failed its test', () => {
+  const log = [
+    buildLogEntry('test_failed', buildStep('spot_test', { cleaningAgent: 'acetone' }), NOW),
+  ];
+
+  expect(listCaseWarnings(buildCase({ log }))).toEqual(['dryer_ignition']);
+});

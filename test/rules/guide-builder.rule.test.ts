@@ -136,6 +136,12 @@ describe('spot tests', () => {
     expect(stepIds.slice(0, 2)).toEqual(['water_test', 'alcohol_test']);
   });
 
+  test('an unanswered color asks for the tests of a colored fabric', () => {
+    const content = buildContentWithSteps({ dish_soap: { cleaningAgent: 'washing_powder' } }, {});
+
+    expect(evaluateGuide(content, { color: null }).guide.steps[0].kind).toBe('spot_test');
+  });
+
   test('detergent is tested before it is put on dark fabric', () => {
     const { stepIds } = evaluateVariant(
       { stages: buildStages(['laundry_detergent']) },

@@ -8,7 +8,7 @@ import { applyStepBack, applyStepEvent, applyStepStart } from '@/stains/rules/st
 import { getTimeAfter } from '../fakes/fake-clock';
 import { buildCase } from '../support/case-builders';
 import { listRemainingStepIds } from '../support/case-events';
-import { buildStages } from '../support/content-builders';
+import { buildLocalText, buildStages } from '../support/content-builders';
 import { buildContentWithSteps } from '../support/step-overrides';
 
 const NOW = getTimeAfter(60);
@@ -93,6 +93,46 @@ test('a failed test keeps a milder agent of the same family', () => {
   const content = buildStagedContent(['citric_acid', 'vinegar']);
 
   expect(listRemainingStepIds(startCase(content, ['failed']))).toContain('vinegar');
+});
+
+test('a started spot test stays when its product turns out to be missing', () => {
+  const content = buildStagedContent(['vinegar']);
+  const stainCase = applyStepStart(startCase(content, []), NOW);
+
+  const refittedCase = refitGuide(content, { ...stainCase, missingAgents: ['vinegar'] });
+
+  expect(findCurrentStep(refittedCase)?.id).toBe('vinegar_test');
+});
+
+test('a started application is only rinsed after going back and confirming a check', () => {
+  const content = buildStagedContent(['dish_soap'], ['laundry_detergent']);
+  const stainCase = applyStepStart(startCase(content, ['done', 'done', 'no']), NOW);
+  const reopenedCase = applyStepBack(content, stainCase, 'check', NOW);
+
+  expect(listRemainingStepIds(answerSteps(content, reopenedCase, ['yes']))).toEqual([
+    'rinse.2',
+    'wash',
+    'dry',
+  ]);
+});
+
+describe('a confirmed check with a branch', () => {
+  function confirmBranch(closingListIds: string[]): string[] {
+    const labels = { yes: buildLocalText('Yes'), no: buildLocalText('No') };
+    const content = buildContentWithSteps(
+      { check: { branch: { labels, closingListIds } } },
+      { opening: [['check']] }
+    );
+    return listRemainingStepIds(startCase(content, ['yes']));
+  }
+
+  test('replaces the stages and the closing steps', () => {
+    expect(confirmBranch(['wash'])).toEqual(['wash']);
+  });
+
+  test('does not count as the stain being gone', () => {
+    expect(confirmBranch(['warm_wash'])).not.toContain('warm_wash');
+  });
 });
 
 describe('on a carpet', () => {

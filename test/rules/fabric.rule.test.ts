@@ -1,0 +1,19 @@
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { buildTriageAnswers } from '../support/content-builders';
+
+describe.each<Partial<TriageAnswers>>([
+  { material: 'silk' },
+  { fibres: ['cotton', 'viscose'] },
+  { fibres: ['jute'] },
+])('%j', composition => {
+  test('stops on an item that is not laundered', () => {
+    const fabric = buildTriageAnswers({ ...composition, item: 'carpet' });
+
+    expect(findFabricStopReason(fabric)).toBe('no_safe_guide');
+  });
+
+  test('does not stop on clothes', () => {
+    expect(findFabricStopReason(buildTriageAnswers(composition))).toBeNull();
+  });
+});
