@@ -4,6 +4,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -26,6 +27,7 @@ interface AwayAdviceRowProps {
 /** Renders nothing when findAwayAdvice has no advice. */
 export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const content = useContent();
   const services = useServices();
   const isCompact = useCompactLayout();
@@ -79,7 +81,7 @@ export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
             onChange={setIsWaterSafeConfirmed}
           />
         )}
-        <StepLines text={advice.text} />
+        <StepLines text={advice.text[language]} />
       </Sheet>
     </>
   );

@@ -1,6 +1,6 @@
-import type { AttemptHistory, Case, DraftOrigin } from '@/stains/interfaces/case.interface';
+import type { AttemptHistory, Case } from '@/stains/interfaces/case.interface';
 import type { TreatedProduct } from '@/stains/interfaces/codes.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import type { DraftOrigin, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { listFailedAgents, listSkippedAgents, listUsedAgents } from './case-log.rule';
 import { listResidueProducts, listUserProducts } from './residue.rule';
 import { isReactiveResidue } from './treated-products.rule';
@@ -71,10 +71,7 @@ export function buildCorrectionOrigin(stainCase: Case): DraftOrigin {
   const { id, givenAnswers, previousCaseId } = stainCase;
   return {
     prefill: givenAnswers,
-    previousAttempt:
-      previousCaseId === null
-        ? undefined
-        : { caseId: previousCaseId, history: getHistory(stainCase) },
+    previousAttempt: { caseId: previousCaseId, history: getHistory(stainCase) },
     replacedCaseId: id,
   };
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Guide, Step, UnitSystem } from '@/stains/interfaces/guide.interface';
-import { isFlammableSolvent } from './agent.rule';
+import { isFlammableSolvent, isMildestDetergent } from './agent.rule';
 import { isFurnishing } from './fabric.rule';
 
 interface TextFormat {
@@ -28,10 +28,17 @@ function listSharedWarnings({ guide, warnings, item }: SharedGuide): WarningCode
     : warnings;
 }
 
+function formatTestFailure(t: TFunction, { cleaningAgent }: Step): string {
+  if (cleaningAgent === null) {
+    return t('share.testFailed.water');
+  }
+  return t(`share.testFailed.${isMildestDetergent(cleaningAgent) ? 'mildest' : 'other'}`);
+}
+
 /** Puts into words what the answer buttons of step do in the app. */
 function listAnswerLines(t: TFunction, step: Step, steps: Step[]): string[] {
   if (step.requiresSpotTest) {
-    return [t(step.cleaningAgent === null ? 'share.waterTestFailed' : 'share.testFailed')];
+    return [formatTestFailure(t, step)];
   }
   const closingIndex = steps.findIndex(({ section }) => section === 'closing');
   const skipsSteps = closingIndex > steps.indexOf(step) + 1;

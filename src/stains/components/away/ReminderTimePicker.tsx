@@ -7,14 +7,15 @@ import { IconButton } from '@/components/common/IconButton';
 import { getDayNumber } from '@/helpers/date.helper';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
+import { useTodayNumber } from '@/stains/hooks/device/useTodayNumber';
 import { getReminderBaseTime, getReminderTimes } from '@/stains/rules/away-advice.rule';
 
 /** One press takes the suggested time. The other times stay folded, so that the advice has room. */
 export function ReminderTimePicker({ onConfirm }: { onConfirm: (fireAt: Date) => void }) {
   const { t } = useTranslation();
   const formatTime = useTimeFormatter();
-  const todayNumber = useClockValue(getDayNumber);
-  const { times, defaultTime } = getReminderTimes(useClockValue(getReminderBaseTime));
+  const todayNumber = useTodayNumber();
+  const { times, defaultTime } = getReminderTimes(useClockValue(null, getReminderBaseTime));
   const [isExpanded, setIsExpanded] = useState(false);
   const [chosenTime, setChosenTime] = useState(defaultTime);
   const fireAt = new Date(times.includes(chosenTime) ? chosenTime : defaultTime);

@@ -1,0 +1,77 @@
+import type { Case } from '@/stains/interfaces/case.interface';
+import { canStartNextAttempt, getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { buildCase, buildCaseAtStep } from '../support/case-builders';
+import { answerCurrentStep } from '../support/case-events';
+
+const AFTER_BLEACH: Partial<Case> = { treatedWith: 'bleach', treatedProducts: ['bleach'] };
+const WITHOUT_PRODUCTS: Partial<Case> = {
+  outcome: 'improved',
+  missingAgents: ['dish_soap', 'vinegar', 'oxygen_bleach'],
+};
+
+function getAdvice(overrides: Partial<Case>) {
+  return getOutcomeAdvice(FAKE_CONTENT, buildCase({ state: 'completed', ...overrides }));
+}
+
+test.each<[Partial<Case>, string]>([
+  [{ outcome: 'removed' }, 'none'],
+  [{ outcome: 'worse' }, 'stop'],
+  [{ outcome: 'improved' }, 'next_attempt'],
+  [{ outcome: 'unchanged' }, 'next_attempt'],
+  [{ outcome: 'improved', unchangedCount: 1 }, 'next_attempt'],
+  [{ outcome: 'unchanged', unchangedCount: 1 }, 'professional'],
+  [{ outcome: 'unchanged', unchangedCount: 1, missingAgents: ['vinegar'] }, 'buy_product'],
+  [{ outcome: 'unchanged', unchangedCount: 1, ...AFTER_BLEACH }, 'next_attempt'],
+  [{ outcome: 'improved', item: 'carpet', ...AFTER_BLEACH }, 'professional'],
+  [{ outcome: 'improved', previousFailedAgents: ['dish_soap'] }, 'professional'],
+  [{ outcome: 'improved', stainId: 'removed_entry' }, 'professional'],
+  [WITHOUT_PRODUCTS, 'buy_product'],
+])('%j gives next=%s', (overrides, expectedAction) => {
+  expect(getAdvice(overrides).next).toBe(expectedAction);
+});
+
+test('offers another attempt after a failed test that leaves a product', () => {
+  const { log } = answerCurrentStep(buildCaseAtStep('vinegar_test'), 'failed');
+
+  expect(getAdvice({ outcome: 'improved', log }).next).toBe('next_attempt');
+});
+
+test('offers no attempt after a failed test whose agent is not recorded', () => {
+  const { log } = answerCurrentStep(buildCaseAtStep('vinegar_test'), 'failed');
+  const unnamedLog = log.map(entry => ({ ...entry, agent: null }));
+
+  expect(getAdvice({ outcome: 'improved', log: unnamedLog }).next).toBe('professional');
+});
+
+test('lists the missing agents that the next attempt would use', () => {
+  expect(getAdvice(WITHOUT_PRODUCTS).agentsToBuy).toEqual(['dish_soap', 'vinegar']);
+});
+
+test('never lists a failed agent to buy', () => {
+  const advice = getAdvice({ ...WITHOUT_PRODUCTS, previousFailedAgents: ['vinegar'] });
+
+  expect(advice.agentsToBuy).toEqual(['dish_soap', 'oxygen_bleach']);
+});
+
+test.each([
+  [['dish_soap', 'vinegar'], false],
+  [['vinegar'], true],
+] as const)('with %j still missing, canStartNextAttempt is %s', (missingAgents, expected) => {
+  expect(canStartNextAttempt(getAdvice(WITHOUT_PRODUCTS), [...missingAgents])).toBe(expected);
+});
+
+test.each([
+  ['washable', 'wash'],
+  ['mattress', 'professional'],
+] as const)('after the rinse-only guide on %s, residueRemoval is %s', (item, expectedRemoval) => {
+  const advice = getAdvice({ outcome: 'removed', item, ...AFTER_BLEACH });
+
+  expect(advice.residueRemoval).toBe(expectedRemoval);
+});
+
+test('keeps only the dryer warning', () => {
+  const advice = getAdvice({ outcome: 'removed', warnings: ['rinse_first', 'dryer_ignition'] });
+
+  expect(advice.warnings).toEqual(['dryer_ignition']);
+});

@@ -1,0 +1,57 @@
+import { i18n } from '@/i18n/i18n';
+import type { Step, UnitSystem } from '@/stains/interfaces/guide.interface';
+import { formatGuideText } from '@/stains/rules/share-text.rule';
+import { buildStep, buildStoredGuide } from '../support/case-builders';
+import { buildLocalText } from '../support/content-builders';
+
+function formatSteps(steps: Step[], unitSystem: UnitSystem = 'metric'): string {
+  return formatGuideText(
+    { t: i18n.getFixedT('en'), language: 'en', unitSystem },
+    {
+      title: 'Coffee',
+      answerLabels: ['cotton'],
+      item: 'washable',
+      guide: buildStoredGuide({ steps }),
+      warnings: [],
+    }
+  );
+}
+
+test.each([
+  ['metric', '• 4 L water'],
+  ['us', '• 1 gal water'],
+] as const)('gives amounts in %s units', (unitSystem, expectedLine) => {
+  const amount = {
+    label: buildLocalText('water'),
+    metric: buildLocalText('4 L'),
+    us: buildLocalText('1 gal'),
+  };
+
+  expect(formatSteps([buildStep('apply', { amounts: [amount] })], unitSystem)).toContain(
+    expectedLine
+  );
+});
+
+test('puts a warning before the instruction', () => {
+  const step = buildStep('apply', { warnings: [buildLocalText('Wear gloves.')] });
+
+  expect(formatSteps([step])).toContain('1. Title\nWarning: Wear gloves.\nText');
+});
+
+test('says which step follows a check when the stain is gone', () => {
+  const steps = [buildStep('check'), buildStep('apply'), buildStep('dry', { section: 'closing' })];
+
+  expect(formatSteps(steps)).toContain('If the stain is gone, go to step 3.');
+});
+
+test.each([
+  ['vinegar', 'skip every step with this product'],
+  ['dish_soap', 'use only water from here on'],
+  [null, 'stop and ask a professional cleaner'],
+] as const)('says what to do when the spot test of %s fails', (cleaningAgent, expectedText) => {
+  expect(formatSteps([buildStep('spot_test', { cleaningAgent })])).toContain(expectedText);
+});
+
+test('warns of a dryer fire when a step uses a solvent', () => {
+  expect(formatSteps([buildStep('apply', { cleaningAgent: 'alcohol' })])).toMatch(/in a dryer/);
+});
