@@ -1,94 +1,107 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { findSubmittedCase } from '../support/app-cases';
 import {
+  fillTriage,
   getControl,
   launchApp,
   pressButton,
   pressControl,
-  typeText,
-  waitUntilIdle,
 } from '../support/app-driver';
+import type { TestServices } from '../support/test-services';
 
-async function openCareLabel() {
-  await launchApp();
-  await pressButton('New stain');
-  await pressControl('radio', 'Drink');
-  await pressButton('Help me read the care label');
-}
+let services: TestServices;
 
-async function applyFibres(...fibreNames: RegExp[]) {
+beforeEach(async () => {
+  services = await launchApp();
+});
+
+async function selectFibres(...fibreNames: RegExp[]) {
+  await pressButton('Read label');
   for (const name of fibreNames) {
     await pressControl('checkbox', name);
   }
-  await pressButton('Use these answers');
 }
 
-test('selects the fabric of a single checked fibre', async () => {
-  await openCareLabel();
-
-  await applyFibres(/^Polyamide/);
-
-  expect(screen.getByText('Nylon')).toBeVisible();
-});
-
-test('shows the deciding fibre in Triage', async () => {
-  await openCareLabel();
-
-  await applyFibres(/^Cotton/, /^Viscose/);
-
-  expect(screen.getByText(/^Viscose.*strong removers can harm it/)).toBeVisible();
-});
-
-test.each([
-  ['checkbox', 'Suede'],
-  ['radio', 'Do not wash'],
-  ['radio', 'S: solvent only'],
-] as const)('leads to Stop for the %s "%s"', async (role, name) => {
-  await openCareLabel();
-
-  await pressControl(role, name);
+async function submitLabel() {
   await pressButton('Use these answers');
   await pressButton('Show first action');
+  return findSubmittedCase(services);
+}
 
-  expect(screen.getByText('This one is for a dry cleaner')).toBeVisible();
+describe('for a drink', () => {
+  beforeEach(async () => {
+    await pressButton('New stain');
+    await pressControl('radio', 'Drink');
+  });
+
+  test('stores the fibres', async () => {
+    await selectFibres(/^Polyamide/, /^Elastane/);
+
+    expect(await submitLabel()).toMatchObject({
+      material: 'nylon',
+      fibres: ['polyamide', 'elastane'],
+    });
+  });
+
+  test.each([
+    ['checkbox', 'Suede'],
+    ['radio', 'Do not wash'],
+    ['radio', 'S: solvent only'],
+  ] as const)('stops for the %s "%s"', async (role, name) => {
+    await pressButton('Read label');
+
+    await pressControl(role, name);
+
+    expect(await submitLabel()).toMatchObject({ stopReason: 'dry_clean_only' });
+  });
+
+  test('predicts the guide for cashmere', async () => {
+    await selectFibres(/^Cashmere/);
+
+    expect(screen.getByText('You will get a guide')).toBeVisible();
+    expect(await submitLabel()).toMatchObject({ state: 'triage' });
+  });
+
+  test.each([[[/^Cashmere/]], [[/^Cashmere/, /^Viscose/]]])(
+    'predicts the stop for a delicate item with %s',
+    async fibreNames => {
+      await pressControl('switch', 'Delicate');
+
+      await selectFibres(...fibreNames);
+
+      expect(screen.getByText('Not for home treatment')).toBeVisible();
+      expect(await submitLabel()).toMatchObject({ stopReason: 'delicate' });
+    }
+  );
+
+  test('"Pick the fabric myself" clears what the label set', async () => {
+    await selectFibres(/^Suede/);
+    await pressControl('radio', 'Do not wash');
+    await pressButton('Use these answers');
+
+    await pressButton('Pick the fabric myself');
+    await pressControl('radio', 'Cotton');
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toMatchObject({ dryCleanOnly: false, fibres: [] });
+  });
 });
 
-test('offers no acetone guide for nail polish on a fabric with elastane', async () => {
-  await launchApp();
+test('predicts the stop of an entry that has no home method', async () => {
   await pressButton('New stain');
-  await typeText('Search stains', 'nail polish');
-  fireEvent.press(screen.getByText('Nail polish'));
-  await waitUntilIdle();
-  await pressButton('Help me read the care label');
+  await pressControl('radio', 'Mold');
 
-  await applyFibres(/^Cotton/, /^Elastane/);
-  await pressButton('Show first action');
+  await selectFibres(/^Cotton/);
 
-  expect(screen.getByText('No safe home method')).toBeVisible();
+  expect(screen.getByText(/there is no home method on any fabric/)).toBeVisible();
 });
 
-test('keeps the checked answers when the page is left with Back', async () => {
-  await openCareLabel();
-  await pressControl('checkbox', 'Suede');
+test('Back discards the checked fibres', async () => {
+  await fillTriage('Drink', 'Other blend');
+  await pressButton(/Change the item or fabric/);
+  await selectFibres(/^Cotton/);
 
   await pressButton('Back');
 
-  expect(getControl('switch', 'Dry-clean only')).toBeChecked();
-});
-
-test('offers the fabrics again once the label answers are cleared', async () => {
-  await openCareLabel();
-  await applyFibres(/^Acetate/);
-
-  await pressButton('Pick the fabric myself');
-
-  expect(getControl('radio', 'Cotton')).toBeVisible();
-});
-
-test('keeps "Dry-clean only" on when the label answers are cleared', async () => {
-  await openCareLabel();
-  await applyFibres(/^Suede/);
-
-  await pressButton('Pick the fabric myself');
-
-  expect(getControl('switch', 'Dry-clean only')).toBeChecked();
+  expect(getControl('radio', 'Other blend')).toBeSelected();
 });

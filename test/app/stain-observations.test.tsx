@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { emulateAndroid, pressSystemBack } from '../support/android-driver';
 import { findSubmittedCase } from '../support/app-cases';
-import { getControl, launchApp, pressButton, pressControl } from '../support/app-driver';
+import {
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  waitUntilIdle,
+} from '../support/app-driver';
 
 async function openStainObservations() {
   const services = await launchApp();
@@ -52,6 +58,46 @@ test('labels the suggestions as guesses', async () => {
   await enterYellowCollarObservations();
 
   expect(screen.getByText(/^These are only guesses/)).toBeVisible();
+});
+
+test.each([
+  ['It appeared in storage', { fresh: false, treatedWith: null }],
+  ['It appeared after a wash', { fresh: false, treatedWith: 'soap' }],
+])('stores the answer "%s" as %j', async (context, expectedFields) => {
+  const services = await openStainObservations();
+  await pressButton('None of these');
+  await pressButton('Not sure');
+  await pressButton('Not sure');
+  await pressControl('radio', context);
+
+  await pressButton('Use the cautious guide');
+  await pressControl('radio', 'Cotton');
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject(expectedFields);
+});
+
+test('reopens on the suggestions for the earlier answers', async () => {
+  await openStainObservations();
+  await enterYellowCollarObservations();
+  await pressButton('Close');
+
+  await pressButton(/I don’t know what it is/);
+
+  expect(getControl('button', /Perspiration/)).toBeVisible();
+});
+
+test('returns to the previous question on the iOS back swipe', async () => {
+  await openStainObservations();
+  await pressButton('None of these');
+  await pressControl('radio', 'Yellow');
+
+  fireEvent(screen.getByText('How does it look?'), 'nativeDismissCancelled', {
+    nativeEvent: { dismissCount: 1 },
+  });
+  await waitUntilIdle();
+
+  expect(getControl('radio', 'Yellow')).toBeSelected();
 });
 
 describe('system Back', () => {

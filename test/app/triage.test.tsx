@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { en } from '@/i18n/locales/en';
 import {
   createServicesWithCase,
   findStoredCase,
@@ -11,6 +12,9 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  pressText,
+  queryControls,
+  searchTriage,
   typeText,
 } from '../support/app-driver';
 
@@ -46,21 +50,25 @@ test('selects the cause of a stain that is selected in search', async () => {
   await pressButton('New stain');
 
   await typeText('Search stains', '  BLOOD ');
-  fireEvent.press(screen.getByText('Blood'));
+  await pressText('Blood');
+  await pressButton(/Change the stain/);
 
   expect(getControl('radio', 'Protein')).toBeSelected();
 });
 
-test('stores the highest-risk product of those checked', async () => {
+test('stores every checked product, and the highest risk among them', async () => {
   const services = await launchApp();
   await fillTriage('Drink', 'Cotton');
 
   await pressControl('switch', 'Already treated');
   await pressControl('checkbox', 'Chlorine bleach');
-  await pressControl('checkbox', 'Water');
+  await pressControl('checkbox', 'Salt or baking soda');
   await pressButton('Show first action');
 
-  expect(await findSubmittedCase(services)).toMatchObject({ treatedWith: 'bleach' });
+  expect(await findSubmittedCase(services)).toMatchObject({
+    treatedWith: 'bleach',
+    treatedProducts: ['bleach', 'salt'],
+  });
 });
 
 test('starts each new stain with an empty form', async () => {
@@ -81,12 +89,99 @@ test('stores the case as paused on "Done for now"', async () => {
   expect(await findStoredCase(services)).toMatchObject({ state: 'paused' });
 });
 
-test('does not submit the earlier cause after another name is typed', async () => {
-  await launchApp();
-  await fillTriage('Grease', 'Cotton');
+test('stores the preselected item and age as not given', async () => {
+  const services = await launchApp();
+  await fillTriage('Drink', 'Cotton');
 
-  await typeText('Search stains', 'petrol');
   await pressButton('Show first action');
 
-  expect(screen.getByText('Choose what caused the stain.')).toBeVisible();
+  expect(await findSubmittedCase(services)).toMatchObject({
+    item: 'washable',
+    givenAnswers: { item: null, color: null, fresh: null },
+  });
+});
+
+test('stores the Polycotton tile as a blend with its fibres', async () => {
+  const services = await launchApp();
+  await fillTriage('Drink', 'Polycotton');
+
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject({
+    material: 'blend',
+    fibres: ['cotton', 'polyester'],
+  });
+});
+
+test('stores the color', async () => {
+  const services = await launchApp();
+  await fillTriage('Drink', 'Cotton');
+
+  await pressControl('radio', 'White');
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject({ color: 'white' });
+});
+
+describe('search text for which no result is chosen', () => {
+  test('must be resolved even when a stop is certain', async () => {
+    await launchApp();
+    await pressButton('New stain');
+    await typeText('Search stains', 'petrol');
+    await pressControl('radio', 'Wool');
+    await pressControl('switch', 'Dry-clean only');
+
+    await pressButton('Show first action');
+
+    expect(screen.getByText('Choose a result below, or clear the search.')).toBeVisible();
+  });
+
+  test('prevents submitting the stain that was chosen earlier', async () => {
+    const services = await launchApp();
+    await fillTriage('Grease', 'Cotton');
+    await pressButton(/Change the stain/);
+    await typeText('Search stains', 'petrol');
+
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toBeNull();
+  });
+
+  test('remains after the unknown-stain questions are closed', async () => {
+    await launchApp();
+    await pressButton('New stain');
+    await typeText('Search stains', 'petrol');
+    await pressButton(/I don’t know what it is/);
+
+    await pressButton('Close');
+
+    expect(screen.getByDisplayValue('petrol')).toBeVisible();
+  });
+
+  test('gives an exposure the hazard that it names', async () => {
+    const services = await launchApp();
+    await pressButton('New stain');
+    await typeText('Search stains', 'mercury');
+
+    await pressButton(en.exposure.question);
+    await pressButton(en.exposure.confirm);
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      stainId: 'mercury',
+      stopReason: 'human_exposure',
+    });
+  });
+
+  test('leaves the chosen stain when it is cleared', async () => {
+    const services = await launchApp();
+    await searchTriage('coffee', 'Coffee');
+    await pressControl('radio', 'Cotton');
+    await pressButton(/Change the stain/);
+
+    await typeText('Search stains', 'p');
+    await typeText('Search stains', '');
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toMatchObject({ stainId: 'coffee' });
+  });
 });

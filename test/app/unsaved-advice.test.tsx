@@ -43,7 +43,7 @@ describe('when the first write fails', () => {
 
     await pressButton('Back');
 
-    expect(getControl('radio', 'Cotton')).toBeSelected();
+    expect(getControl('button', 'Cotton. Change the item or fabric')).toBeVisible();
   });
 
   test('reports each retry that fails', async () => {
@@ -76,7 +76,7 @@ test('reports a retry that fails to store a stop', async () => {
 });
 
 describe('when History is full', () => {
-  async function submitAtLimit() {
+  async function launchAtLimit() {
     const services = createTestServices();
     const finalCases = buildCaseSeries(MAX_CASE_COUNT, {
       state: 'stopped',
@@ -85,11 +85,42 @@ describe('when History is full', () => {
     for (const stainCase of finalCases) {
       await services.repositories.cases.insertCase(stainCase);
     }
-    await launchApp(services);
+    return launchApp(services);
+  }
+
+  async function submitAtLimit() {
+    const services = await launchAtLimit();
     await fillTriage('Drink', 'Cotton');
     await pressButton('Show first action');
     return services;
   }
+
+  async function reportBurnAtLimit() {
+    await launchAtLimit();
+    await pressButton('New stain');
+    await pressButton(/I don’t know what it is/);
+    await pressButton(/burned or stung/);
+  }
+
+  test('gives first aid for a drink after an exposure answer is closed', async () => {
+    await reportBurnAtLimit();
+    await pressButton(/^(Back|Close)$/);
+    await pressButton('Close');
+
+    await pressControl('radio', 'Drink');
+    await pressControl('radio', 'Cotton');
+    await pressButton('Show first action');
+
+    expect(screen.getByText(/^Blot .* Do not rub\.$/)).toBeVisible();
+  });
+
+  test('lets the user withdraw an exposure answer', async () => {
+    await reportBurnAtLimit();
+
+    await pressButton('Nobody was affected');
+
+    expect(screen.getByText('Do not treat this at home')).toBeVisible();
+  });
 
   test('asks the user to delete old cases', async () => {
     await submitAtLimit();

@@ -63,6 +63,18 @@ describe('getDraftFabric', () => {
   test.each<[string, Partial<TriageDraft>, Partial<CareLabel>, Partial<FabricAnswers>]>([
     ['replaces a cotton tile', { material: 'cotton' }, { fibres: ['wool'] }, { material: 'wool' }],
     ['keeps a silk tile', { material: 'silk' }, { fibres: ['polyester'] }, { material: 'silk' }],
+    [
+      'keeps the fibre of a jute tile',
+      { material: 'jute' },
+      { fibres: ['cotton'] },
+      { fibres: ['jute', 'cotton'] },
+    ],
+    [
+      'makes no cover of a down item',
+      { item: 'down', material: 'nylon' },
+      { coverCode: 'W' },
+      { material: 'nylon' },
+    ],
     ['keeps a denim tile', { material: 'denim' }, { fibres: ['cotton'] }, { material: 'denim' }],
     [
       'adds elastane to a tile',

@@ -79,6 +79,11 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+export async function pressText(text: string): Promise<void> {
+  fireEvent.press(screen.getByText(text));
+  await waitUntilIdle();
+}
+
 export async function typeText(fieldLabel: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
   await advanceTimers(SETTLE_DELAY_MS);
@@ -89,6 +94,13 @@ export async function fillTriage(cause: string, material: string): Promise<void>
   await pressButton('New stain');
   await pressControl('radio', cause);
   await pressControl('radio', material);
+}
+
+/** Opens Triage and chooses the search result stainTitle. */
+export async function searchTriage(query: string, stainTitle: string): Promise<void> {
+  await pressButton('New stain');
+  await typeText('Search stains', query);
+  await pressText(stainTitle);
 }
 
 /** Passes each spot test and reports the stain as gone until a button matches name. */

@@ -35,15 +35,20 @@ function findFabricName(draft: TriageDraft): FabricName | null {
   }
   const fibres = draft.careLabel.fibres.filter(fibre => fibre !== 'elastane');
   if (fibres.length > 1) {
-    return fibres.every(fibre => fibre === 'cotton' || fibre === 'polyester')
-      ? 'polycotton'
-      : 'blend';
+    return fibres.every(fibre => isFibreInName(fibre, 'polycotton')) ? 'polycotton' : 'blend';
   }
   const [fibre] = fibres;
   if (fibre === 'other') {
     return null;
   }
   return fibre === 'polyamide' ? 'nylon' : fibre;
+}
+
+function isFibreInName(fibre: FibreCode, fabricName: FabricName | null): boolean {
+  if (fabricName === 'polycotton') {
+    return fibre === 'cotton' || fibre === 'polyester';
+  }
+  return fibre === (fabricName === 'nylon' ? 'polyamide' : fabricName);
 }
 
 /** Returns "White cotton" or "Wool carpet", or null if draft names no item, fabric or color. */
@@ -77,10 +82,10 @@ export function listGivenFabricLabels(t: TFunction, draft: TriageDraft): string[
   const { fibres, washInstruction, coverCode } = draft.careLabel ?? EMPTY_CARE_LABEL;
   const item = getDraftItem(draft);
   const fabricName = findFabricName(draft);
-  const namedFibre = fabricName === 'nylon' ? 'polyamide' : fabricName;
+  const otherFibres = fibres.filter(fibre => !isFibreInName(fibre, fabricName));
   const labels = [
     formatItemLabel(t, draft),
-    ...fibres.filter(fibre => fibre !== namedFibre).map(fibre => t(`careLabel.fibres.${fibre}`)),
+    ...otherFibres.map(fibre => t(`careLabel.fibres.${fibre}`)),
     washInstruction && t(`careLabel.washInstructions.${washInstruction}`),
     coverCode && t('careLabel.code', { code: coverCode }),
     draft.dryCleanOnly ? getSwitchLabel(t, 'dryCleanOnly', item) : null,

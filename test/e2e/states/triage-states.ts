@@ -40,7 +40,59 @@ export const TRIAGE_STATES: ScreenState[] = [
       await app.pressRow('home.commonStains.red_wine');
       await app.pressButton('entry.start');
     },
+    expectedText: 'triage.change',
+  },
+  {
+    name: 'triage-cause-chosen',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.pressButton('common.newStain');
+      await app.selectRadio('causes.drink');
+    },
     expectedText: 'triage.specificStain',
+  },
+  {
+    name: 'triage-fabric-chosen',
+    isMainFlow: true,
+    reachState: app => app.fillTriage({ stainId: 'red_wine', material: 'cotton', color: 'white' }),
+    expectedText: 'triage.change',
+  },
+  {
+    name: 'triage-fabric-reopened',
+    async reachState(app) {
+      await app.fillTriage({ stainId: 'red_wine', material: 'polycotton', color: 'colored' });
+      await app.pressControl(app.getVisibleText('triage.change'));
+    },
+    expectedText: 'triage.readLabel',
+  },
+  {
+    name: 'triage-carpet',
+    isMainFlow: true,
+    reachState: app => app.fillTriage({ stainId: 'red_wine', item: 'carpet' }),
+    expectedText: 'triage.fabricHints.carpet',
+  },
+  {
+    name: 'triage-sofa',
+    reachState: app => app.fillTriage({ stainId: 'coffee', item: 'upholstery' }),
+    expectedText: 'triage.fabricHints.upholstery',
+  },
+  {
+    name: 'triage-item-sheet',
+    async reachState(app) {
+      await app.fillTriage({ stainId: 'mud' });
+      await app.selectRadio('triage.itemGroups.other');
+    },
+    expectedText: 'triage.itemSheetTitle',
+  },
+  {
+    name: 'triage-rare-item',
+    reachState: app => app.fillTriage({ stainId: 'mud', item: 'down' }),
+    expectedText: 'itemExamples.down',
+  },
+  {
+    name: 'triage-whole-load',
+    reachState: app => app.fillTriage({ stainId: 'greying' }),
+    expectedText: 'triage.fabricHints.load',
   },
   {
     name: 'triage-searching',
@@ -48,8 +100,9 @@ export const TRIAGE_STATES: ScreenState[] = [
       await app.pressButton('common.newStain');
       await app.typeQuery(app.getText('home.commonStains.coffee'));
       await app.getRow(app.getStainTitle('coffee')).waitFor();
+      await app.pressButton('triage.submit');
     },
-    expectedText: 'triage.causeQuestion',
+    expectedText: 'triage.missing.search',
   },
   {
     name: 'triage-missing-answer',
@@ -62,7 +115,7 @@ export const TRIAGE_STATES: ScreenState[] = [
     isMainFlow: true,
     reachState: app =>
       app.fillTriage({ stainId: 'coffee', material: 'cotton', treatedWith: 'bleach' }),
-    expectedText: 'triage.heatSwitch',
+    expectedText: 'treated.alcohol',
   },
   {
     name: 'triage-exposure-notice',
@@ -89,12 +142,21 @@ export const TRIAGE_STATES: ScreenState[] = [
     expectedText: 'unsaved.confirmTitle',
   },
   {
+    name: 'triage-case-limit-exposure',
+    query: 'sample=500',
+    async reachState(app) {
+      await openHazardQuestion(app);
+      await app.pressRow('observations.hazards.skin');
+    },
+    expectedText: 'unsaved.withdrawExposure',
+  },
+  {
     name: 'care-label-empty',
     async reachState(app) {
       await app.pressButton('common.newStain');
       await app.pressButton('triage.readLabel');
     },
-    expectedText: 'careLabel.intro',
+    expectedText: 'careLabel.locations.garment',
   },
   {
     name: 'care-label-stop',
@@ -103,7 +165,17 @@ export const TRIAGE_STATES: ScreenState[] = [
       await app.pressButton('triage.readLabel');
       await app.toggleCheckbox('careLabel.fibres.suede');
     },
-    expectedText: 'careLabel.coverQuestion',
+    expectedText: 'careLabel.reasons.specialist_material',
+  },
+  {
+    name: 'care-label-guide',
+    async reachState(app) {
+      await app.fillTriage({ stainId: 'coffee' });
+      await app.pressButton('triage.readLabel');
+      await app.toggleCheckbox('careLabel.fibres.cotton');
+      await app.toggleCheckbox('careLabel.fibres.elastane');
+    },
+    expectedText: 'careLabel.results.guide',
   },
   {
     name: 'care-label-applied',

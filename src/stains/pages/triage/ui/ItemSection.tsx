@@ -11,7 +11,7 @@ import { MaterialPicker } from '@/stains/components/MaterialPicker';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useStainExtent } from '@/stains/hooks/triage/useStainExtent';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
-import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
+import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { isLaundered } from '@/stains/rules/fabric.rule';
 import {
   EMPTY_DRAFT,
@@ -26,7 +26,7 @@ import {
   useTriageDraftStore,
 } from '@/stains/store/triage-draft.store';
 import { AnswerRow } from './AnswerRow';
-import { AppliedCareLabel } from './AppliedCareLabel';
+import { CareLabelActions } from './CareLabelActions';
 import { QuestionHeading } from './QuestionHeading';
 
 const ITEMS_WITH_HINT = ['upholstery', 'carpet', 'mattress', 'shoes'] as const;
@@ -39,15 +39,24 @@ function selectMaterial(material: MaterialChoice) {
   answerQuestion('material', { material });
 }
 
+/** Omits the color and the switches, so that answering them moves nothing above them. */
+function getItemAnswers({ item, material, careLabel }: TriageDraft): TriageDraft {
+  return { ...EMPTY_DRAFT, item, material, careLabel };
+}
+
+function CareLabelFacts() {
+  const { t } = useTranslation();
+  const draft = useDraftValue(getItemAnswers);
+  return (
+    <AppText weight="semibold">
+      {joinPhrases(listGivenFabricLabels(t, { ...draft, item: null }))}
+    </AppText>
+  );
+}
+
 function ItemAnswerRow() {
   const { t } = useTranslation();
-  // The color and the switches stay visible below the row, so it omits them and keeps its height.
-  const draft = useDraftValue(({ item, material, careLabel }) => ({
-    ...EMPTY_DRAFT,
-    item,
-    material,
-    careLabel,
-  }));
+  const draft = useDraftValue(getItemAnswers);
   const fabric = getDraftFabric(draft);
   const tile = isTileReplaced(draft) ? null : draft.material;
   return (
@@ -82,7 +91,9 @@ function ItemFields({ hasCareLabel }: { hasCareLabel: boolean }) {
           </AppText>
         )}
       </View>
-      {!hasCareLabel && (
+      {hasCareLabel ? (
+        <CareLabelFacts />
+      ) : (
         <MaterialPicker
           item={item}
           value={material}
@@ -100,7 +111,7 @@ export function ItemSection() {
   return (
     <>
       {isCollapsed ? <ItemAnswerRow /> : <ItemFields hasCareLabel={hasCareLabel} />}
-      {hasCareLabel && <AppliedCareLabel />}
+      {hasCareLabel && <CareLabelActions />}
     </>
   );
 }
