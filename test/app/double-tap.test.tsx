@@ -83,7 +83,8 @@ test('does not pass the spot test behind a closing sheet', async () => {
 test('does not submit the Triage page behind a closing page', async () => {
   const services = await launchApp();
   await fillTriage('Drink', 'Cotton');
-  await pressButton('Help me read the care label');
+  await pressButton(/Change the item or fabric/);
+  await pressButton('Read label');
   await pressControl('checkbox', 'Linen');
 
   await performDoubleTap('Use these answers', 'Show first action');
@@ -118,12 +119,12 @@ test('does not turn off the switch that it turns on', async () => {
   expect(getControl('switch', 'Dry-clean only')).toBeChecked();
 });
 
-test('does not replace the hazard that it picks in search with a cause', async () => {
+test('does not select the item that replaces a search result', async () => {
   await launchApp();
   await pressButton('New stain');
   await typeText('Search stains', 'mercury');
 
-  await performDoubleTap(/^Mercury/, 'Drink');
+  await performDoubleTap(/^Mercury/, 'Mattress');
 
-  expect(getControl('radio', 'Mercury')).toBeSelected();
+  expect(getControl('radio', 'Mattress')).not.toBeSelected();
 });

@@ -124,7 +124,7 @@ export const TRIAGE_STATES: ScreenState[] = [
       await app.pressButton('common.newStain');
       await app.pressButton('exposure.question');
     },
-    expectedText: 'exposure.notice',
+    expectedText: 'exposure.call',
   },
   {
     name: 'triage-case-limit',
