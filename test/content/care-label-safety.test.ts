@@ -5,15 +5,12 @@ import {
   type CareLabel,
   type FibreCode,
 } from '@/stains/interfaces/care-label.interface';
+import { CLEANING_AGENTS, type MaterialCode } from '@/stains/interfaces/codes.interface';
 import {
-  CLEANING_AGENTS,
-  MATERIAL_CODES,
-  type MaterialCode,
-} from '@/stains/interfaces/codes.interface';
-import type {
-  FabricAnswers,
-  MaterialChoice,
-  TriageDraft,
+  MATERIAL_CHOICES,
+  type FabricAnswers,
+  type MaterialChoice,
+  type TriageDraft,
 } from '@/stains/interfaces/triage.interface';
 import { getAgentRating } from '@/stains/rules/agent.rule';
 import { findFabricStopReason } from '@/stains/rules/fabric.rule';
@@ -25,7 +22,7 @@ import { distinctStains } from './support/bundled-content';
 import { serializeResult } from './support/serialize-result';
 import { listViolations } from './support/violations';
 
-const TILES: (MaterialChoice | null)[] = [null, 'polycotton', ...MATERIAL_CODES];
+const TILES = [null, ...MATERIAL_CHOICES];
 
 /** Returns the fabric of each tile with each label that has fields and up to two fibres. */
 function listLabelledFabrics(fields: Partial<CareLabel> = {}) {
@@ -127,6 +124,9 @@ describe.each<Partial<TriageDraft>>([{}, { delicate: true }, { item: 'carpet' }]
       ['wool', ['wool']],
       ['wool', ['cashmere']],
       ['silk', ['silk']],
+      ['viscose', ['viscose']],
+      ['jute', ['jute']],
+      ['suede', ['suede']],
       ['polycotton', ['cotton', 'polyester']],
       ['polycotton', ['polyester', 'cotton']],
     ])('the tile %s and a label with %j give the same result', (material, fibres) => {

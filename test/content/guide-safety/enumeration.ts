@@ -9,11 +9,11 @@ import {
   type Answers,
 } from '../support/answer-values';
 import { content, distinctStains } from '../support/bundled-content';
+import { deduplicate, groupBy } from '../support/collections';
 import { listInputClasses } from '../support/input-classes';
 import { listPairwiseAnswers } from '../support/pairwise-answers';
 import { listRefitScenarios } from '../support/refit-scenarios';
 import type { Scenario } from '../support/scenario';
-import { deduplicate, groupBy } from '../support/collections';
 
 /** Of the guides for list-valued answers, one in this many is also refitted. */
 const REFIT_SAMPLE_INTERVAL = 30;

@@ -20,7 +20,7 @@ function listNewWarnings(content: Content, record: StepRecord, earlierSteps: Ste
     .filter(({ en }) => !earlierSteps.some(step => step.warnings.some(shown => shown.en === en)));
 }
 
-function buildStep(
+export function buildStep(
   content: Content,
   recordId: string,
   { section, stageId, isFollowUp }: StepPosition,
@@ -110,7 +110,7 @@ function listFollowUpIds(
 
 /** Returns the kept steps, then the spot tests, the step and the follow-ups of each choice. */
 export function expandChoices(context: GuideContext, choices: StepChoice[]): Step[] {
-  const { content, answers, progress } = context;
+  const { content, progress } = context;
   const steps = [...progress.keptSteps];
 
   function appendStep(recordId: string, { section, stageId }: StepChoice, isFollowUp: boolean) {
