@@ -1,6 +1,7 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
+import { getRetainedTimer } from '@/stains/rules/case-timer.rule';
 import { setAgentMissing } from '@/stains/rules/preferences.rule';
 import { applyMissingAgents } from '@/stains/rules/product-exclusion.rule';
 import { syncReminder } from './shared/reminder-sync';
@@ -29,7 +30,7 @@ export function setProductMissing(
     }
     const caseAgents = setAgentMissing(storedCase.missingAgents, agent, isMissing);
     const stainCase = applyMissingAgents(content, storedCase, caseAgents);
-    const timer = await timers.findTimer(storedCase.id);
+    const timer = getRetainedTimer(stainCase, await timers.findTimer(storedCase.id));
     await preferences.saveMissingAgents(missingAgents, { stainCase, timer });
     syncReminder(services, storedCase.id);
   });

@@ -13,6 +13,8 @@ import { BackButton } from '@/stains/components/BackButton';
 import { version } from '../../../../package.json';
 import { DeleteAllDataButton } from './ui/DeleteAllDataButton';
 import { DeviceStatusPanel } from './ui/DeviceStatusPanel';
+import { MissingProductsPanel } from './ui/MissingProductsPanel';
+import { UnitSystemPanel } from './ui/UnitSystemPanel';
 
 export function SettingsPage() {
   const { t } = useTranslation();
@@ -20,6 +22,8 @@ export function SettingsPage() {
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('settings.title')} />
       <ScreenScroll>
+        <UnitSystemPanel />
+        <MissingProductsPanel />
         <DeviceStatusPanel />
         <SectionHeading title={t('settings.disclaimerTitle')} />
         <Panel className="gap-2.5 p-4">
