@@ -2,29 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
-import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
+import { Notice } from '@/components/common/Notice';
+import { joinLabels, lowercaseFirst, uppercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
+import { useOverdueText } from '@/stains/hooks/timers/useOverdueText';
 import type { CaseSummary } from '@/stains/interfaces/case.interface';
-import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { CaseStatusPill } from './CaseStatusPill';
-import { FabricSwatch } from './swatch/FabricSwatch';
+import { DraftSwatch } from './DraftSwatch';
+import { formatItemLabel } from './labels';
 
 interface CaseRowProps {
   summary: CaseSummary;
   /** Replaces the time of day, for a list that is not grouped by day. */
   dayLabel?: string;
+  routeName?: 'CaseDetail' | 'CaseFlow';
 }
 
-function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
+function CaseRowComponent({ summary, dayLabel, routeName = 'CaseDetail' }: CaseRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTime = useTimeFormatter();
   const navigation = useNavigation();
   const stain = useOptionalStain(summary.stainId);
-  const { state, stepCount } = summary;
-  const { material } = getDraftFabric(summary.givenAnswers);
+  const overdueText = useOverdueText(summary.timer);
+  const { state, stepCount, givenAnswers, attemptNumber } = summary;
 
   function getProgressOrTimeLabel(): string {
     if (state === 'in_progress') {
@@ -34,13 +37,22 @@ function CaseRowComponent({ summary, dayLabel }: CaseRowProps) {
     return dayLabel ?? formatTime(new Date(summary.createdAt));
   }
 
+  const labels = [
+    attemptNumber > 1 ? t('history.attempt', { attemptNumber }) : null,
+    formatItemLabel(t, givenAnswers),
+    getProgressOrTimeLabel(),
+  ].filter(label => label !== null);
+
   return (
     <ListRow
-      leading={<FabricSwatch material={material} blot={stain?.blot} />}
+      leading={<DraftSwatch draft={givenAnswers} stain={stain} />}
       title={summary.stainTitles[language]}
-      subtitle={joinLabels([t(`materials.${material}`), getProgressOrTimeLabel()])}
+      subtitle={uppercaseFirst(joinLabels(labels))}
       badge={<CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />}
-      onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}
+      footer={
+        overdueText !== null && <Notice tone="danger" icon="water-outline" text={overdueText} />
+      }
+      onPress={() => navigation.navigate(routeName, { caseId: summary.id })}
     />
   );
 }

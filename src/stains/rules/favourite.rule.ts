@@ -1,5 +1,6 @@
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { isLaundered } from './fabric.rule';
+import { buildPreviewDraft } from './preview.rule';
+import { getDraftAnswers } from './triage-draft.rule';
 
 function joinSortedCodes(codes: string[]): string {
   return [...codes].sort().join('+');
@@ -11,14 +12,13 @@ function joinSortedCodes(codes: string[]): string {
  */
 export function getFavouriteGuideId(draft: TriageDraft): string {
   const { careLabel } = draft;
-  const item = draft.item ?? 'washable';
-  const defaultMaterial = isLaundered(item) && careLabel === null ? 'cotton' : 'unknown';
+  const { stainId, item, fresh } = getDraftAnswers(draft);
   const segments: Record<keyof TriageDraft, string | false | null> = {
-    stainId: draft.stainId,
+    stainId,
     item,
-    material: draft.material ?? defaultMaterial,
+    material: buildPreviewDraft(stainId, draft).material ?? 'unknown',
     color: draft.color ?? 'colored',
-    fresh: draft.fresh === false ? 'old' : 'fresh',
+    fresh: fresh ? 'fresh' : 'old',
     careLabel:
       careLabel &&
       [joinSortedCodes(careLabel.fibres), careLabel.washInstruction, careLabel.coverCode].join(':'),

@@ -8,8 +8,8 @@ import { isCountingDown } from '@/stains/rules/timer.rule';
 /** Below one second, so that timer drift never makes a countdown skip a digit. */
 const COUNTDOWN_POLL_DELAY_MS = 250;
 
-/** The time since the end of a soak is shown in minutes. */
-const ENDED_SOAK_POLL_DELAY_MS = 5000;
+/** A soak continues after its countdown, and becomes overdue at its maximum. */
+const ENDED_SOAK_POLL_DELAY_MS = 1000;
 
 /** Returns null when nothing that is derived from timer changes with time. */
 function getPollDelayMs(timer: Timer | null, now: Date): number | null {

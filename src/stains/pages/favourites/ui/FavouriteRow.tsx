@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { SwipeToRemoveRow } from '@/components/ui/SwipeToRemoveRow';
-import { joinLabels } from '@/helpers/text.helper';
+import { joinLabels, lowercaseFirst, uppercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { DraftSwatch } from '@/stains/components/DraftSwatch';
 import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { buildPreviewDraft } from '@/stains/rules/preview.rule';
 import { findStain } from '@/stains/rules/stain.rule';
-import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 
 interface FavouriteRowProps {
   draft: TriageDraft;
@@ -26,7 +27,7 @@ export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
   const stain = draft.stainId === null ? null : findStain(content, draft.stainId);
   const removeProps = { removeLabel: t('favourites.swipeAction'), onRemove };
 
-  if (stain === null) {
+  if (stain === null || stain.stopCause) {
     return (
       <SwipeToRemoveRow
         {...removeProps}
@@ -38,15 +39,18 @@ export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
     );
   }
 
+  // The row describes the guide, so it names the defaults that the preview used.
+  const previewDraft = buildPreviewDraft(stain.id, { ...draft, fresh: draft.fresh ?? true });
+  const labels = [
+    ...listGivenFabricLabels(t, previewDraft),
+    ...listGivenConditionLabels(t, previewDraft),
+  ];
   return (
     <SwipeToRemoveRow
       {...removeProps}
-      leading={<FabricSwatch material={getDraftFabric(draft).material} blot={stain.blot} />}
+      leading={<DraftSwatch draft={previewDraft} stain={stain} />}
       title={stain.titles[language]}
-      subtitle={joinLabels([
-        ...listGivenFabricLabels(t, draft),
-        ...listGivenConditionLabels(t, draft),
-      ])}
+      subtitle={uppercaseFirst(joinLabels(labels.map(lowercaseFirst)))}
       trailing={<Icon name="star" color="star" />}
       onPress={() => navigation.navigate('Entry', { stainId: stain.id, prefill: draft })}
     />

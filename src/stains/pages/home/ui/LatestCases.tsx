@@ -49,6 +49,7 @@ export function LatestCases() {
               key={summary.id}
               summary={summary}
               dayLabel={formatDay(new Date(summary.createdAt), 'shortDay')}
+              routeName={summary.timer?.running ? 'CaseFlow' : 'CaseDetail'}
             />
           )
         )}
