@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { isGeneralStain } from '@/stains/rules/stain.rule';
 import { StainRow } from './StainRow';
@@ -9,12 +10,14 @@ import { UnknownStainRow } from './UnknownStainRow';
 
 interface NoSearchResultsProps {
   isQueryTooLong: boolean;
+  choices?: Partial<TriageDraft>;
   onSelect: (stain: StainEntry) => void;
   onSelectUnknown: () => void;
 }
 
 export function NoSearchResults({
   isQueryTooLong,
+  choices,
   onSelect,
   onSelectUnknown,
 }: NoSearchResultsProps) {
@@ -33,7 +36,7 @@ export function NoSearchResults({
       />
       <UnknownStainRow onPress={onSelectUnknown} />
       {stains.filter(isGeneralStain).map(stain => (
-        <StainRow key={stain.id} stain={stain} onPress={onSelect} />
+        <StainRow key={stain.id} stain={stain} choices={choices} onPress={onSelect} />
       ))}
     </View>
   );

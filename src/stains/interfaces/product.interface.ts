@@ -1,8 +1,10 @@
 import type { Language, LocalText } from '@/interfaces/locale.interface';
 import { CLEANING_AGENTS, type CleaningAgent } from './codes.interface';
 
-/** Every agent, then the household remedies that no guide uses. Their pages say why. */
-export const PRODUCT_IDS = [...CLEANING_AGENTS, 'chlorine_bleach', 'ammonia', 'salt'] as const;
+/** Household remedies that no guide uses. Their pages say why. */
+export const UNUSED_PRODUCT_IDS = ['chlorine_bleach', 'ammonia', 'salt'] as const;
+
+export const PRODUCT_IDS = [...CLEANING_AGENTS, ...UNUSED_PRODUCT_IDS] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export const MARKETS = ['us', 'uk', 'russia'] as const;

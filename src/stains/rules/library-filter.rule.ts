@@ -1,34 +1,36 @@
-import type { CauseCode, MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { CauseCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
+import { buildPreviewDraft, evaluatePreview } from './preview.rule';
 import { isHazard } from './stain.rule';
 
 /** A null field matches every entry. */
 export interface LibraryFilter {
   cause: CauseCode | null;
-  material: MaterialCode | null;
+  material: MaterialChoice | null;
 }
 
-/** The shared rinse-only variants do not count, because they do not treat the stain. */
-function hasGuideForMaterial(
-  content: Content,
-  stain: TreatableStainEntry,
-  material: MaterialCode
-): boolean {
-  const { variants } = content.treatments[stain.treatmentId];
-  return variants.some(variant => variant.materials.includes(material));
-}
+export const NO_FILTER: LibraryFilter = { cause: null, material: null };
 
-/** Keeps the order of stains. A stop entry applies to every fabric, so no material hides it. */
-export function filterStains(
-  content: Content,
-  stains: StainEntry[],
-  { cause, material }: LibraryFilter
-): StainEntry[] {
-  return stains.filter(
+/** A stop entry applies to every fabric, so no material hides it. */
+export function filterStains(content: Content, { cause, material }: LibraryFilter): StainEntry[] {
+  const hasGuideByMethod = new Map<string, boolean>();
+
+  /** Builds one guide for all entries that share a treatment and forbidden agents. */
+  function hasGuide({ id, treatmentId, forbiddenAgents = [] }: TreatableStainEntry): boolean {
+    const key = [treatmentId, ...forbiddenAgents].join();
+    const isGuide =
+      hasGuideByMethod.get(key) ??
+      evaluatePreview(content, buildPreviewDraft(id, { material })).kind === 'guide';
+    hasGuideByMethod.set(key, isGuide);
+    return isGuide;
+  }
+
+  return content.stains.filter(
     stain =>
       (cause === null || stain.cause === cause) &&
-      (material === null || stain.stopCause || hasGuideForMaterial(content, stain, material))
+      (material === null || stain.stopCause || hasGuide(stain))
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
@@ -7,23 +8,26 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { LogoMark } from '@/components/ui/LogoMark';
+import { CommonStains } from '@/stains/components/CommonStains';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
 import { useCaseOpenListener } from '@/stains/hooks/navigation/useCaseOpenListener';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
-import { CommonStains } from './ui/CommonStains';
 import { FavouritesLink } from './ui/FavouritesLink';
 import { HomeHero } from './ui/HomeHero';
 import { LatestCases } from './ui/LatestCases';
+
+const COMMON_STAIN_COUNT = 5;
 
 export function HomePage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const search = useStainSearch();
-  const openEntry = useOpenEntry();
-  const openStainObservations = useOpenStainObservations();
+  const choices = useMemo(() => ({ item: search.item }), [search.item]);
+  const openEntry = useOpenEntry(choices);
+  const openStainObservations = useOpenStainObservations(choices);
   useSystemBack(search.hasQuery, search.clearQuery);
   // Search results replace the latest cases, so they would hide a new case.
   useCaseOpenListener(search.clearQuery);
@@ -49,13 +53,15 @@ export function HomePage() {
         <StainSearchField search={search} />
         {search.results === null ? (
           <>
-            <CommonStains onSelect={openEntry} />
+            <CommonStains stainCount={COMMON_STAIN_COUNT} onSelect={openEntry} />
             <LatestCases />
             <FavouritesLink />
           </>
         ) : (
           <TopSearchResults
+            showsProducts
             search={search}
+            choices={choices}
             onSelect={openEntry}
             onSelectUnknown={openStainObservations}
           />

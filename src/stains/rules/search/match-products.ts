@@ -31,7 +31,9 @@ export function matchProducts(queryWords: QueryWord[]): ProductMatches {
   const wholeNames = names.filter(name =>
     name.terms.every(term => queryWords.some(word => spellsTerm(word, term)))
   );
-  const namesWithEveryWord = names.filter(name => queryWords.every(word => hasWord(name, word)));
+  const namesWithEveryWord = names.filter(name =>
+    queryWords.every(word => word.role === 'stop' || hasWord(name, word))
+  );
   const exactNames = wholeNames.filter(name => namesWithEveryWord.includes(name));
   const products = [...exactNames, ...wholeNames, ...namesWithEveryWord].map(name => name.product);
   return {

@@ -1,31 +1,105 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
-import { lowercaseFirst } from '@/helpers/text.helper';
+import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import type { Supply } from '@/stains/interfaces/guide.interface';
+import { ProductPack } from '@/stains/components/ProductPack';
+import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Guide, Supply } from '@/stains/interfaces/guide.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
 
-export function SupplyList({ supplies }: { supplies: Supply[] }) {
+interface ProductLinkProps {
+  agent: CleaningAgent;
+  label: string;
+  hint?: string;
+}
+
+function ProductLink({ agent, label, hint }: ProductLinkProps) {
+  const { pack } = useContent().products[agent];
+  const openProduct = useOpenProduct();
+  return (
+    <AppPressable
+      role="button"
+      onPress={() => openProduct(agent)}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+    >
+      <ProductPack pack={pack} size={40} />
+      <View className="flex-1">
+        <AppText weight="medium">{label}</AppText>
+        {hint !== undefined && (
+          <AppText size="secondary" color="muted">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </AppPressable>
+  );
+}
+
+/** Shows a link for each product, then the tools in one row. */
+function SupplyGroup({ supplies }: { supplies: Supply[] }) {
+  const language = useLanguage();
+  const toolNames = supplies.filter(({ agent }) => agent === null).map(tool => tool[language]);
+  return (
+    <>
+      {supplies.map(
+        supply =>
+          supply.agent !== null && (
+            <ProductLink key={supply.id} agent={supply.agent} label={supply[language]} />
+          )
+      )}
+      {toolNames.length > 0 && (
+        <View className="flex-row items-center gap-3 py-1">
+          <IconTile icon="basket-outline" color="muted" />
+          <AppText size="secondary" className="flex-1">
+            {joinLabels(toolNames)}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function SupplyList({ guide: { supplies, substitutions } }: { guide: Guide }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const requiredSupplies = supplies.filter(supply => !supply.optional);
-  const optionalNames = supplies
-    .filter(supply => supply.optional)
-    .map(supply => lowercaseFirst(supply[language]));
+  const { products } = useContent();
+  const optionalSupplies = supplies.filter(supply => supply.optional);
+
+  function formatSubstitute(substitute: CleaningAgent | null): string {
+    return substitute === null
+      ? t('entry.noSubstitute')
+      : t('entry.substitute', { product: lowercaseFirst(products[substitute].titles[language]) });
+  }
+
   return (
-    <Panel className="gap-2 p-4">
-      {requiredSupplies.map(supply => (
-        <View key={supply.id} className="flex-row gap-2.5">
-          <Icon name="checkmark" color="accent" />
-          <AppText className="flex-1">{supply[language]}</AppText>
+    <Panel className="gap-2 px-4 py-3">
+      <SupplyGroup supplies={supplies.filter(supply => !supply.optional)} />
+      {optionalSupplies.length > 0 && (
+        <View className="gap-2 border-t border-border pt-3">
+          <Overline text={t('entry.optionalSupplies')} />
+          <SupplyGroup supplies={optionalSupplies} />
         </View>
-      ))}
-      {optionalNames.length > 0 && (
-        <AppText size="secondary" color="muted">
-          {t('entry.optionalSupplies', { supplies: optionalNames.join('; ') })}
-        </AppText>
+      )}
+      {substitutions.length > 0 && (
+        <View className="gap-2 border-t border-border pt-3">
+          <Overline color="warning" text={t('entry.missingSupplies')} />
+          {substitutions.map(({ excludedAgent, substitute }) => (
+            <ProductLink
+              key={excludedAgent}
+              agent={excludedAgent}
+              label={products[excludedAgent].titles[language]}
+              hint={formatSubstitute(substitute)}
+            />
+          ))}
+        </View>
       )}
     </Panel>
   );

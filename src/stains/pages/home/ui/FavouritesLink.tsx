@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { useFavourites } from '@/stains/hooks/favourites/useFavourites';
+import { useFavouriteCount } from '@/stains/hooks/favourites/useFavouriteCount';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 
 export function FavouritesLink() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const count = useFavourites().data?.length ?? 0;
+  const count = useFavouriteCount().data ?? 0;
   return (
     <ListRow
       leading={<IconTile icon="star-outline" />}

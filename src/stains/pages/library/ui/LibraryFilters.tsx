@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Chip } from '@/components/common/Chip';
 import { FilterBar } from '@/components/common/FilterBar';
 import { MaterialSheet } from '@/stains/components/MaterialSheet';
-import { CAUSE_CODES, type MaterialCode } from '@/stains/interfaces/codes.interface';
+import { CAUSE_CODES } from '@/stains/interfaces/codes.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 import type { LibraryFilter } from '@/stains/rules/library-filter.rule';
 
 interface LibraryFiltersProps {
@@ -12,11 +13,11 @@ interface LibraryFiltersProps {
   onChange: (filter: LibraryFilter) => void;
 }
 
-export function LibraryFilters({ filter, onChange }: LibraryFiltersProps) {
+function LibraryFiltersComponent({ filter, onChange }: LibraryFiltersProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function selectMaterial(material: MaterialCode | null) {
+  function selectMaterial(material: MaterialChoice | null) {
     setIsSheetOpen(false);
     onChange({ ...filter, material });
   }
@@ -57,3 +58,5 @@ export function LibraryFilters({ filter, onChange }: LibraryFiltersProps) {
     </>
   );
 }
+
+export const LibraryFilters = memo(LibraryFiltersComponent);

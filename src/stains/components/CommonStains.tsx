@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { TileGrid } from '@/components/common/TileGrid';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { getStain } from '@/stains/rules/stain.rule';
+import { FabricSwatch } from './swatch/FabricSwatch';
+
+const COMMON_STAIN_IDS = [
+  'coffee',
+  'red_wine',
+  'blood',
+  'cooking_oil',
+  'grass',
+  'tea',
+  'sweat',
+  'ketchup',
+  'berries',
+  'ballpoint_ink',
+] as const;
+const MAX_COLUMN_COUNT = 5;
+/** Fits the longest word of a label at the default text size. */
+const MIN_TILE_WIDTH = 62;
+
+interface CommonStainsProps {
+  /** Default: all of COMMON_STAIN_IDS. */
+  stainCount?: number;
+  onSelect: (stain: StainEntry) => void;
+}
+
+export function CommonStains({ stainCount, onSelect }: CommonStainsProps) {
+  const { t } = useTranslation();
+  const content = useContent();
+  const isCompact = useCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.floor(width / (MIN_TILE_WIDTH * fontScale));
+
+  const tiles = COMMON_STAIN_IDS.slice(0, stainCount).map(id => {
+    const stain = getStain(content, id);
+    return {
+      id,
+      label: t(`home.commonStains.${id}`),
+      illustration: <FabricSwatch size={isCompact ? 48 : 60} blot={stain.blot} />,
+      onPress: () => onSelect(stain),
+    };
+  });
+  return <TileGrid tiles={tiles} columnCount={Math.min(columnCount, MAX_COLUMN_COUNT)} />;
+}

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { TextPanel } from '@/components/common/TextPanel';
+import { useLanguage } from '@/i18n/useLanguage';
+import { AvoidPanel } from '@/stains/components/AvoidPanel';
+import { AwayAdviceRow } from '@/stains/components/AwayAdviceRow';
+import { ExposureNotice } from '@/stains/components/ExposureNotice';
+import { SafetyPanel } from '@/stains/components/SafetyPanel';
+import { StainRow } from '@/stains/components/StainRow';
+import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { listLinkedStains } from '@/stains/rules/entry-links.rule';
+import { getFirstAid } from '@/stains/rules/stain.rule';
+import { isChemicalStop } from '@/stains/rules/stop-advice.rule';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
+import { FirstActionCard } from './FirstActionCard';
+import { GuidePreview } from './GuidePreview';
+import { PreviewControls } from './PreviewControls';
+
+interface EntryBodyProps {
+  stain: StainEntry;
+  choices: TriageDraft;
+  /** choices with the default fabric. */
+  previewDraft: TriageDraft;
+  result: TriageResult;
+  onChoicesChange: (choices: TriageDraft) => void;
+}
+
+function EntryBodyComponent({
+  stain,
+  choices,
+  previewDraft,
+  result,
+  onChoicesChange,
+}: EntryBodyProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const content = useContent();
+  const openEntry = useOpenEntry(choices);
+  const fabric = getDraftFabric(previewDraft);
+  const firstAid = getFirstAid(content, stain, fabric.item);
+
+  return (
+    <>
+      {result.kind === 'stop' && isChemicalStop(stain, result.reason) && <ExposureNotice />}
+      <FirstActionCard firstAid={firstAid} fabric={fabric} blot={stain.blot} />
+      <AppText>{firstAid.advice[language]}</AppText>
+      {listLinkedStains(content, firstAid).map(linkedStain => (
+        <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />
+      ))}
+      <AwayAdviceRow stain={stain} draft={choices} />
+      <PreviewControls
+        previewDraft={previewDraft}
+        showsItemOnly={stain.stopCause}
+        onChange={change => onChoicesChange({ ...choices, ...change })}
+      />
+      {!stain.stopCause && (
+        <GuidePreview stain={stain} previewDraft={previewDraft} result={result} />
+      )}
+      <AvoidPanel items={firstAid.avoid} />
+      <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
+      <SafetyPanel />
+    </>
+  );
+}
+
+/** Memoized, because the page re-renders when its header changes during a scroll. */
+export const EntryBody = memo(EntryBodyComponent);

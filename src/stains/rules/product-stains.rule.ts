@@ -1,0 +1,68 @@
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { Content } from '@/stains/interfaces/content.interface';
+import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
+import { addContainingProducts } from './agent.rule';
+import { findStain } from './stain.rule';
+
+const MAX_EXAMPLE_COUNT = 6;
+
+/** The examples that a product page can show, most common first. */
+// prettier-ignore
+export const EVERYDAY_STAIN_IDS = [
+  'coffee', 'red_wine', 'cooking_oil', 'blood', 'tea', 'grass', 'tomato_sauce', 'sweat',
+  'general_rust', 'sunscreen', 'berries', 'butter', 'pet_urine', 'urine', 'vomit', 'milk', 'egg',
+  'lipstick', 'foundation', 'deodorant', 'collar_soil', 'ballpoint_ink', 'permanent_marker',
+  'chocolate', 'mayonnaise', 'motor_oil', 'general_mud', 'candle_wax', 'chewing_gum', 'tree_resin',
+  'nail_polish', 'super_glue', 'rusty_water', 'limescale', 'fabric_softener', 'tar',
+];
+
+function listTreatableStains(content: Content, stainIds: string[]): TreatableStainEntry[] {
+  return stainIds.flatMap(id => findStain(content, id) ?? []).filter(stain => !stain.stopCause);
+}
+
+function isAgentForbidden(content: Content, stain: TreatableStainEntry, agent: CleaningAgent) {
+  const { forbiddenAgents } = content.treatments[stain.treatmentId];
+  return addContainingProducts([...forbiddenAgents, ...(stain.forbiddenAgents ?? [])]).includes(
+    agent
+  );
+}
+
+/** Returns the lowest index of agent among the distinct agents of a list, or Infinity. */
+function getAgentRank(content: Content, stepIdLists: string[][], agent: CleaningAgent): number {
+  const indexes = stepIdLists.map(stepIds =>
+    [...new Set(stepIds.flatMap(id => content.steps[id].cleaningAgent ?? []))].indexOf(agent)
+  );
+  return Math.min(...indexes.filter(index => index !== -1));
+}
+
+/** Returns everyday stains with a stage that uses agent, those that prefer it to others first. */
+export function listTreatedStains(content: Content, agent: CleaningAgent): TreatableStainEntry[] {
+  return listTreatableStains(content, EVERYDAY_STAIN_IDS)
+    .filter(stain => !isAgentForbidden(content, stain, agent))
+    .map(stain => {
+      const stages = content.treatments[stain.treatmentId].variants.flatMap(
+        variant => variant.stages
+      );
+      return {
+        stain,
+        rank: getAgentRank(
+          content,
+          stages.map(stage => stage.stepIds),
+          agent
+        ),
+      };
+    })
+    .filter(({ rank }) => rank !== Infinity)
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, MAX_EXAMPLE_COUNT)
+    .map(({ stain }) => stain);
+}
+
+/** Returns every stain that agent sets or reacts with, the everyday ones first. */
+export function listForbiddenStains(content: Content, agent: CleaningAgent): TreatableStainEntry[] {
+  const stains = new Set([
+    ...listTreatableStains(content, EVERYDAY_STAIN_IDS),
+    ...content.stains.filter(stain => !stain.stopCause),
+  ]);
+  return [...stains].filter(stain => isAgentForbidden(content, stain, agent));
+}
