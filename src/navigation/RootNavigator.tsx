@@ -13,6 +13,7 @@ import { CaseFlowPage } from '@/stains/pages/case-flow/CaseFlowPage';
 import { EntryPage } from '@/stains/pages/entry/EntryPage';
 import { ContentErrorPage } from '@/stains/pages/errors/ContentErrorPage';
 import { HistoryPage } from '@/stains/pages/history/HistoryPage';
+import { ProductPage } from '@/stains/pages/product/ProductPage';
 import { SettingsPage } from '@/stains/pages/settings/SettingsPage';
 import { StainObservationsPage } from '@/stains/pages/stain-observations/StainObservationsPage';
 import { TriagePage } from '@/stains/pages/triage/TriagePage';
@@ -57,6 +58,7 @@ export function RootNavigator() {
             <Stack.Screen name="UnsavedAdvice" component={UnsavedAdvicePage} />
             <Stack.Screen name="CaseFlow" component={CaseFlowPage} />
             <Stack.Screen name="Entry" component={EntryPage} />
+            <Stack.Screen name="Product" component={ProductPage} />
           </>
         ) : (
           <Stack.Screen name="ContentError" component={ContentErrorPage} />

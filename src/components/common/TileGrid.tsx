@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { getColumnCount } from '@/helpers/column-count.helper';
+import { View } from 'react-native';
+import { useTileWidth, type TileWidth } from '../hooks/useTileWidth';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
-/** The horizontal padding and border of the Panel around a grid, less the grid's negative margins. */
-const PANEL_INSET = 26;
+const MAX_COLUMN_COUNT = 3;
 
 export interface Tile {
   id: string;
@@ -16,23 +15,17 @@ export interface Tile {
 
 interface TileGridProps {
   tiles: Tile[];
-  /** Default: as many columns, up to 3, as the longest word allows inside a Panel. */
-  columnCount?: number;
+  /** Default: as narrow as the longest word allows inside a Panel. */
+  tileWidth?: TileWidth;
 }
 
-export function TileGrid({ tiles, columnCount }: TileGridProps) {
-  const { width, fontScale } = useWindowDimensions();
+export function TileGrid({ tiles, tileWidth }: TileGridProps) {
   const labels = tiles.map(tile => tile.label);
-  const actualColumnCount =
-    columnCount ??
-    getColumnCount({ labels, maxColumnCount: 3, windowWidth: width - PANEL_INSET, fontScale });
-  // A row totals at most 99.99%, so that floating-point error cannot wrap its last tile.
-  const widthPercent = Math.floor(9999 / actualColumnCount) / 100;
-
+  const defaultWidth = useTileWidth(labels, MAX_COLUMN_COUNT);
   return (
     <View className="-mx-2 flex-row flex-wrap gap-y-3">
       {tiles.map(tile => (
-        <View key={tile.id} style={{ width: `${widthPercent}%` }}>
+        <View key={tile.id} style={{ width: tileWidth ?? defaultWidth }}>
           <AppPressable
             role="button"
             onPress={tile.onPress}

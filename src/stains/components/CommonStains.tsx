@@ -19,9 +19,8 @@ const COMMON_STAIN_IDS = [
   'berries',
   'ballpoint_ink',
 ] as const;
-const MAX_COLUMN_COUNT = 5;
-/** Fits the longest word of a label at the default text size. */
-const MIN_TILE_WIDTH = 62;
+/** Fits the longest word of a label five times at the default text size. */
+const MIN_FIVE_COLUMN_WIDTH = 310;
 
 interface CommonStainsProps {
   /** Default: all of COMMON_STAIN_IDS. */
@@ -34,7 +33,7 @@ export function CommonStains({ stainCount, onSelect }: CommonStainsProps) {
   const content = useContent();
   const isCompact = useCompactLayout();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.floor(width / (MIN_TILE_WIDTH * fontScale));
+  const tileWidth = width / fontScale >= MIN_FIVE_COLUMN_WIDTH ? '19.99%' : '49.99%';
 
   const tiles = COMMON_STAIN_IDS.slice(0, stainCount).map(id => {
     const stain = getStain(content, id);
@@ -45,5 +44,5 @@ export function CommonStains({ stainCount, onSelect }: CommonStainsProps) {
       onPress: () => onSelect(stain),
     };
   });
-  return <TileGrid tiles={tiles} columnCount={Math.min(columnCount, MAX_COLUMN_COUNT)} />;
+  return <TileGrid tiles={tiles} tileWidth={tileWidth} />;
 }

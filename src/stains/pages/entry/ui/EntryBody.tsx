@@ -13,11 +13,11 @@ import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { listLinkedStains } from '@/stains/rules/entry-links.rule';
-import { getFirstAid } from '@/stains/rules/stain.rule';
-import { isChemicalStop } from '@/stains/rules/stop-advice.rule';
+import { getFirstAid, isHazard } from '@/stains/rules/stain.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { FirstActionCard } from './FirstActionCard';
 import { GuidePreview } from './GuidePreview';
+import { ItemControl } from './ItemControl';
 import { PreviewControls } from './PreviewControls';
 
 interface EntryBodyProps {
@@ -43,22 +43,29 @@ function EntryBodyComponent({
   const fabric = getDraftFabric(previewDraft);
   const firstAid = getFirstAid(content, stain, fabric.item);
 
+  function updateChoices(change: Partial<TriageDraft>) {
+    onChoicesChange({ ...choices, ...change });
+  }
+
   return (
     <>
-      {result.kind === 'stop' && isChemicalStop(stain, result.reason) && <ExposureNotice />}
+      {isHazard(stain) && <ExposureNotice />}
       <FirstActionCard firstAid={firstAid} fabric={fabric} blot={stain.blot} />
       <AppText>{firstAid.advice[language]}</AppText>
       {listLinkedStains(content, firstAid).map(linkedStain => (
         <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />
       ))}
       <AwayAdviceRow stain={stain} draft={choices} />
-      <PreviewControls
-        previewDraft={previewDraft}
-        showsItemOnly={stain.stopCause}
-        onChange={change => onChoicesChange({ ...choices, ...change })}
+      <ItemControl
+        stainId={stain.id}
+        item={fabric.item}
+        onChange={item => updateChoices({ item })}
       />
       {!stain.stopCause && (
-        <GuidePreview stain={stain} previewDraft={previewDraft} result={result} />
+        <>
+          <PreviewControls previewDraft={previewDraft} onChange={updateChoices} />
+          <GuidePreview stain={stain} previewDraft={previewDraft} result={result} />
+        </>
       )}
       <AvoidPanel items={firstAid.avoid} />
       <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />

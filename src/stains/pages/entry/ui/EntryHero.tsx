@@ -6,32 +6,33 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { formatEstimate } from '@/stains/components/labels';
-import { getStopTitle } from '@/stains/components/stop-labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageResult } from '@/stains/interfaces/triage.interface';
+import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
+import { getStopTopic } from '@/stains/rules/stop-advice.rule';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 
 /** A longer title in the display size would break a word beside the swatch. */
 const MAX_DISPLAY_TITLE_LENGTH = 11;
 
 interface EntryHeroProps {
   stain: StainEntry;
-  material: MaterialCode;
+  previewDraft: TriageDraft;
   result: TriageResult;
 }
 
-export function EntryHero({ stain, material, result }: EntryHeroProps) {
+export function EntryHero({ stain, previewDraft, result }: EntryHeroProps) {
   const { t } = useTranslation();
   const title = stain.titles[useLanguage()];
   const isCompact = useCompactLayout();
+  const { item, material, color } = getDraftFabric(previewDraft);
   const subtitle =
     result.kind === 'guide'
       ? joinLabels([
           t('entry.stepCount', { count: result.guide.steps.length }),
           formatEstimate(t, result.guide),
         ])
-      : getStopTitle(t, result.reason, stain);
+      : t(`stop.titles.${getStopTopic(stain, result.reason, previewDraft)}`);
 
   return (
     <View className="flex-row items-center gap-3">
@@ -51,12 +52,19 @@ export function EntryHero({ stain, material, result }: EntryHeroProps) {
           {title}
         </AppText>
         <AppText size="secondary" color="on-header-muted">
-          {subtitle}
+          {item === 'washable' ? subtitle : joinLabels([t(`items.${item}`), subtitle])}
         </AppText>
       </View>
       {!isCompact && (
         <View className="mr-1 mt-2 rotate-6">
-          <FabricSwatch edge="pinked" size={96} material={material} blot={stain.blot} />
+          <FabricSwatch
+            edge="pinked"
+            size={96}
+            item={item}
+            material={material}
+            color={color}
+            blot={stain.blot}
+          />
         </View>
       )}
     </View>

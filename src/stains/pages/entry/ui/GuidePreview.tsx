@@ -1,56 +1,63 @@
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
 import { StepRow } from '@/stains/components/StepRow';
-import { getStopTitle } from '@/stains/components/stop-labels';
+import { useShareGuide } from '@/stains/components/useShareGuide';
 import { WarningNotices } from '@/stains/components/WarningNotices';
-import { useStopExplanation } from '@/stains/hooks/content/useStopExplanation';
-import type { MaterialCode, StopReason } from '@/stains/interfaces/codes.interface';
+import { useStopText } from '@/stains/hooks/content/useStopText';
+import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageResult } from '@/stains/interfaces/triage.interface';
+import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
+import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { SupplyList } from './SupplyList';
 
-function StopNotice({ stain, reason }: { stain: StainEntry; reason: StopReason }) {
-  const { t } = useTranslation();
-  const explanation = useStopExplanation(stain, reason);
-  return (
-    <Notice
-      tone="danger"
-      icon="hand-left-outline"
-      title={getStopTitle(t, reason, stain)}
-      text={explanation}
-    />
-  );
+interface StopNoticeProps {
+  stain: StainEntry;
+  reason: StopReason;
+  previewDraft: TriageDraft;
+}
+
+function StopNotice({ stain, reason, previewDraft }: StopNoticeProps) {
+  const { title, explanation } = useStopText(stain, reason, previewDraft);
+  return <Notice tone="danger" icon="hand-left-outline" title={title} text={explanation} />;
 }
 
 interface GuidePreviewProps {
   stain: StainEntry;
-  material: MaterialCode;
+  previewDraft: TriageDraft;
   result: TriageResult;
 }
 
-export function GuidePreview({ stain, material, result }: GuidePreviewProps) {
+export function GuidePreview({ stain, previewDraft, result }: GuidePreviewProps) {
   const { t } = useTranslation();
+  const shareGuide = useShareGuide();
   if (result.kind === 'stop') {
-    return <StopNotice stain={stain} reason={result.reason} />;
+    return <StopNotice stain={stain} reason={result.reason} previewDraft={previewDraft} />;
   }
   const { guide, warnings } = result;
 
   return (
     <>
       <SectionHeading title={t('entry.supplies')} />
-      <SupplyList supplies={guide.supplies} />
+      <SupplyList guide={guide} />
       <SectionHeading title={t('entry.steps')} />
       <Notice tone="info" icon="information-circle-outline" text={t('entry.previewHint')} />
       <WarningNotices warnings={warnings} />
-      <Panel key={guide.id} className="py-1">
+      <Panel className="py-1">
         {guide.steps.map((step, index) => (
           <StepRow key={step.id} step={step} index={index} status="upcoming" />
         ))}
       </Panel>
-      <CareLabelHint guide={guide} material={material} />
+      <CareLabelHint guide={guide} fabric={getDraftFabric(previewDraft)} />
+      <ActionButton
+        variant="outline"
+        icon="share-outline"
+        label={t('share.guide')}
+        onPress={() => shareGuide(stain, previewDraft, guide, warnings)}
+      />
     </>
   );
 }

@@ -4,40 +4,45 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { joinPhrases, lowercaseFirst } from '@/helpers/text.helper';
 import { AgeControl } from '@/stains/components/AgeControl';
-import { getExtraConditionLabels } from '@/stains/components/labels';
+import { ColorChips } from '@/stains/components/ColorChips';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { MaterialSheet } from '@/stains/components/MaterialSheet';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
-import type { MaterialCode } from '@/stains/interfaces/codes.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import { getStainExtent } from '@/stains/rules/triage-form.rule';
 
 interface PreviewControlsProps {
-  answers: TriageAnswers;
-  onMaterialChange: (material: MaterialCode) => void;
-  onFreshChange: (fresh: boolean) => void;
+  previewDraft: TriageDraft;
+  onChange: (change: Partial<TriageDraft>) => void;
 }
 
-export function PreviewControls({
-  answers,
-  onMaterialChange,
-  onFreshChange,
-}: PreviewControlsProps) {
+export function PreviewControls({ previewDraft, onChange }: PreviewControlsProps) {
   const { t } = useTranslation();
+  const hasAge = getStainExtent(useContent(), previewDraft.stainId) === 'spot';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const fabric = joinPhrases([
-    t(`materials.${answers.material}`),
-    ...getExtraConditionLabels(t, answers),
+  const { item, material, color, fresh } = getDraftAnswers(previewDraft);
+
+  // A favourite can hold answers that have no control here, so the fabric row names them.
+  const otherAnswers = { ...previewDraft, item: null, color: null, fresh: null };
+  const fabricLabel = joinPhrases([
+    ...listGivenFabricLabels(t, { ...otherAnswers, material: previewDraft.material ?? material }),
+    ...listGivenConditionLabels(t, otherAnswers),
   ]);
 
-  function selectMaterial(material: MaterialCode) {
+  function selectMaterial(selectedMaterial: MaterialChoice) {
     setIsSheetOpen(false);
-    onMaterialChange(material);
+    // The label of a favourite describes another fabric, and would override the tile.
+    const isChanged = selectedMaterial !== previewDraft.material;
+    onChange({ material: selectedMaterial, careLabel: isChanged ? null : previewDraft.careLabel });
   }
 
   return (
     <>
       <ListRow
-        leading={<FabricSwatch size={40} material={answers.material} />}
-        title={t('entry.shownFor', { material: lowercaseFirst(fabric) })}
+        leading={<FabricSwatch size={40} material={material} color={color} />}
+        title={t('entry.shownFor', { material: lowercaseFirst(fabricLabel) })}
         subtitle={t('entry.otherFabrics')}
         badge={
           <AppText size="secondary" weight="semibold" color="accent">
@@ -46,10 +51,12 @@ export function PreviewControls({
         }
         onPress={() => setIsSheetOpen(true)}
       />
-      <AgeControl fresh={answers.fresh} onChange={onFreshChange} />
+      <ColorChips value={color} onChange={selectedColor => onChange({ color: selectedColor })} />
+      {hasAge && <AgeControl fresh={fresh} onChange={isFresh => onChange({ fresh: isFresh })} />}
       <MaterialSheet
         visible={isSheetOpen}
-        value={answers.material}
+        item={item}
+        value={previewDraft.material}
         onChange={selectMaterial}
         onClose={() => setIsSheetOpen(false)}
       />
