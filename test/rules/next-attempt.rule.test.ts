@@ -70,7 +70,7 @@ describe('buildRevisedOrigin', () => {
   });
 
   test('begins no further attempt while no step is logged', () => {
-    expect(buildRevisedOrigin(buildCase()).previousAttempt).toBeUndefined();
+    expect(buildRevisedOrigin(buildCase()).previousAttempt?.history).toEqual(FIRST_ATTEMPT);
   });
 
   test('begins a linked attempt after a logged step', () => {

@@ -5,7 +5,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import { listFailedAgents } from '@/stains/rules/case-log.rule';
 import { buildNextHistory } from '@/stains/rules/next-attempt.rule';
 import { hasFailedWaterTest } from '@/stains/rules/stop-action.rule';
-import { listGivenFabricLabels } from './labels';
+import { getTreatedLabel, listGivenFabricLabels } from './labels';
 
 export interface SummaryRow {
   label: string;
@@ -20,9 +20,7 @@ export function listFailedProductLabels(t: TFunction, stainCase: Case): string[]
 function listUsedProductLabels(t: TFunction, stainCase: Case): string[] {
   const { previousProducts, previousAgents } = buildNextHistory(stainCase);
   const labels = [
-    ...previousProducts.map(product =>
-      product === 'unknown' ? t('summary.unknownProduct') : t(`treated.${product}`)
-    ),
+    ...previousProducts.map(product => getTreatedLabel(t, product)),
     ...previousAgents.map(agent => t(`agents.${agent}`)),
   ];
   const isUnnamed = labels.length === 0 && stainCase.givenAnswers.treated;

@@ -1,4 +1,5 @@
 import { ATTACHMENT_STATES } from './attachment-states';
+import { AWAY_STATES } from './away-states';
 import { GUIDE_STATES } from './guide-states';
 import { HISTORY_STATES } from './history-states';
 import { HOME_STATES } from './home-states';
@@ -12,6 +13,7 @@ import { TRIAGE_STATES } from './triage-states';
 export const ALL_STATES = [
   ...HOME_STATES,
   ...TRIAGE_STATES,
+  ...AWAY_STATES,
   ...GUIDE_STATES,
   ...RESULT_STATES,
   ...STOP_STATES,

@@ -46,8 +46,34 @@ export const RESULT_STATES: ScreenState[] = [
       await app.pressButton('result.nextAttempt');
       await app.pressButton('triage.submit');
       await app.pressButton('immediateAction.start');
+      await app.pressButton('guide.startSteps');
       await app.finishGuide('unchanged');
     },
     expectedText: 'result.titles.professional',
+  },
+  {
+    name: 'result-products-to-buy',
+    async reachState(app) {
+      await app.submitTriage({ stainId: 'coffee', material: 'cotton' });
+      await app.pressButton('immediateAction.start');
+      await app.pressButton('supplies.markMissing');
+      await app.pressButton('guide.startSteps');
+      await app.finishGuide('improved');
+    },
+    expectedText: 'result.buyText',
+  },
+  {
+    name: 'case-detail-second-attempt',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'tea', material: 'cotton', color: 'colored' });
+      await app.advanceUntilButton('guide.answers.failed', 'no');
+      await app.pressButton('guide.answers.failed');
+      await app.finishGuide('improved');
+      await app.pressButton('result.nextAttempt');
+      await app.pressButton('triage.submit');
+      await app.pressButton('immediateAction.pause');
+      await app.openCaseDetail('tea');
+    },
+    expectedText: 'caseDetail.links.otherAttempt.previous',
   },
 ];

@@ -1,4 +1,11 @@
+import { getBundledContent } from '../../../dev/bundled-content';
+import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
+
+async function confirmExposure(app: PreviewDriver) {
+  await app.pressButton('exposure.question');
+  await app.pressButton('exposure.confirm');
+}
 
 export const STOP_STATES: ScreenState[] = [
   {
@@ -36,8 +43,8 @@ export const STOP_STATES: ScreenState[] = [
   {
     name: 'stop-spot-test-failed',
     async reachState(app) {
-      await app.startGuide({ stainId: 'cooking_oil', material: 'unknown' });
-      await app.advanceUntilButton('guide.answers.failed', 'stain_remains');
+      await app.startGuide({ stainId: 'coffee', material: 'silk' });
+      await app.advanceUntilButton('guide.answers.failed');
       await app.pressButton('guide.answers.failed');
     },
     expectedText: 'stop.titles.spot_test_failed',
@@ -46,6 +53,7 @@ export const STOP_STATES: ScreenState[] = [
     name: 'stop-user-stop',
     query: 'sample=6&tap=sample-0',
     async reachState(app) {
+      await app.pressButton('guide.menu');
       await app.pressButton('guide.stop');
       await app.pressButton('guide.stopConfirm');
     },
@@ -59,10 +67,7 @@ export const STOP_STATES: ScreenState[] = [
   {
     name: 'stop-human-exposure',
     query: 'sample=6&tap=sample-0',
-    async reachState(app) {
-      await app.pressButton('exposure.question');
-      await app.pressButton('exposure.confirm');
-    },
+    reachState: confirmExposure,
     expectedText: 'stop.titles.human_exposure',
   },
   {
@@ -74,5 +79,58 @@ export const STOP_STATES: ScreenState[] = [
     name: 'stop-damage',
     reachState: app => app.submitTriage({ stainId: 'bleach_damage', material: 'cotton' }),
     expectedText: 'stop.titles.damage',
+  },
+  {
+    name: 'stop-water-sensitive-carpet',
+    reachState: app => app.submitTriage({ stainId: 'red_wine', item: 'carpet', material: 'jute' }),
+    expectedText: 'stop.titles.water_sensitive_fibre',
+  },
+  {
+    name: 'stop-summary',
+    reachState: app =>
+      app.submitTriage({
+        stainId: 'red_wine',
+        item: 'upholstery',
+        material: 'leather',
+        treatedWith: 'salt',
+      }),
+    expectedText: 'share.summary',
+  },
+  {
+    name: 'stop-condition-on-sofa',
+    async reachState(app) {
+      const label = getBundledContent().stopConditions.colour_runs.text[app.language];
+      await app.startGuide({ stainId: 'red_wine', item: 'upholstery', color: 'colored' });
+      await app.advanceUntilButton('guide.answers.yes');
+      const stopButton = app.page.getByRole('button', { name: label });
+      while (!(await stopButton.isVisible())) {
+        await app.pressButton('guide.previous');
+      }
+      await app.pressControl(stopButton);
+    },
+    expectedText: 'stop.actions.sponge_off',
+  },
+  {
+    name: 'stop-exposure-notice',
+    query: 'sample=6&tap=sample-2',
+    isMainFlow: true,
+    reachState: app => app.pressButton('exposure.question'),
+    expectedText: 'exposure.title',
+  },
+  {
+    name: 'stop-mold-with-exposure',
+    query: 'sample=6&tap=sample-2',
+    reachState: confirmExposure,
+    expectedText: 'stop.itemAction',
+  },
+  {
+    name: 'case-detail-exposure',
+    query: 'sample=6&tap=sample-2',
+    async reachState(app) {
+      await confirmExposure(app);
+      await app.pressButton('common.backToHome');
+      await app.openCaseDetail('general_mold');
+    },
+    expectedText: 'exposure.confirmedTitle',
   },
 ];

@@ -1,0 +1,43 @@
+import type { PreviewDriver } from '../support/preview-driver';
+import type { ScreenState } from './screen-state';
+
+async function openAwayAdvice(app: PreviewDriver) {
+  await app.submitTriage({ stainId: 'red_wine', material: 'cotton', color: 'white' });
+  await app.pressRow('away.question');
+}
+
+async function setAwayReminder(app: PreviewDriver) {
+  await openAwayAdvice(app);
+  await app.pressButton('away.remind');
+}
+
+export const AWAY_STATES: ScreenState[] = [
+  {
+    name: 'away-advice',
+    isMainFlow: true,
+    reachState: openAwayAdvice,
+    expectedText: 'away.remind',
+  },
+  {
+    name: 'away-from-entry',
+    async reachState(app) {
+      await app.selectSearchResult('coffee');
+      await app.pressRow('away.question');
+      await app.pressButton('away.changeTime');
+    },
+    expectedText: 'away.waterSafeFabric',
+  },
+  { name: 'away-reminder-set', reachState: setAwayReminder, expectedText: 'away.reminderSet' },
+  {
+    name: 'away-reminder-late',
+    query: 'deny=alarms',
+    reachState: setAwayReminder,
+    expectedText: 'reminder.mayBeLate',
+  },
+  {
+    name: 'away-reminder-denied',
+    query: 'deny=notifications',
+    reachState: setAwayReminder,
+    expectedText: 'away.denied',
+  },
+];
