@@ -26,6 +26,12 @@ describe('on Immediate Action and Stop', () => {
     expect(screen.getByText(expectedLine)).toBeVisible();
   });
 
+  test('is not offered for a whole load', async () => {
+    await launchOnCase(await createServicesWithCase({ stainId: 'greying' }));
+
+    expect(screen.queryByRole('button', { name: /Not at home/ })).toBeNull();
+  });
+
   test('a stopped case offers no reminder', async () => {
     await openSheet({ dryCleanOnly: true });
 

@@ -12,6 +12,7 @@ import {
 import { suggestAwayReminderTime } from './reminder.rule';
 import { isReactiveResidue } from './treated-products.rule';
 import { getDraftAnswers } from './triage-draft.rule';
+import { getStainExtent } from './triage-form.rule';
 import { evaluateTriage } from './triage.rule';
 
 const WATER_SAFE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
@@ -32,8 +33,8 @@ function isWaterSafe(fabric: FabricAnswers): boolean {
 }
 
 /**
- * Returns null for a furnishing, and for what must not wait: a stop entry, and bleach or an unknown
- * product on the fabric. isWaterSafeConfirmed counts only while draft names no fabric.
+ * Returns null for a furnishing or a laundry problem, and for what must not wait: a stop entry,
+ * bleach or an unknown product. isWaterSafeConfirmed counts only while draft names no fabric.
  */
 export function findAwayAdvice(
   content: Content,
@@ -43,7 +44,8 @@ export function findAwayAdvice(
 ): AwayAdvice | null {
   const isAssumedCotton = isWaterSafeConfirmed && isFabricUnanswered(draft);
   const answers = getDraftAnswers(isAssumedCotton ? { ...draft, material: 'cotton' } : draft);
-  if (stain.stopCause || isFurnishing(answers.item) || isReactiveResidue(answers.treatedWith)) {
+  const isAtHome = isFurnishing(answers.item) || getStainExtent(content, stain.id) !== 'spot';
+  if (stain.stopCause || isAtHome || isReactiveResidue(answers.treatedWith)) {
     return null;
   }
   const record = content.awayAdvice[content.treatments[stain.treatmentId].awayAdviceId];
