@@ -43,7 +43,7 @@ import {
   type Substitution,
   type Supply,
 } from '@/stains/interfaces/guide.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { MATERIAL_CHOICES, type TriageDraft } from '@/stains/interfaces/triage.interface';
 import { isTimestamp } from './sql-row';
 
 // The type argument of createObjectCheck makes the compiler require a check for each field.
@@ -80,7 +80,7 @@ const checkCareLabel = createObjectCheck<CareLabel>({
 export const checkDraft = createObjectCheck<TriageDraft>({
   stainId: allowNull(checkText),
   item: allowNull(createMemberCheck(ITEM_CODES, 'an ItemCode')),
-  material: allowNull(createMemberCheck([...MATERIAL_CODES, 'polycotton'], 'a MaterialChoice')),
+  material: allowNull(createMemberCheck(MATERIAL_CHOICES, 'a MaterialChoice')),
   color: allowNull(createMemberCheck(COLOR_CODES, 'a ColorCode')),
   careLabel: allowNull(checkCareLabel),
   dryCleanOnly: checkBoolean,
