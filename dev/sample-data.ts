@@ -15,6 +15,7 @@ import type { Services } from '@/stains/interfaces/services.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { FIRST_ATTEMPT } from '@/stains/rules/new-case.rule';
+import { buildNextAttemptDraft, buildNextHistory } from '@/stains/rules/next-attempt.rule';
 import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 
 interface SampleCase {
@@ -23,6 +24,8 @@ interface SampleCase {
   /** The state or outcome in which seeding leaves the case, unless Triage stops it. */
   target: 'created' | 'paused' | 'timer_running' | Outcome;
   note?: LocalText;
+  /** An older sample case, whose next attempt this one is. */
+  previousCaseId?: string;
 }
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -58,6 +61,17 @@ const RECENT_CASES: SampleCase[] = [
     answers: { stainId: 'coffee', material: 'cotton' },
     ageMinutes: 5 * MINUTES_PER_DAY + 215,
     target: 'created',
+  },
+  {
+    answers: { stainId: 'grass', material: 'polycotton', color: 'white' },
+    ageMinutes: 6 * MINUTES_PER_DAY,
+    target: 'removed',
+    previousCaseId: 'sample-7',
+  },
+  {
+    answers: { stainId: 'grass', material: 'polycotton', color: 'white' },
+    ageMinutes: 7 * MINUTES_PER_DAY,
+    target: 'improved',
   },
 ];
 
@@ -144,14 +158,19 @@ async function seedCase(
   services: Services,
   content: Content,
   caseId: string,
-  { answers, target, note }: SampleCase
+  { answers, target, note, previousCaseId }: SampleCase
 ): Promise<void> {
+  const previousCase = previousCaseId
+    ? await services.repositories.cases.findCase(previousCaseId)
+    : null;
   await createCase(services, content, {
     id: caseId,
-    draft: { ...EMPTY_DRAFT, ...answers },
+    draft: previousCase
+      ? buildNextAttemptDraft(previousCase, false)
+      : { ...EMPTY_DRAFT, ...answers },
     humanExposure: false,
-    previousCaseId: null,
-    history: FIRST_ATTEMPT,
+    previousCaseId: previousCase?.id ?? null,
+    history: previousCase ? buildNextHistory(previousCase) : FIRST_ATTEMPT,
   });
   if (note) {
     await saveNote(services, { caseId, note: note[getDeviceLanguage(services.locale)] });
@@ -187,7 +206,7 @@ export async function seedSampleData(
   content: Content,
   caseCount: number
 ): Promise<void> {
-  for (let index = 0; index < caseCount; index += 1) {
+  for (let index = caseCount - 1; index >= 0; index -= 1) {
     const caseId = `sample-${index}`;
     if ((await services.repositories.cases.findCase(caseId)) === null) {
       const sample = RECENT_CASES[index] ?? buildOlderCase(content, index);
