@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { LAUNDRY_PROBLEMS } from '@/stains/pages/library/ui/LibrarySections';
+import { findStain, getStain } from '@/stains/rules/stain.rule';
 import { content } from '../content/support/bundled-content';
 import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
 import { createTestServices } from '../support/test-services';
@@ -7,6 +9,43 @@ describe('the Library', () => {
   beforeEach(async () => {
     await launchApp();
     await pressButton('Library');
+  });
+
+  test('opens on its sections, with the alphabetical list last', () => {
+    expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
+      'Library',
+      'Common stains',
+      'Laundry problems',
+      'Products',
+      'Not recommended',
+      'All stains, A–Z',
+    ]);
+  });
+
+  test('opens a laundry problem from the expanded section', async () => {
+    await pressButton('All laundry problems');
+
+    await pressButton('Washed a tissue');
+
+    expect(screen.getByText(getStain(content, 'washed_tissue').advice.en)).toBeVisible();
+  });
+
+  test('opens a product from the expanded section', async () => {
+    await pressButton('All products');
+
+    await pressButton('Glycerin');
+
+    expect(screen.getByText(content.products.glycerin.summary.en)).toBeVisible();
+  });
+
+  test('renders later results only on request', async () => {
+    await typeText('Search stains', 'c');
+    expect(screen.queryByText('Cherry')).toBeNull();
+
+    await pressButton('Show more results');
+    await pressButton('Show more results');
+
+    expect(screen.getByText('Cherry')).toBeVisible();
   });
 
   test('finds an entry by an alias', async () => {
@@ -59,6 +98,10 @@ describe('the Library', () => {
 
     expect(screen.getByText('Shown for wool')).toBeVisible();
   });
+});
+
+test('every laundry problem is a bundled entry', () => {
+  expect(LAUNDRY_PROBLEMS.filter(({ id }) => findStain(content, id) === null)).toEqual([]);
 });
 
 test('offers to clear filters that match no entry', async () => {

@@ -1,5 +1,14 @@
+import type { ProductId } from '@/stains/interfaces/product.interface';
+import { getBundledContent } from '../../../dev/bundled-content';
+import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
 import { SEARCH_QUERIES } from './search-queries';
+
+async function openProduct(app: PreviewDriver, productId: ProductId): Promise<void> {
+  const title = getBundledContent().products[productId].titles[app.language];
+  await app.typeQuery(title);
+  await app.pressControl(app.getRow(title));
+}
 
 export const LIBRARY_STATES: ScreenState[] = [
   {
@@ -7,7 +16,41 @@ export const LIBRARY_STATES: ScreenState[] = [
     query: 'sample=6',
     isMainFlow: true,
     reachState: app => app.openTab('tabs.library'),
-    expectedText: 'library.anyFabric',
+    expectedText: 'library.commonStains',
+  },
+  {
+    name: 'library-problems',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.pressRow('library.allProblems');
+    },
+    expectedText: 'library.problems.washed_nappy',
+  },
+  {
+    name: 'library-products',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.pressRow('library.allProducts');
+    },
+    expectedText: 'library.unusedProducts',
+  },
+  {
+    name: 'library-alphabetical',
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.scrollToText('library.allStains');
+    },
+    expectedText: 'library.allStains',
+  },
+  {
+    name: 'library-search-product',
+    async reachState(app) {
+      await app.openTab('tabs.library');
+      await app.typeQuery(SEARCH_QUERIES.bleach[app.language]);
+    },
+    expectedText: 'product.whyUnused',
   },
   {
     name: 'library-fabric-sheet',
@@ -25,7 +68,9 @@ export const LIBRARY_STATES: ScreenState[] = [
       await app.pressButton('library.anyFabric');
       await app.selectRadio('materials.wool');
       await app.selectRadio('causes.drink');
-      await app.getRow(app.getStainTitle('adjika')).waitFor({ state: 'detached' });
+      await app.getVisibleText('triage.materialQuestion').waitFor({ state: 'detached' });
+      await app.getVisibleText('library.commonStains').waitFor({ state: 'detached' });
+      await app.getRow(app.getStainTitle('cocoa')).waitFor();
     },
     expectedText: 'materials.wool',
   },
@@ -83,10 +128,67 @@ export const LIBRARY_STATES: ScreenState[] = [
     expectedText: 'entry.previewHint',
   },
   {
+    name: 'entry-item',
+    async reachState(app) {
+      await app.typeQuery(SEARCH_QUERIES.bloodOnMattress[app.language]);
+      await app.pressStainRow('blood');
+      await app.scrollToText('items.mattress');
+    },
+    expectedText: 'items.mattress',
+  },
+  {
+    name: 'entry-item-sheet',
+    async reachState(app) {
+      await app.pressRow('home.commonStains.coffee');
+      await app.pressRow('items.washable');
+    },
+    expectedText: 'items.carpet',
+  },
+  {
+    name: 'entry-missing-product',
+    async reachState(app) {
+      const { supplies } = getBundledContent();
+      await app.pressRow('home.commonStains.coffee');
+      await app.pressControl(app.getRow(supplies.oxygen_bleach[app.language]));
+      await app.toggleSwitch('product.available');
+      await app.getVisibleText('product.missingHint').waitFor();
+      await app.pressButton('common.back');
+      await app.scrollToText('entry.missingSupplies');
+    },
+    expectedText: 'entry.missingSupplies',
+  },
+  {
+    name: 'product',
+    isMainFlow: true,
+    reachState: app => openProduct(app, 'oxygen_bleach'),
+    expectedText: 'product.available',
+  },
+  {
+    name: 'product-limits',
+    async reachState(app) {
+      await openProduct(app, 'oxygen_bleach');
+      await app.scrollToText('product.limits.dryCleanOnly');
+    },
+    expectedText: 'product.never',
+  },
+  {
+    name: 'product-substitutes',
+    async reachState(app) {
+      await openProduct(app, 'alcohol');
+      await app.scrollToText('product.substitutes');
+    },
+    expectedText: 'product.substitutes',
+  },
+  {
+    name: 'product-unused',
+    reachState: app => openProduct(app, 'chlorine_bleach'),
+    expectedText: 'product.howToRecognize',
+  },
+  {
     name: 'entry-no-guide',
     async reachState(app) {
       await app.selectSearchResult('ballpoint_ink');
-      await app.pressRow('entry.change');
+      await app.pressRow('entry.otherFabrics');
       await app.selectRadio('materials.silk');
     },
     expectedText: 'stop.titles.no_safe_guide',
@@ -95,41 +197,5 @@ export const LIBRARY_STATES: ScreenState[] = [
     name: 'entry-stop',
     reachState: app => app.selectSearchResult('petrol'),
     expectedText: 'exposure.notice',
-  },
-  {
-    name: 'favourites-empty',
-    reachState: app => app.openTab('tabs.favourites'),
-    expectedText: 'favourites.empty',
-  },
-  {
-    name: 'favourites-list',
-    query: 'sample=6',
-    reachState: app => app.openTab('tabs.favourites'),
-    expectedText: 'favourites.swipeHint',
-  },
-  {
-    name: 'favourites-mid-swipe',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.favourites');
-      await app.dragRowLeft('coffee', 150);
-    },
-    expectedText: 'favourites.swipeHint',
-  },
-  {
-    name: 'favourites-undo',
-    query: 'sample=6',
-    async reachState(app) {
-      await app.openTab('tabs.favourites');
-      await app.dragRowLeft('coffee', 220);
-      await app.page.mouse.up();
-    },
-    expectedText: 'favourites.undo',
-  },
-  {
-    name: 'favourites-unavailable',
-    query: 'sample=6&fault=update',
-    reachState: app => app.openTab('tabs.favourites'),
-    expectedText: 'favourites.unavailableTitle',
   },
 ];
