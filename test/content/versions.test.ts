@@ -38,7 +38,7 @@ describe('listUnversionedChanges', () => {
     ['stage', { treatments: { tannin: buildTreatment({ variants }) } }],
     ['follow-up', { steps: { ...original.steps, rinse: changedStep } }],
     ['spot test', { steps: { ...original.steps, dish_soap_test: changedStep } }],
-    ['closing list', { stepLists: { ...original.stepLists, dry: ['dry'] } }],
+    ['named list', { stepLists: { ...original.stepLists, rinse: ['rinse'] } }],
   ])('reports a treatment with a changed %s', (_description, overrides) => {
     expect(listChanges(overrides)).toEqual(['tannin']);
   });

@@ -19,13 +19,19 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
   bar_soap: { en: /(bar|laundry) soap|bar of .*soap/i, ru: /(хозяйственн|кусков|туалетн)\S* мыл/i },
   vinegar: { en: /vinegar/i, ru: /уксус/i },
   citric_acid: { en: /citric|lemon/i, ru: /лимонн/i },
-  baking_soda: { en: /baking soda/i, ru: /(?<![а-яё])сод(а|ы|у|е|ой)(?![а-яё])/i },
+  baking_soda: {
+    en: /(?<!dry )baking soda/i,
+    ru: /(?<![а-яё]|сух\S* (пищев\S* )?)сод(а|ы|у|е|ой)(?![а-яё])/i,
+  },
   oxygen_bleach: { en: /oxygen bleach/i, ru: /кислородн\S* отбеливател/i },
   peroxide: { en: /peroxide/i, ru: /перекис/i },
   alcohol: { en: /alcohol/i, ru: /спирт/i },
   acetone: { en: /acetone/i, ru: /ацетон/i },
   glycerin: { en: /glycerin/i, ru: /глицерин/i },
-  absorbent: { en: /(corn|potato |with )starch|cornflour|talc/i, ru: /крахмал|тальк/i },
+  absorbent: {
+    en: /(corn|potato |with )starch|cornflour|talc|dry baking soda/i,
+    ru: /крахмал|тальк|сух\S* (пищев\S* )?сод/i,
+  },
   ice: { en: /\bice\b/i, ru: /(?<![а-яё])(лёд|льд)/i },
 };
 
