@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import palette from '@/constants/palette.json';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { TimerEndVibration } from '@/stains/components/TimerEndVibration';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { RenderErrorPage } from '@/stains/pages/errors/RenderErrorPage';
 import { ContentProvider } from '@/stains/providers/ContentProvider';
@@ -23,6 +24,7 @@ export function App({ services }: { services: Services }) {
             onError={error => services.logger.logError('render', error)}
           >
             <QueryProvider>
+              <TimerEndVibration />
               <ContentProvider>
                 <RegionProvider>
                   <RootNavigator />

@@ -10,7 +10,8 @@ let services: FakeServices;
 beforeEach(async () => {
   services = await createServicesWithReminder();
   await attachPhoto(services, { caseId: CASE_ID, previousFileName: null, source: 'camera' });
-  await services.scheduler.schedule('deleted-case', 'dish_soap', getTimeAfter(60));
+  const [{ text }] = services.fakes.notifications.getScheduledReminders();
+  await services.scheduler.schedule('deleted-case', 'dish_soap', getTimeAfter(60), text);
   services.fakes.photoStorage.fileNames.add('orphan.jpg');
   services.fakes.photoStorage.pickerCopyNames.add('copy.jpg');
 });

@@ -1,14 +1,19 @@
+import { extendTimer } from '@/stains/actions/extend-timer.action';
 import { pauseTimer } from '@/stains/actions/pause-timer.action';
 import { refreshTimers } from '@/stains/actions/refresh-timers.action';
 import { resetTimer } from '@/stains/actions/reset-timer.action';
+import { setReminder } from '@/stains/actions/set-reminder.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import { getTimeAfter } from '../fakes/fake-clock';
 import type { FakeServices } from '../fakes/fake-services';
 import { buildCaseAtStep, buildPausedTimer, buildTimer, CASE_ID } from '../support/case-builders';
 import {
   createServicesWithCase,
+  findDisplayedTimer,
   findStoredCase,
   findStoredTimer,
+  listReminders,
+  SOAK_TARGET,
   TIMER_TARGET,
 } from './action-setup';
 
@@ -23,6 +28,16 @@ describe('startTimer', () => {
     expect(await startTimer(services, TIMER_TARGET)).toBe('started');
 
     expect(await findStoredTimer(services)).toEqual(buildTimer());
+  });
+
+  test('logs step_started in the write that stores the timer', async () => {
+    const updateProgress = jest.spyOn(services.repositories.cases, 'updateProgress');
+
+    await startTimer(services, TIMER_TARGET);
+
+    const [[stainCase, timer]] = updateProgress.mock.calls;
+    expect(stainCase.log.at(-1)).toMatchObject({ type: 'step_started', stepId: 'dish_soap' });
+    expect(timer).toEqual(buildTimer());
   });
 
   test('marks the case as active', async () => {
@@ -107,5 +122,35 @@ describe('60 seconds after the start', () => {
     expect(await findStoredTimer(services)).toMatchObject({
       endsAt: getTimeAfter(-3300).toISOString(),
     });
+  });
+});
+
+describe('extendTimer after the soak timer has ended', () => {
+  const EXTENSION = { ...SOAK_TARGET, durationSeconds: 1500 };
+
+  beforeEach(async () => {
+    services = await createServicesWithCase(buildCaseAtStep(SOAK_TARGET.stepId));
+    await setReminder(services, { ...SOAK_TARGET, enabled: true });
+    await startTimer(services, SOAK_TARGET);
+    services.fakes.clock.advanceSeconds(660);
+    await extendTimer(services, EXTENSION);
+  });
+
+  test('moves the reminder to the new end', async () => {
+    expect(await listReminders(services)).toMatchObject([{ fireAt: getTimeAfter(1500) }]);
+  });
+
+  test('adds nothing when it is repeated', async () => {
+    await extendTimer(services, EXTENSION);
+
+    expect(await findStoredTimer(services)).toMatchObject({
+      endsAt: getTimeAfter(1500).toISOString(),
+    });
+  });
+
+  test('is removed by resetTimer', async () => {
+    await resetTimer(services, SOAK_TARGET);
+
+    expect(await findDisplayedTimer(services)).toMatchObject({ durationSeconds: 600 });
   });
 });

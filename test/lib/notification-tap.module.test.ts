@@ -11,13 +11,14 @@ const EVENT_NAMES = {
   background: 'app.notifee.notification-event-background',
 };
 const PRESS_ACTION = { id: 'default' };
+const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };
 
 function loadAdapter() {
   const device = new NotifeeDouble();
   const { DeviceEventEmitter } = startNativeRuntime('ios', { NotifeeApiModule: device });
   const scheduler = jest
     .requireActual<typeof NotificationModule>('@/lib/notification.module')
-    .createNotificationScheduler(() => ({ title: 'Title', body: 'Body', channelName: 'Channel' }));
+    .createNotificationScheduler();
   const taps = jest
     .requireActual<typeof TapModule>('@/lib/notification-tap.module')
     .createNotificationTapSource(createFakeLogger());
@@ -27,7 +28,7 @@ function loadAdapter() {
     taps,
     listener: jest.fn(),
     async scheduleReminder(caseId: string, delayMinutes = 5): Promise<Notification> {
-      await scheduler.schedule(caseId, 'soak', new Date(Date.now() + delayMinutes * 60_000));
+      await scheduler.schedule(caseId, 'soak', new Date(Date.now() + delayMinutes * 60_000), TEXT);
       return device.reminders[device.reminders.length - 1].notification;
     },
     emitEvent(

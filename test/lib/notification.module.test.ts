@@ -14,8 +14,8 @@ function loadAdapter(platform: PlatformName) {
   const adapter = jest.requireActual<typeof NotificationModule>('@/lib/notification.module');
   return {
     device,
-    scheduler: adapter.createNotificationScheduler(() => TEXT),
-    cleaner: adapter.reminderCanceller,
+    scheduler: adapter.createNotificationScheduler(),
+    canceller: adapter.reminderCanceller,
     statusSource: adapter.notificationStatusSource,
   };
 }
@@ -28,47 +28,63 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
   test('schedule resolves to the reminder id of the case', async () => {
     const { scheduler } = loadAdapter(platform);
 
-    expect(await scheduler.schedule('a', 'soak', FIRE_AT)).toBe(getReminderId('a'));
+    expect(await scheduler.schedule('a', 'soak', FIRE_AT, TEXT)).toBe(getReminderId('a'));
   });
 
   test('schedule rounds fireAt up to a whole second', async () => {
     const { device, scheduler } = loadAdapter(platform);
 
-    await scheduler.schedule('a', 'soak', new Date('2027-01-08T10:04:59.001Z'));
+    await scheduler.schedule('a', 'soak', new Date('2027-01-08T10:04:59.001Z'), TEXT);
 
     expect(device.reminders[0].trigger.timestamp).toBe(FIRE_AT.getTime());
+  });
+
+  test('schedule uses the given title and body', async () => {
+    const { device, scheduler } = loadAdapter(platform);
+
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
+
+    expect(device.reminders[0].notification).toMatchObject({ title: TEXT.title, body: TEXT.body });
+  });
+
+  test('schedule accepts a reminder without a step', async () => {
+    const { device, scheduler } = loadAdapter(platform);
+
+    await scheduler.schedule('a', null, FIRE_AT, TEXT);
+
+    expect(device.reminders).toMatchObject([{ notification: { data: { caseId: 'a' } } }]);
   });
 
   test('schedule requests the default sound', async () => {
     const { device, scheduler } = loadAdapter(platform);
 
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
     expect(device.reminders[0].notification[platform]?.sound).toBe('default');
   });
 
   test('schedule replaces the previous reminder of the case', async () => {
     const { device, scheduler } = loadAdapter(platform);
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
-    await scheduler.schedule('a', 'rinse', FIRE_AT);
+    await scheduler.schedule('a', 'rinse', FIRE_AT, TEXT);
 
     expect(device.reminders).toMatchObject([{ notification: { data: { stepId: 'rinse' } } }]);
   });
 
   test.each([-60_000, 0, 1000])('a lead time of %d ms leaves no reminder', async leadTimeMs => {
     const { device, scheduler } = loadAdapter(platform);
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
-    await scheduler.schedule('a', 'soak', new Date(NOW.getTime() + leadTimeMs));
+    await scheduler.schedule('a', 'soak', new Date(NOW.getTime() + leadTimeMs), TEXT);
 
     expect(device.reminders).toEqual([]);
   });
 
   test('cancel keeps the reminders of other cases', async () => {
     const { device, scheduler } = loadAdapter(platform);
-    const firstId = await scheduler.schedule('a', 'soak', FIRE_AT);
-    const secondId = await scheduler.schedule('b', 'soak', FIRE_AT);
+    const firstId = await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
+    const secondId = await scheduler.schedule('b', 'soak', FIRE_AT, TEXT);
 
     await scheduler.cancel(firstId);
 
@@ -76,11 +92,11 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
   });
 
   test('cancelAll removes every reminder', async () => {
-    const { device, scheduler, cleaner } = loadAdapter(platform);
-    await scheduler.schedule('a', 'soak', FIRE_AT);
-    await scheduler.schedule('b', 'soak', FIRE_AT);
+    const { device, scheduler, canceller } = loadAdapter(platform);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
+    await scheduler.schedule('b', 'soak', FIRE_AT, TEXT);
 
-    await cleaner.cancelAll();
+    await canceller.cancelAll();
 
     expect(device.reminders).toEqual([]);
   });
@@ -94,7 +110,7 @@ describe('an Android reminder', () => {
     const { device, scheduler } = loadAdapter('android');
     device.exactAlarmsAllowed = testCase.exactAlarmsAllowed;
 
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
     expect(device.reminders[0].trigger.alarmManager).toEqual({
       type: ALARM_TYPE[testCase.expected],
@@ -104,7 +120,7 @@ describe('an Android reminder', () => {
   test('uses a channel that exists and has a sound', async () => {
     const { device, scheduler } = loadAdapter('android');
 
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
     expect([...device.channels.values()]).toMatchObject([
       { id: device.reminders[0].notification.android?.channelId, sound: 'default' },
@@ -114,7 +130,7 @@ describe('an Android reminder', () => {
   test('launches the app when tapped', async () => {
     const { device, scheduler } = loadAdapter('android');
 
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
     expect(device.reminders[0].notification.android?.pressAction?.launchActivity).toBe('default');
   });
@@ -122,7 +138,7 @@ describe('an Android reminder', () => {
   test('names a small icon that the Android project contains', async () => {
     const { device, scheduler } = loadAdapter('android');
 
-    await scheduler.schedule('a', 'soak', FIRE_AT);
+    await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
 
     const iconName = device.reminders[0].notification.android?.smallIcon;
     expect(existsSync(`android/app/src/main/res/drawable-mdpi/${iconName}.png`)).toBe(true);

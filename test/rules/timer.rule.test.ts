@@ -1,6 +1,7 @@
 import {
   buildIdleTimer,
   correctClockRollback,
+  getOverdueSeconds,
   getRemainingSeconds,
   getTimerStatus,
   pauseCountdown,
@@ -8,9 +9,10 @@ import {
   startCountdown,
 } from '@/stains/rules/timer.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
-import { buildPausedTimer, buildTimer, CASE_ID } from '../support/case-builders';
+import { buildPausedTimer, buildSoakTimer, buildTimer, CASE_ID } from '../support/case-builders';
 
-const IDLE_TIMER = buildIdleTimer(CASE_ID, 'dish_soap', 300);
+const HOUR_SECONDS = 3600;
+const IDLE_TIMER = buildIdleTimer(CASE_ID, 'dish_soap', 300, null);
 const RUNNING_TIMER = buildTimer();
 
 describe('getRemainingSeconds', () => {
@@ -43,7 +45,32 @@ describe('getTimerStatus', () => {
     ['ready', 'a timer at endsAt', RUNNING_TIMER, 300],
     ['paused', 'a timer that was paused midway', buildPausedTimer(120), 9000],
   ])('returns %s for %s', (expectedStatus, _description, timer, elapsedSeconds) => {
-    expect(getTimerStatus(timer, 300, getTimeAfter(elapsedSeconds))).toBe(expectedStatus);
+    expect(getTimerStatus(timer, getTimeAfter(elapsedSeconds))).toBe(expectedStatus);
+  });
+});
+
+describe('getOverdueSeconds', () => {
+  test.each([1, 6])('is 8 h at hour 9 of a one-hour soak whose maximum is %d h', maxHours => {
+    const timer = buildSoakTimer({
+      durationSeconds: HOUR_SECONDS,
+      maxDurationSeconds: maxHours * HOUR_SECONDS,
+    });
+
+    expect(getOverdueSeconds(timer, getTimeAfter(9 * HOUR_SECONDS))).toBe(8 * HOUR_SECONDS);
+  });
+
+  test('is null between the end of the timer and the maximum', () => {
+    expect(getOverdueSeconds(buildSoakTimer(), getTimeAfter(1799))).toBeNull();
+  });
+
+  test('is 0 when a timer ends at the maximum', () => {
+    const timer = buildSoakTimer({ durationSeconds: 1800 });
+
+    expect(getOverdueSeconds(timer, getTimeAfter(1800))).toBe(0);
+  });
+
+  test('is null for a timer that is not a soak', () => {
+    expect(getOverdueSeconds(RUNNING_TIMER, getTimeAfter(9 * HOUR_SECONDS))).toBeNull();
   });
 });
 
@@ -88,11 +115,17 @@ describe('resetCountdown', () => {
     ['ready', RUNNING_TIMER, 400],
     ['paused', buildPausedTimer(120), 60],
   ])('makes a %s timer idle', (_status, timer, elapsedSeconds) => {
-    expect(resetCountdown(timer, getTimeAfter(elapsedSeconds), 300)).toEqual(IDLE_TIMER);
+    expect(resetCountdown(timer, getTimeAfter(elapsedSeconds))).toEqual(IDLE_TIMER);
   });
 
   test('ignores an idle timer', () => {
-    expect(resetCountdown(IDLE_TIMER, getTimeAfter(0), 300)).toBe(IDLE_TIMER);
+    expect(resetCountdown(IDLE_TIMER, getTimeAfter(0))).toBe(IDLE_TIMER);
+  });
+
+  test('ignores an overdue soak', () => {
+    const timer = buildSoakTimer();
+
+    expect(resetCountdown(timer, getTimeAfter(1800))).toBe(timer);
   });
 });
 

@@ -112,6 +112,19 @@ export function buildTimer(overrides: Partial<Timer> = {}): Timer {
   };
 }
 
+/** The 600-second timer of the step vinegar, a soak of at most 1800, started at START_TIME. */
+export function buildSoakTimer(overrides: Partial<Timer> = {}): Timer {
+  const durationSeconds = overrides.durationSeconds ?? 600;
+  return buildTimer({
+    stepId: 'vinegar',
+    endsAt: getTimeAfter(durationSeconds).toISOString(),
+    remainingSeconds: durationSeconds,
+    durationSeconds,
+    maxDurationSeconds: 1800,
+    ...overrides,
+  });
+}
+
 export function buildPausedTimer(remainingSeconds: number): Timer {
   return buildTimer({ running: false, endsAt: null, remainingSeconds });
 }

@@ -6,6 +6,7 @@ export const QUERY_KEYS = {
   /** Prefix of every query that reads cases or timers. */
   cases: ['cases'],
   latestCases: ['cases', 'latest'],
+  runningTimers: ['cases', 'runningTimers'],
   caseCount: ['cases', 'count'],
   oldestFinalCaseIds: ['cases', 'oldestFinalIds'],
   /** Prefix of every query that reads favourites. */
