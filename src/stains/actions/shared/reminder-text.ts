@@ -3,6 +3,7 @@ import type { Language } from '@/interfaces/locale.interface';
 import type { ReminderText } from '@/interfaces/notification.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { formatItemLabel } from '@/stains/rules/item-label.rule';
 
 /**
  * Names the current step and the item. The text shows on the lock screen, so it never holds the
@@ -12,7 +13,7 @@ export function buildReminderText(stainCase: Case, language: Language): Reminder
   const t = i18n.getFixedT(language);
   const step = findCurrentStep(stainCase);
   const heading = t(step === null ? 'reminder.awayTitle' : 'reminder.timerTitle');
-  const itemLabel = t(`materials.${stainCase.material}`);
+  const itemLabel = formatItemLabel(t, stainCase.givenAnswers);
   return {
     title: itemLabel === null ? heading : `${heading} · ${itemLabel}`,
     body:
