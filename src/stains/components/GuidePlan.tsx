@@ -25,17 +25,19 @@ function PlanRow({ stage, stageNumber }: { stage: PlanStage; stageNumber: number
   const language = useLanguage();
   const isCompact = useCompactLayout();
   const { mainSteps, hasSpotTest, isOptional, duration } = stage;
-  const details = [
-    ...mainSteps.flatMap(step => step.cleaningAgent ?? []).map(agent => t(`agents.${agent}`)),
-    ...(hasSpotTest ? [t('plan.testFirst')] : []),
-  ];
+  const title = joinPhrases(mainSteps.map(step => step.title[language]));
+  const productNames = mainSteps
+    .flatMap(step => step.cleaningAgent ?? [])
+    .map(agent => t(`agents.${agent}`))
+    .filter(name => !title.toLowerCase().includes(name.toLowerCase()));
+  const details = hasSpotTest ? [...productNames, t('plan.testFirst')] : productNames;
   return (
     <View className="flex-row gap-3">
       <StepMarker stepNumber={stageNumber} status={isOptional ? 'upcoming' : 'current'} />
       <View className="flex-1 pt-0.5">
         <View className={isCompact ? '' : 'flex-row items-baseline justify-between gap-2'}>
           <AppText weight="semibold" className="shrink">
-            {joinPhrases(mainSteps.map(step => step.title[language]))}
+            {title}
           </AppText>
           {duration !== null && (
             <AppText size="secondary" color="muted">

@@ -12,7 +12,7 @@ interface StepLinesProps {
 export function StepLines({ text, size = 'instruction' }: StepLinesProps) {
   const { lineHeight } = useTextMetrics(size);
   return (
-    <View className="gap-2">
+    <View className="gap-1.5">
       {text.split('\n').map(line => (
         <View key={line} className="flex-row gap-2.5">
           <View className="justify-center" style={{ height: lineHeight }}>

@@ -40,20 +40,22 @@ export function listSkippedProducts(stainCase: Case): CleaningAgent[] {
   return listRestorableAgents(stainCase, listSkippedAgents(stainCase));
 }
 
-/** Returns the tools, and the products that a remaining step uses. */
+/** Returns the products that a remaining step uses, then the tools. */
 export function listChecklistItems(stainCase: Case): ChecklistItem[] {
   const { supplies = [], steps = [] } = stainCase.guide ?? {};
   const remainingAgents = steps.slice(stainCase.currentStepIndex).map(step => step.cleaningAgent);
   const missingProducts = listMissingProducts(stainCase);
-  return supplies
-    .filter(({ agent }) => agent === null || remainingAgents.includes(agent))
-    .map(supply => {
-      const replacedAgents = listSubstitutions(stainCase)
-        .filter(({ substitute }) => substitute !== null && substitute === supply.agent)
-        .map(({ excludedAgent }) => excludedAgent);
-      const replacedMissingAgents = replacedAgents.filter(agent => missingProducts.includes(agent));
-      return { ...supply, replacedAgents, replacedMissingAgents };
-    });
+  const products = supplies.filter(
+    ({ agent }) => agent !== null && remainingAgents.includes(agent)
+  );
+  const tools = supplies.filter(({ agent }) => agent === null);
+  return [...products, ...tools].map(supply => {
+    const replacedAgents = listSubstitutions(stainCase)
+      .filter(({ substitute }) => substitute !== null && substitute === supply.agent)
+      .map(({ excludedAgent }) => excludedAgent);
+    const replacedMissingAgents = replacedAgents.filter(agent => missingProducts.includes(agent));
+    return { ...supply, replacedAgents, replacedMissingAgents };
+  });
 }
 
 /** Returns the substitute for agent, then the substitute for that one, and so on. */

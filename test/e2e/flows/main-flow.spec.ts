@@ -13,6 +13,7 @@ for (const locale of LANGUAGES) {
       await app.selectRadio('materials.cotton');
       await app.pressButton('triage.submit');
       await app.pressButton('immediateAction.start');
+      await app.pressButton('guide.startSteps');
       await app.finishGuide('removed');
       await app.getVisibleText('result.titles.removed').waitFor();
 

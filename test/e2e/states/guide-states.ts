@@ -1,84 +1,213 @@
 import { expect } from '@playwright/test';
+import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
 
-export const GUIDE_STATES: ScreenState[] = [
+type TriageInput = Parameters<PreviewDriver['submitTriage']>[0];
+
+const WINE_ON_WHITE_COTTON: TriageInput = {
+  stainId: 'red_wine',
+  material: 'cotton',
+  color: 'white',
+};
+/** Opens red wine on white linen at its first timer, which is running. */
+const RUNNING_TIMER_QUERY = 'sample=1&tap=sample-0';
+
+async function openGetReady(app: PreviewDriver, input = WINE_ON_WHITE_COTTON): Promise<void> {
+  await app.submitTriage(input);
+  await app.pressButton('immediateAction.start');
+}
+
+function markFirstProductMissing(app: PreviewDriver): Promise<void> {
+  const name = app.getText('supplies.markMissing');
+  return app.pressControl(app.page.getByRole('button', { name }).first());
+}
+
+function advanceToSpotTest(app: PreviewDriver): Promise<void> {
+  return app.advanceUntilButton('guide.answers.failed', 'no');
+}
+
+async function startSoak(app: PreviewDriver): Promise<void> {
+  await advanceToSpotTest(app);
+  await app.advanceUntilButton('guide.next');
+  await app.pressButton('timer.start');
+  await app.getControl('button', 'timer.pause').waitFor();
+}
+
+const GET_READY_STATES: ScreenState[] = [
+  {
+    name: 'guide-get-ready',
+    isMainFlow: true,
+    async reachState(app) {
+      await openGetReady(app);
+      await app.getVisibleText('guide.getReady').waitFor();
+      await app.pressControl(app.page.getByRole('checkbox').first());
+    },
+    expectedText: 'guide.getReady',
+  },
+  {
+    name: 'guide-plan',
+    isMainFlow: true,
+    reachState: openGetReady,
+    expectedText: 'plan.reasons.white',
+  },
+  {
+    name: 'guide-get-ready-warnings',
+    reachState: app =>
+      openGetReady(app, { stainId: 'cooking_oil', material: 'polyester', treatedWith: 'salt' }),
+    expectedText: 'warnings.rinse_first',
+  },
+  {
+    name: 'guide-substitutes',
+    isMainFlow: true,
+    async reachState(app) {
+      await openGetReady(app);
+      await markFirstProductMissing(app);
+    },
+    expectedText: 'supplies.otherSubstitutes',
+  },
+  {
+    name: 'guide-no-product',
+    async reachState(app) {
+      await openGetReady(app);
+      for (let stageIndex = 0; stageIndex < 2; stageIndex += 1) {
+        await markFirstProductMissing(app);
+        await app.pressButton('supplies.noSubstitute');
+        await app.getVisibleText('supplies.otherSubstitutes').waitFor({ state: 'hidden' });
+      }
+    },
+    expectedText: 'supplies.noProductText',
+  },
+];
+
+const STEP_STATES: ScreenState[] = [
   {
     name: 'guide-first-step',
     isMainFlow: true,
-    reachState: app => app.startGuide({ stainId: 'red_wine', material: 'linen' }),
-    expectedText: 'guide.supplies',
-  },
-  {
-    name: 'guide-prepare-step',
-    reachState: app =>
-      app.startGuide({ stainId: 'candle_wax', material: 'upholstery_removable_cover' }),
-    expectedText: 'warnings.dryer_ignition',
-  },
-  {
-    name: 'guide-supplies',
-    async reachState(app) {
-      await app.startGuide({ stainId: 'red_wine', material: 'linen' });
-      await app.pressRow('guide.supplies');
-      await app.page.getByRole('checkbox').first().click();
-    },
-    expectedText: 'guide.optionalSupplies',
-  },
-  {
-    name: 'guide-spot-test',
-    isMainFlow: true,
-    async reachState(app) {
-      await app.startGuide({ stainId: 'coffee', material: 'unknown' });
-      await app.advanceUntilButton('guide.answers.failed');
-    },
-    expectedText: 'guide.answers.failed',
-  },
-  {
-    name: 'guide-safe-alternative',
-    async reachState(app) {
-      await app.startGuide({ stainId: 'coffee', material: 'unknown' });
-      await app.advanceUntilButton('guide.answers.failed');
-      await app.pressButton('guide.answers.failed');
-    },
-    expectedText: 'guide.alternativeTitle',
-  },
-  {
-    name: 'guide-timer-idle',
-    async reachState(app) {
-      await app.startGuide({ stainId: 'coffee', material: 'cotton' });
-      await app.advanceUntilButton('timer.start');
-    },
-    expectedText: 'timer.start',
-  },
-  {
-    name: 'guide-stop-conditions',
-    async reachState(app) {
-      await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
-      await app.advanceUntilButton('guide.answers.passed');
-      await app.pressButton('guide.answers.passed');
-    },
+    reachState: app => app.startGuide(WINE_ON_WHITE_COTTON),
     expectedText: 'guide.next',
   },
   {
-    name: 'guide-timer-running',
-    query: 'sample=6&tap=sample-0',
+    name: 'guide-sofa-step',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'coffee', item: 'upholstery' });
+      await app.advanceUntilButton('guide.skipProduct', 'no');
+    },
+    expectedText: 'guide.allSteps',
+  },
+  {
+    name: 'guide-longest-step',
     isMainFlow: true,
-    expectedText: 'timer.pause',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
+      await advanceToSpotTest(app);
+    },
+    expectedText: 'guide.answers.passed',
+  },
+  {
+    name: 'guide-spot-test',
+    query: `${RUNNING_TIMER_QUERY}&region=US`,
+    isMainFlow: true,
+    reachState: advanceToSpotTest,
+    expectedText: 'timer.start',
+  },
+  {
+    name: 'guide-safe-alternative',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await advanceToSpotTest(app);
+      await app.pressButton('guide.answers.failed');
+    },
+    expectedText: 'guide.failure.title',
+  },
+  {
+    name: 'guide-product-skipped',
+    query: RUNNING_TIMER_QUERY,
+    reachState: app => app.pressButton('guide.skipProduct'),
+    expectedText: 'guide.productSkipped',
+  },
+  {
+    name: 'guide-check-step',
+    query: RUNNING_TIMER_QUERY,
+    isMainFlow: true,
+    reachState: app => app.advanceUntilButton('guide.answers.yes'),
+    expectedText: 'guide.answers.yes',
+  },
+  {
+    name: 'guide-dry-step',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'cooking_oil', material: 'denim' });
+      await app.advanceUntilButton('guide.finish');
+    },
+    expectedText: 'guide.finish',
+  },
+  {
+    name: 'guide-failed-write',
+    query: `${RUNNING_TIMER_QUERY}&fault=write`,
+    reachState: app => app.pressButton('guide.next'),
+    expectedText: 'common.saveFailed',
+  },
+  {
+    name: 'guide-outcome',
+    query: RUNNING_TIMER_QUERY,
+    isMainFlow: true,
+    async reachState(app) {
+      await app.advanceUntilButton('outcome.save');
+      await app.selectRadio('outcomes.improved');
+    },
+    expectedText: 'outcome.question',
+  },
+];
+
+const TIMER_STATES: ScreenState[] = [
+  {
+    name: 'guide-timer-running',
+    query: RUNNING_TIMER_QUERY,
+    isMainFlow: true,
+    expectedText: 'timer.endsAt',
   },
   {
     name: 'guide-timer-paused',
-    query: 'sample=6&tap=sample-0',
+    query: RUNNING_TIMER_QUERY,
     reachState: app => app.pressButton('timer.pause'),
     expectedText: 'timer.resume',
   },
   {
     name: 'guide-timer-ready',
-    query: 'sample=6&tap=sample-0',
+    query: RUNNING_TIMER_QUERY,
     reachState: app => app.page.clock.fastForward('30:00'),
     expectedText: 'timer.ready',
   },
   {
+    name: 'guide-soak-running',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await startSoak(app);
+      await app.page.clock.fastForward('17:40');
+    },
+    expectedText: 'timer.pause',
+  },
+  {
+    name: 'guide-soak-ready',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await startSoak(app);
+      await app.page.clock.fastForward('01:01:00');
+    },
+    expectedText: 'timer.extend',
+  },
+  {
+    name: 'guide-soak-overdue',
+    query: RUNNING_TIMER_QUERY,
+    isMainFlow: true,
+    async reachState(app) {
+      await startSoak(app);
+      await app.page.clock.fastForward('09:00:00');
+    },
+    expectedText: 'timer.overdue',
+  },
+  {
     name: 'guide-reminder-on',
-    query: 'sample=6&tap=sample-0',
+    query: RUNNING_TIMER_QUERY,
     async reachState(app) {
       await app.toggleSwitch('reminder.toggle');
       await expect(app.getControl('switch', 'reminder.toggle')).toBeChecked();
@@ -87,38 +216,58 @@ export const GUIDE_STATES: ScreenState[] = [
   },
   {
     name: 'guide-reminder-denied',
-    query: 'sample=6&tap=sample-0&deny=notifications',
+    query: `${RUNNING_TIMER_QUERY}&deny=notifications`,
+    isMainFlow: true,
     reachState: app => app.toggleSwitch('reminder.toggle'),
-    expectedText: 'common.openSettings',
+    expectedText: 'reminder.denied',
   },
   {
     name: 'guide-reminder-may-be-late',
-    query: 'sample=6&tap=sample-0&deny=alarms',
+    query: `${RUNNING_TIMER_QUERY}&deny=alarms`,
     reachState: app => app.toggleSwitch('reminder.toggle'),
     expectedText: 'reminder.allowAlarms',
   },
+];
+
+const SHEET_STATES: ScreenState[] = [
   {
-    name: 'guide-check-step',
-    query: 'sample=6&tap=sample-0',
+    name: 'guide-all-steps',
+    query: RUNNING_TIMER_QUERY,
     isMainFlow: true,
-    reachState: app => app.advanceUntilButton('guide.answers.stain_gone'),
-    expectedText: 'guide.answers.stain_gone',
-  },
-  {
-    name: 'guide-wash-step',
-    query: 'sample=6&tap=sample-0',
     async reachState(app) {
-      await app.advanceUntilButton('guide.answers.stain_gone');
-      await app.pressButton('guide.answers.stain_gone');
+      await app.pressButton('guide.allSteps');
+      await app.pressRow('guide.statuses.current');
     },
-    expectedText: 'guide.next',
+    expectedText: 'guide.statuses.current',
   },
   {
-    name: 'guide-dry-step',
-    query: 'sample=6&tap=sample-0',
-    reachState: app => app.advanceUntilButton('guide.finish'),
-    expectedText: 'guide.finish',
+    name: 'guide-supplies-sheet',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await app.pressButton('guide.skipProduct');
+      await app.pressButton('guide.allSteps');
+      await app.selectRadio('guide.supplies');
+    },
+    expectedText: 'supplies.skippedHint',
   },
+  {
+    name: 'guide-menu',
+    query: RUNNING_TIMER_QUERY,
+    reachState: app => app.pressButton('guide.menu'),
+    expectedText: 'guide.share',
+  },
+  {
+    name: 'guide-stop-sheet',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await app.pressButton('guide.menu');
+      await app.pressRow('guide.stop');
+    },
+    expectedText: 'guide.stopText',
+  },
+];
+
+const RESUME_STATES: ScreenState[] = [
   {
     name: 'guide-stale-answers',
     query: 'sample=6&tap=sample-3',
@@ -126,29 +275,21 @@ export const GUIDE_STATES: ScreenState[] = [
   },
   {
     name: 'guide-updated',
-    query: 'sample=6&tap=sample-0&fault=update',
+    query: `${RUNNING_TIMER_QUERY}&fault=update`,
+    async reachState(app) {
+      // The product on the fabric is rinsed out first.
+      await app.pressButton('guide.next');
+      await app.page.getByRole('timer').waitFor({ state: 'detached' });
+      await app.pressButton('guide.next');
+    },
     expectedText: 'resume.titles.guide_updated',
   },
-  {
-    name: 'guide-failed-write',
-    query: 'sample=6&tap=sample-0&fault=write',
-    reachState: app => app.pressButton('guide.next'),
-    expectedText: 'common.saveFailed',
-  },
-  {
-    name: 'guide-stop-sheet',
-    query: 'sample=6&tap=sample-0',
-    reachState: app => app.pressButton('guide.stop'),
-    expectedText: 'guide.stopText',
-  },
-  {
-    name: 'guide-outcome-sheet',
-    query: 'sample=6&tap=sample-0',
-    isMainFlow: true,
-    async reachState(app) {
-      await app.advanceUntilButton('guide.recordOutcome');
-      await app.selectRadio('outcomes.improved');
-    },
-    expectedText: 'outcome.question',
-  },
+];
+
+export const GUIDE_STATES = [
+  ...GET_READY_STATES,
+  ...STEP_STATES,
+  ...TIMER_STATES,
+  ...SHEET_STATES,
+  ...RESUME_STATES,
 ];

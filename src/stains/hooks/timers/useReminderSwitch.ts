@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { useNotificationStatus } from '../device/useNotificationStatus';
 import { useSetReminder } from './useSetReminder';
@@ -11,6 +12,7 @@ export function useReminderSwitch(
 ) {
   const { data: status } = useNotificationStatus();
   const { mutate, data: result, isError } = useSetReminder();
+  const [isDismissed, setIsDismissed] = useState(false);
   // reminderEnabled stays true when the permission is revoked in the system settings.
   const isRevoked = reminderEnabled && status?.permission === 'denied';
   const isEnabled = reminderEnabled && !isRevoked;
@@ -22,12 +24,18 @@ export function useReminderSwitch(
     if (isError || result === 'schedule_failed' || (failedOnStart && !isEnabled)) {
       return 'failed';
     }
-    return isEnabled && status?.exactAlarmsAllowed === false ? 'may_be_late' : null;
+    return result === 'enabled' && status?.exactAlarmsAllowed === false ? 'may_be_late' : null;
+  }
+
+  function toggleReminder() {
+    setIsDismissed(false);
+    mutate({ caseId, stepId, enabled: !isEnabled });
   }
 
   return {
     isEnabled,
-    problem: findProblem(),
-    toggleReminder: () => mutate({ caseId, stepId, enabled: !isEnabled }),
+    problem: isDismissed ? null : findProblem(),
+    toggleReminder,
+    dismissProblem: () => setIsDismissed(true),
   };
 }

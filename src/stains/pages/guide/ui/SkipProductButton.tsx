@@ -3,13 +3,17 @@ import { TextButton } from '@/components/common/TextButton';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useSkipProduct } from '@/stains/hooks/cases/useSkipProduct';
 import type { Case } from '@/stains/interfaces/case.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
 import { findSkippableAgent } from '@/stains/rules/product-exclusion.rule';
+import { needsGuideRestart } from '@/stains/rules/resume.rule';
 
 export function SkipProductButton({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
+  const content = useContent();
   const { mutate, isError } = useSkipProduct();
   const agent = findSkippableAgent(stainCase);
-  if (agent === null) {
+  // An outdated guide cannot be refitted.
+  if (agent === null || needsGuideRestart(content, stainCase)) {
     return null;
   }
   return (

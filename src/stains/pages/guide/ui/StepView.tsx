@@ -14,6 +14,7 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
+import { isTimerIdle } from '@/stains/rules/timer.rule';
 import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
 import { StepPicture } from './StepPicture';
@@ -32,6 +33,8 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
   const language = useLanguage();
   const scrollRef = useRef<ScrollView>(null);
   const { item, material, color } = stainCase;
+  // Once the product is on the fabric, the stop conditions precede the skip and so stay in view.
+  const isStarted = timer !== null && !isTimerIdle(timer);
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step.id]);
@@ -54,8 +57,8 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
             <StepLines text={step.text[language]} />
             <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
           </View>
-          <View className="-mt-2">
-            <SkipProductButton stainCase={stainCase} />
+          <View className="-my-2">
+            {!isStarted && <SkipProductButton stainCase={stainCase} />}
             {step.stopConditions.map(({ id, text, reason }) => (
               <TextButton
                 key={id}
@@ -65,6 +68,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
                 onPress={() => onStop(reason, id)}
               />
             ))}
+            {isStarted && <SkipProductButton stainCase={stainCase} />}
           </View>
         </View>
       </ScreenScroll>

@@ -7,7 +7,9 @@ import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
 import { listChecklistItems, type ChecklistItem } from '@/stains/rules/guide-supplies.rule';
+import { needsGuideRestart } from '@/stains/rules/resume.rule';
 import { ExcludedProducts } from './ExcludedProducts';
 import { SubstituteChoices } from './SubstituteChoices';
 import { SupplyRow } from './SupplyRow';
@@ -17,6 +19,7 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
   const { mutate, isError } = useSetProductMissing();
   // The row that replaces this agent lists the further substitutes.
   const [lastMissingAgent, setLastMissingAgent] = useState<CleaningAgent | null>(null);
+  const canRefit = !needsGuideRestart(useContent(), stainCase);
   const caseId = stainCase.id;
   const items = listChecklistItems(stainCase);
   const optionalItems = items.filter(item => item.optional);
@@ -40,6 +43,7 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
           caseId={caseId}
           item={item}
           isChecked={isChecked}
+          canRefit={canRefit}
           onMissing={markMissing}
           onUndo={() => setMissing(item.replacedMissingAgents, false)}
         />

@@ -44,12 +44,20 @@ interface SupplyRowProps {
   caseId: string;
   item: ChecklistItem;
   isChecked: boolean;
+  canRefit: boolean;
   onMissing: (agent: CleaningAgent) => void;
   /** Restores the missing products that item replaces. */
   onUndo: () => void;
 }
 
-export function SupplyRow({ caseId, item, isChecked, onMissing, onUndo }: SupplyRowProps) {
+export function SupplyRow({
+  caseId,
+  item,
+  isChecked,
+  canRefit,
+  onMissing,
+  onUndo,
+}: SupplyRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
@@ -81,7 +89,7 @@ export function SupplyRow({ caseId, item, isChecked, onMissing, onUndo }: Supply
           <View className={isCompact ? 'flex-1' : 'flex-1 flex-row justify-between gap-3'}>
             <ProductLink item={item} agent={agent} />
             <View className={isCompact ? 'flex-row flex-wrap gap-x-6' : 'justify-center'}>
-              {!isChecked && (
+              {canRefit && !isChecked && (
                 <TextButton label={t('supplies.markMissing')} onPress={() => onMissing(agent)} />
               )}
               {item.replacedMissingAgents.length > 0 && (

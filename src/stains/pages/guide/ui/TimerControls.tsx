@@ -31,6 +31,7 @@ function ExtendButton({ timer, onExtend }: ExtendButtonProps) {
   return (
     <ActionButton
       variant="tonal"
+      size="small"
       label={t('timer.extend', { duration: formatDuration(t, extensionSeconds / 60) })}
       className="max-w-full grow"
       onPress={() => onExtend(durationSeconds)}
@@ -51,54 +52,59 @@ export function TimerControls({ timer, status }: { timer: Timer; status: TimerSt
   const reminder = useReminderSwitch(timer, latestMutation.data === 'schedule_failed');
   const canReset = useClockValue(timer, now => canResetTimer(timer, now));
   const target = { caseId: timer.caseId, stepId: timer.stepId };
+  const resetTimer = () => resetMutation.mutate(target);
+  const errorNotice = latestMutation.isError && <SaveErrorNotice />;
 
-  function renderMainButton() {
-    if (status === 'ready') {
-      return (
-        <ExtendButton
-          timer={timer}
-          onExtend={durationSeconds => extendMutation.mutate({ ...target, durationSeconds })}
-        />
-      );
-    }
-    const isRunning = status === 'running';
-    const icon = isRunning ? 'pause' : 'play';
-    const labels = {
-      idle: t('timer.start', { duration: formatDuration(t, timer.durationSeconds / 60) }),
-      running: t('timer.pause'),
-      paused: t('timer.resume'),
-    };
+  if (status === 'ready') {
     return (
-      <ActionButton
-        icon={isCompact ? undefined : icon}
-        label={labels[status]}
-        className="max-w-full grow"
-        onPress={() => (isRunning ? pauseMutation : startMutation).mutate(target)}
-      />
+      canReset && (
+        <>
+          {errorNotice}
+          <View className="flex-row flex-wrap gap-2">
+            <ExtendButton
+              timer={timer}
+              onExtend={durationSeconds => extendMutation.mutate({ ...target, durationSeconds })}
+            />
+            <ActionButton
+              variant="plain"
+              size="small"
+              icon="refresh"
+              label={t('timer.reset')}
+              className="grow"
+              onPress={resetTimer}
+            />
+          </View>
+        </>
+      )
     );
   }
 
+  const isRunning = status === 'running';
+  const icon = isRunning ? 'pause' : 'play';
+  const labels = {
+    idle: t('timer.start', { duration: formatDuration(t, timer.durationSeconds / 60) }),
+    running: t('timer.pause'),
+    paused: t('timer.resume'),
+  };
   return (
     <>
-      {latestMutation.isError && <SaveErrorNotice />}
-      {status !== 'ready' && <ReminderNotice problem={reminder.problem} />}
+      {errorNotice}
+      <ReminderNotice problem={reminder.problem} onDismiss={reminder.dismissProblem} />
       <View className="flex-row flex-wrap justify-end gap-2">
-        {renderMainButton()}
-        {canReset && (
-          <TimerTile
-            icon="refresh"
-            label={t('timer.reset')}
-            onPress={() => resetMutation.mutate(target)}
-          />
-        )}
-        {status !== 'ready' && (
-          <TimerTile
-            icon={reminder.isEnabled ? 'notifications' : 'notifications-off-outline'}
-            label={t('reminder.toggle')}
-            checked={reminder.isEnabled}
-            onPress={reminder.toggleReminder}
-          />
-        )}
+        <ActionButton
+          icon={isCompact ? undefined : icon}
+          label={labels[status]}
+          // The label of an idle timer can wrap. A single word moves the tiles to the next row.
+          className={status === 'idle' ? 'flex-1' : 'grow'}
+          onPress={() => (isRunning ? pauseMutation : startMutation).mutate(target)}
+        />
+        {canReset && <TimerTile icon="refresh" label={t('timer.reset')} onPress={resetTimer} />}
+        <TimerTile
+          icon={reminder.isEnabled ? 'notifications' : 'notifications-off-outline'}
+          label={t('reminder.toggle')}
+          checked={reminder.isEnabled}
+          onPress={reminder.toggleReminder}
+        />
       </View>
     </>
   );
