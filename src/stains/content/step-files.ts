@@ -19,6 +19,7 @@ import laundryDetergent from './steps/laundry_detergent.json';
 import lintAndHair from './steps/lint_and_hair.json';
 import loadPreparation from './steps/load_preparation.json';
 import loadSoaks from './steps/load_soaks.json';
+import loadTests from './steps/load_tests.json';
 import loadWashes from './steps/load_washes.json';
 import odourAiring from './steps/odour_airing.json';
 import oxygenBleach from './steps/oxygen_bleach.json';
@@ -58,6 +59,7 @@ export const RAW_STEPS: Record<string, unknown> = {
   ...lintAndHair,
   ...loadPreparation,
   ...loadSoaks,
+  ...loadTests,
   ...loadWashes,
   ...odourAiring,
   ...oxygenBleach,
