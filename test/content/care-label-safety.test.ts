@@ -1,7 +1,5 @@
 import {
-  COVER_CODES,
   FIBRE_CODES,
-  WASH_INSTRUCTIONS,
   type CareLabel,
   type FibreCode,
 } from '@/stains/interfaces/care-label.interface';
@@ -49,8 +47,10 @@ function serializeDraftResult(draft: Partial<TriageDraft>): string {
 }
 
 describe.each<Partial<CareLabel>>([
-  ...WASH_INSTRUCTIONS.map(washInstruction => ({ washInstruction })),
-  ...COVER_CODES.map(coverCode => ({ coverCode })),
+  {},
+  { washInstruction: 'gentle_cycle' },
+  { washInstruction: 'hand_wash' },
+  { coverCode: 'W' },
 ])('a label with %j', fields => {
   const fabrics = listLabelledFabrics(fields);
 

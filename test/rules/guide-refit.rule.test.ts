@@ -62,6 +62,20 @@ test('a skipped application is still rinsed after going back and confirming a ch
   );
 });
 
+describe('an application that is skipped after a wash', () => {
+  const content = buildStagedContent(['wash'], ['dish_soap']);
+  const stainCase = startCase(content, ['done']);
+
+  test.each([
+    ['before its timer', stainCase],
+    ['during its timer', applyStepStart(stainCase, NOW)],
+  ])('%s is followed by another wash', (_description, currentCase) => {
+    const skippedCase = applyProductSkip(content, currentCase, 'dish_soap', NOW);
+
+    expect(listRemainingStepIds(skippedCase)).toContain('wash.2');
+  });
+});
+
 test('a skipped solvent application keeps its own follow-ups', () => {
   const content = buildStagedContent(['alcohol']);
 

@@ -35,30 +35,50 @@ function choosePendingRinse({ content, answers, progress }: GuideContext): StepC
   return [{ section: 'stage', stageId: null, recordId, excludedAgents: [] }];
 }
 
+/** Includes each rinse without its stageId, because its application may have been skipped. */
+function listKeptChoices(keptSteps: Step[]): StepChoice[] {
+  return keptSteps
+    .filter(step => isMainStep(step) || step.kind === 'rinse')
+    .map(step => ({
+      section: step.section,
+      stageId: step.isFollowUp ? null : step.stageId,
+      recordId: getRecordId(step.id),
+      excludedAgents: [],
+    }));
+}
+
 /** Chooses what follows progress.keptSteps. A section ends when a later one has begun. */
 function chooseRemainingSteps(context: GuideContext): StepChoice[] {
   const { keptSteps, confirmedCheckId } = context.progress;
-  const kept = keptSteps.filter(isMainStep).map<StepChoice>(({ id, section, stageId }) => ({
-    section,
-    stageId,
-    recordId: getRecordId(id),
-    excludedAgents: [],
-  }));
-  const isClosing = confirmedCheckId !== null || kept.some(({ section }) => section === 'closing');
-  const isOpening = !isClosing && keptSteps.every(({ section }) => section === 'opening');
-  const opening = isOpening ? chooseOpening(context, kept) : [];
-  const stages = isClosing ? [] : chooseStages(context, [...kept, ...opening]);
-  const closing = chooseClosing(context, [...kept, ...opening, ...stages]);
-  return [...choosePendingRinse(context), ...opening, ...stages, ...closing];
+  const keptChoices = listKeptChoices(keptSteps);
+  const isClosing =
+    confirmedCheckId !== null || keptChoices.some(({ section }) => section === 'closing');
+  const choices = [...keptChoices, ...choosePendingRinse(context)];
+  if (!isClosing && keptSteps.every(({ section }) => section === 'opening')) {
+    choices.push(...chooseOpening(context, choices));
+  }
+  if (!isClosing) {
+    choices.push(...chooseStages(context, choices));
+  }
+  choices.push(...chooseClosing(context, choices));
+  return choices.slice(keptChoices.length);
+}
+
+function collectSupplyIds(content: Content, steps: Step[]): Set<string> {
+  const supplyIds = new Set<string>();
+  for (const step of steps) {
+    content.steps[getRecordId(step.id)].supplyIds.forEach(id => supplyIds.add(id));
+  }
+  return supplyIds;
 }
 
 /** Lists each supply once, the required ones first. */
 function buildSupplies(content: Content, steps: Step[]): Supply[] {
-  const listSupplyIds = (step: Step) => content.steps[getRecordId(step.id)].supplyIds;
-  const requiredIds = listRequiredSteps(steps).flatMap(listSupplyIds);
-  return Array.from(new Set([...requiredIds, ...steps.flatMap(listSupplyIds)]), id => {
+  const requiredSteps = listRequiredSteps(steps);
+  const requiredIds = collectSupplyIds(content, requiredSteps);
+  return [...collectSupplyIds(content, [...requiredSteps, ...steps])].map(id => {
     const { en, ru, agent = null } = content.supplies[id];
-    return { id, en, ru, agent, optional: !requiredIds.includes(id) };
+    return { id, en, ru, agent, optional: !requiredIds.has(id) };
   });
 }
 

@@ -74,9 +74,11 @@ function listScenarios(classes: Answers[][]): Scenario[] {
 }
 
 /** Only a check or a step with an agent leads to a refit. */
-function getBranchKey({ stain, variantId, answers, steps }: Scenario): string {
+function getBranchKey({ stain, variantId, steps }: Scenario): string {
   const branchingSteps = steps.filter(step => step.kind === 'check' || step.cleaningAgent !== null);
-  return `${stain.id} ${variantId} ${answers.item} ${branchingSteps.map(step => step.id)}`;
+  return `${stain.treatmentId} ${stain.forbiddenAgents} ${variantId} ${branchingSteps.map(
+    step => step.id
+  )}`;
 }
 
 const singleValuedScenarios = listScenarios(inputClasses);

@@ -4,7 +4,8 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 const ID_SEPARATOR = '.';
 
 export function getRecordId(stepId: string): string {
-  return stepId.split(ID_SEPARATOR)[0];
+  const separatorIndex = stepId.indexOf(ID_SEPARATOR);
+  return separatorIndex === -1 ? stepId : stepId.slice(0, separatorIndex);
 }
 
 /** The first use of a record keeps its id; later uses are `<id>.2`, `<id>.3` and so on. */
