@@ -12,6 +12,7 @@ import { ExposureNotice } from './ExposureNotice';
 import { NoSearchResults } from './NoSearchResults';
 import { ProductRow } from './ProductRow';
 import { StainRow } from './StainRow';
+import { UnknownStainRow } from './UnknownStainRow';
 
 /** More rows than fit above the keyboard. A keystroke renders no others. */
 const TOP_ROW_COUNT = 6;
@@ -69,6 +70,9 @@ export function TopSearchResults({
           label={t('search.showMore')}
           onPress={() => setExpansion({ query: search.query, rowCount: rowCount + PAGE_ROW_COUNT })}
         />
+      )}
+      {rows.length > 0 && stains.length === 0 && !search.isProductName && (
+        <UnknownStainRow onPress={onSelectUnknown} />
       )}
       {rows.length === 0 && (
         <NoSearchResults

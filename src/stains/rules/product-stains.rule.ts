@@ -27,31 +27,22 @@ function isAgentForbidden(content: Content, stain: TreatableStainEntry, agent: C
   );
 }
 
-/** Returns the lowest index of agent among the distinct agents of a list, or Infinity. */
-function getAgentRank(content: Content, stepIdLists: string[][], agent: CleaningAgent): number {
-  const indexes = stepIdLists.map(stepIds =>
-    [...new Set(stepIds.flatMap(id => content.steps[id].cleaningAgent ?? []))].indexOf(agent)
+/** Returns the fewest stages and alternative agents that precede agent, or Infinity if unused. */
+function getAgentRank(content: Content, stain: TreatableStainEntry, agent: CleaningAgent): number {
+  const ranks = content.treatments[stain.treatmentId].variants.flatMap(variant =>
+    variant.stages.map(({ stepIds }, stageIndex) => {
+      const agents = [...new Set(stepIds.flatMap(id => content.steps[id].cleaningAgent ?? []))];
+      return agents.includes(agent) ? stageIndex + agents.indexOf(agent) : Infinity;
+    })
   );
-  return Math.min(...indexes.filter(index => index !== -1));
+  return Math.min(...ranks);
 }
 
-/** Returns everyday stains with a stage that uses agent, those that prefer it to others first. */
+/** Returns everyday stains with a stage that uses agent, those that use it earliest first. */
 export function listTreatedStains(content: Content, agent: CleaningAgent): TreatableStainEntry[] {
   return listTreatableStains(content, EVERYDAY_STAIN_IDS)
     .filter(stain => !isAgentForbidden(content, stain, agent))
-    .map(stain => {
-      const stages = content.treatments[stain.treatmentId].variants.flatMap(
-        variant => variant.stages
-      );
-      return {
-        stain,
-        rank: getAgentRank(
-          content,
-          stages.map(stage => stage.stepIds),
-          agent
-        ),
-      };
-    })
+    .map(stain => ({ stain, rank: getAgentRank(content, stain, agent) }))
     .filter(({ rank }) => rank !== Infinity)
     .sort((first, second) => first.rank - second.rank)
     .slice(0, MAX_EXAMPLE_COUNT)

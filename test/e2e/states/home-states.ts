@@ -21,7 +21,16 @@ export const HOME_STATES: ScreenState[] = [
   },
   { name: 'start-render-error', query: 'fault=render', expectedText: 'errors.renderTitle' },
   { name: 'home-first-run', isMainFlow: true, expectedText: 'home.title' },
-  { name: 'home-timer-running', query: 'sample=6', expectedText: 'home.title' },
+  {
+    name: 'home-timer-running',
+    query: 'sample=6',
+    reachState: app =>
+      app.page
+        .getByText(/^\d+:\d\d$/)
+        .first()
+        .waitFor(),
+    expectedText: 'home.latestCases',
+  },
   {
     name: 'home-timer-ready',
     query: 'sample=6',
