@@ -6,6 +6,7 @@ import {
   getControl,
   launchApp,
   pressButton,
+  pressControl,
   waitUntilIdle,
 } from '../support/app-driver';
 import { buildCaseSeries } from '../support/case-builders';

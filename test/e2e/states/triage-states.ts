@@ -79,14 +79,14 @@ export const TRIAGE_STATES: ScreenState[] = [
   {
     name: 'triage-item-sheet',
     async reachState(app) {
-      await app.fillTriage({ stainId: 'mud' });
+      await app.fillTriage({ stainId: 'coffee' });
       await app.selectRadio('triage.itemGroups.other');
     },
     expectedText: 'triage.itemSheetTitle',
   },
   {
     name: 'triage-rare-item',
-    reachState: app => app.fillTriage({ stainId: 'mud', item: 'down' }),
+    reachState: app => app.fillTriage({ stainId: 'coffee', item: 'down' }),
     expectedText: 'itemExamples.down',
   },
   {
