@@ -91,11 +91,13 @@ describe('a populated database', () => {
     const connection = await createTestDriver(database).openConnection();
     const migrations = [
       ...MIGRATIONS,
-      ["UPDATE cases SET note = 'committed'"],
-      ['DELETE FROM cases', FAILING_STATEMENT.sql],
+      async () => [{ sql: "UPDATE cases SET note = 'committed'" }],
+      async () => [{ sql: 'DELETE FROM cases' }, FAILING_STATEMENT],
     ];
 
-    await expect(migrateDatabase(connection, migrations)).rejects.toThrow('injected_failure');
+    await expect(migrateDatabase(connection, migrations, createFakeLogger())).rejects.toThrow(
+      'injected_failure'
+    );
 
     expect(queryColumn(database, 'SELECT note FROM cases')).toEqual(['committed']);
     expect(readUserVersion()).toBe(MIGRATIONS.length + 1);

@@ -1,43 +1,51 @@
 import type { SqlStatement } from '@/interfaces/sql.interface';
 import type { Repositories } from '@/stains/interfaces/repository.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
-import { START_TIME } from '../fakes/fake-clock';
 import { createFakeLogger } from '../fakes/fake-logger';
 import {
   createRecordingDriver,
+  createSqliteRepositories,
   createTestDatabase,
   createTestDriver,
 } from '../fakes/test-database';
+import { loadDatabaseFixture } from '../faults/database-fixture';
 import { buildCase, buildTimer, CASE_ID } from '../support/case-builders';
+import { buildFavourite } from './stored-data';
 
 /**
  * Keywords, functions and PRAGMAs that SQLite 3.9 (Android 7) supports. sql.js accepts much newer
  * syntax, so check SQLite's release history before extending a list.
  */
-const SUPPORTED_KEYWORDS = `AS BY CAST COALESCE COUNT CREATE DELETE DESC FROM IGNORE IN INDEX INSERT
-  INTEGER INTO IS JOIN KEY LEFT LIMIT NOT NULL OFFSET ON OR ORDER PRAGMA PRIMARY REFERENCES REPLACE
-  SELECT SET TABLE TEXT TRUNCATE UPDATE VACUUM VALUES WHERE`.split(/\s+/);
-const SUPPORTED_FUNCTIONS = ['CAST', 'COALESCE', 'COUNT', 'wal_checkpoint'];
+const SUPPORTED_KEYWORDS =
+  `ADD ALTER AND AS BY CAST COALESCE COLUMN COUNT CREATE DEFAULT DELETE DESC
+  DISTINCT DROP EXISTS FROM IGNORE IN INDEX INSERT INSTR INTEGER INTO IS JOIN KEY LEFT LIMIT NOT
+  NULL OFFSET ON OR ORDER PRAGMA PRIMARY REFERENCES RENAME REPLACE SELECT SET SUBSTR TABLE TEXT TO
+  TRUNCATE UPDATE VACUUM VALUES WHERE`.split(/\s+/);
+const SUPPORTED_FUNCTIONS = ['CAST', 'COALESCE', 'COUNT', 'INSTR', 'SUBSTR', 'wal_checkpoint'];
 const SUPPORTED_PRAGMAS = ['foreign_keys', 'secure_delete', 'user_version', 'wal_checkpoint'];
 
-type MethodName = { [Name in keyof Repositories]: keyof Repositories[Name] }[keyof Repositories];
-
-/** The Record type fails to compile when a repository method has no call here. */
 function buildMethodCalls({
   cases,
   timers,
   favourites,
+  preferences,
   maintenance,
-}: Repositories): Record<MethodName, () => Promise<unknown>> {
+}: Repositories): Record<string, () => Promise<unknown>> {
   const stainCase = buildCase({ note: 'user-value', photoUri: 'user-value' });
   return {
-    insertCase: () => cases.insertCase(stainCase),
+    insertCase: () =>
+      cases.insertCase(stainCase, {
+        deletedCaseId: 'user-value',
+        stoppedCase: buildCase({ id: 'user-value' }),
+        timer: buildTimer(),
+      }),
     findCase: () => cases.findCase(CASE_ID),
     async listCaseSummaries() {
       await cases.listCaseSummaries({ state: null, limit: 3, offset: 0 });
       await cases.listCaseSummaries({ state: 'paused', limit: 3, offset: 0 });
     },
-    hasLaterAttempt: () => cases.hasLaterAttempt(CASE_ID),
+    findNextCaseId: () => cases.findNextCaseId(CASE_ID),
+    listAwayReminderCaseIds: () => cases.listAwayReminderCaseIds(),
     countCases: () => cases.countCases(),
     listOldestFinalCaseIds: () => cases.listOldestFinalCaseIds(3),
     listPhotoFileNames: () => cases.listPhotoFileNames(),
@@ -45,15 +53,20 @@ function buildMethodCalls({
       await cases.updateProgress(stainCase, buildTimer());
       await cases.updateProgress(stainCase, null);
     },
-    updateNote: () => cases.updateNote(stainCase),
+    updateNote: () => cases.updateNote({ ...stainCase, note: '' }),
     updatePhoto: () => cases.updatePhoto(stainCase),
     saveTimer: () => timers.saveTimer(buildTimer()),
     findTimer: () => timers.findTimer(CASE_ID),
     listRunningTimers: () => timers.listRunningTimers(),
-    insertFavourite: () =>
-      favourites.insertFavourite({ guideId: 'user-value', addedAt: START_TIME }),
+    insertFavourite: () => favourites.insertFavourite(buildFavourite({ stainId: 'user-value' })),
     listFavourites: () => favourites.listFavourites(),
+    listFavouriteStainIds: () => favourites.listFavouriteStainIds(),
+    hasFavourite: () => favourites.hasFavourite('user-value'),
+    countFavourites: () => favourites.countFavourites(),
     deleteFavourite: () => favourites.deleteFavourite('user-value'),
+    getPreferences: () => preferences.getPreferences(),
+    saveMissingAgents: () => preferences.saveMissingAgents(['ice'], { stainCase, timer: null }),
+    saveUnitSystem: () => preferences.saveUnitSystem(null),
     deleteCases: () => cases.deleteCases([CASE_ID]),
     deleteAllRows: () => maintenance.deleteAllRows(),
     compactDatabase: () => maintenance.compactDatabase(),
@@ -61,15 +74,25 @@ function buildMethodCalls({
   };
 }
 
+test('buildMethodCalls calls every repository method', async () => {
+  const repositories = await createSqliteRepositories();
+
+  const methodNames = Object.values(repositories).flatMap(repository => Object.keys(repository));
+
+  expect(Object.keys(buildMethodCalls(repositories)).sort()).toEqual(methodNames.sort());
+});
+
 describe('the statements of all migrations and repository methods', () => {
   const statements: SqlStatement[] = [];
 
   beforeAll(async () => {
-    const driver = createRecordingDriver(await createTestDatabase(), statements);
-    for (const callMethod of Object.values(
-      buildMethodCalls(createSqlRepositories(driver, createFakeLogger()))
-    )) {
-      await callMethod();
+    // Only a populated database makes a migration convert rows.
+    for (const database of [await createTestDatabase(), await loadDatabaseFixture(1)]) {
+      const driver = createRecordingDriver(database, statements);
+      const methodCalls = buildMethodCalls(createSqlRepositories(driver, createFakeLogger()));
+      for (const callMethod of Object.values(methodCalls)) {
+        await callMethod();
+      }
     }
   });
 
@@ -93,6 +116,7 @@ describe('the statements of all migrations and repository methods', () => {
     ['boolean literal (SQLite 3.23)', /\b(true|false)\b/gi],
     ['row value comparison (SQLite 3.15)', /,\s*\w+\)\s*([<>=]|IN\b)/g],
     ['UPDATE FROM (SQLite 3.33)', /^UPDATE[^(]*\bFROM\b/g],
+    ['DROP COLUMN or RENAME COLUMN (SQLite 3.25, 3.35)', /^ALTER.*\b(DROP|RENAME (?!TO))/g],
     ['JSON operator (SQLite 3.38)', /->/g],
     ['second statement, which the native library skips', /;/g],
     ['value that belongs in a parameter', /user-value|case-1/g],

@@ -11,6 +11,7 @@ import {
   buildCaseAtStep,
   buildCaseSeries,
   buildTimer,
+  buildTriageDraft,
   CASE_ID,
 } from '../../support/case-builders';
 import { buildLocalText } from '../../support/content-builders';
@@ -23,7 +24,10 @@ const PROGRESSED_CASE: Case = {
   ...buildCaseAtStep('vinegar'),
   updatedAt: LATER_TIME,
   lastActiveAt: getTimeAfter(30).toISOString(),
-  usesAlternative: true,
+  missingAgents: ['alcohol'],
+  checkedSupplyIds: ['cloth'],
+  awayReminderAt: LATER_TIME,
+  humanExposure: true,
   warnings: ['rinse_first'],
   stopReason: 'user_stop',
   outcome: 'worse',
@@ -60,6 +64,7 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
     const stainCase: Case = {
       ...PROGRESSED_CASE,
       previousCaseId: 'deleted-case',
+      givenAnswers: buildTriageDraft({ item: 'carpet', material: 'jute' }),
       dryCleanOnly: true,
       delicate: true,
       fresh: false,
@@ -101,7 +106,8 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
         createdAt: START_TIME,
         stainId: 'coffee',
         stainTitles: buildLocalText('Coffee'),
-        material: 'cotton',
+        givenAnswers: buildTriageDraft(),
+        attemptNumber: 1,
         state: 'in_progress',
         outcome: null,
         currentStepIndex: 1,
@@ -115,6 +121,12 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
     await cases.insertCase(buildCase());
 
     expect(await listSummaries()).toMatchObject([{ stepCount: 0, timer: null }]);
+  });
+
+  test('listCaseSummaries omits the timer of a step that is not current', async () => {
+    await cases.insertCase(buildCaseAtStep('check'), { timer: buildTimer() });
+
+    expect(await listSummaries()).toMatchObject([{ timer: null }]);
   });
 
   test('listCaseSummaries orders by createdAt, newest first', async () => {
@@ -142,7 +154,7 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
     beforeEach(() =>
       insertCases(repositories, [
         buildCase({ id: 'triage', state: 'triage', photoUri: 'triage.jpg' }),
-        buildCase({ id: 'paused', state: 'paused' }),
+        buildCase({ id: 'paused', state: 'paused', awayReminderAt: LATER_TIME }),
         buildCaseAtStep('dish_soap', { id: 'in_progress' }),
         buildCase({
           id: 'completed',
@@ -159,12 +171,16 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
     });
 
     test.each([
-      ['completed', true],
-      ['stopped', false],
-    ])('hasLaterAttempt for caseId=%s is %s', async (caseId, expected) => {
+      ['completed', 'later'],
+      ['stopped', null],
+    ])('findNextCaseId for caseId=%s is %s', async (caseId, expected) => {
       await cases.insertCase(buildCase({ id: 'later', previousCaseId: 'completed' }));
 
-      expect(await cases.hasLaterAttempt(caseId)).toBe(expected);
+      expect(await cases.findNextCaseId(caseId)).toBe(expected);
+    });
+
+    test('listAwayReminderCaseIds returns the cases with awayReminderAt', async () => {
+      expect(await cases.listAwayReminderCaseIds()).toEqual(['paused']);
     });
 
     test('countCases counts the cases of every state', async () => {

@@ -1,9 +1,8 @@
 import type { Repositories } from '@/stains/interfaces/repository.interface';
-import { START_TIME } from '../../fakes/fake-clock';
-import { buildCase, buildTimer } from '../../support/case-builders';
-import { EMPTY_DATA, readStoredData } from '../stored-data';
+import { buildCase, buildTimer, CASE_ID } from '../../support/case-builders';
+import { buildFavourite, EMPTY_DATA, readStoredData } from '../stored-data';
 
-const FAVOURITE = { guideId: 'coffee.standard', addedAt: START_TIME };
+const FAVOURITE = buildFavourite();
 
 export function defineMaintenanceTests(createRepositories: () => Promise<Repositories>): void {
   let repositories: Repositories;
@@ -13,13 +12,15 @@ export function defineMaintenanceTests(createRepositories: () => Promise<Reposit
     await repositories.cases.insertCase(buildCase());
     await repositories.timers.saveTimer(buildTimer());
     await repositories.favourites.insertFavourite(FAVOURITE);
+    await repositories.preferences.saveMissingAgents(['alcohol']);
+    await repositories.preferences.saveUnitSystem('us');
   });
 
-  test('deleteAllRows deletes cases, timers and favourites', async () => {
+  test('deleteAllRows deletes cases, timers, favourites and preferences', async () => {
     await repositories.maintenance.deleteAllRows();
 
     expect(await readStoredData(repositories)).toEqual(EMPTY_DATA);
-    expect(await repositories.timers.listRunningTimers()).toEqual([]);
+    expect(await repositories.timers.findTimer(CASE_ID)).toBeNull();
   });
 
   test('deleteDatabase leaves an empty database', async () => {
@@ -52,6 +53,7 @@ export function defineMaintenanceTests(createRepositories: () => Promise<Reposit
       cases: [buildCase()],
       timers: [buildTimer()],
       favourites: [FAVOURITE],
+      preferences: { missingAgents: ['alcohol'], unitSystem: 'us' },
     });
   });
 }

@@ -3,9 +3,20 @@ import type {
   Repositories,
   TimerRepository,
 } from '@/stains/interfaces/repository.interface';
-import { buildCase, buildPausedTimer, buildTimer, CASE_ID } from '../../support/case-builders';
+import {
+  buildCase,
+  buildCaseAtStep,
+  buildPausedTimer,
+  buildTimer,
+  CASE_ID,
+} from '../../support/case-builders';
 
-const STORED_TIMER = buildTimer({ reminderEnabled: true, reminderId: 'reminder' });
+const STORED_TIMER = buildTimer({
+  durationSeconds: 600,
+  maxDurationSeconds: 1800,
+  reminderEnabled: true,
+  reminderId: 'reminder',
+});
 
 export function defineTimerTests(createRepositories: () => Promise<Repositories>): void {
   let cases: CaseRepository;
@@ -13,8 +24,8 @@ export function defineTimerTests(createRepositories: () => Promise<Repositories>
 
   beforeEach(async () => {
     ({ cases, timers } = await createRepositories());
-    await cases.insertCase(buildCase());
-    await cases.insertCase(buildCase({ id: 'other' }));
+    await cases.insertCase(buildCaseAtStep('dish_soap'));
+    await cases.insertCase(buildCaseAtStep('dish_soap', { id: 'other' }));
     await timers.saveTimer(STORED_TIMER);
   });
 
@@ -36,6 +47,15 @@ export function defineTimerTests(createRepositories: () => Promise<Repositories>
     await timers.saveTimer({ ...buildPausedTimer(120), caseId: 'other' });
 
     expect(await timers.listRunningTimers()).toEqual([STORED_TIMER]);
+  });
+
+  test('listRunningTimers omits the timer of a stopped case', async () => {
+    await cases.updateProgress(
+      buildCase({ state: 'stopped', stopReason: 'user_stop' }),
+      STORED_TIMER
+    );
+
+    expect(await timers.listRunningTimers()).toEqual([]);
   });
 
   test('updateProgress replaces the timer', async () => {
