@@ -4,7 +4,7 @@ import { deleteAllData } from '@/stains/actions/delete-all-data.action';
 import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { EMPTY_DATA, insertCases, readStoredData } from '../repository/stored-data';
-import { buildCaseSeries, CASE_ID } from '../support/case-builders';
+import { buildCaseSeries, buildTriageDraft, CASE_ID } from '../support/case-builders';
 import { createServicesWithReminder } from './action-setup';
 
 const CLEANUP_ERROR = new Error('Cleanup failed');
@@ -63,7 +63,8 @@ describe('deleteCases', () => {
 
 describe('deleteAllData', () => {
   test('deletes every row', async () => {
-    await addFavourite(services, { guideId: 'coffee.standard' });
+    await addFavourite(services, { draft: buildTriageDraft() });
+    await services.repositories.preferences.saveMissingAgents(['alcohol']);
 
     await deleteAllData(services);
 

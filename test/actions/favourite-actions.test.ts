@@ -1,15 +1,16 @@
 import { addFavourite } from '@/stains/actions/add-favourite.action';
 import { removeFavourite } from '@/stains/actions/remove-favourite.action';
-import { START_TIME } from '../fakes/fake-clock';
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
+import { buildFavourite } from '../repository/stored-data';
+import { buildTriageDraft } from '../support/case-builders';
 
-const FAVOURITE = { guideId: 'coffee.standard', addedAt: START_TIME };
+const FAVOURITE = buildFavourite();
 
 let services: FakeServices;
 
 beforeEach(async () => {
   services = createFakeServices();
-  await addFavourite(services, { guideId: FAVOURITE.guideId });
+  await addFavourite(services, { draft: FAVOURITE.draft });
 });
 
 test('addFavourite stores the current time', async () => {
@@ -24,13 +25,13 @@ test('removeFavourite deletes the favourite', async () => {
 
 test('addFavourite with the previous addedAt restores the position', async () => {
   services.fakes.clock.advanceSeconds(60);
-  await addFavourite(services, { guideId: 'cooking_oil.standard' });
+  await addFavourite(services, { draft: buildTriageDraft({ material: 'wool' }) });
   await removeFavourite(services, FAVOURITE.guideId);
 
   await addFavourite(services, FAVOURITE);
 
   expect(await services.repositories.favourites.listFavourites()).toMatchObject([
-    { guideId: 'cooking_oil.standard' },
+    { draft: { material: 'wool' } },
     FAVOURITE,
   ]);
 });

@@ -1,12 +1,18 @@
+import type { Case } from '@/stains/interfaces/case.interface';
 import { type CommandResult, OPERATION_NAMES, runCommand } from './commands';
 import type { FaultInjector } from './fault-injector';
 import {
   expectNoChangeAfterRejection,
   expectNoDataLoss,
   expectNoOrphansAfterRestart,
-  expectTimersOnCurrentSteps,
+  expectTimersOnStoredSteps,
 } from './invariants';
 import { createPopulatedDevice, getTargetCaseId } from './populated-device';
+
+/** A reminder that cannot be scheduled is turned off, and the action reports that. */
+function omitAwayReminders(cases: Case[]): Case[] {
+  return cases.map(stainCase => ({ ...stainCase, awayReminderAt: null }));
+}
 
 describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
   '%s with a failure at each call',
@@ -45,14 +51,17 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
         expectNoChangeAfterRejection(result);
       }
       for (const { result } of runs.filter(run => !run.result.rejected)) {
-        expect(result.after.cases).toEqual(baselineResult.after.cases);
+        expect(omitAwayReminders(result.after.cases)).toEqual(
+          omitAwayReminders(baselineResult.after.cases)
+        );
         expect(result.after.favourites).toEqual(baselineResult.after.favourites);
+        expect(result.after.preferences).toEqual(baselineResult.after.preferences);
       }
     });
 
-    test('keeps each timer on the current step of its case', () => {
+    test('keeps each timer on a step of its case', () => {
       for (const { result } of runs) {
-        expectTimersOnCurrentSteps(result);
+        expectTimersOnStoredSteps(result);
       }
     });
 

@@ -4,6 +4,7 @@ import { createCase } from '@/stains/actions/create-case.action';
 import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
 import { setReminder } from '@/stains/actions/set-reminder.action';
+import { startGuide } from '@/stains/actions/start-guide.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { getBundledContent } from '../../dev/bundled-content';
@@ -11,7 +12,8 @@ import { seedSampleData } from '../../dev/sample-data';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { createFakeServices, drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver } from '../fakes/test-database';
-import { buildCaseAtStep, buildNewCaseInput } from '../support/case-builders';
+import { buildFavourite } from '../repository/stored-data';
+import { buildCaseAtStep, buildNewCaseInput, CASE_ID } from '../support/case-builders';
 
 const CASE_ASSIGNMENTS = [
   "stain_titles_json = 'null'",
@@ -34,14 +36,19 @@ const CASE_ASSIGNMENTS = [
   'fresh = 2',
   'current_step_index = -1',
   'current_step_index = 99',
-  "step_count = 'many'",
+  "attempt_number = 'many'",
+  "item = 'boat'",
+  "color = 'mauve'",
+  "away_reminder_at = 'tonight'",
+  "given_answers_json = '{}'",
+  `log_json = replace(log_json, '2027-', 'secret')`,
   'guide_json = NULL',
   'guide_json = substr(guide_json, 1, 50)',
   "guide_json = '{}'",
   `guide_json = replace(guide_json, '"apply"', '"boil"')`,
   `warnings_json = '["secret"]'`,
-  "used_agents_json = '{}'",
-  "completed_step_ids_json = '[1]'",
+  "missing_agents_json = '{}'",
+  "checked_supply_ids_json = '[1]'",
 ];
 const TIMER_ASSIGNMENTS = [
   "ends_at = 'soon'",
@@ -130,6 +137,40 @@ describe.each([
   test('a new case is created', async () => {
     expect(await createCase(services, FAKE_CONTENT, buildNewCaseInput())).toBe('created');
   });
+});
+
+describe.each(["'{'", "'null'", `'["lava"]'`, "X'00ff'"])('missingAgents stored as %s', value => {
+  beforeEach(async () => {
+    await services.repositories.preferences.saveUnitSystem('us');
+    database.run(`INSERT INTO preferences VALUES ('missingAgents', ${value})`);
+  });
+
+  test('alone falls back to its default', async () => {
+    expect(await services.repositories.preferences.getPreferences()).toEqual({
+      missingAgents: [],
+      unitSystem: 'us',
+    });
+  });
+
+  test('does not prevent a guide from starting', async () => {
+    await createCase(services, FAKE_CONTENT, buildNewCaseInput());
+
+    await startGuide(services, FAKE_CONTENT, CASE_ID);
+
+    expect(await readStatesById()).toEqual({ [CASE_ID]: 'in_progress' });
+  });
+});
+
+test('a favourite with invalid answers is alone listed without a stain', async () => {
+  const { favourites } = services.repositories;
+  await favourites.insertFavourite(buildFavourite({ stainId: 'tea' }));
+  database.run("UPDATE favourites SET draft_json = '{}'");
+  await favourites.insertFavourite(buildFavourite());
+
+  expect(await favourites.listFavourites()).toMatchObject([
+    { draft: { stainId: 'coffee' } },
+    { draft: { stainId: null } },
+  ]);
 });
 
 test('no case that the app writes from the bundled content is unreadable', async () => {

@@ -1,13 +1,17 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import { isFinalState } from '@/stains/rules/case-transition.rule';
-import { findCurrentStep } from '@/stains/rules/current-step.rule';
-import { isCountingDown } from '@/stains/rules/timer.rule';
+import { findReminder } from '@/stains/rules/reminder.rule';
+import { isTimerIdle } from '@/stains/rules/timer.rule';
 import type { StoredData } from '../repository/stored-data';
-import type { Command, CommandResult, OperationName } from './commands';
+import { getLinkedCaseId, type Command, type CommandResult, type OperationName } from './commands';
 import type { FaultInjector } from './fault-injector';
 
 /** These operations can reject after a write has been committed. */
-const NON_ATOMIC_OPERATIONS: OperationName[] = ['deleteAllData', 'rewindClockAndRefresh'];
+const NON_ATOMIC_OPERATIONS: OperationName[] = [
+  'deleteAllData',
+  'rewindClockAndRefresh',
+  'saveForLater',
+];
 
 function findCase(data: StoredData, caseId: string): Case | undefined {
   return data.cases.find(({ id }) => id === caseId);
@@ -31,7 +35,10 @@ export function expectNoDataLoss(
 ): void {
   const retainedCases = before.cases.filter(stainCase => !isDeletionRequested(command, stainCase));
   for (const previous of retainedCases) {
-    const current = findCase(after, previous.id);
+    // A replaced case that is deleted passes its note and photo to the new case.
+    const isReplaced = isRequested(command, previous, ['changeAnswers', 'answerAgain']);
+    const replacement = isReplaced ? findCase(after, getLinkedCaseId(previous.id)) : undefined;
+    const current = findCase(after, previous.id) ?? replacement;
     expect(current).toBeDefined();
     if (!isRequested(command, previous, ['saveNote'])) {
       expect(current?.note).toBe(previous.note);
@@ -44,13 +51,27 @@ export function expectNoDataLoss(
   expect(after.cases.filter(({ photoUri }) => photoUri && !fileNames.has(photoUri))).toEqual([]);
 }
 
-export function expectFinalCasesUnchanged({ before, after }: CommandResult): void {
+export function expectFinalCasesUnchanged({ command, before, after }: CommandResult): void {
   for (const current of after.cases) {
     const previous = findCase(before, current.id);
     if (previous && isFinalState(previous.state)) {
-      const { note, photoUri, updatedAt } = current;
-      expect(current).toEqual({ ...previous, note, photoUri, updatedAt });
+      const { note, photoUri, updatedAt, humanExposure, log, lastActiveAt } = current;
+      expect(current).toEqual({
+        ...previous,
+        note,
+        photoUri,
+        updatedAt,
+        ...(isRequested(command, previous, ['confirmExposure']) && { humanExposure }),
+        ...(isRequested(command, previous, ['continueStoppedCase']) && { log, lastActiveAt }),
+      });
     }
+  }
+}
+
+export function expectAppendOnlyLogs({ before, after }: CommandResult): void {
+  for (const { id, log } of after.cases) {
+    const previousLog = findCase(before, id)?.log ?? [];
+    expect(log.slice(0, previousLog.length)).toEqual(previousLog);
   }
 }
 
@@ -65,10 +86,12 @@ export function expectNoChangeAfterRejection({
   }
 }
 
-export function expectTimersOnCurrentSteps({ after }: CommandResult): void {
-  for (const timer of after.timers) {
-    const stainCase = findCase(after, timer.caseId);
-    expect(stainCase && findCurrentStep(stainCase)?.id).toBe(timer.stepId);
+/** A started timer belongs to a step of the stored guide, in a case that is not completed. */
+export function expectTimersOnStoredSteps({ after }: CommandResult): void {
+  for (const { caseId, stepId } of after.timers.filter(timer => !isTimerIdle(timer))) {
+    const stainCase = findCase(after, caseId);
+    expect(stainCase?.state).not.toBe('completed');
+    expect(stainCase?.guide?.steps.map(step => step.id)).toContain(stepId);
   }
 }
 
@@ -83,8 +106,14 @@ export async function expectNoOrphansAfterRestart(device: FaultInjector): Promis
   const scheduledReminders = notifications
     .getScheduledReminders()
     .map(({ caseId, fireAt }) => `${caseId} ${fireAt.toISOString()}`);
-  const expectedReminders = timers
-    .filter(timer => timer.reminderEnabled && isCountingDown(timer, clock.getNow()))
-    .map(({ caseId, endsAt }) => `${caseId} ${endsAt}`);
+  const expectedReminders = cases.flatMap(stainCase => {
+    const reminder = findReminder(
+      stainCase,
+      timers.find(({ caseId }) => caseId === stainCase.id) ?? null
+    );
+    return reminder && new Date(reminder.fireAt) > clock.getNow()
+      ? `${stainCase.id} ${reminder.fireAt}`
+      : [];
+  });
   expect(scheduledReminders.sort()).toEqual(expectedReminders.sort());
 }

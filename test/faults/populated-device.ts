@@ -1,16 +1,27 @@
 import { addFavourite } from '@/stains/actions/add-favourite.action';
 import { attachPhoto } from '@/stains/actions/attach-photo.action';
 import { saveNote } from '@/stains/actions/save-note.action';
+import { setAwayReminder } from '@/stains/actions/set-away-reminder.action';
+import { setProductMissing } from '@/stains/actions/set-product-missing.action';
 import { setReminder } from '@/stains/actions/set-reminder.action';
+import { skipProduct } from '@/stains/actions/skip-product.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
+import { stopCase } from '@/stains/actions/stop-case.action';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { drainDeviceQueues } from '../fakes/fake-services';
 import { insertCases } from '../repository/stored-data';
-import { buildCase, buildCaseAtStep } from '../support/case-builders';
+import { buildCase, buildCaseAtStep, buildTriageDraft } from '../support/case-builders';
 import type { OperationName } from './commands';
 import { createFaultInjector, type FaultInjector } from './fault-injector';
 
 export const INITIAL_CASES = [
   buildCase({ id: 'in-triage' }),
-  buildCaseAtStep('water_test', { id: 'at-spot-test' }),
+  buildCase({ id: 'away-reminder', state: 'paused' }),
+  buildCaseAtStep('vinegar_test', { id: 'at-spot-test' }),
+  buildCaseAtStep('vinegar_test', { id: 'product-skipped' }),
+  buildCaseAtStep('vinegar', { id: 'soaking' }),
+  buildCaseAtStep('dish_soap', { id: 'harm-reported' }),
   buildCaseAtStep('dish_soap', { id: 'timer-idle' }),
   buildCaseAtStep('dish_soap', { id: 'timer-running' }),
   buildCaseAtStep('dish_soap', { id: 'reminder-disabled' }),
@@ -21,8 +32,17 @@ export const INITIAL_CASES = [
 
 const TARGET_CASE_IDS: Partial<Record<OperationName, string>> = {
   createCase: 'new-case',
+  saveForLater: 'new-case',
+  changeAnswers: 'away-reminder',
+  setAwayReminder: 'in-triage',
+  clearAwayReminder: 'away-reminder',
+  undoSkip: 'product-skipped',
+  restoreProduct: 'at-check',
+  confirmExposure: 'stopped',
+  continueStoppedCase: 'harm-reported',
+  extendTimer: 'soaking',
   pauseCase: 'in-triage',
-  startGuide: 'in-triage',
+  startGuide: 'away-reminder',
   failSpotTest: 'at-spot-test',
   reportStainGone: 'at-check',
   recordOutcome: 'outcome-pending',
@@ -35,7 +55,7 @@ export function getTargetCaseId(operation: OperationName): string {
   return TARGET_CASE_IDS[operation] ?? 'timer-running';
 }
 
-/** Stores INITIAL_CASES, each with a note and a photo, three timers and a favourite. */
+/** Stores INITIAL_CASES, each with a note and a photo, and rows in every other table. */
 export async function createPopulatedDevice(): Promise<FaultInjector> {
   const device = await createFaultInjector();
   const { services } = device;
@@ -48,7 +68,24 @@ export async function createPopulatedDevice(): Promise<FaultInjector> {
   await setReminder(services, { caseId: 'timer-running', stepId: 'dish_soap', enabled: true });
   await startTimer(services, { caseId: 'timer-running', stepId: 'dish_soap' });
   await startTimer(services, { caseId: 'reminder-disabled', stepId: 'dish_soap' });
-  await addFavourite(services, { guideId: 'coffee.standard' });
+  await setReminder(services, { caseId: 'soaking', stepId: 'vinegar', enabled: true });
+  await startTimer(services, { caseId: 'soaking', stepId: 'vinegar' });
+  await setReminder(services, { caseId: 'harm-reported', stepId: 'dish_soap', enabled: true });
+  await startTimer(services, { caseId: 'harm-reported', stepId: 'dish_soap' });
+  await stopCase(services, {
+    caseId: 'harm-reported',
+    reason: 'user_stop',
+    conditionId: 'dye_runs',
+  });
+  await setAwayReminder(services, { caseId: 'away-reminder', fireAt: getTimeAfter(7200) });
+  await skipProduct(services, FAKE_CONTENT, { caseId: 'product-skipped', agent: 'vinegar' });
+  await setProductMissing(services, FAKE_CONTENT, {
+    caseId: 'at-check',
+    agent: 'vinegar',
+    isMissing: true,
+  });
+  await addFavourite(services, { draft: buildTriageDraft() });
+  await drainDeviceQueues(services);
   services.fakes.clock.advanceSeconds(10);
   return device;
 }

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import { type Command, OPERATION_NAMES, runCommand } from './commands';
+import { type Command, getLinkedCaseId, OPERATION_NAMES, runCommand } from './commands';
 import {
+  expectAppendOnlyLogs,
   expectFinalCasesUnchanged,
   expectNoChangeAfterRejection,
   expectNoDataLoss,
   expectNoOrphansAfterRestart,
-  expectTimersOnCurrentSteps,
+  expectTimersOnStoredSteps,
 } from './invariants';
 import { createPopulatedDevice, INITIAL_CASES } from './populated-device';
 
@@ -20,7 +21,11 @@ const operationArbitrary = fc.oneof(
 
 const commandArbitrary: fc.Arbitrary<Command> = fc.record({
   operation: operationArbitrary,
-  caseId: fc.constantFrom(...INITIAL_CASES.map(({ id }) => id), 'new-case'),
+  caseId: fc.constantFrom(
+    ...INITIAL_CASES.map(({ id }) => id),
+    'new-case',
+    getLinkedCaseId('harm-reported')
+  ),
   fault: fc.option(fc.record({ callIndex: fc.nat({ max: 12 }), persistent: fc.boolean() }), {
     freq: 3,
   }),
@@ -35,8 +40,9 @@ test('the storage invariants hold across random actions, restarts, clock changes
       const result = await runCommand(device, command);
       expectNoDataLoss(result, device);
       expectFinalCasesUnchanged(result);
+      expectAppendOnlyLogs(result);
       expectNoChangeAfterRejection(result);
-      expectTimersOnCurrentSteps(result);
+      expectTimersOnStoredSteps(result);
     }
     await expectNoOrphansAfterRestart(device);
   });

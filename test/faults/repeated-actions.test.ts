@@ -6,6 +6,7 @@ import type { FaultInjector } from './fault-injector';
 import { createPopulatedDevice, getTargetCaseId } from './populated-device';
 
 const CLOCK_OPERATIONS: OperationName[] = ['advanceClock', 'rewindClockAndRefresh'];
+const REPAIR_OPERATIONS: OperationName[] = ['refreshTimers', 'reconcileStorage', 'restartApp'];
 
 async function readDeviceState({ services, readData }: FaultInjector) {
   await drainDeviceQueues(services);
@@ -44,6 +45,17 @@ describe.each(OPERATION_NAMES.filter(name => !CLOCK_OPERATIONS.includes(name)))(
 
     expect(await readDeviceState(device)).toEqual(await readDeviceState(single.device));
   });
+});
+
+test.each(
+  OPERATION_NAMES.filter(name => ![...CLOCK_OPERATIONS, ...REPAIR_OPERATIONS].includes(name))
+)('the first call of %s changes its target', async operation => {
+  const { device, runOperation } = await prepareOperation(operation);
+  const initialState = await readDeviceState(device);
+
+  await runOperation();
+
+  expect(await readDeviceState(device)).not.toEqual(initialState);
 });
 
 test('OPERATIONS covers every action except resetDatabase, which replaces the test database', () => {

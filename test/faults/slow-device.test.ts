@@ -88,7 +88,7 @@ describe('while refreshTimers waits for the notification status', () => {
 
   test('a late scheduling failure does not restore a deleted timer', async () => {
     jest.spyOn(services.scheduler, 'schedule').mockRejectedValue(new Error('Alarm limit reached'));
-    await stopCase(services, { caseId: CASE_ID, reason: 'user_stop' });
+    await deleteCases(services, [CASE_ID]);
 
     await finishDeviceCalls();
 
