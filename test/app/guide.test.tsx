@@ -202,7 +202,7 @@ describe('stopping', () => {
     await pressButton(/Stop this guide/);
     await pressButton('Stop and close case');
 
-    expect(screen.getByText(/rinse (off|out) what you applied/i)).toBeVisible();
+    expect(screen.getByText(/^Rinse off any product/)).toBeVisible();
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { en } from '@/i18n/locales/en';
 import { pauseCase } from '@/stains/actions/pause-case.action';
 import { stopCase } from '@/stains/actions/stop-case.action';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
@@ -18,7 +19,6 @@ import {
   waitUntilIdle,
 } from '../support/app-driver';
 import { CASE_ID } from '../support/case-builders';
-import { EXPOSURE_LABEL } from '../support/guide-driver';
 import { createTestServices } from '../support/test-services';
 
 const SECONDS_PER_HOUR = 3600;
@@ -54,7 +54,7 @@ describe('a fresh case after an idle hour', () => {
   test('offers the exposure notice', async () => {
     await returnAfterIdleHour();
 
-    expect(getControl('button', EXPOSURE_LABEL)).toBeVisible();
+    expect(getControl('button', en.exposure.question)).toBeVisible();
   });
 
   test('pre-fills Triage as old on "Answer again"', async () => {

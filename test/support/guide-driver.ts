@@ -1,10 +1,7 @@
-import { en } from '@/i18n/locales/en';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { launchOnGuide } from './app-cases';
 import { advanceUntilButton, pressButton, pressControl } from './app-driver';
 import type { TestServices } from './test-services';
-
-export const EXPOSURE_LABEL = en.exposure.confirm;
 
 /** Launches the app on the oxygen bleach test of coffee on cotton. */
 export async function launchOnBleachTest(answers?: Partial<TriageDraft>): Promise<TestServices> {
