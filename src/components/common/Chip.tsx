@@ -9,16 +9,17 @@ interface ChipProps {
   selected: boolean;
   onPress: () => void;
   icon?: IconName;
-  /** A picture before the label. */
+  /** Replaces the check mark, as icon does. */
   leading?: ReactNode;
 }
 
 export function Chip({ label, role, selected, onPress, icon, leading }: ChipProps) {
   const color = selected ? 'on-primary' : 'foreground';
   const stateClasses = selected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  const picture = icon ? <Icon name={icon} color={color} size={16} /> : leading;
   // The check mark takes the space of the padding, so that selecting a chip moves no other chip.
   const selectionPadding = selected ? 'px-[9px]' : 'px-[18px]';
-  const spacingClasses = icon ? 'gap-1.5 px-4' : `gap-[4px] ${selectionPadding}`;
+  const spacingClasses = picture ? 'gap-1.5 px-3.5' : `gap-[4px] ${selectionPadding}`;
   return (
     <AppPressable
       role={role}
@@ -27,10 +28,7 @@ export function Chip({ label, role, selected, onPress, icon, leading }: ChipProp
       onPress={onPress}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center rounded-sheet border py-1 active:opacity-70 ${spacingClasses} ${stateClasses}`}
     >
-      {(icon || selected) && (
-        <Icon name={icon ?? 'checkmark'} color={color} size={icon ? 16 : 14} />
-      )}
-      {leading}
+      {picture ?? (selected && <Icon name="checkmark" color={color} size={14} />)}
       <AppText size="secondary" weight="semibold" color={color} className="shrink">
         {label}
       </AppText>

@@ -1,4 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { usePalette, type ColorName } from '../hooks/usePalette';
 
 export type IconName = IoniconsIconName;
@@ -9,8 +10,10 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, color = 'muted', size = 22 }: IconProps) {
+function IconComponent({ name, color = 'muted', size = 22 }: IconProps) {
   const colors = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export const Icon = memo(IconComponent);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppPressable } from './AppPressable';
@@ -5,6 +6,25 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const THUMB_TRAVEL = 20;
+
+function SwitchTrackComponent({ value, disabled }: { value: boolean; disabled: boolean }) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+  return (
+    <View
+      className={`w-[50px] items-start rounded-full p-0.5 ${
+        value ? 'bg-lime-dark' : 'bg-outline'
+      } ${disabled ? 'opacity-50' : ''}`}
+    >
+      <Animated.View style={thumbStyle}>
+        <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
+      </Animated.View>
+    </View>
+  );
+}
+
+const SwitchTrack = memo(SwitchTrackComponent);
 
 interface SwitchRowProps {
   icon: IconName;
@@ -16,9 +36,6 @@ interface SwitchRowProps {
 
 /** The whole row is one switch, so that the target is 48 dp and has one accessible name. */
 export function SwitchRow({ icon, label, value, disabled = false, onChange }: SwitchRowProps) {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
   return (
     <AppPressable
       role="switch"
@@ -32,15 +49,7 @@ export function SwitchRow({ icon, label, value, disabled = false, onChange }: Sw
       <AppText weight="medium" className="flex-1">
         {label}
       </AppText>
-      <View
-        className={`w-[50px] items-start rounded-full p-0.5 ${
-          value ? 'bg-lime-dark' : 'bg-outline'
-        } ${disabled ? 'opacity-50' : ''}`}
-      >
-        <Animated.View style={thumbStyle}>
-          <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
-        </Animated.View>
-      </View>
+      <SwitchTrack value={value} disabled={disabled} />
     </AppPressable>
   );
 }

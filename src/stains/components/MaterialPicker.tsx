@@ -13,7 +13,7 @@ import { FabricSwatch } from './swatch/FabricSwatch';
 
 const MAX_COLUMN_COUNT = 4;
 const TILE_MARGIN = 2;
-const TILE_CLASSES = 'items-center gap-1 pb-2.5 active:opacity-70';
+const TILE_CLASSES = 'items-center gap-1.5 pb-2 pt-1 active:opacity-70';
 
 interface MaterialTileProps {
   material: MaterialChoice;
@@ -24,7 +24,6 @@ interface MaterialTileProps {
 }
 
 function MaterialTileComponent({ material, label, width, selected, onSelect }: MaterialTileProps) {
-  const borderClass = selected ? 'border-primary' : 'border-transparent';
   return (
     <AppPressable
       role="radio"
@@ -34,20 +33,20 @@ function MaterialTileComponent({ material, label, width, selected, onSelect }: M
       className={TILE_CLASSES}
       style={{ width }}
     >
-      <View className={`rounded-card border-2 p-0.5 ${borderClass}`}>
-        {material === 'unknown' ? (
-          <View className="h-12 w-12 items-center justify-center rounded-field bg-muted-fill">
-            <Icon name="help" />
-          </View>
-        ) : (
-          <FabricSwatch material={material} />
-        )}
-        {selected && (
+      {material === 'unknown' ? (
+        <View className="h-12 w-12 items-center justify-center rounded-field bg-muted-fill">
+          <Icon name="help" />
+        </View>
+      ) : (
+        <FabricSwatch material={material} />
+      )}
+      {selected && (
+        <View className="absolute top-0 h-14 w-14 rounded-card border-2 border-primary">
           <View className="absolute -right-2 -top-1 h-5 w-5 items-center justify-center rounded-full bg-primary">
             <Icon name="checkmark" color="on-primary" size={14} />
           </View>
-        )}
-      </View>
+        </View>
+      )}
       <AppText size="label" weight="medium" className="text-center">
         {label}
       </AppText>
@@ -67,7 +66,7 @@ function ReadLabelTileComponent({ width, onPress }: { width: TileWidth; onPress:
       className={TILE_CLASSES}
       style={{ width }}
     >
-      <View className="m-1 h-12 w-12 items-center justify-center rounded-field bg-accent-fill">
+      <View className="h-12 w-12 items-center justify-center rounded-field bg-accent-fill">
         <Icon name="pricetag-outline" color="accent" />
       </View>
       <AppText size="label" weight="semibold" color="accent" className="text-center">

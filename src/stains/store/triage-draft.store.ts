@@ -94,8 +94,8 @@ export function reportMissingQuestion(question: TriageQuestion): void {
   setState({ reportedQuestion: question, scrollTarget: question });
 }
 
-export function clearScrollTarget(): void {
-  setState({ scrollTarget: null });
+export function setScrollTarget(scrollTarget: TriageQuestion | null): void {
+  setState({ scrollTarget });
 }
 
 export function setPendingSearch(pendingSearch: TriageDraftState['pendingSearch']): void {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/useLanguage';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { getStain } from '@/stains/rules/stain.rule';
+import { getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
 import { useDraftValue, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { AnswerRow } from './AnswerRow';
 import { CauseFields } from './CauseFields';
@@ -15,6 +15,7 @@ export function CauseSection() {
   const content = useContent();
   const stainId = useDraftValue(draft => draft.stainId);
   const isCollapsed = useTriageDraftStore(state => state.isCollapsed.cause);
+  const hasChips = useTriageDraftStore(state => state.areStainChipsVisible);
   const stain = stainId === null ? null : getStain(content, stainId);
 
   if (stain === null || !isCollapsed) {
@@ -25,14 +26,16 @@ export function CauseSection() {
       </>
     );
   }
+  // Above the chips the row names the cause: a longer title would move them while one is pressed.
+  const { blot, titles } = hasChips ? getStain(content, getGeneralStainId(stain.cause)) : stain;
   return (
     <>
       <AnswerRow
         question="cause"
-        swatch={<FabricSwatch size={40} blot={stain.blot} />}
-        answer={stain.titles[language]}
+        swatch={<FabricSwatch size={40} blot={blot} />}
+        answer={titles[language]}
       />
-      <SpecificStainChips stain={stain} />
+      {hasChips && <SpecificStainChips stain={stain} />}
     </>
   );
 }

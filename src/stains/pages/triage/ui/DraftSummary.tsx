@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
+import { insertNoBreakSpaces, joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { formatItemLabel, getAgeLabel } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
@@ -26,11 +26,17 @@ export function DraftSummary() {
   const answerLabels = [
     formatItemLabel(t, draft),
     hasAge ? getAgeLabel(t, fresh) : null,
-    t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated'),
+    insertNoBreakSpaces(t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated')),
   ].filter(label => label !== null);
   return (
     <View className="flex-row items-center gap-2">
-      <FabricSwatch size={30} item={item} material={material} color={color} blot={blot} />
+      <FabricSwatch
+        size={30}
+        item={item}
+        material={draft.material ?? material}
+        color={color}
+        blot={blot}
+      />
       <AppText size="subtitle" color="muted" className="flex-1">
         {joinLabels([titles[language], ...answerLabels.map(lowercaseFirst)])}
       </AppText>

@@ -46,7 +46,7 @@ export function FabricDetails() {
   const { t } = useTranslation();
   return (
     <>
-      <View className="mt-1 gap-2">
+      <View className="gap-2">
         <Overline text={t('triage.color')} />
         <ColorField />
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Overline } from '@/components/common/Overline';
-import { joinPhrases } from '@/helpers/text.helper';
+import { joinLabels } from '@/helpers/text.helper';
 import { ItemPicker } from '@/stains/components/ItemPicker';
 import { listGivenFabricLabels } from '@/stains/components/labels';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
@@ -49,7 +49,7 @@ function CareLabelFacts() {
   const draft = useDraftValue(getItemAnswers);
   return (
     <AppText weight="semibold">
-      {joinPhrases(listGivenFabricLabels(t, { ...draft, item: null }))}
+      {joinLabels(listGivenFabricLabels(t, { ...draft, item: null }))}
     </AppText>
   );
 }
@@ -57,13 +57,15 @@ function CareLabelFacts() {
 function ItemAnswerRow() {
   const { t } = useTranslation();
   const draft = useDraftValue(getItemAnswers);
+  const [answer, ...details] = listGivenFabricLabels(t, draft);
   const fabric = getDraftFabric(draft);
   const tile = isTileReplaced(draft) ? null : draft.material;
   return (
     <AnswerRow
       question="material"
       swatch={<FabricSwatch size={40} item={fabric.item} material={tile ?? fabric.material} />}
-      answer={joinPhrases(listGivenFabricLabels(t, draft))}
+      answer={answer}
+      details={details}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TriageQuestion } from '@/stains/interfaces/triage.interface';
-import { clearScrollTarget, useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { setScrollTarget, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 
 interface QuestionAnchorProps {
   question: TriageQuestion;
@@ -19,13 +19,15 @@ export function QuestionAnchor({ question, onScrollRequest, children }: Question
     useCallback(() => {
       if (isScrollTarget) {
         onScrollRequest(viewRef.current);
-        clearScrollTarget();
+        setScrollTarget(null);
       }
     }, [isScrollTarget, onScrollRequest])
   );
 
+  // The padding is the gap below the header after a scroll. The margin offsets it in the layout.
+  const marginClass = question === 'cause' ? '-mt-3' : '-mt-1';
   return (
-    <View className="gap-3 pt-2" ref={viewRef} collapsable={false}>
+    <View className={`gap-3 pt-2 ${marginClass}`} ref={viewRef} collapsable={false}>
       {children}
     </View>
   );

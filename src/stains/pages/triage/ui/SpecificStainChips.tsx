@@ -6,7 +6,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getGeneralStainId, getStain, isGeneralStain } from '@/stains/rules/stain.rule';
-import { updateDraft, useTriageDraftStore } from '@/stains/store/triage-draft.store';
+import { updateDraft } from '@/stains/store/triage-draft.store';
 
 /** Each content file lists its most common stains first. */
 const COMMON_STAIN_COUNT = 6;
@@ -15,13 +15,12 @@ export function SpecificStainChips({ stain }: { stain: StainEntry }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
-  const isVisible = useTriageDraftStore(state => state.areStainChipsVisible);
   const stainIds = content.stains
     .filter(other => other.cause === stain.cause && !isGeneralStain(other))
     .filter((other, index) => index < COMMON_STAIN_COUNT || other.id === stain.id)
     .map(other => other.id);
 
-  if (!isVisible || stainIds.length === 0) {
+  if (stainIds.length === 0) {
     return null;
   }
   return (
