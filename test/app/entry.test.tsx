@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { getFirstAid, getStain } from '@/stains/rules/stain.rule';
 import { content } from '../content/support/bundled-content';
 import { findSubmittedCase } from '../support/app-cases';
-import { getControl, launchApp, pressButton, pressControl, typeText } from '../support/app-driver';
+import {
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressText,
+  typeText,
+} from '../support/app-driver';
 import type { TestServices } from '../support/test-services';
 
 let services: TestServices;
@@ -34,7 +41,7 @@ describe('the entry of a common stain on Home', () => {
     await pressButton(/Shown for cotton/);
     await pressControl('radio', 'Denim');
 
-    expect((await submitEntry())?.draft).toMatchObject({
+    expect((await submitEntry())?.givenAnswers).toMatchObject({
       stainId: 'coffee',
       material: 'denim',
       item: null,
@@ -49,7 +56,7 @@ describe('the entry of a common stain on Home', () => {
     await pressControl('radio', 'Dark');
     await pressControl('radio', /^Old/);
 
-    expect((await submitEntry())?.draft).toMatchObject({
+    expect((await submitEntry())?.givenAnswers).toMatchObject({
       item: 'carpet',
       material: null,
       color: 'dark',
@@ -92,7 +99,7 @@ describe.each(['Home', 'Library'])('an item in the query of %s', tabName => {
   beforeEach(async () => {
     await pressButton(tabName);
     await typeText('Search stains', 'blood on mattress');
-    await pressButton(/^Blood/);
+    await pressText('Blood');
   });
 
   test('selects the advice for that item', () => {
@@ -103,7 +110,10 @@ describe.each(['Home', 'Library'])('an item in the query of %s', tabName => {
   });
 
   test('carries into the case', async () => {
-    expect((await submitEntry())?.draft).toMatchObject({ stainId: 'blood', item: 'mattress' });
+    expect((await submitEntry())?.givenAnswers).toMatchObject({
+      stainId: 'blood',
+      item: 'mattress',
+    });
   });
 });
 

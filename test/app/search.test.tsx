@@ -97,12 +97,13 @@ describe('text in the search of Triage', () => {
 
     await pressButton('Show first action');
 
-    expect(screen.getByText('Choose what caused the stain.')).toBeVisible();
+    expect(screen.getByText('Choose a result below, or clear the search.')).toBeVisible();
   });
 
   test('leaves the chosen stain selected once it is deleted', async () => {
     await launchApp();
     await fillTriage('Drink', 'Cotton');
+    await pressButton(/Change the stain/);
 
     await typeText('Search stains', 'p');
     await typeText('Search stains', '');

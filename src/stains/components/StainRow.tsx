@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusPill } from '@/components/common/StatusPill';
@@ -16,6 +16,8 @@ import { formatEstimate } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 const SUBTITLE_ALIAS_COUNT = 2;
+/** Above this, the longest word of a title needs the width of the swatch. */
+const MAX_SWATCH_FONT_SCALE = 1.5;
 
 interface StainRowProps {
   stain: StainEntry;
@@ -37,6 +39,7 @@ function StainRowComponent({
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
+  const hasSwatch = useWindowDimensions().fontScale <= MAX_SWATCH_FONT_SCALE;
   const draft = buildPreviewDraft(stain.id, choices);
   const { item, material } = getDraftFabric(draft);
   const preview = evaluatePreview(useContent(), draft);
@@ -64,7 +67,7 @@ function StainRowComponent({
 
   return (
     <ListRow
-      leading={<FabricSwatch item={item} material={material} blot={stain.blot} />}
+      leading={hasSwatch && <FabricSwatch item={item} material={material} blot={stain.blot} />}
       title={stain.titles[language]}
       subtitle={joinLabels(details)}
       badge={renderBadge()}

@@ -9,11 +9,11 @@ const MAX_EXAMPLE_COUNT = 6;
 /** The examples that a product page can show, most common first. */
 // prettier-ignore
 export const EVERYDAY_STAIN_IDS = [
-  'coffee', 'red_wine', 'cooking_oil', 'blood', 'tea', 'grass', 'tomato_sauce', 'sweat',
-  'general_rust', 'sunscreen', 'berries', 'butter', 'pet_urine', 'urine', 'vomit', 'milk', 'egg',
-  'lipstick', 'foundation', 'deodorant', 'collar_soil', 'ballpoint_ink', 'permanent_marker',
-  'chocolate', 'mayonnaise', 'motor_oil', 'general_mud', 'candle_wax', 'chewing_gum', 'tree_resin',
-  'nail_polish', 'super_glue', 'rusty_water', 'limescale', 'fabric_softener', 'tar',
+  'coffee', 'red_wine', 'cooking_oil', 'blood', 'tea', 'grass', 'tomato_sauce', 'sweat', 'berries',
+  'butter', 'lipstick', 'foundation', 'sunscreen', 'general_rust', 'pet_urine', 'vomit', 'milk',
+  'egg', 'deodorant', 'collar_soil', 'ballpoint_ink', 'permanent_marker', 'chocolate', 'mayonnaise',
+  'motor_oil', 'general_mud', 'candle_wax', 'chewing_gum', 'tree_resin', 'nail_polish',
+  'super_glue', 'rusty_water', 'limescale', 'fabric_softener', 'tar',
 ];
 
 function listTreatableStains(content: Content, stainIds: string[]): TreatableStainEntry[] {

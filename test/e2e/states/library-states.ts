@@ -131,6 +131,7 @@ export const LIBRARY_STATES: ScreenState[] = [
     name: 'entry-item',
     async reachState(app) {
       await app.typeQuery(SEARCH_QUERIES.bloodOnMattress[app.language]);
+      await app.getVisibleText('home.title').waitFor({ state: 'detached' });
       await app.pressStainRow('blood');
       await app.scrollToText('items.mattress');
     },
