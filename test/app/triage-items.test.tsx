@@ -86,7 +86,7 @@ describe('an item in the search text', () => {
 
 describe('an entry for a whole load', () => {
   beforeEach(async () => {
-    const { titles } = getStain(getBundledContent(), 'greying');
+    const { titles } = getStain(getBundledContent(), 'dye_run_load');
     await searchTriage(titles.en, titles.en);
   });
 

@@ -16,6 +16,13 @@ test('EXTENT_BY_TREATMENT names only bundled treatments', () => {
   expect(Object.keys(EXTENT_BY_TREATMENT).filter(id => !(id in treatments))).toEqual([]);
 });
 
+test('no treatment whose age is not asked has a variant for an age', () => {
+  const { treatments } = getBundledContent();
+  const variants = Object.keys(EXTENT_BY_TREATMENT).flatMap(id => treatments[id].variants);
+
+  expect(variants.filter(({ conditions }) => 'fresh' in conditions)).toEqual([]);
+});
+
 describe('listMaterialTiles', () => {
   test('omits a fabric that the item is never made of', () => {
     expect(listMaterialTiles('carpet', null)).not.toContain('denim');

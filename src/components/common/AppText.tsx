@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTextMetrics, type TextSize } from '../hooks/useTextMetrics';
 
@@ -31,7 +32,7 @@ interface AppTextProps extends Omit<TextProps, 'onPress'> {
   color?: TextColor;
 }
 
-export function AppText({
+function AppTextComponent({
   size = 'body',
   weight = 'regular',
   color = 'foreground',
@@ -49,3 +50,5 @@ export function AppText({
     />
   );
 }
+
+export const AppText = memo(AppTextComponent);

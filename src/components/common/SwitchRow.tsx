@@ -7,15 +7,13 @@ import { Icon, type IconName } from './Icon';
 
 const THUMB_TRAVEL = 20;
 
-function SwitchTrackComponent({ value, disabled }: { value: boolean; disabled: boolean }) {
+function SwitchTrackComponent({ value }: { value: boolean }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
   return (
     <View
-      className={`w-[50px] items-start rounded-full p-0.5 ${
-        value ? 'bg-lime-dark' : 'bg-outline'
-      } ${disabled ? 'opacity-50' : ''}`}
+      className={`w-[50px] items-start rounded-full p-0.5 ${value ? 'bg-lime-dark' : 'bg-outline'}`}
     >
       <Animated.View style={thumbStyle}>
         <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
@@ -30,18 +28,16 @@ interface SwitchRowProps {
   icon: IconName;
   label: string;
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is one switch, so that the target is 48 dp and has one accessible name. */
-export function SwitchRow({ icon, label, value, disabled = false, onChange }: SwitchRowProps) {
+export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
   return (
     <AppPressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
@@ -49,7 +45,7 @@ export function SwitchRow({ icon, label, value, disabled = false, onChange }: Sw
       <AppText weight="medium" className="flex-1">
         {label}
       </AppText>
-      <SwitchTrack value={value} disabled={disabled} />
+      <SwitchTrack value={value} />
     </AppPressable>
   );
 }

@@ -22,6 +22,7 @@ async function replaceCase(
           stoppedCase: applyStop(replacedCase, 'user_stop', services.clock.getNow()),
         });
   syncReminder(services, replacedCase.id);
+  syncReminder(services, newCase.id);
   return result;
 }
 

@@ -68,8 +68,14 @@ export function buildNewCase(content: Content, input: NewCaseInput, now: Date): 
     : { ...stainCase, warnings: result.warnings };
 }
 
-/** Returns newCase with the note and photo of deletedCase, and without a link to it. */
+/** Returns newCase with the note, photo and reminder of deletedCase, and without a link to it. */
 export function buildReplacement(deletedCase: Case, newCase: Case): Case {
   const { previousCaseId } = newCase.previousCaseId === deletedCase.id ? deletedCase : newCase;
-  return { ...newCase, previousCaseId, note: deletedCase.note, photoUri: deletedCase.photoUri };
+  return {
+    ...newCase,
+    previousCaseId,
+    note: deletedCase.note,
+    photoUri: deletedCase.photoUri,
+    awayReminderAt: newCase.state === 'stopped' ? null : deletedCase.awayReminderAt,
+  };
 }

@@ -21,15 +21,16 @@ export type FabricSwitch = 'dryCleanOnly' | 'delicate';
 /** Keyed by treatment id. Every other treatment is for a spot. */
 export const EXTENT_BY_TREATMENT: Record<string, StainExtent | undefined> = {
   dye_run_load: 'load',
-  greying: 'load',
   kitchen_towels: 'load',
-  smelly_sportswear: 'load',
   smelly_towels: 'load',
   washed_nappy: 'load',
   washed_tissue: 'load',
+  greying: 'whole_item',
   musty_smell: 'whole_item',
   pet_hair: 'whole_item',
   pilling: 'whole_item',
+  self_bleeding: 'whole_item',
+  smelly_sportswear: 'whole_item',
   yellowing: 'whole_item',
 };
 

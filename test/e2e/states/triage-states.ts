@@ -91,7 +91,7 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-whole-load',
-    reachState: app => app.fillTriage({ stainId: 'greying' }),
+    reachState: app => app.fillTriage({ stainId: 'dye_run_load' }),
     expectedText: 'triage.fabricHints.load',
   },
   {

@@ -1,7 +1,15 @@
 import { createCase } from '@/stains/actions/create-case.action';
 import type { Services } from '@/stains/interfaces/services.interface';
+import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildCase, buildCaseAtStep, buildNewCaseInput, CASE_ID } from '../support/case-builders';
+import { createFakeServices } from '../fakes/fake-services';
+import {
+  buildCase,
+  buildCaseAtStep,
+  buildNewCaseInput,
+  buildTriageDraft,
+  CASE_ID,
+} from '../support/case-builders';
 import { createServicesWithCase, findStoredCase } from './action-setup';
 
 const NEW_CASE_ID = 'new-case';
@@ -14,6 +22,26 @@ async function replaceStoredCase(services: Services) {
   return services.repositories.cases.findCase(NEW_CASE_ID);
 }
 
+test('inserts a stop as a case that is already stopped', async () => {
+  const services = createFakeServices();
+  const insertCase = jest.spyOn(services.repositories.cases, 'insertCase');
+  const draft = buildTriageDraft({ stainId: 'mildew' });
+
+  await createCase(services, FAKE_CONTENT, buildNewCaseInput({ draft }));
+
+  expect(insertCase).toHaveBeenCalledWith(expect.objectContaining({ stopReason: 'mold' }));
+});
+
+test('stores one case and reports success twice when it is repeated', async () => {
+  const services = createFakeServices();
+  const submitInput = () => createCase(services, FAKE_CONTENT, buildNewCaseInput());
+
+  const results = await Promise.all([submitInput(), submitInput()]);
+
+  expect(results).toEqual(['created', 'created']);
+  expect(await services.repositories.cases.countCases()).toBe(1);
+});
+
 describe('replacing a case that never started its guide', () => {
   test('deletes it', async () => {
     const services = await createServicesWithCase(buildCase());
@@ -23,8 +51,12 @@ describe('replacing a case that never started its guide', () => {
     expect(await findStoredCase(services)).toBeNull();
   });
 
-  test('moves its note and photo to the new case', async () => {
-    const attachments = { note: 'Left cuff', photoUri: 'photo.jpg' };
+  test('moves its note, photo and reminder to the new case', async () => {
+    const attachments = {
+      note: 'Left cuff',
+      photoUri: 'photo.jpg',
+      awayReminderAt: getTimeAfter(3600).toISOString(),
+    };
     const services = await createServicesWithCase(buildCase(attachments));
 
     expect(await replaceStoredCase(services)).toMatchObject(attachments);
