@@ -22,10 +22,21 @@ function listPossibleWarnings({ sharedSteps }: Content, recordId: string): Warni
   return firstRinseIds.includes(recordId) ? ['rinse_first'] : ['dryer_ignition', 'no_heat_drying'];
 }
 
+function isFollowUpRecord({ steps, stepLists }: Content, recordId: string): boolean {
+  return Object.values(steps)
+    .flatMap(record => record.followUpListIds ?? [])
+    .some(listId => stepLists[listId].includes(recordId));
+}
+
 /** Returns startedCase at the step recordId, with every notice that this step can have. */
 function buildCaseAtRecord(content: Content, startedCase: Case, recordId: string, now: Date): Case {
   const { testPatchRinse, skippedProductRinse } = content.sharedSteps;
-  const position = { section: 'closing', stageId: null, isFollowUp: false } as const;
+  const isFollowUp = isFollowUpRecord(content, recordId);
+  const position = {
+    section: isFollowUp ? 'stage' : 'closing',
+    stageId: null,
+    isFollowUp,
+  } as const;
   const previousStep = buildStep(content, 'test_oxygen_bleach', position, []);
   const step = { ...buildStep(content, recordId, position, []), id: `${recordId}.2` };
   return {
@@ -50,7 +61,7 @@ export function listStepScenarios(content: Content, stainId: string, now: Date):
     content,
     {
       id: 'step-fit',
-      draft: { ...EMPTY_DRAFT, stainId, material: 'cotton', color: 'colored' },
+      draft: { ...EMPTY_DRAFT, stainId, material: 'polycotton', color: 'colored' },
       humanExposure: false,
       previousCaseId: null,
       history: FIRST_ATTEMPT,
