@@ -101,6 +101,20 @@ describe('a one-hour soak of white cotton', () => {
     expect(screen.getByText('Ended 8 h ago: rinse it now')).toBeVisible();
   });
 
+  test('hides its dose after its maximum', async () => {
+    await returnAfterHours(9);
+
+    expect(screen.queryByText('1 gal')).toBeNull();
+  });
+
+  test('leads to the rinse after its maximum', async () => {
+    await returnAfterHours(9);
+
+    await pressButton('Go to the rinse');
+
+    expect(screen.getByRole('heading', { name: /^Rinse/ })).toBeVisible();
+  });
+
   test('offers no more time after its maximum', async () => {
     await returnAfterHours(9);
 

@@ -7,7 +7,8 @@ import type { Step } from '@/stains/interfaces/guide.interface';
 
 interface StepAnswerButtonsProps {
   step: Step;
-  isLastStep: boolean;
+  /** The label for a step that asks no question. */
+  doneLabel: string;
   /** False until the timer of step has ended. */
   isMainAction: boolean;
   onAnswer: (answer: StepAnswer) => void;
@@ -15,7 +16,7 @@ interface StepAnswerButtonsProps {
 
 export function StepAnswerButtons({
   step,
-  isLastStep,
+  doneLabel,
   isMainAction,
   onAnswer,
 }: StepAnswerButtonsProps) {
@@ -27,7 +28,7 @@ export function StepAnswerButtons({
       <ActionButton
         variant={isMainAction ? 'primary' : 'plain'}
         size={size}
-        label={t(isLastStep ? 'guide.finish' : 'guide.next')}
+        label={doneLabel}
         onPress={() => onAnswer('done')}
       />
     );

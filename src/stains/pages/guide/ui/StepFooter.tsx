@@ -19,9 +19,11 @@ interface StepFooterProps {
   step: Step;
   /** Null when step is not timed. */
   timer: Timer | null;
+  /** True when step is a soak past its maximum. */
+  isOverdue: boolean;
 }
 
-export function StepFooter({ stainCase, step, timer }: StepFooterProps) {
+export function StepFooter({ stainCase, step, timer, isOverdue }: StepFooterProps) {
   const { t } = useTranslation();
   const answerMutation = useAnswerStep();
   const undoMutation = useUndoSkip();
@@ -36,6 +38,23 @@ export function StepFooter({ stainCase, step, timer }: StepFooterProps) {
     return (answerMutation.isError || undoMutation.isError) && <SaveErrorNotice />;
   }
 
+  function getDoneLabel(): string {
+    const nextStep = stainCase.guide?.steps.at(stainCase.currentStepIndex + 1);
+    if (nextStep === undefined) {
+      return t('guide.finish');
+    }
+    return t(isOverdue && nextStep.kind === 'rinse' ? 'guide.goToRinse' : 'guide.next');
+  }
+
+  const answerButtons = (
+    <StepAnswerButtons
+      step={step}
+      doneLabel={getDoneLabel()}
+      isMainAction={timer === null || timerStatus === 'ready'}
+      onAnswer={answer => answerMutation.mutate({ caseId, stepId: step.id, answer })}
+    />
+  );
+
   return (
     <ActionFooter>
       {renderError()}
@@ -46,13 +65,11 @@ export function StepFooter({ stainCase, step, timer }: StepFooterProps) {
           onActionPress={() => undoMutation.mutate({ caseId, agent: skippedAgent })}
         />
       )}
-      {timer !== null && <TimerControls timer={timer} status={timerStatus} />}
-      <StepAnswerButtons
-        step={step}
-        isLastStep={stainCase.guide?.steps.at(-1)?.id === step.id}
-        isMainAction={timer === null || timerStatus === 'ready'}
-        onAnswer={answer => answerMutation.mutate({ caseId, stepId: step.id, answer })}
-      />
+      {timer === null ? (
+        answerButtons
+      ) : (
+        <TimerControls timer={timer} status={timerStatus} answerButtons={answerButtons} />
+      )}
     </ActionFooter>
   );
 }

@@ -5,16 +5,18 @@ import { TextButton } from '@/components/common/TextButton';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
+import { IllustrationPanel } from '@/stains/components/illustration/IllustrationPanel';
 import { StepAmounts } from '@/stains/components/StepAmounts';
 import { StepLines } from '@/stains/components/StepLines';
 import { StepWarnings } from '@/stains/components/StepWarnings';
+import { useClockValue } from '@/stains/hooks/device/useClockValue';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
-import { isTimerIdle } from '@/stains/rules/timer.rule';
+import { getOverdueSeconds, isTimerIdle } from '@/stains/rules/timer.rule';
 import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
 import { StepPicture } from './StepPicture';
@@ -33,6 +35,11 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
   const language = useLanguage();
   const scrollRef = useRef<ScrollView>(null);
   const { item, material, color } = stainCase;
+  const illustration = { technique: step.technique, item, material, color, blot };
+  const isOverdue = useClockValue(
+    timer,
+    now => timer !== null && getOverdueSeconds(timer, now) !== null
+  );
   // Once the product is on the fabric, the stop conditions precede the skip and so stay in view.
   const isStarted = timer !== null && !isTimerIdle(timer);
   useLayoutEffect(() => {
@@ -48,15 +55,17 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
           <AppText role="heading" size="title" weight="bold">
             {step.title[language]}
           </AppText>
-          <StepPicture
-            illustration={{ technique: step.technique, item, material, color, blot }}
-            timer={timer}
-          />
-          <View testID="step-instructions" className="gap-2.5">
-            <StepAmounts amounts={step.amounts} />
-            <StepLines text={step.text[language]} />
-            <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
-          </View>
+          <StepPicture illustration={illustration} timer={timer} />
+          {isOverdue ? (
+            // The dose and the lines would invite a second soak.
+            <IllustrationPanel {...illustration} technique="rinse" height={200} />
+          ) : (
+            <View testID="step-instructions" className="gap-2.5">
+              <StepAmounts amounts={step.amounts} />
+              <StepLines text={step.text[language]} />
+              <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
+            </View>
+          )}
           <View className="-my-2">
             {!isStarted && <SkipProductButton stainCase={stainCase} />}
             {step.stopConditions.map(({ id, text, reason }) => (
@@ -68,12 +77,18 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
                 onPress={() => onStop(reason, id)}
               />
             ))}
-            {isStarted && <SkipProductButton stainCase={stainCase} />}
+            {isStarted && !isOverdue && <SkipProductButton stainCase={stainCase} />}
           </View>
         </View>
       </ScreenScroll>
       <View testID="step-footer">
-        <StepFooter key={step.id} stainCase={stainCase} step={step} timer={timer} />
+        <StepFooter
+          key={step.id}
+          stainCase={stainCase}
+          step={step}
+          timer={timer}
+          isOverdue={isOverdue}
+        />
       </View>
     </>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -39,7 +40,14 @@ function ExtendButton({ timer, onExtend }: ExtendButtonProps) {
   );
 }
 
-export function TimerControls({ timer, status }: { timer: Timer; status: TimerStatus }) {
+interface TimerControlsProps {
+  timer: Timer;
+  status: TimerStatus;
+  /** Shown in the last row, whatever status is. */
+  answerButtons: ReactNode;
+}
+
+export function TimerControls({ timer, status, answerButtons }: TimerControlsProps) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
   const startMutation = useStartTimer();
@@ -52,30 +60,28 @@ export function TimerControls({ timer, status }: { timer: Timer; status: TimerSt
   const reminder = useReminderSwitch(timer, latestMutation.data === 'schedule_failed');
   const canReset = useClockValue(timer, now => canResetTimer(timer, now));
   const target = { caseId: timer.caseId, stepId: timer.stepId };
-  const resetTimer = () => resetMutation.mutate(target);
+  const resetTile = canReset && (
+    <TimerTile
+      icon="refresh"
+      label={t('timer.reset')}
+      onPress={() => resetMutation.mutate(target)}
+    />
+  );
   const errorNotice = latestMutation.isError && <SaveErrorNotice />;
 
   if (status === 'ready') {
     return (
-      canReset && (
-        <>
-          {errorNotice}
-          <View className="flex-row flex-wrap gap-2">
-            <ExtendButton
-              timer={timer}
-              onExtend={durationSeconds => extendMutation.mutate({ ...target, durationSeconds })}
-            />
-            <ActionButton
-              variant="plain"
-              size="small"
-              icon="refresh"
-              label={t('timer.reset')}
-              className="grow"
-              onPress={resetTimer}
-            />
-          </View>
-        </>
-      )
+      <>
+        {errorNotice}
+        <ExtendButton
+          timer={timer}
+          onExtend={durationSeconds => extendMutation.mutate({ ...target, durationSeconds })}
+        />
+        <View className="flex-row items-end gap-2">
+          {resetTile}
+          <View className="flex-1">{answerButtons}</View>
+        </View>
+      </>
     );
   }
 
@@ -98,7 +104,7 @@ export function TimerControls({ timer, status }: { timer: Timer; status: TimerSt
           className={status === 'idle' ? 'flex-1' : 'grow'}
           onPress={() => (isRunning ? pauseMutation : startMutation).mutate(target)}
         />
-        {canReset && <TimerTile icon="refresh" label={t('timer.reset')} onPress={resetTimer} />}
+        {resetTile}
         <TimerTile
           icon={reminder.isEnabled ? 'notifications' : 'notifications-off-outline'}
           label={t('reminder.toggle')}
@@ -106,6 +112,7 @@ export function TimerControls({ timer, status }: { timer: Timer; status: TimerSt
           onPress={reminder.toggleReminder}
         />
       </View>
+      {answerButtons}
     </>
   );
 }
