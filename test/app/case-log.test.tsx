@@ -65,7 +65,7 @@ test.each<[Partial<TriageDraft>, string[]]>([
   [{ stainId: 'scorch' }, [expect.stringMatching(/^Stain: [^,]*scorch[^,]*$/i)]],
   [{ stainId: 'general_mold' }, [expect.stringMatching(/^Stain: Mold[^,]*$/)]],
   [{ careLabel: buildCareLabel({ fibres: ['suede'] }) }, ['Stain: Coffee', 'Item: Suede']],
-  [{ stainId: null, careLabel: buildCareLabel({ coverCode: 'X' }) }, ['Item: Code X']],
+  [{ stainId: null, careLabel: buildCareLabel({ coverCode: 'X' }) }, ['Item: Cleaning code X']],
 ])('the summary of a stop on %j has only what the user said', async (answers, expectedLines) => {
   const services = await launchOnCase(await createServicesWithCase({ material: null, ...answers }));
 

@@ -22,7 +22,7 @@ describe('"Change answers"', () => {
   async function changeAnswers() {
     const services = await launchOnCase(await createServicesWithCase());
     await pressButton('Change answers');
-    await pressControl('switch', /heat/i);
+    await pressControl('switch', 'Dryer, iron or hot water used');
     return services;
   }
 

@@ -18,8 +18,8 @@ function formatSteps(steps: Step[], unitSystem: UnitSystem = 'metric'): string {
 }
 
 test.each([
-  ['metric', '• 4 L water'],
-  ['us', '• 1 gal water'],
+  ['metric', '• water: 4 L'],
+  ['us', '• water: 1 gal'],
 ] as const)('gives amounts in %s units', (unitSystem, expectedLine) => {
   const amount = {
     label: buildLocalText('water'),

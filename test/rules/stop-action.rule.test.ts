@@ -6,7 +6,7 @@ import { getStopAction } from '@/stains/rules/stop-action.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { buildCase, buildCaseAtStep, buildStep, buildStoredGuide } from '../support/case-builders';
-import { reopenLastStep } from '../support/case-events';
+import { answerCurrentStep, reopenLastStep } from '../support/case-events';
 import { buildLocalText, buildStain, buildStopStain } from '../support/content-builders';
 
 const LABEL_CHECK = buildStep('prepare', {
@@ -57,6 +57,17 @@ test('removes a product that was skipped at its application', () => {
   const skippedCase = applyProductSkip(FAKE_CONTENT, stainCase, 'dish_soap', getTimeAfter(0));
 
   expect(getAction(skippedCase)).toBe('rinse_off');
+});
+
+test('removes the detergent of a wash whose rinse is a separate step', () => {
+  const steps = [
+    buildStep('wash', { cleaningAgent: 'laundry_detergent' }),
+    buildStep('rinse', { isFollowUp: true }),
+  ];
+
+  const stainCase = answerCurrentStep(buildCaseWithSteps(steps, { state: 'in_progress' }), 'done');
+
+  expect(getAction(stainCase)).toBe('rinse_off');
 });
 
 test('removes an absorbent without water', () => {

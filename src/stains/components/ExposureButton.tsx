@@ -6,7 +6,6 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ActionFooter } from '@/components/layout/ActionFooter';
-import { BottomInset } from '@/components/layout/BottomInset';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
@@ -20,19 +19,7 @@ interface ExposureScreenProps {
 
 function ExposureScreen({ onConfirm, onClose }: ExposureScreenProps) {
   const { t } = useTranslation();
-  // On a small screen a fixed footer would hide the first aid.
-  const isFooterFixed = !useCompactLayout();
-  const answerButtons = (
-    <>
-      <ActionButton variant="danger" label={t('exposure.confirm')} onPress={onConfirm} />
-      <ActionButton
-        variant="outline"
-        size="small"
-        label={t('exposure.dismiss')}
-        onPress={onClose}
-      />
-    </>
-  );
+  const isCompact = useCompactLayout();
   return (
     <Screen>
       <ScreenHeader
@@ -41,9 +28,24 @@ function ExposureScreen({ onConfirm, onClose }: ExposureScreenProps) {
       />
       <ScreenScroll>
         <ExposureFirstAid />
-        {!isFooterFixed && answerButtons}
       </ScreenScroll>
-      {isFooterFixed ? <ActionFooter>{answerButtons}</ActionFooter> : <BottomInset />}
+      <ActionFooter>
+        <ActionButton
+          variant="danger"
+          size="small"
+          label={t('exposure.confirm')}
+          onPress={onConfirm}
+        />
+        {/* On a small screen it would hide the first aid, and Close does the same. */}
+        {!isCompact && (
+          <ActionButton
+            variant="outline"
+            size="small"
+            label={t('exposure.dismiss')}
+            onPress={onClose}
+          />
+        )}
+      </ActionFooter>
     </Screen>
   );
 }

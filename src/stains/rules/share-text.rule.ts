@@ -55,7 +55,7 @@ function listStepLines(
   return [
     `${steps.indexOf(step) + 1}. ${step.title[language]}`,
     ...step.warnings.map(warning => t('share.warning', { text: warning[language] })),
-    ...step.amounts.map(amount => `• ${amount[unitSystem][language]} ${amount.label[language]}`),
+    ...step.amounts.map(amount => `• ${amount.label[language]}: ${amount[unitSystem][language]}`),
     step.text[language],
     ...listAnswerLines(t, step, steps),
     ...step.stopConditions.map(condition => `${condition.text[language]}.`),

@@ -55,6 +55,12 @@ function listUnrinsedAgents(stainCase: Case): Array<CleaningAgent | null> {
   ];
 }
 
+/** Covers a wash whose rinse is a separate step. */
+function isProductRinsePending(stainCase: Case): boolean {
+  const step = findInterruptedStep(stainCase);
+  return step?.kind === 'rinse' && step.isFollowUp;
+}
+
 /** True while a product from before the case is on the fabric and the label allows water. */
 function needsEarlierProductRinse(stainCase: Case): boolean {
   const { guide, currentStepIndex, warnings } = stainCase;
@@ -97,7 +103,11 @@ export function getStopAction(
   }
   const agents = listUnrinsedAgents(stainCase);
   const isWaterSafe = reason !== 'dry_clean_only' && !hasFailedWaterTest(stainCase);
-  if (isWaterSafe && (agents.some(isLiquidAgent) || needsEarlierProductRinse(stainCase))) {
+  const needsRinse =
+    agents.some(isLiquidAgent) ||
+    isProductRinsePending(stainCase) ||
+    needsEarlierProductRinse(stainCase);
+  if (isWaterSafe && needsRinse) {
     return RINSABLE_ITEMS.includes(stainCase.item) ? 'rinse_off' : 'sponge_off';
   }
   if (agents.includes('absorbent')) {
