@@ -53,7 +53,7 @@ test('keeps the dryer warning when a guide for oil is stopped', async () => {
 test('names plain water when its spot test stops the case', async () => {
   await launchOnStep(
     { kind: 'spot_test', cleaningAgent: null },
-    { stainId: 'blood', material: 'silk' }
+    { stainId: 'toothpaste', material: 'unknown' }
   );
 
   await pressButton('Failed');

@@ -43,7 +43,7 @@ export const STOP_STATES: ScreenState[] = [
   {
     name: 'stop-spot-test-failed',
     async reachState(app) {
-      await app.startGuide({ stainId: 'blood', material: 'silk' });
+      await app.startGuide({ stainId: 'toothpaste', material: 'unknown' });
       await app.advanceUntilButton('guide.answers.failed');
       await app.pressButton('guide.answers.failed');
     },
