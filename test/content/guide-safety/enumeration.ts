@@ -1,11 +1,13 @@
 import { CLEANING_AGENTS } from '@/stains/interfaces/codes.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { getHighestRiskCode } from '@/stains/rules/treated-products.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import {
-  ANSWER_NAMES,
   ANSWER_VALUES,
+  LIST_ANSWER_NAMES,
   listCombinations,
+  SINGLE_ANSWER_NAMES,
   type Answers,
 } from '../support/answer-values';
 import { content, distinctStains } from '../support/bundled-content';
@@ -20,8 +22,19 @@ const REFIT_SAMPLE_INTERVAL = 30;
 
 export const inputClasses = listInputClasses();
 
+/** A cautious fabric or item hides most agents, so each list value also meets those that allow the most. */
+function listPermissiveInputs(name: keyof Answers): Answers[] {
+  const values: readonly unknown[] = ANSWER_VALUES[name];
+  return listCombinations({
+    item: ['washable', 'carpet'],
+    color: ['white'],
+    [name]: values.filter(value => Array.isArray(value) && value.length === 1),
+  }).map(answers => ({ ...answers, treatedWith: getHighestRiskCode(answers.treatedProducts) }));
+}
+
 const listValuedInputs = [
   ...listPairwiseAnswers(),
+  ...LIST_ANSWER_NAMES.flatMap(listPermissiveInputs),
   ...listCombinations({
     item: ANSWER_VALUES.item,
     material: ANSWER_VALUES.material,
@@ -59,17 +72,20 @@ function listClassScenarios(stain: TreatableStainEntry, equivalentInputs: Answer
 }
 
 /** Each rule reads the item and one other answer, so a guide needs each value of an answer once. */
-function omitRedundantScenarios(guideScenarios: Scenario[]): Scenario[] {
-  const firstOccurrences = ANSWER_NAMES.flatMap(name =>
-    deduplicate(guideScenarios, ({ answers }) => answers[name])
+function omitRedundantAnswers<T>(items: T[], getAnswers: (item: T) => Answers): T[] {
+  const firstOccurrences = SINGLE_ANSWER_NAMES.flatMap(name =>
+    deduplicate(items, item => getAnswers(item)[name])
   );
   return [...new Set(firstOccurrences)];
 }
 
-function listScenarios(classes: Answers[][]): Scenario[] {
+function listSingleValuedScenarios(): Scenario[] {
+  const classes = inputClasses.map(inputs => omitRedundantAnswers(inputs, answers => answers));
   return distinctStains.flatMap(stain => {
     const stainScenarios = classes.flatMap(inputs => listClassScenarios(stain, inputs));
-    return groupBy(stainScenarios, scenario => scenario.guideKey).flatMap(omitRedundantScenarios);
+    return groupBy(stainScenarios, scenario => scenario.guideKey).flatMap(guideScenarios =>
+      omitRedundantAnswers(guideScenarios, scenario => scenario.answers)
+    );
   });
 }
 
@@ -81,7 +97,7 @@ function getBranchKey({ stain, variantId, steps }: Scenario): string {
   )}`;
 }
 
-const singleValuedScenarios = listScenarios(inputClasses);
+const singleValuedScenarios = listSingleValuedScenarios();
 const listValuedScenarios = distinctStains.flatMap(stain =>
   listValuedInputs.flatMap(answers => listClassScenarios(stain, [answers]))
 );

@@ -50,6 +50,11 @@ export const DEFAULT_ANSWERS = Object.fromEntries(
   ANSWER_NAMES.map(name => [name, ANSWER_VALUES[name][0]])
 ) as Answers;
 
+export const LIST_ANSWER_NAMES = ANSWER_NAMES.filter(name => Array.isArray(DEFAULT_ANSWERS[name]));
+export const SINGLE_ANSWER_NAMES = ANSWER_NAMES.filter(
+  name => name !== 'stainId' && !LIST_ANSWER_NAMES.includes(name)
+);
+
 /** Returns the Cartesian product of values. An answer that values omits has its default. */
 export function listCombinations(values: Partial<AnswerValues>): Answers[] {
   let combinations = [DEFAULT_ANSWERS];

@@ -2,15 +2,18 @@ import { getAgentRating } from '@/stains/rules/agent.rule';
 import { findFabricStopReason } from '@/stains/rules/fabric.rule';
 import { getStepRating, isStepSuitable } from '@/stains/rules/step-limits.rule';
 import { selectVariant } from '@/stains/rules/variant-selection.rule';
-import { ANSWER_VALUES, listCombinations, type Answers } from './answer-values';
+import {
+  ANSWER_VALUES,
+  listCombinations,
+  SINGLE_ANSWER_NAMES,
+  type Answers,
+} from './answer-values';
 import { content, distinctStains, stepRecords } from './bundled-content';
 import { groupBy } from './collections';
 
 /** Every combination of the single-valued answers, for the default stain. */
 function listSingleValuedInputs(): Answers[] {
-  const entries = Object.entries(ANSWER_VALUES).filter(
-    ([name, [value]]) => name !== 'stainId' && !Array.isArray(value)
-  );
+  const entries = SINGLE_ANSWER_NAMES.map(name => [name, ANSWER_VALUES[name]]);
   return listCombinations(Object.fromEntries(entries));
 }
 
