@@ -8,9 +8,9 @@ import { createFakeLogger } from './fake-logger';
 /** Fails inside SQLite, so that an enclosing transaction really rolls back. */
 export const FAILING_STATEMENT: SqlStatement = { sql: 'SELECT * FROM injected_failure' };
 
-export async function createTestDatabase(): Promise<Database> {
+export async function createTestDatabase(file?: Uint8Array): Promise<Database> {
   const sqlJs = await initSqlJs();
-  return new sqlJs.Database();
+  return new sqlJs.Database(file);
 }
 
 /** Returns a driver for database that runs the result of intercept in place of each statement. */

@@ -174,8 +174,12 @@ export function buildTarget(data: StoredData, caseId: string): Target {
   };
 }
 
-export async function runCommand(device: FaultInjector, command: Command): Promise<CommandResult> {
-  const before = await device.readData();
+/** before is the stored data, which the caller has already read. */
+export async function runCommand(
+  device: FaultInjector,
+  command: Command,
+  before: StoredData
+): Promise<CommandResult> {
   const target = buildTarget(before, command.caseId);
   const result = await device.runTask(
     () => OPERATIONS[command.operation](device, target),

@@ -22,16 +22,17 @@ describe.each(OPERATION_NAMES.filter(name => name !== 'advanceClock'))(
     let baselineResult: CommandResult;
 
     beforeAll(async () => {
-      baselineResult = await runCommand(await createPopulatedDevice(), {
-        operation,
-        caseId,
-        fault: null,
-      });
+      const baselineDevice = await createPopulatedDevice();
+      const before = await baselineDevice.readData();
+      baselineResult = await runCommand(baselineDevice, { operation, caseId, fault: null }, before);
       for (let callIndex = 0; callIndex < baselineResult.callCount; callIndex += 1) {
         for (const persistent of [false, true]) {
           const device = await createPopulatedDevice();
           const fault = { callIndex, persistent };
-          runs.push({ device, result: await runCommand(device, { operation, caseId, fault }) });
+          runs.push({
+            device,
+            result: await runCommand(device, { operation, caseId, fault }, before),
+          });
         }
       }
     });

@@ -1,3 +1,4 @@
+import type { Database } from 'sql.js';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
 import type { SqlDriver } from '@/interfaces/sql.interface';
 import { reconcileStorage } from '@/stains/actions/reconcile-storage.action';
@@ -5,7 +6,7 @@ import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { createFakeLogger } from '../fakes/fake-logger';
 import { createFakeServices, drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
-import { createTestDatabase, createTestDriver, FAILING_STATEMENT } from '../fakes/test-database';
+import { createTestDriver, FAILING_STATEMENT } from '../fakes/test-database';
 import { readStoredData, type StoredData } from '../repository/stored-data';
 
 export interface Fault {
@@ -29,12 +30,8 @@ export interface FaultInjector {
   readData(): Promise<StoredData>;
 }
 
-export async function createFaultInjector(): Promise<FaultInjector> {
-  const database = await createTestDatabase();
-  const reliableRepositories = createSqlRepositories(
-    createTestDriver(database),
-    createFakeLogger()
-  );
+export function createFaultInjector(database: Database): FaultInjector {
+  const readerRepositories = createSqlRepositories(createTestDriver(database), createFakeLogger());
   const baseServices = createFakeServices();
   let activeFault: Fault | null = null;
   let callCount = 0;
@@ -113,6 +110,6 @@ export async function createFaultInjector(): Promise<FaultInjector> {
       Object.assign(services, createProcessState());
       return reconcileStorage(services);
     },
-    readData: () => readStoredData(reliableRepositories),
+    readData: () => readStoredData(readerRepositories),
   };
 }

@@ -1,6 +1,4 @@
 import { addFavourite } from '@/stains/actions/add-favourite.action';
-import { attachPhoto } from '@/stains/actions/attach-photo.action';
-import { saveNote } from '@/stains/actions/save-note.action';
 import { setAwayReminder } from '@/stains/actions/set-away-reminder.action';
 import { setProductMissing } from '@/stains/actions/set-product-missing.action';
 import { setReminder } from '@/stains/actions/set-reminder.action';
@@ -10,6 +8,7 @@ import { stopCase } from '@/stains/actions/stop-case.action';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { drainDeviceQueues } from '../fakes/fake-services';
+import { createTestDatabase } from '../fakes/test-database';
 import { insertCases } from '../repository/stored-data';
 import { buildCase, buildCaseAtStep, buildTriageDraft } from '../support/case-builders';
 import type { OperationName } from './commands';
@@ -21,14 +20,18 @@ export const INITIAL_CASES = [
   buildCaseAtStep('vinegar_test', { id: 'at-spot-test' }),
   buildCaseAtStep('vinegar_test', { id: 'product-skipped' }),
   buildCaseAtStep('vinegar', { id: 'soaking' }),
-  buildCaseAtStep('dish_soap', { id: 'harm-reported' }),
+  buildCaseAtStep('vinegar', { id: 'harm-reported' }),
   buildCaseAtStep('dish_soap', { id: 'timer-idle' }),
   buildCaseAtStep('dish_soap', { id: 'timer-running' }),
   buildCaseAtStep('dish_soap', { id: 'reminder-disabled' }),
   buildCaseAtStep('check', { id: 'at-check' }),
   buildCaseAtStep(null, { id: 'outcome-pending' }),
   buildCase({ id: 'stopped', state: 'stopped', stopReason: 'user_stop' }),
-];
+].map(stainCase => ({
+  ...stainCase,
+  note: `Note of ${stainCase.id}`,
+  photoUri: `${stainCase.id}.jpg`,
+}));
 
 const TARGET_CASE_IDS: Partial<Record<OperationName, string>> = {
   createCase: 'new-case',
@@ -55,23 +58,19 @@ export function getTargetCaseId(operation: OperationName): string {
   return TARGET_CASE_IDS[operation] ?? 'timer-running';
 }
 
-/** Stores INITIAL_CASES, each with a note and a photo, and rows in every other table. */
-export async function createPopulatedDevice(): Promise<FaultInjector> {
-  const device = await createFaultInjector();
-  const { services } = device;
+/** Returns the file of a database with INITIAL_CASES and rows in every other table. */
+async function buildDatabaseFile(): Promise<Uint8Array> {
+  const database = await createTestDatabase();
+  const { services } = createFaultInjector(database);
   await insertCases(services.repositories, INITIAL_CASES);
-  for (const { id: caseId } of INITIAL_CASES) {
-    await saveNote(services, { caseId, note: `Note of ${caseId}` });
-    await attachPhoto(services, { caseId, previousFileName: null, source: 'camera' });
-  }
   await setReminder(services, { caseId: 'timer-idle', stepId: 'dish_soap', enabled: true });
   await setReminder(services, { caseId: 'timer-running', stepId: 'dish_soap', enabled: true });
   await startTimer(services, { caseId: 'timer-running', stepId: 'dish_soap' });
   await startTimer(services, { caseId: 'reminder-disabled', stepId: 'dish_soap' });
   await setReminder(services, { caseId: 'soaking', stepId: 'vinegar', enabled: true });
   await startTimer(services, { caseId: 'soaking', stepId: 'vinegar' });
-  await setReminder(services, { caseId: 'harm-reported', stepId: 'dish_soap', enabled: true });
-  await startTimer(services, { caseId: 'harm-reported', stepId: 'dish_soap' });
+  await setReminder(services, { caseId: 'harm-reported', stepId: 'vinegar', enabled: true });
+  await startTimer(services, { caseId: 'harm-reported', stepId: 'vinegar' });
   await stopCase(services, {
     caseId: 'harm-reported',
     reason: 'user_stop',
@@ -86,6 +85,18 @@ export async function createPopulatedDevice(): Promise<FaultInjector> {
   });
   await addFavourite(services, { draft: buildTriageDraft() });
   await drainDeviceQueues(services);
-  services.fakes.clock.advanceSeconds(10);
+  return database.export();
+}
+
+let databaseFile: Uint8Array | undefined;
+
+/** Returns a started app on its own copy of the populated database, with photos and reminders. */
+export async function createPopulatedDevice(): Promise<FaultInjector> {
+  databaseFile ??= await buildDatabaseFile();
+  const device = createFaultInjector(await createTestDatabase(databaseFile.slice()));
+  const { photoStorage, clock } = device.services.fakes;
+  INITIAL_CASES.forEach(({ photoUri }) => photoStorage.fileNames.add(photoUri));
+  await device.restartApp();
+  clock.advanceSeconds(10);
   return device;
 }

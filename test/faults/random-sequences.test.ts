@@ -36,8 +36,10 @@ const sequenceArbitrary = fc.array(commandArbitrary, { maxLength: 60, size: 'max
 test('the storage invariants hold across random actions, restarts, clock changes and failures', async () => {
   const property = fc.asyncProperty(sequenceArbitrary, async commands => {
     const device = await createPopulatedDevice();
+    let storedData = await device.readData();
     for (const command of commands) {
-      const result = await runCommand(device, command);
+      const result = await runCommand(device, command, storedData);
+      storedData = result.after;
       expectNoDataLoss(result, device);
       expectFinalCasesUnchanged(result);
       expectAppendOnlyLogs(result);
