@@ -1,3 +1,5 @@
+import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.interface';
+
 const DENIALS = ['notifications', 'alarms', 'photos'] as const;
 const FAULTS = [
   'content',
@@ -17,6 +19,7 @@ export interface PreviewOptions {
   languageCode: string;
   countryCode?: string;
   sampleCaseCount: number;
+  missingAgents: CleaningAgent[];
   fontScale: number;
   /** The case whose reminder was tapped to launch the app. */
   tappedCaseId: string | null;
@@ -31,6 +34,7 @@ export function parsePreviewOptions(search: string): PreviewOptions {
     languageCode: parameters.get('lang') ?? navigator.language,
     countryCode: parameters.get('region') ?? undefined,
     sampleCaseCount: Number(parameters.get('sample') ?? 0),
+    missingAgents: CLEANING_AGENTS.filter(agent => parameters.getAll('missing').includes(agent)),
     fontScale: Number(parameters.get('fontScale') ?? 1),
     tappedCaseId: parameters.get('tap'),
     denials: DENIALS.filter(denial => parameters.getAll('deny').includes(denial)),

@@ -15,9 +15,9 @@ import { browserVibrator } from './stand-ins/browser-vibrator';
 import { createFakeNotifications } from './stand-ins/notifications';
 
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
-  const { sampleCaseCount, tappedCaseId, denials, faults } = options;
+  const { sampleCaseCount, missingAgents, tappedCaseId, denials, faults } = options;
   // Sample data and faults never touch the cases and photos that were entered by hand.
-  const isTemporary = sampleCaseCount > 0 || faults.length > 0;
+  const isTemporary = sampleCaseCount > 0 || missingAgents.length > 0 || faults.length > 0;
   const driver = isTemporary ? createTemporaryDriver() : createPersistentDriver();
   const notifications = createFakeNotifications({
     grantsPermission: !denials.includes('notifications'),
@@ -52,6 +52,9 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   const content = getBundledContent();
   if (sampleCaseCount > 0) {
     await seedSampleData(services, content, sampleCaseCount);
+  }
+  if (missingAgents.length > 0) {
+    await services.repositories.preferences.saveMissingAgents(missingAgents);
   }
   for (const fault of faults) {
     await injectFault(fault, { services, driver, content });

@@ -1,14 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addFavourite } from '@/stains/actions/add-favourite.action';
-import { launchOnGuide } from '../support/app-cases';
-import { launchApp, pressButton, waitUntilIdle } from '../support/app-driver';
+import { launchApp, pressButton, pressControl, waitUntilIdle } from '../support/app-driver';
+import { buildTriageDraft } from '../support/case-builders';
 import { createTestServices } from '../support/test-services';
 
 async function launchOnFavourites() {
-  await launchOnGuide({ material: 'wool', fresh: false });
-  await pressButton('Add to favourites');
-  await pressButton('Back');
+  const services = createTestServices();
+  await addFavourite(services, {
+    draft: buildTriageDraft({ item: 'carpet', material: 'wool', color: 'white', fresh: false }),
+  });
+  await launchApp(services);
   await pressButton('Favourites');
+  return services;
 }
 
 async function performRowAction(rowTitle: string, actionName: string) {
@@ -16,10 +19,10 @@ async function performRowAction(rowTitle: string, actionName: string) {
   await waitUntilIdle();
 }
 
-test('names the fabric and condition of the favourite guide', async () => {
+test('names the item, fabric, colour and age of the favourite guide', async () => {
   await launchOnFavourites();
 
-  expect(screen.getByText('Wool · old')).toBeVisible();
+  expect(screen.getByText('White wool carpet · old')).toBeVisible();
 });
 
 test('previews the favourite guide, not the default one', async () => {
@@ -28,6 +31,32 @@ test('previews the favourite guide, not the default one', async () => {
   await pressButton(/^Coffee/);
 
   expect(screen.getByText('Shown for wool')).toBeVisible();
+});
+
+test('stores another age of the same entry as a second favourite', async () => {
+  await launchOnFavourites();
+  await pressButton(/^Coffee/);
+  await pressControl('radio', /^Fresh/);
+
+  await pressButton('Add to favourites');
+  await pressButton('Back');
+
+  expect(screen.getAllByText('Coffee')).toHaveLength(2);
+});
+
+test('a star makes no call whose cost grows with the number of favourites', async () => {
+  const { favourites } = (await launchOnFavourites()).repositories;
+  await pressButton('Library');
+  await pressButton('Favourites');
+  await pressButton(/^Coffee/);
+  const spies = (['listFavourites', 'listFavouriteStainIds', 'countFavourites'] as const).map(
+    methodName => jest.spyOn(favourites, methodName)
+  );
+
+  await pressButton('Remove from favourites');
+  await pressButton('Add to favourites');
+
+  expect(spies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });
 
 test('removes a favourite through its screen-reader action', async () => {
@@ -47,9 +76,9 @@ test('restores a removed favourite on Undo', async () => {
   expect(screen.getByText('Coffee')).toBeVisible();
 });
 
-test('lets the user remove a favourite whose guide is gone', async () => {
+test('lets the user remove a favourite whose entry is gone', async () => {
   const services = createTestServices();
-  await addFavourite(services, { guideId: 'coffee.removed_variant' });
+  await addFavourite(services, { draft: buildTriageDraft({ stainId: 'removed_stain' }) });
   await launchApp(services);
   await pressButton('Favourites');
 

@@ -72,7 +72,7 @@ describe('an invalid case row', () => {
 
 test('an invalid favourite row can be removed', async () => {
   await services.repositories.cases.countCases();
-  database.run("INSERT INTO favourites VALUES (42, X'00')");
+  database.run("INSERT INTO favourites VALUES (42, X'00', '{')");
   await launchApp(services);
   await pressButton('Favourites');
 

@@ -1,5 +1,6 @@
 import { ATTACHMENT_STATES } from './attachment-states';
 import { AWAY_STATES } from './away-states';
+import { FAVOURITE_STATES } from './favourite-states';
 import { GUIDE_STATES } from './guide-states';
 import { HISTORY_STATES } from './history-states';
 import { HOME_STATES } from './home-states';
@@ -18,6 +19,7 @@ export const ALL_STATES = [
   ...RESULT_STATES,
   ...STOP_STATES,
   ...LIBRARY_STATES,
+  ...FAVOURITE_STATES,
   ...HISTORY_STATES,
   ...ATTACHMENT_STATES,
   ...SETTINGS_STATES,

@@ -26,7 +26,31 @@ export const HISTORY_STATES: ScreenState[] = [
     query: 'sample=12',
     isMainFlow: true,
     reachState: app => app.openTab('tabs.history'),
-    expectedText: 'common.all',
+    expectedText: 'time.today',
+  },
+  {
+    name: 'history-second-attempt',
+    query: 'sample=16',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.selectRadio('states.completed');
+      const attemptLabel = app.getText('history.attempt').replace('{{attemptNumber}}', '2');
+      await app.page.getByText(attemptLabel).waitFor();
+    },
+    expectedText: 'outcomes.improved',
+  },
+  {
+    name: 'home-soak-overdue',
+    query: 'sample=6&tap=sample-0',
+    isMainFlow: true,
+    async reachState(app) {
+      await app.advanceUntilButton('guide.answers.failed', 'no');
+      await app.advanceUntilButton('guide.next');
+      await app.pressButton('timer.start');
+      await app.pressButton('common.back');
+      await app.page.clock.fastForward('09:00:00');
+    },
+    expectedText: 'timer.overdue',
   },
   ...CASE_STATES.map(buildFilterState),
   {

@@ -9,6 +9,22 @@ export const SETTINGS_STATES: ScreenState[] = [
     expectedText: 'settings.permission.not_requested',
   },
   {
+    name: 'settings-missing-products',
+    query: 'sample=6&missing=oxygen_bleach&missing=alcohol&missing=glycerin',
+    isMainFlow: true,
+    reachState: app => app.pressButton('settings.title'),
+    expectedText: 'settings.restoreProduct',
+  },
+  {
+    name: 'settings-unit-override',
+    query: 'region=GB',
+    async reachState(app) {
+      await app.pressButton('settings.title');
+      await app.selectRadio('settings.unitSystems.us');
+    },
+    expectedText: 'settings.unitSources.override',
+  },
+  {
     name: 'settings-granted',
     query: 'sample=6&tap=sample-0',
     async reachState(app) {
