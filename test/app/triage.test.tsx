@@ -13,10 +13,11 @@ import {
   pressButton,
   pressControl,
   pressText,
-  queryControls,
   searchTriage,
   typeText,
 } from '../support/app-driver';
+import { buildCase } from '../support/case-builders';
+import { createTestServices } from '../support/test-services';
 
 describe('a missing answer', () => {
   beforeEach(async () => {
@@ -183,5 +184,42 @@ describe('search text for which no result is chosen', () => {
     await pressButton('Show first action');
 
     expect(await findSubmittedCase(services)).toMatchObject({ stainId: 'coffee' });
+  });
+});
+
+describe('the answers of a second attempt', () => {
+  async function openAnswers() {
+    const services = createTestServices();
+    await services.repositories.cases.insertCase(
+      buildCase({ previousCaseId: 'first', attemptNumber: 2, previousFailedAgents: ['vinegar'] })
+    );
+    await launchOnCase(services);
+    await pressButton('Change answers');
+    return services;
+  }
+
+  test('keep the link and the failed agent when a color is added', async () => {
+    const services = await openAnswers();
+
+    await pressControl('radio', 'White');
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      previousCaseId: 'first',
+      previousFailedAgents: ['vinegar'],
+    });
+  });
+
+  test('start an unlinked case when the fabric is changed', async () => {
+    const services = await openAnswers();
+    await pressButton(/Change the item or fabric/);
+
+    await pressControl('radio', 'Wool');
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      previousCaseId: null,
+      attemptNumber: 1,
+    });
   });
 });

@@ -72,13 +72,16 @@ export function updateDraft(changes: Partial<TriageDraft>): void {
   setState(({ draft }) => ({ draft: { ...draft, ...changes } }));
 }
 
-/** Applies changes, collapses question and scrolls to it, so that the next question is in view. */
+/**
+ * Applies changes, collapses question and scrolls to its row, which brings its optional answers and
+ * the next question into view. Scrolls to the cause instead while that is missing.
+ */
 export function answerQuestion(question: CollapsibleQuestion, changes: Partial<TriageDraft>): void {
   setState(({ draft, isCollapsed }) => ({
     draft: { ...draft, ...changes },
     isCollapsed: { ...isCollapsed, [question]: true },
     areStainChipsVisible: false,
-    scrollTarget: question,
+    scrollTarget: draft.stainId === null ? 'cause' : question,
   }));
 }
 
