@@ -18,7 +18,7 @@ export function StepAmounts({ amounts }: { amounts: Amount[] }) {
         <View
           key={amount.label.en}
           accessible
-          className="min-w-[28%] max-w-full grow items-center bg-surface px-2 py-1.5"
+          className="min-w-[20%] max-w-full grow items-center bg-surface px-1.5 py-1.5"
         >
           <AppText size="instruction" weight="bold">
             {amount[unitSystem][language]}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -45,11 +44,20 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
   useScreenWakeLock();
 
   function renderView() {
+    const menu = (
+      <GuideMenu
+        stainCase={stainCase}
+        stain={stain}
+        guide={guide}
+        onStop={() => onStop('user_stop')}
+      />
+    );
     if (isGettingReady) {
       return (
         <GetReadyView
           stainCase={stainCase}
           guide={guide}
+          menu={menu}
           onStart={() => setIsGettingReady(false)}
         />
       );
@@ -59,6 +67,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
         stainCase={stainCase}
         guide={guide}
         progressLabel={progressLabel}
+        menu={menu}
         onBackFromFirstStep={() => setIsGettingReady(true)}
       />
     );
@@ -82,17 +91,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
       <CaseHeader
         stainTitles={stainCase.stainTitles}
         draft={stainCase.givenAnswers}
-        trailing={
-          <View className="flex-row gap-2">
-            <ExposureButton onConfirm={() => onStop('human_exposure')} />
-            <GuideMenu
-              stainCase={stainCase}
-              stain={stain}
-              guide={guide}
-              onStop={() => onStop('user_stop')}
-            />
-          </View>
-        }
+        trailing={<ExposureButton onConfirm={() => onStop('human_exposure')} />}
       >
         <SegmentedProgress
           label={isGettingReady ? t('guide.getReady') : progressLabel}

@@ -67,8 +67,9 @@ export function ResumeCheckPage({ stainCase, stain, check, onStop }: ResumeCheck
             height={180}
           />
         )}
+        {isUpdated && <StepLines text={t(`resume.${rinseTechnique}`)} />}
         <AppText color="muted">{t(`resume.texts.${check}`)}</AppText>
-        <StepLines text={t(isUpdated ? `resume.${rinseTechnique}` : 'resume.changes')} />
+        {!isUpdated && <StepLines text={t('resume.changes')} />}
       </ScreenScroll>
       <ActionFooter>
         {hasSaveError && <SaveErrorNotice />}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -29,18 +30,22 @@ function formatTotalTime(t: TFunction, { steps }: Guide): string {
 interface GetReadyViewProps {
   stainCase: Case;
   guide: Guide;
+  menu: ReactNode;
   onStart: () => void;
 }
 
-export function GetReadyView({ stainCase, guide, onStart }: GetReadyViewProps) {
+export function GetReadyView({ stainCase, guide, menu, onStart }: GetReadyViewProps) {
   const { t } = useTranslation();
   return (
     <>
       <ScreenScroll>
-        <View className="gap-0.5">
-          <AppText role="heading" size="title" weight="bold">
-            {t('guide.getReady')}
-          </AppText>
+        <View>
+          <View className="-mb-1.5 -mt-2 flex-row items-center">
+            <AppText role="heading" size="title" weight="bold" className="flex-1">
+              {t('guide.getReady')}
+            </AppText>
+            {menu}
+          </View>
           <AppText size="secondary" color="muted">
             {formatTotalTime(t, guide)}
           </AppText>

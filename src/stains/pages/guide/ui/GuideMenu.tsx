@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
@@ -48,7 +49,14 @@ export function GuideMenu({ stainCase, stain, guide, onStop }: GuideMenuProps) {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('guide.menu')} onPress={openMenu} />
+      <View className="-mr-3">
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal-circle-outline"
+          label={t('guide.menu')}
+          onPress={openMenu}
+        />
+      </View>
       <Sheet
         visible={isOpen}
         title={t(isConfirmingStop ? 'guide.stopTitle' : 'guide.menu')}

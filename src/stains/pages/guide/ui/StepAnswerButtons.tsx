@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StepAnswer } from '@/stains/interfaces/case.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
+
+/** Below this width, divided by the font scale, a word may not fit half of the row. */
+const MIN_TWO_COLUMN_WIDTH = 290;
 
 interface StepAnswerButtonsProps {
   step: Step;
@@ -22,6 +25,7 @@ export function StepAnswerButtons({
 }: StepAnswerButtonsProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { width, fontScale } = useWindowDimensions();
   const size = isMainAction ? 'medium' : 'small';
   if (step.kind !== 'spot_test' && step.kind !== 'check') {
     return (
@@ -50,7 +54,9 @@ export function StepAnswerButtons({
               ? step.checkLabels[answer][language]
               : t(`guide.answers.${answer}`)
           }
-          className="max-w-full grow"
+          className={
+            width / fontScale < MIN_TWO_COLUMN_WIDTH ? 'max-w-full grow' : 'min-w-[120px] flex-1'
+          }
           onPress={() => onAnswer(answer)}
         />
       ))}

@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { Overline } from '@/components/common/Overline';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useReopenPreviousStep } from '@/stains/hooks/cases/useReopenPreviousStep';
 import type { Case } from '@/stains/interfaces/case.interface';
@@ -13,6 +14,7 @@ interface StepToolbarProps {
   stainCase: Case;
   guide: Guide;
   progressLabel: string;
+  menu: ReactNode;
   onBackFromFirstStep: () => void;
 }
 
@@ -20,6 +22,7 @@ export function StepToolbar({
   stainCase,
   guide,
   progressLabel,
+  menu,
   onBackFromFirstStep,
 }: StepToolbarProps) {
   const { t } = useTranslation();
@@ -49,9 +52,12 @@ export function StepToolbar({
           </View>
         )}
         <View className="flex-1 pr-2">
-          <Overline text={progressLabel} />
+          <AppText size="subtitle" weight="bold" color="muted" className="uppercase">
+            {progressLabel}
+          </AppText>
         </View>
         <AllStepsButton stainCase={stainCase} guide={guide} />
+        {menu}
       </View>
       {isError && variables.stepId === previousStep?.id && (
         <View className="pb-3">

@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { TextButton } from '@/components/common/TextButton';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import { AlternativeNotice } from '@/stains/components/AlternativeNotice';
@@ -33,6 +34,7 @@ interface StepViewProps {
 
 export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: StepViewProps) {
   const language = useLanguage();
+  const isCompact = useCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
   const { item, material, color } = stainCase;
   const illustration = { technique: step.technique, item, material, color, blot };
@@ -52,7 +54,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
         <View className="-my-4">{toolbar}</View>
         <View key={step.id} className="grow gap-2.5">
           {isAfterFailedTest(stainCase) && <AlternativeNotice stainCase={stainCase} />}
-          <AppText role="heading" size="title" weight="bold">
+          <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
             {step.title[language]}
           </AppText>
           <StepPicture illustration={illustration} timer={timer} />
