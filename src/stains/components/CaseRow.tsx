@@ -3,7 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
-import { joinLabels, lowercaseFirst, uppercaseFirst } from '@/helpers/text.helper';
+import {
+  insertNoBreakSpaces,
+  joinLabels,
+  lowercaseFirst,
+  uppercaseFirst,
+} from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
@@ -47,8 +52,12 @@ function CaseRowComponent({ summary, dayLabel, routeName = 'CaseDetail' }: CaseR
     <ListRow
       leading={<DraftSwatch draft={givenAnswers} stain={stain} />}
       title={summary.stainTitles[language]}
-      subtitle={uppercaseFirst(joinLabels(labels))}
-      badge={<CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />}
+      subtitle={uppercaseFirst(joinLabels(labels.map(insertNoBreakSpaces)))}
+      badge={
+        overdueText === null && (
+          <CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />
+        )
+      }
       footer={
         overdueText !== null && <Notice tone="danger" icon="water-outline" text={overdueText} />
       }

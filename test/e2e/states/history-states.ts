@@ -30,7 +30,7 @@ export const HISTORY_STATES: ScreenState[] = [
   },
   {
     name: 'history-second-attempt',
-    query: 'sample=16',
+    query: 'sample=8',
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.selectRadio('states.completed');

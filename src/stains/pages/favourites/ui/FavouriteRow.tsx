@@ -11,7 +11,7 @@ import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { buildPreviewDraft } from '@/stains/rules/preview.rule';
-import { findStain } from '@/stains/rules/stain.rule';
+import { findStain, getStainExtent } from '@/stains/rules/stain.rule';
 
 interface FavouriteRowProps {
   draft: TriageDraft;
@@ -40,7 +40,8 @@ export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
   }
 
   // The row describes the guide, so it names the defaults that the preview used.
-  const previewDraft = buildPreviewDraft(stain.id, { ...draft, fresh: draft.fresh ?? true });
+  const fresh = getStainExtent(content, stain.id) === 'spot' ? draft.fresh ?? true : draft.fresh;
+  const previewDraft = buildPreviewDraft(stain.id, { ...draft, fresh });
   const labels = [
     ...listGivenFabricLabels(t, previewDraft),
     ...listGivenConditionLabels(t, previewDraft),

@@ -15,7 +15,7 @@ function MissingProductRow({ agent, onRestore }: { agent: CleaningAgent; onResto
   const product = t(`agents.${agent}`);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border py-1">
-      <AppText weight="medium" className="max-w-full">
+      <AppText weight="medium" className="max-w-full py-2">
         {product}
       </AppText>
       <AppPressable
