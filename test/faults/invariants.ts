@@ -6,11 +6,14 @@ import type { StoredData } from '../repository/stored-data';
 import { getLinkedCaseId, type Command, type CommandResult, type OperationName } from './commands';
 import type { FaultInjector } from './fault-injector';
 
-/** These operations can reject after a write has been committed. */
+/** These operations commit several writes, each valid alone, and can reject after the first. */
 const NON_ATOMIC_OPERATIONS: OperationName[] = [
   'deleteAllData',
-  'rewindClockAndRefresh',
   'saveForLater',
+  'refreshTimers',
+  'rewindClockAndRefresh',
+  'reconcileStorage',
+  'restartApp',
 ];
 
 function findCase(data: StoredData, caseId: string): Case | undefined {
