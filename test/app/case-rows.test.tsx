@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getMsUntilMidnight } from '@/helpers/date.helper';
 import { getBundledContent } from '../../dev/bundled-content';
 import { seedSampleData } from '../../dev/sample-data';
+import { launchOnStep } from '../support/advice-driver';
 import { createServicesWithCase, START_TIMER_PATTERN } from '../support/app-cases';
 import {
   advanceClock,
@@ -10,7 +11,6 @@ import {
   pressButton,
   setAppState,
 } from '../support/app-driver';
-import { launchOnStep } from '../support/advice-driver';
 import { createTestServices, type TestServices } from '../support/test-services';
 
 /** The newest sample case is red wine with a running timer. */

@@ -11,7 +11,8 @@ import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { buildPreviewDraft } from '@/stains/rules/preview.rule';
-import { findStain, getStainExtent } from '@/stains/rules/stain.rule';
+import { findStain } from '@/stains/rules/stain.rule';
+import { getStainExtent } from '@/stains/rules/triage-form.rule';
 
 interface FavouriteRowProps {
   draft: TriageDraft;
