@@ -42,8 +42,8 @@ describe('the Library', () => {
     await typeText('Search stains', 'c');
     expect(screen.queryByText('Cherry')).toBeNull();
 
-    await pressButton('Show more results');
-    await pressButton('Show more results');
+    await pressButton('Show more');
+    await pressButton('Show more');
 
     expect(screen.getByText('Cherry')).toBeVisible();
   });

@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
+import { ErrorNotice, Notice } from '@/components/common/Notice';
 import type { StainSearch } from '@/stains/hooks/content/useStainSearch';
 import type { CauseCode } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
 import { filterSearchResults } from '@/stains/rules/library-filter.rule';
 import { insertProducts } from '@/stains/rules/search.rule';
+import { isGeneralStain } from '@/stains/rules/stain.rule';
 import { ExposureNotice } from './ExposureNotice';
-import { NoSearchResults } from './NoSearchResults';
 import { ProductRow } from './ProductRow';
 import { StainRow } from './StainRow';
 import { UnknownStainRow } from './UnknownStainRow';
@@ -40,14 +42,29 @@ export function TopSearchResults({
   onSelectUnknown,
 }: TopSearchResultsProps) {
   const { t } = useTranslation();
+  const content = useContent();
   const [expansion, setExpansion] = useState({ query: '', rowCount: TOP_ROW_COUNT });
   const rowCount = expansion.query === search.query ? expansion.rowCount : TOP_ROW_COUNT;
   const stains = filterSearchResults(search.results ?? [], search.namedStains, cause);
-  const rows = showsProducts ? insertProducts(stains, search) : stains;
+  const matches = showsProducts ? insertProducts(stains, search) : stains;
+  const hasNoMatch = matches.length === 0 && !search.isQueryTooLong;
+  const rows = hasNoMatch ? content.stains.filter(isGeneralStain) : matches;
 
   return (
     <View className="gap-2.5">
       {search.isExposure && <ExposureNotice />}
+      {search.isQueryTooLong && <ErrorNotice text={t('search.tooLong')} />}
+      {hasNoMatch && (
+        <>
+          <Notice
+            tone="info"
+            icon="search-outline"
+            title={t('search.noResultsTitle')}
+            text={t('search.noResultsText')}
+          />
+          <UnknownStainRow onPress={onSelectUnknown} />
+        </>
+      )}
       {rows
         .slice(0, rowCount)
         .map(row =>
@@ -71,16 +88,8 @@ export function TopSearchResults({
           onPress={() => setExpansion({ query: search.query, rowCount: rowCount + PAGE_ROW_COUNT })}
         />
       )}
-      {rows.length > 0 && stains.length === 0 && !search.isProductName && (
+      {matches.length > 0 && stains.length === 0 && !search.isProductName && (
         <UnknownStainRow onPress={onSelectUnknown} />
-      )}
-      {rows.length === 0 && (
-        <NoSearchResults
-          isQueryTooLong={search.isQueryTooLong}
-          choices={choices}
-          onSelect={onSelect}
-          onSelectUnknown={onSelectUnknown}
-        />
       )}
     </View>
   );
