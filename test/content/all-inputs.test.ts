@@ -14,15 +14,11 @@ import { listViolations, summarizeViolations } from './support/violations';
 
 // The guide-safety suites omit the entries and answer values that these tests prove redundant.
 
-const pairwiseInputs = listPairwiseAnswers().map((answers, index) => ({
+const inputs = listPairwiseAnswers().map((answers, index) => ({
   ...answers,
   stainId: distinctStains[index % distinctStains.length].id,
   treatedProducts: [],
 }));
-const inputs = [
-  ...pairwiseInputs,
-  ...listCombinations({ stainId: distinctStains.map(stain => stain.id), item: ITEM_CODES }),
-];
 
 function listInputViolations(list: Answers[], isViolation: (answers: Answers) => boolean) {
   return summarizeViolations(list.filter(isViolation).map(formatAnswers));

@@ -92,6 +92,17 @@ test('skipping oxygen bleach also skips a product that may contain it', () => {
   expect(findCurrentStep(stainCase)?.id).toBe('dish_soap');
 });
 
+test('skipping oxygen bleach also removes a wash with a powder that may contain it', () => {
+  const content = buildContentWithSteps(
+    { wash: { cleaningAgent: 'washing_powder' } },
+    { stages: buildStages(['oxygen_bleach']), closingListIds: ['wash', 'dry'] }
+  );
+
+  const stainCase = applyProductSkip(content, startCase(content, []), 'oxygen_bleach', NOW);
+
+  expect(listRemainingStepIds(stainCase)).not.toContain('wash');
+});
+
 test.each([
   ['vinegar', 'citric_acid'],
   ['alcohol', 'acetone'],

@@ -68,11 +68,13 @@ export function getAgentRating(row: AgentTableRow, fabric: FabricAnswers): Agent
   return ratings.includes('spot_test') ? 'spot_test' : 'allowed';
 }
 
+export function listIngredients(product: CleaningAgent): CleaningAgent[] {
+  return AGENT_PROFILES[product].mayContain;
+}
+
 /** True when product is one of agents or may have one of them as an ingredient. */
 function mayContainAny(product: CleaningAgent, agents: CleaningAgent[]): boolean {
-  return agents.some(
-    agent => agent === product || AGENT_PROFILES[product].mayContain.includes(agent)
-  );
+  return agents.some(agent => agent === product || listIngredients(product).includes(agent));
 }
 
 /** Returns agents and every product that may contain one of them. */

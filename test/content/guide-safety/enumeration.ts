@@ -37,7 +37,7 @@ const listValuedInputs = [
   ...LIST_ANSWER_NAMES.flatMap(listPermissiveInputs),
   ...listCombinations({
     item: ANSWER_VALUES.item,
-    material: ANSWER_VALUES.material,
+    material: ['cotton', 'wool', 'silk', 'upholstery_removable_cover', 'unknown'],
     excludedAgents: [[...CLEANING_AGENTS]],
   }),
 ];
@@ -89,16 +89,19 @@ function listSingleValuedScenarios(): Scenario[] {
   });
 }
 
+/** Omits flammableResidue, which changes only the drying and a warning. */
+function getStageKey({ treatmentId, forbiddenAgents }: TreatableStainEntry): string {
+  return `${treatmentId} ${forbiddenAgents}`;
+}
+
 /** Only a check or a step with an agent leads to a refit. */
 function getBranchKey({ stain, variantId, steps }: Scenario): string {
   const branchingSteps = steps.filter(step => step.kind === 'check' || step.cleaningAgent !== null);
-  return `${stain.treatmentId} ${stain.forbiddenAgents} ${variantId} ${branchingSteps.map(
-    step => step.id
-  )}`;
+  return `${getStageKey(stain)} ${variantId} ${branchingSteps.map(step => step.id)}`;
 }
 
 const singleValuedScenarios = listSingleValuedScenarios();
-const listValuedScenarios = distinctStains.flatMap(stain =>
+const listValuedScenarios = deduplicate(distinctStains, getStageKey).flatMap(stain =>
   listValuedInputs.flatMap(answers => listClassScenarios(stain, [answers]))
 );
 

@@ -1,7 +1,7 @@
 import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
-import { addContainingProducts, isFlammableSolvent, isLiquidAgent } from '../agent.rule';
+import { isFlammableSolvent, isLiquidAgent } from '../agent.rule';
 import {
   findFailedTest,
   isCompletion,
@@ -80,7 +80,7 @@ export function getGuideProgress(
   excludedAgents: CleaningAgent[]
 ): GuideProgress {
   const { log, currentStepIndex, previousProducts } = stainCase;
-  const skippedAgents = addContainingProducts(listSkippedAgents(stainCase));
+  const skippedAgents = listSkippedAgents(stainCase);
   const confirmation = listUnrevertedEntries(listGuideEntries(log)).find(
     entry => entry.type === 'check_confirmed'
   );

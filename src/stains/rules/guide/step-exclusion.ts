@@ -1,6 +1,6 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
-import { isDetergent, usesAnyAgent } from '../agent.rule';
+import { isDetergent, listIngredients } from '../agent.rule';
 
 type AgentUse = Pick<Step, 'kind' | 'cleaningAgent'>;
 
@@ -8,14 +8,22 @@ export function isDetergentWash({ kind, cleaningAgent }: AgentUse): boolean {
   return kind === 'wash' && cleaningAgent !== null && isDetergent(cleaningAgent);
 }
 
-/** excludedAgents apply to every step, skippedAgents to every step but a wash with a detergent. */
+/**
+ * A skipped detergent stays in a wash. A product that may contain a skipped agent does not, because
+ * the reason may be a label that forbids bleach.
+ */
 export function isStepExcluded(
   step: AgentUse,
   excludedAgents: CleaningAgent[],
   skippedAgents: CleaningAgent[]
 ): boolean {
+  const agent = step.cleaningAgent;
+  if (agent === null) {
+    return false;
+  }
   return (
-    usesAnyAgent(step, excludedAgents) ||
-    (usesAnyAgent(step, skippedAgents) && !isDetergentWash(step))
+    excludedAgents.includes(agent) ||
+    (skippedAgents.includes(agent) && !isDetergentWash(step)) ||
+    listIngredients(agent).some(ingredient => skippedAgents.includes(ingredient))
   );
 }
