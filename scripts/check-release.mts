@@ -3,8 +3,8 @@ import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import {
   buildBundle,
-  checkBundleSize,
   checkBundleSources,
+  checkBytecodeSize,
   compileBytecode,
 } from './release/bundle.mjs';
 import { checkAutolinking, runCodegen } from './release/native-modules.mjs';
@@ -24,6 +24,5 @@ const bundlePaths = {
 for (const [platform, bundlePath] of Object.entries(bundlePaths)) {
   buildBundle(platform, bundlePath);
   checkBundleSources(bundlePath);
+  checkBytecodeSize(compileBytecode(bundlePath));
 }
-compileBytecode(bundlePaths.android);
-Object.values(bundlePaths).forEach(checkBundleSize);

@@ -3,8 +3,8 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { runReactNativeCli } from './react-native-cli.mjs';
 
-/** The libraries under the default Babel configuration (2.83 MB), plus 1 MB. */
-const MAX_BUNDLE_BYTES = 3_830_000;
+/** The installed app holds the bytecode, not the JavaScript. */
+const MAX_BYTECODE_BYTES = 5_600_000;
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(sql\.js|react-native-web)\//;
 
@@ -39,20 +39,21 @@ export function checkBundleSources(bundlePath: string): void {
   }
 }
 
-export function checkBundleSize(bundlePath: string): void {
-  const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_BYTES) {
-    throw new Error(`${bundlePath} is too large: bytes=${size}, maxBytes=${MAX_BUNDLE_BYTES}`);
+export function checkBytecodeSize(bytecodePath: string): void {
+  const { size } = statSync(bytecodePath);
+  if (size > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} is too large: bytes=${size}, maxBytes=${MAX_BYTECODE_BYTES}`);
   }
-  console.log(`${bundlePath}: ${formatMegabytes(size)} of ${formatMegabytes(MAX_BUNDLE_BYTES)}`);
+  console.log(`${bytecodePath}: ${formatMegabytes(size)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`);
 }
 
-export function compileBytecode(bundlePath: string): void {
+/** Returns the path of the bytecode file. */
+export function compileBytecode(bundlePath: string): string {
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
   const bytecodePath = `${bundlePath}.hbc`;
   // Like the Gradle build, passes -w: hermesc warns about every global that the runtime defines.
   execFileSync(hermescPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
-  console.log(`${bytecodePath}: ${formatMegabytes(statSync(bytecodePath).size)}`);
+  return bytecodePath;
 }
 
 function formatMegabytes(byteCount: number): string {
