@@ -34,7 +34,6 @@ function ExtendButton({ timer, onExtend }: ExtendButtonProps) {
       variant="tonal"
       size="small"
       label={t('timer.extend', { duration: formatDuration(t, extensionSeconds / 60) })}
-      className="max-w-full grow"
       onPress={() => onExtend(durationSeconds)}
     />
   );
