@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/helpers/double-tap.helper';
 import { LANGUAGES } from '@/interfaces/locale.interface';
 import { test } from '../support/fixtures';
 
@@ -72,9 +73,11 @@ test('a double tap on "Next step" advances one step', async ({ app, page }) => {
   await app.startGuide({ stainId: 'coffee', material: 'cotton' });
 
   await app.getControl('button', 'guide.next').dblclick({ delay: 80 });
-  await app.pressButton('timer.start');
+  await page.clock.fastForward(DOUBLE_TAP_TIMEOUT_MS);
+  await page.locator('[aria-valuenow="0"]').waitFor({ state: 'detached' });
+  await app.pressButton('guide.previous');
 
-  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '1');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '0');
 });
 
 test('the safety line needs no scrolling on the first run', async ({ app }) => {
