@@ -65,7 +65,7 @@ test('the result of the care label is in view on returning to Triage', async ({ 
 
   await app.pressButton('careLabel.apply');
 
-  await expect(app.getVisibleText('triage.materialQuestion')).toBeInViewport();
+  await expect(app.getControl('button', 'careLabel.edit')).toBeInViewport();
 });
 
 test('a double tap on "Next step" advances one step', async ({ app, page }) => {
