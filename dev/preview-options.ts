@@ -19,6 +19,8 @@ export interface PreviewOptions {
   languageCode: string;
   countryCode?: string;
   sampleCaseCount: number;
+  timerCount: number;
+  favouriteCount: number;
   missingAgents: CleaningAgent[];
   fontScale: number;
   /** The case whose reminder was tapped to launch the app. */
@@ -34,6 +36,8 @@ export function parsePreviewOptions(search: string): PreviewOptions {
     languageCode: parameters.get('lang') ?? navigator.language,
     countryCode: parameters.get('region') ?? undefined,
     sampleCaseCount: Number(parameters.get('sample') ?? 0),
+    timerCount: Number(parameters.get('timers') ?? 0),
+    favouriteCount: Number(parameters.get('favourites') ?? 0),
     missingAgents: CLEANING_AGENTS.filter(agent => parameters.getAll('missing').includes(agent)),
     fontScale: Number(parameters.get('fontScale') ?? 1),
     tappedCaseId: parameters.get('tap'),

@@ -6,7 +6,7 @@ import { createSqlRepositories } from '@/stains/repository/sql-repositories';
 import { getBundledContent } from './bundled-content';
 import { failPhotoImports, injectFault } from './faults';
 import type { PreviewOptions } from './preview-options';
-import { seedSampleData } from './sample-data';
+import { seedGeneratedFavourites, seedRunningTimers, seedSampleData } from './sample-data';
 import { createPersistentDriver, createTemporaryDriver } from './stand-ins/browser-database';
 import { createBrowserLocale } from './stand-ins/browser-locale';
 import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
@@ -15,9 +15,11 @@ import { browserVibrator } from './stand-ins/browser-vibrator';
 import { createFakeNotifications } from './stand-ins/notifications';
 
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
-  const { sampleCaseCount, missingAgents, tappedCaseId, denials, faults } = options;
+  const { sampleCaseCount, timerCount, favouriteCount } = options;
+  const { missingAgents, tappedCaseId, denials, faults } = options;
+  const hasSampleData = sampleCaseCount + timerCount + favouriteCount + missingAgents.length > 0;
   // Sample data and faults never touch the cases and photos that were entered by hand.
-  const isTemporary = sampleCaseCount > 0 || missingAgents.length > 0 || faults.length > 0;
+  const isTemporary = hasSampleData || faults.length > 0;
   const driver = isTemporary ? createTemporaryDriver() : createPersistentDriver();
   const notifications = createFakeNotifications({
     grantsPermission: !denials.includes('notifications'),
@@ -53,6 +55,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   if (sampleCaseCount > 0) {
     await seedSampleData(services, content, sampleCaseCount);
   }
+  await seedRunningTimers(services, content, timerCount);
+  await seedGeneratedFavourites(services, content, favouriteCount);
   if (missingAgents.length > 0) {
     await services.repositories.preferences.saveMissingAgents(missingAgents);
   }

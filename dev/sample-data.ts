@@ -9,6 +9,7 @@ import { saveNote } from '@/stains/actions/save-note.action';
 import { startGuide } from '@/stains/actions/start-guide.action';
 import { startTimer } from '@/stains/actions/start-timer.action';
 import type { Outcome, StepAnswer } from '@/stains/interfaces/case.interface';
+import { MATERIAL_CODES } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
@@ -30,13 +31,15 @@ interface SampleCase {
 
 const MINUTES_PER_DAY = 24 * 60;
 
+const RUNNING_CASE: SampleCase = {
+  answers: { stainId: 'red_wine', material: 'linen', color: 'white' },
+  ageMinutes: 1,
+  target: 'timer_running',
+};
+
 /** Newest first. */
 const RECENT_CASES: SampleCase[] = [
-  {
-    answers: { stainId: 'red_wine', material: 'linen', color: 'white' },
-    ageMinutes: 1,
-    target: 'timer_running',
-  },
+  RUNNING_CASE,
   {
     answers: { stainId: 'cooking_oil', material: 'denim' },
     ageMinutes: MINUTES_PER_DAY,
@@ -214,4 +217,30 @@ export async function seedSampleData(
     }
   }
   await seedFavourites(services);
+}
+
+/** Creates timerCount cases, from `timer-0` onwards, each with a running timer. */
+export async function seedRunningTimers(
+  services: Services,
+  content: Content,
+  timerCount: number
+): Promise<void> {
+  for (let index = 0; index < timerCount; index += 1) {
+    await seedCase(services, content, `timer-${index}`, RUNNING_CASE);
+  }
+}
+
+/** Stars the first favouriteCount combinations of a material and a treatable stain. */
+export async function seedGeneratedFavourites(
+  services: Services,
+  content: Content,
+  favouriteCount: number
+): Promise<void> {
+  const stains = content.stains.filter(stain => !stain.stopCause);
+  const drafts = MATERIAL_CODES.flatMap(material =>
+    stains.map(stain => ({ ...EMPTY_DRAFT, stainId: stain.id, material }))
+  );
+  for (const draft of drafts.slice(0, favouriteCount)) {
+    await addFavourite(services, { draft });
+  }
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { runReactNativeCli } from './react-native-cli.mjs';
 
 /** The installed app holds the bytecode, not the JavaScript. */
-const MAX_BYTECODE_BYTES = 5_600_000;
+export const MAX_BYTECODE_BYTES = 5_600_000;
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(sql\.js|react-native-web)\//;
 
