@@ -14,6 +14,12 @@ const HERMESC_PATHS: Partial<Record<typeof process.platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/**
+ * The flags of the Gradle build. -w hides a warning for every global that the runtime defines.
+ * -output-source-map moves the debug information out of the bytecode; ios/.xcode.env enables it too.
+ */
+const HERMESC_FLAGS = ['-w', '-O', '-emit-binary', '-output-source-map'];
+
 /** Writes the source map and the assets beside bundlePath. */
 export function buildBundle(platform: string, bundlePath: string): void {
   runReactNativeCli([
@@ -21,6 +27,8 @@ export function buildBundle(platform: string, bundlePath: string): void {
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
+    // Gradle and Xcode give hermesc unminified JavaScript.
+    '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -44,15 +52,16 @@ export function checkBytecodeSize(bytecodePath: string): void {
   if (size > MAX_BYTECODE_BYTES) {
     throw new Error(`${bytecodePath} is too large: bytes=${size}, maxBytes=${MAX_BYTECODE_BYTES}`);
   }
-  console.log(`${bytecodePath}: ${formatMegabytes(size)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`);
+  console.log(
+    `${bytecodePath}: ${formatMegabytes(size)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`
+  );
 }
 
 /** Returns the path of the bytecode file. */
 export function compileBytecode(bundlePath: string): string {
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
   const bytecodePath = `${bundlePath}.hbc`;
-  // Like the Gradle build, passes -w: hermesc warns about every global that the runtime defines.
-  execFileSync(hermescPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  execFileSync(hermescPath, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
   return bytecodePath;
 }
 

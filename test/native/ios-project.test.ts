@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import {
@@ -68,4 +69,10 @@ test('the scheme references only the app target', () => {
   const ids = getAttributeValues(findElements(scheme, 'BuildableReference'), 'BlueprintIdentifier');
 
   expect(new Set(ids)).toEqual(new Set([target.uuid]));
+});
+
+test('the build sets SOURCEMAP_FILE, which the bytecode size check assumes', () => {
+  const script = 'PROJECT_DIR=ios; . ios/.xcode.env; printenv SOURCEMAP_FILE';
+
+  expect(execFileSync('sh', ['-c', script], { encoding: 'utf8' })).toBe('ios/main.jsbundle.map\n');
 });
