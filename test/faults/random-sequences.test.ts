@@ -31,8 +31,6 @@ const commandArbitrary: fc.Arbitrary<Command> = fc.record({
   }),
 });
 
-jest.setTimeout(180_000);
-
 const sequenceArbitrary = fc.array(commandArbitrary, { maxLength: 60, size: 'max' });
 
 test('the storage invariants hold across random actions, restarts, clock changes and failures', async () => {

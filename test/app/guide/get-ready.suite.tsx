@@ -1,0 +1,145 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import {
+  createServicesWithGuide,
+  failProgressWrites,
+  launchOnCase,
+  launchOnGuide,
+} from '../../support/app-cases';
+import {
+  fillTriage,
+  getControl,
+  pressButton,
+  pressControl,
+  queryControls,
+  waitUntilIdle,
+} from '../../support/app-driver';
+import { launchOnBleachTest, openSuppliesSheet } from '../../support/guide-driver';
+
+async function launchOnGetReady(answers?: Partial<TriageDraft>) {
+  return launchOnCase(await createServicesWithGuide(answers));
+}
+
+async function markFirstProductMissing() {
+  fireEvent.press(queryControls('button', 'I don’t have it')[0]);
+  await waitUntilIdle();
+}
+
+describe('the opening view', () => {
+  test('has no button that completes a step', async () => {
+    await launchOnGetReady();
+
+    expect(queryControls('button', 'Next step')).toEqual([]);
+  });
+
+  test('shows the range of a soak in the plan', async () => {
+    await launchOnGetReady({ color: 'white' });
+
+    expect(screen.getByText('75 min–6 h')).toBeVisible();
+  });
+
+  test('says why the plan suits wool', async () => {
+    await launchOnGetReady({ material: 'wool' });
+
+    expect(screen.getByText(/^Wool and silk get no heat/)).toBeVisible();
+  });
+
+  test('reopens on "Back a step" from the first step', async () => {
+    await launchOnGuide();
+
+    await pressButton('Back a step');
+
+    expect(getControl('button', 'Start step 1')).toBeVisible();
+  });
+
+  test('is omitted for a case that has begun', async () => {
+    const services = await launchOnGuide();
+    await pressButton('Next step');
+
+    screen.unmount();
+    await launchOnCase(services);
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibleName(/^Step 2 of/);
+  });
+});
+
+describe('the supplies', () => {
+  test('keep a tick after a restart', async () => {
+    const services = await launchOnGetReady();
+    await pressControl('checkbox', 'Liquid detergent');
+
+    screen.unmount();
+    await launchOnCase(services);
+
+    expect(getControl('checkbox', 'Liquid detergent')).toBeSelected();
+  });
+
+  test('show an error when a tick cannot be saved', async () => {
+    failProgressWrites(await launchOnGetReady());
+
+    await pressControl('checkbox', 'Liquid detergent');
+
+    expect(screen.getByText(/^That change could not be saved/)).toBeVisible();
+  });
+
+  test('open the page of a product', async () => {
+    await launchOnGetReady();
+
+    await pressButton(/^Oxygen bleach powder/);
+
+    expect(screen.getByRole('heading', { name: 'Oxygen bleach' })).toBeVisible();
+  });
+
+  test.each(['Failed', 'Skip this product'])('list nothing as missing after "%s"', async label => {
+    await launchOnBleachTest();
+    await pressButton(label);
+
+    await openSuppliesSheet();
+
+    expect(screen.queryByText('You don’t have')).toBeNull();
+  });
+});
+
+describe('"I don’t have it"', () => {
+  beforeEach(async () => {
+    await launchOnGetReady();
+    await markFirstProductMissing();
+  });
+
+  test('shows the substitute', () => {
+    expect(getControl('button', /^Clear dish soap/)).toHaveTextContent(
+      /Instead of liquid detergent/
+    );
+  });
+
+  test.each(['Undo', 'Liquid detergent'])('is reverted by the button "%s"', async label => {
+    await pressButton(label);
+
+    expect(getControl('checkbox', 'Liquid detergent')).toBeVisible();
+  });
+
+  test('offers a later substitute in one tap', async () => {
+    await pressButton('Wool wash');
+
+    expect(getControl('button', /^Wool wash for/)).toHaveTextContent(/Instead of liquid detergent/);
+  });
+
+  test('is remembered in the next case', async () => {
+    await pressButton('Back');
+
+    await fillTriage('Drink', 'Cotton');
+    await pressButton('Show first action');
+    await pressButton('Start full guide');
+
+    expect(screen.getByText('You don’t have')).toBeVisible();
+  });
+
+  test('says what to buy when no product is left', async () => {
+    await pressButton('None of these');
+
+    await markFirstProductMissing();
+    await pressButton('None of these');
+
+    expect(screen.getByText(/To finish the job, buy liquid detergent/)).toBeVisible();
+  });
+});

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { launchOnStep, stopGuide } from '../../support/advice-driver';
+import {
+  createServicesWithCase,
+  findSubmittedCase,
+  launchOnCase,
+  START_TIMER_PATTERN,
+} from '../../support/app-cases';
+import { pressButton } from '../../support/app-driver';
+import { CASE_ID } from '../../support/case-builders';
+import { buildCareLabel } from '../../support/content-builders';
+
+const PRODUCT_RINSE = { kind: 'rinse', isFollowUp: true } as const;
+
+test.each<[Partial<TriageDraft>, string]>([
+  [{ dryCleanOnly: true }, 'This one is for a dry cleaner'],
+  [{ careLabel: buildCareLabel({ fibres: ['suede'] }) }, 'This material needs a specialist'],
+  [{ careLabel: buildCareLabel({ coverCode: 'X' }) }, 'Code X allows no liquid'],
+  [{ item: 'carpet', material: 'jute' }, 'Water can ruin this fibre'],
+])('a stop on %j is titled "%s"', async (answers, expectedTitle) => {
+  await launchOnCase(await createServicesWithCase(answers));
+
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+test('sends no carpet to a dry cleaner', async () => {
+  await launchOnCase(await createServicesWithCase({ item: 'carpet', dryCleanOnly: true }));
+
+  expect(screen.getByText(/call a professional cleaner who can come to you/)).toBeVisible();
+  expect(screen.queryByText(/dry cleaner/)).toBeNull();
+});
+
+test.each([
+  ['washable', /^Rinse off any product/],
+  ['upholstery', /^Sponge off any product/],
+] as const)('a stop with a product on %s says %s', async (item, expectedAction) => {
+  await launchOnStep(PRODUCT_RINSE, { item });
+
+  await stopGuide();
+
+  expect(screen.getByText(expectedAction)).toBeVisible();
+});
+
+test('keeps the dryer warning when a guide for oil is stopped', async () => {
+  await launchOnStep(PRODUCT_RINSE, { stainId: 'cooking_oil' });
+
+  await stopGuide();
+
+  expect(screen.getByText(/in a dryer/)).toBeVisible();
+});
+
+test('names plain water when its spot test stops the case', async () => {
+  await launchOnStep(
+    { kind: 'spot_test', cleaningAgent: null },
+    { stainId: 'toothpaste', material: 'unknown' }
+  );
+
+  await pressButton('Failed');
+
+  expect(screen.getByText(/^Failed the spot test: plain water/)).toBeVisible();
+});
+
+describe('"Tapped by mistake"', () => {
+  async function stopRunningSoak() {
+    const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
+    await pressButton(START_TIMER_PATTERN);
+    await pressButton(/^Stop if the fabric/);
+    return services;
+  }
+
+  test('returns to the step with its timer running', async () => {
+    await stopRunningSoak();
+
+    await pressButton('Tapped by mistake');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  test('continues the same attempt in a linked case', async () => {
+    const services = await stopRunningSoak();
+
+    await pressButton('Tapped by mistake');
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      previousCaseId: CASE_ID,
+      attemptNumber: 1,
+    });
+  });
+
+  test('is not offered on a stop from Triage', async () => {
+    await launchOnCase(await createServicesWithCase({ dryCleanOnly: true }));
+
+    expect(screen.queryByRole('button', { name: 'Tapped by mistake' })).toBeNull();
+  });
+});

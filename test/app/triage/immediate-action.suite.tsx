@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { TechniqueIllustration } from '@/stains/components/illustration/TechniqueIllustration';
+import {
+  createServicesWithCase,
+  findStoredCase,
+  findSubmittedCase,
+  launchOnCase,
+} from '../../support/app-cases';
+import { pressButton, pressControl } from '../../support/app-driver';
+
+test('illustrates the action with the fabric and colour of the case', async () => {
+  await launchOnCase(await createServicesWithCase({ material: 'wool', color: 'dark' }));
+
+  expect(screen.UNSAFE_getByType(TechniqueIllustration.type).props).toMatchObject({
+    technique: 'blot',
+    material: 'wool',
+    color: 'dark',
+  });
+});
+
+describe('"Change answers"', () => {
+  async function changeAnswers() {
+    const services = await launchOnCase(await createServicesWithCase());
+    await pressButton('Change answers');
+    await pressControl('switch', 'Dryer, iron or hot water used');
+    return services;
+  }
+
+  test('stores the changed answers as a first attempt', async () => {
+    const services = await changeAnswers();
+
+    await pressButton('Show first action');
+
+    expect(await findSubmittedCase(services)).toMatchObject({
+      material: 'cotton',
+      heatExposed: true,
+      attemptNumber: 1,
+    });
+  });
+
+  test('leaves no stray case', async () => {
+    const services = await changeAnswers();
+
+    await pressButton('Show first action');
+
+    expect(await findStoredCase(services)).toBeNull();
+  });
+
+  test('keeps the case when Triage is left without submitting', async () => {
+    await changeAnswers();
+
+    await pressButton(/^(Back|Close)$/);
+
+    expect(screen.getByRole('button', { name: 'Start full guide' })).toBeVisible();
+  });
+});

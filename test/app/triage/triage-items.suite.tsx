@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { getStain } from '@/stains/rules/stain.rule';
+import { getBundledContent } from '../../../dev/bundled-content';
+import { findSubmittedCase } from '../../support/app-cases';
+import {
+  fillTriage,
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressText,
+  queryControls,
+  searchTriage,
+  typeText,
+} from '../../support/app-driver';
+import type { TestServices } from '../../support/test-services';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await launchApp();
+});
+
+async function submitTriage() {
+  await pressButton('Show first action');
+  return findSubmittedCase(services);
+}
+
+test('needs no fabric for a carpet', async () => {
+  await fillTriage('Drink', 'Carpet, rug');
+
+  expect(await submitTriage()).toMatchObject({
+    item: 'carpet',
+    material: 'unknown',
+    state: 'triage',
+  });
+});
+
+test.each([
+  ['Carpet, rug', 'Synthetic', null],
+  ['Carpet, rug', 'Viscose (rayon)', 'no_safe_guide'],
+  ['Carpet, rug', 'Jute, sisal', 'no_safe_guide'],
+  ['Sofa, car seat', 'Leather', 'dry_clean_only'],
+])('"%s" with the tile "%s" has stopReason=%s', async (item, material, stopReason) => {
+  await fillTriage('Drink', item);
+
+  await pressControl('radio', material);
+
+  expect(await submitTriage()).toMatchObject({ stopReason });
+});
+
+test('stores an item that is chosen in the sheet', async () => {
+  await fillTriage('Drink', 'Rainwear, down');
+
+  await pressControl('radio', 'Down-filled');
+  await pressControl('radio', 'Nylon');
+
+  expect(await submitTriage()).toMatchObject({ item: 'down' });
+});
+
+test('asks a sofa whether its label forbids water instead of "Dry-clean only"', async () => {
+  await fillTriage('Drink', 'Sofa, car seat');
+
+  await pressControl('switch', 'Label forbids water');
+
+  expect(await submitTriage()).toMatchObject({ stopReason: 'dry_clean_only' });
+});
+
+describe('an item in the search text', () => {
+  test('selects its tile', async () => {
+    await searchTriage('blood on the mattress', 'Blood');
+
+    expect(getControl('radio', 'Mattress')).toBeSelected();
+  });
+
+  test('expands a collapsed item question', async () => {
+    await fillTriage('Drink', 'Cotton');
+    await pressButton(/Change the stain/);
+
+    await typeText('Search stains', 'blood on the mattress');
+    await pressText('Blood');
+
+    expect(getControl('radio', 'Mattress')).toBeSelected();
+  });
+});
+
+describe('an entry for a whole load', () => {
+  beforeEach(async () => {
+    const { titles } = getStain(getBundledContent(), 'dye_run_load');
+    await searchTriage(titles.en, titles.en);
+  });
+
+  test('is not asked for its age', () => {
+    expect(screen.queryByText('Fresh, under 1 hour')).toBeNull();
+  });
+
+  test('is offered no furnishing', () => {
+    expect(queryControls('radio', /^(Sofa|Carpet|Mattress)/)).toEqual([]);
+  });
+});
