@@ -46,6 +46,7 @@ import solubleGlue from './treatments/soluble_glue.json';
 import solventInk from './treatments/solvent_ink.json';
 import sugar from './treatments/sugar.json';
 import sunscreen from './treatments/sunscreen.json';
+import superGlue from './treatments/super_glue.json';
 import sweat from './treatments/sweat.json';
 import tannin from './treatments/tannin.json';
 import tanninDairy from './treatments/tannin_dairy.json';
@@ -109,6 +110,7 @@ const TREATMENT_FILES: { id: string }[] = [
   solventInk,
   sugar,
   sunscreen,
+  superGlue,
   sweat,
   tannin,
   tanninDairy,
