@@ -15,8 +15,8 @@ function resolveReferences(content: Content, roots: References): References {
   ]);
   // Set.forEach also visits the members that are added during the iteration.
   stepIds.forEach(stepId => {
-    const { testIds = [], followUpListIds = [], branch } = content.steps[stepId];
-    testIds.forEach(id => stepIds.add(id));
+    const { testIds = [], followUpListIds = [], airingStepId, branch } = content.steps[stepId];
+    testIds.concat(airingStepId ?? []).forEach(id => stepIds.add(id));
     for (const listId of [...followUpListIds, ...(branch?.closingListIds ?? [])]) {
       listIds.add(listId);
       content.stepLists[listId].forEach(id => stepIds.add(id));

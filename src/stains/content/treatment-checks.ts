@@ -75,6 +75,7 @@ export function createStepCheck(references: ReferenceChecks): Check {
     urgent: allowUndefined(checkBoolean),
     testIds: allowUndefined(createNonEmptyArrayCheck(references.step)),
     followUpListIds: allowUndefined(checkListIds),
+    airingStepId: allowUndefined(references.step),
     branch: allowUndefined(
       createObjectCheck<CheckBranch>({ labels: checkCheckLabels, closingListIds: checkListIds })
     ),

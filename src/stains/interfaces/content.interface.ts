@@ -48,6 +48,8 @@ export interface StepRecord {
   testIds?: string[];
   /** Ids in stepLists. One step of each list follows this one: the rinse, then the check. */
   followUpListIds?: string[];
+  /** Id of the airing that follows this step, deferred until just before a machine wash. */
+  airingStepId?: string;
   branch?: CheckBranch;
 }
 

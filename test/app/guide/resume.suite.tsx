@@ -103,7 +103,9 @@ describe('a guide that an app update changed', () => {
   test('asks for a damp cloth on a sofa', async () => {
     await launchAfterUpdate({ item: 'upholstery' });
 
-    expect(screen.getByText(/^Rinse off any product you applied with a damp cloth/)).toBeVisible();
+    expect(
+      screen.getByText(/^Use a damp cloth to sponge off any product you applied/)
+    ).toBeVisible();
   });
 
   test('restarts on the supplies and the plan', async () => {

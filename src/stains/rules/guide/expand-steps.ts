@@ -108,12 +108,29 @@ function listFollowUpIds(
     .filter(id => section !== 'closing' || content.steps[id].kind !== 'check');
 }
 
+/** Returns each airingStepId of earlierSteps that no step after its own has carried out. */
+function listPendingAiringIds(content: Content, earlierSteps: Step[]): string[] {
+  const pendingIds = new Set<string>();
+  for (const recordId of earlierSteps.map(step => getRecordId(step.id))) {
+    const { airingStepId } = content.steps[recordId];
+    pendingIds.delete(recordId);
+    if (airingStepId !== undefined) {
+      pendingIds.add(airingStepId);
+    }
+  }
+  return [...pendingIds];
+}
+
 /** Returns the kept steps, then the spot tests, the step and the follow-ups of each choice. */
 export function expandChoices(context: GuideContext, choices: StepChoice[]): Step[] {
   const { content, progress } = context;
   const steps = [...progress.keptSteps];
 
-  function appendStep(recordId: string, { section, stageId }: StepChoice, isFollowUp: boolean) {
+  function appendStep(
+    recordId: string,
+    { section, stageId }: Step | StepChoice,
+    isFollowUp: boolean
+  ) {
     steps.push(buildStep(content, recordId, { section, stageId, isFollowUp }, steps));
   }
 
@@ -122,6 +139,12 @@ export function expandChoices(context: GuideContext, choices: StepChoice[]): Ste
       continue;
     }
     const record = content.steps[choice.recordId];
+    if (record.technique === 'machine_wash') {
+      // The airing belongs to the preceding step, so that keeping it does not begin the closing.
+      listPendingAiringIds(content, steps).forEach(id =>
+        appendStep(id, steps[steps.length - 1], true)
+      );
+    }
     listTestIds(context, record, steps).forEach(id => appendStep(id, choice, false));
     appendStep(choice.recordId, choice, false);
     listFollowUpIds(context, record, choice).forEach(id => appendStep(id, choice, true));
