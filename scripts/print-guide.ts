@@ -4,26 +4,14 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getFirstAid, getStain } from '@/stains/rules/stain.rule';
+import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { getBundledContent } from '../dev/bundled-content';
 
 const USAGE = `Usage: npm run content:print -- [--ru] [--ids] '<stain id> [answer=value ...]' ...
 Example: npm run content:print -- coffee 'blood item=carpet fresh=false excludedAgents=ice,vinegar'`;
 
-const DEFAULT_ANSWERS: Omit<Required<TriageAnswers>, 'stainId'> = {
-  item: 'washable',
-  material: 'cotton',
-  fibres: [],
-  color: null,
-  dryCleanOnly: false,
-  delicate: false,
-  fresh: true,
-  treatedWith: null,
-  treatedProducts: [],
-  heatExposed: false,
-  excludedAgents: [],
-  previousAgents: [],
-};
+const DEFAULT_ANSWERS = getDraftAnswers({ ...EMPTY_DRAFT, material: 'cotton' });
 
 function parseAssignment(assignment: string): [string, unknown] {
   const [name, value] = assignment.split('=');

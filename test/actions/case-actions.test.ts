@@ -125,7 +125,7 @@ describe('stopCase', () => {
     expect(await getStoredCase(services)).toMatchObject({ state: 'stopped' });
   });
 
-  test('remembers an exposure on a final case', async () => {
+  test('sets humanExposure on a final case', async () => {
     const services = await createServicesWithCase(
       buildCase({ state: 'stopped', stopReason: 'mold' })
     );

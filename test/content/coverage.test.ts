@@ -20,7 +20,7 @@ const BASIC_AGENTS: CleaningAgent[] = [
   'baking_soda',
 ];
 
-const EVERYDAY_STAIN_IDS = [
+const EXAMPLE_STAIN_IDS = [
   'general_drink',
   'coffee',
   'tea',
@@ -90,7 +90,7 @@ describe.each(FURNISHINGS)('on %s of unknown fabric', item => {
   });
 
   test('every everyday stain has a guide', () => {
-    expect(EVERYDAY_STAIN_IDS.filter(stainId => !hasGuide(stainId))).toEqual([]);
+    expect(EXAMPLE_STAIN_IDS.filter(stainId => !hasGuide(stainId))).toEqual([]);
   });
 });
 

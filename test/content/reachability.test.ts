@@ -5,7 +5,7 @@ import { isStepAllowed } from '@/stains/rules/step-limits.rule';
 import { selectVariant } from '@/stains/rules/variant-selection.rule';
 import { ANSWER_VALUES, listCombinations } from './support/answer-values';
 import { content, distinctStains, stepRecords } from './support/bundled-content';
-import { deduplicate } from './support/collections';
+import { deduplicateByKey } from './support/collections';
 import { listViolations, summarizeViolations } from './support/violations';
 
 const { item, material, color, delicate, fresh, heatExposed } = ANSWER_VALUES;
@@ -19,7 +19,7 @@ const inputs = listCombinations({ item, material, color, delicate, fresh, heatEx
     ),
   }));
 
-const variants = deduplicate(distinctStains, stain => stain.treatmentId).flatMap(stain => {
+const variants = deduplicateByKey(distinctStains, stain => stain.treatmentId).flatMap(stain => {
   const treatment = content.treatments[stain.treatmentId];
   const selectedVariants = inputs.map(({ answers }) => selectVariant(content, stain, answers));
   return treatment.variants.map(variant => ({

@@ -1,10 +1,7 @@
 import { i18n } from '@/i18n/i18n';
-import {
-  formatItemLabel,
-  listGivenConditionLabels,
-  listGivenFabricLabels,
-} from '@/stains/components/labels';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { formatItemLabel } from '@/stains/rules/item-label.rule';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 import { buildCareLabel } from '../support/content-builders';
 

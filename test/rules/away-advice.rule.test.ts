@@ -1,9 +1,5 @@
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import {
-  findAwayAdvice,
-  getReminderBaseTime,
-  getReminderTimes,
-} from '@/stains/rules/away-advice.rule';
+import { findAwayAdvice } from '@/stains/rules/away-advice.rule';
 import { buildTriageDraft } from '../support/case-builders';
 import {
   buildCareLabel,
@@ -73,14 +69,4 @@ describe('findAwayAdvice', () => {
   ] as const)('with isWaterSafeConfirmed and material=%s returns "%s"', (material, expected) => {
     expect(findText({ material }, true)).toBe(expected);
   });
-});
-
-test('getReminderTimes offers one hour, three hours and the evening, on quarter hours', () => {
-  const { times } = getReminderTimes(getReminderBaseTime(new Date(2027, 0, 8, 13, 5)));
-
-  expect(times.map(time => new Date(time))).toEqual([
-    new Date(2027, 0, 8, 14, 15),
-    new Date(2027, 0, 8, 16, 15),
-    new Date(2027, 0, 8, 19, 0),
-  ]);
 });

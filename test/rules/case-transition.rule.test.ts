@@ -51,7 +51,7 @@ describe('applyStop', () => {
     expect(applyStop(stainCase, 'user_stop', NOW)).toBe(stainCase);
   });
 
-  test('remembers an exposure on a final case and keeps its reason', () => {
+  test('sets humanExposure on a final case and keeps its reason', () => {
     const stainCase = buildCase({ state: 'stopped', stopReason: 'mold' });
 
     expect(applyStop(stainCase, 'human_exposure', NOW)).toMatchObject({

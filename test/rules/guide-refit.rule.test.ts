@@ -120,7 +120,7 @@ test('a failed test keeps a milder agent of the same family', () => {
   expect(listRemainingStepIds(startCase(content, ['failed']))).toContain('vinegar');
 });
 
-test('a started spot test stays when its product turns out to be missing', () => {
+test('a started spot test stays when its product is marked missing', () => {
   const content = buildStagedContent(['vinegar']);
   const stainCase = applyStepStart(startCase(content, []), NOW);
 
@@ -179,7 +179,7 @@ describe('on a carpet', () => {
     ).not.toContain('peroxide');
   });
 
-  test('a product that ran out after its step started excludes those that react with it', () => {
+  test('a product that is marked missing after its step started excludes those that react with it', () => {
     const stainCase = applyStepStart(startCase(content, ['passed'], { item: 'carpet' }), NOW);
 
     const refittedCase = refitGuide(content, { ...stainCase, missingAgents: ['vinegar'] });

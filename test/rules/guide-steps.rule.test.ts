@@ -8,7 +8,7 @@ describe('estimateMinutes', () => {
     expect(estimateMinutes(steps)).toBe(15);
   });
 
-  test('leaves out the steps after the first check', () => {
+  test('excludes the steps after the first check', () => {
     const steps = [
       buildStep('apply', { timerSeconds: 480 }),
       buildStep('check'),
@@ -18,7 +18,7 @@ describe('estimateMinutes', () => {
     expect(estimateMinutes(steps)).toBe(10);
   });
 
-  test('leaves out the closing steps', () => {
+  test('excludes the closing steps', () => {
     const steps = [
       buildStep('apply', { timerSeconds: 540 }),
       buildStep('wash', { section: 'closing', timerSeconds: 3600 }),

@@ -1,6 +1,6 @@
 import { CLEANING_AGENTS } from '@/stains/interfaces/codes.interface';
 import {
-  EVERYDAY_STAIN_IDS,
+  EXAMPLE_STAIN_IDS,
   listForbiddenStains,
   listTreatedStains,
 } from '@/stains/rules/product-stains.rule';
@@ -61,7 +61,7 @@ describe('listTreatedStains', () => {
   });
 
   test('takes its examples from bundled entries', () => {
-    expect(EVERYDAY_STAIN_IDS.filter(id => findStain(content, id) === null)).toEqual([]);
+    expect(EXAMPLE_STAIN_IDS.filter(id => findStain(content, id) === null)).toEqual([]);
   });
 });
 

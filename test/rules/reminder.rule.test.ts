@@ -1,4 +1,9 @@
-import { findAwayReminderTime, suggestAwayReminderTime } from '@/stains/rules/reminder.rule';
+import {
+  findAwayReminderTime,
+  getReminderBaseTime,
+  getReminderTimes,
+  suggestAwayReminderTime,
+} from '@/stains/rules/reminder.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { buildCase } from '../support/case-builders';
 
@@ -26,4 +31,14 @@ describe('findAwayReminderTime', () => {
   test('returns null once the time has passed', () => {
     expect(findAwayReminderTime(stainCase, getTimeAfter(3600))).toBeNull();
   });
+});
+
+test('getReminderTimes offers one hour, three hours and the evening, on quarter hours', () => {
+  const { times } = getReminderTimes(getReminderBaseTime(new Date(2027, 0, 8, 13, 5)));
+
+  expect(times.map(time => new Date(time))).toEqual([
+    new Date(2027, 0, 8, 14, 15),
+    new Date(2027, 0, 8, 16, 15),
+    new Date(2027, 0, 8, 19, 0),
+  ]);
 });

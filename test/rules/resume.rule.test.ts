@@ -89,7 +89,7 @@ describe('stale_answers', () => {
 describe.each([
   ['stale_answers', FAKE_CONTENT],
   ['guide_updated', buildUpdatedContent()],
-])('%s waits', (_check, content) => {
+])('%s is deferred', (_check, content) => {
   test.each([
     ['an overdue soak', buildCaseAtStep('vinegar'), buildSoakTimer()],
     ['an application whose timer has ended', STARTED_CASE, buildTimer()],

@@ -55,7 +55,7 @@ describe('findStopExplanation', () => {
 });
 
 describe('getExposureStatus', () => {
-  test('is confirmed for a final case that remembers an exposure', () => {
+  test('is confirmed for a final case that sets humanExposure', () => {
     const stainCase = buildCase({ humanExposure: true });
 
     expect(getExposureStatus(stainCase, buildStopStain(), 'mold')).toBe('confirmed');

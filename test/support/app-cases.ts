@@ -4,7 +4,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { getBundledContent } from '../../dev/bundled-content';
-import { advanceUntilButton, choosePhotoSource, launchApp, pressButton } from './app-driver';
+import { advanceUntilButton, pressAndDismissSheet, launchApp, pressButton } from './app-driver';
 import { buildNewCaseInput, buildTriageDraft, CASE_ID } from './case-builders';
 import { createTestServices, type TestServices } from './test-services';
 
@@ -61,7 +61,7 @@ export async function launchOnCaseDetail(): Promise<TestServices> {
 export async function launchOnCaseWithPhoto(): Promise<TestServices> {
   const services = await launchOnCaseDetail();
   await pressButton('Add a photo');
-  await choosePhotoSource('Choose from gallery');
+  await pressAndDismissSheet('Choose from gallery');
   return services;
 }
 

@@ -116,8 +116,8 @@ export async function finishGuide(outcome: string): Promise<void> {
   await pressButton('Save and close case');
 }
 
-/** Jest runs as iOS, where the picker opens on the sheet's onDismiss. The Modal mock has none. */
-export async function choosePhotoSource(name: string): Promise<void> {
+/** Jest runs as iOS, where system UI opens on the sheet's onDismiss. The Modal mock has none. */
+export async function pressAndDismissSheet(name: string): Promise<void> {
   const sheet = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible)!;
   fireEvent.press(getControl('button', name));
   act(() => sheet.props.onDismiss());

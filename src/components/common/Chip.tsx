@@ -16,10 +16,10 @@ interface ChipProps {
 export function Chip({ label, role, selected, onPress, icon, leading }: ChipProps) {
   const color = selected ? 'on-primary' : 'foreground';
   const stateClasses = selected ? 'border-primary bg-primary' : 'border-border bg-surface';
-  const picture = icon ? <Icon name={icon} color={color} size={16} /> : leading;
+  const leadingElement = icon ? <Icon name={icon} color={color} size={16} /> : leading;
   // The check mark takes the space of the padding, so that selecting a chip moves no other chip.
   const selectionPadding = selected ? 'px-[9px]' : 'px-[18px]';
-  const spacingClasses = picture ? 'gap-1.5 px-3.5' : `gap-[4px] ${selectionPadding}`;
+  const spacingClasses = leadingElement ? 'gap-1.5 px-3.5' : `gap-[4px] ${selectionPadding}`;
   return (
     <AppPressable
       role={role}
@@ -28,7 +28,7 @@ export function Chip({ label, role, selected, onPress, icon, leading }: ChipProp
       onPress={onPress}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center rounded-sheet border py-1 active:opacity-70 ${spacingClasses} ${stateClasses}`}
     >
-      {picture ?? (selected && <Icon name="checkmark" color={color} size={14} />)}
+      {leadingElement ?? (selected && <Icon name="checkmark" color={color} size={14} />)}
       <AppText size="secondary" weight="semibold" color={color} className="shrink">
         {label}
       </AppText>

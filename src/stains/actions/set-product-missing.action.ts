@@ -13,7 +13,7 @@ export interface MissingProductChange {
   caseId: string | null;
 }
 
-/** content is null when it is invalid; Settings is then the only caller, and passes no caseId. */
+/** content is null when validation failed; caseId is then null. */
 export function setProductMissing(
   services: Services,
   content: Content | null,

@@ -3,8 +3,8 @@ import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/Screen
 import { useLanguage } from '@/i18n/useLanguage';
 import type { LocalText } from '@/interfaces/locale.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { formatItemLabel } from '@/stains/rules/item-label.rule';
 import { BackButton } from './BackButton';
-import { formatItemLabel } from './labels';
 
 interface CaseHeaderProps extends Pick<ScreenHeaderProps, 'aboveHero' | 'trailing' | 'children'> {
   stainTitles: LocalText;

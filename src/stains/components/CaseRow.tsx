@@ -14,9 +14,9 @@ import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import { useOverdueText } from '@/stains/hooks/timers/useOverdueText';
 import type { CaseSummary } from '@/stains/interfaces/case.interface';
+import { formatItemLabel } from '@/stains/rules/item-label.rule';
 import { CaseStatusPill } from './CaseStatusPill';
 import { DraftSwatch } from './DraftSwatch';
-import { formatItemLabel } from './labels';
 
 interface CaseRowProps {
   summary: CaseSummary;

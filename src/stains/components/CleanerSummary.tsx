@@ -11,7 +11,7 @@ import { useShareText } from '@/stains/hooks/device/useShareText';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { Case } from '@/stains/interfaces/case.interface';
 import { getItemGroup } from '@/stains/rules/stop-advice.rule';
-import { listSummaryRows, type SummaryRow } from './summary-labels';
+import { listSummaryRows, type SummaryRow } from '@/stains/rules/summary-labels.rule';
 
 function SummaryLine({ label, value }: SummaryRow) {
   const isCompact = useCompactLayout();

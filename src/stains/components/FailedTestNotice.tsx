@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { joinPhrases, lowercaseFirst } from '@/helpers/text.helper';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { listFailedProductLabels } from './summary-labels';
+import { listFailedProductLabels } from '@/stains/rules/summary-labels.rule';
 
 /** Names every product that failed a spot test, in this attempt or an earlier one. */
 export function FailedTestNotice({ stainCase }: { stainCase: Case }) {

@@ -10,7 +10,7 @@ import { insertNoBreakSpaces, joinPhrases } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { buildPlan, type MinuteRange, type PlanStage } from '@/stains/rules/guide-plan.rule';
-import { formatDuration } from './labels';
+import { formatDuration } from '@/stains/rules/labels.rule';
 
 function formatRange(t: TFunction, { minimum, maximum }: MinuteRange): string {
   const to = formatDuration(t, maximum);

@@ -14,9 +14,9 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { AvoidPanel } from './AvoidPanel';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
+import { CautionsPanel } from './CautionsPanel';
 import { ExposureButton } from './ExposureButton';
 import { TechniqueIllustration } from './illustration/TechniqueIllustration';
 import { SafetyPanel } from './SafetyPanel';
@@ -77,7 +77,11 @@ export function ImmediateActionView({
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
         )}
         <SafetyPanel />
-        <AvoidPanel items={firstAid.avoid} />
+        <CautionsPanel
+          title={t('immediateAction.avoid')}
+          color="danger"
+          cautions={firstAid.avoid}
+        />
         <TextPanel title={t('immediateAction.about')} text={firstAid.advice[language]} />
         <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
       </ScreenScroll>

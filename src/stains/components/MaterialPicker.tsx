@@ -7,8 +7,8 @@ import { Icon } from '@/components/common/Icon';
 import { useTileWidth, type TileWidth } from '@/components/hooks/useTileWidth';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import { MATERIAL_CHOICES, type MaterialChoice } from '@/stains/interfaces/triage.interface';
+import { getMaterialTileKey } from '@/stains/rules/labels.rule';
 import { listMaterialTiles } from '@/stains/rules/triage-form.rule';
-import { getMaterialTileKey } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 const MAX_COLUMN_COUNT = 4;

@@ -10,9 +10,9 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { formatEstimate } from '@/stains/rules/labels.rule';
 import { buildPreviewDraft, evaluatePreview } from '@/stains/rules/preview.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
-import { formatEstimate } from './labels';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 const SUBTITLE_ALIAS_COUNT = 2;

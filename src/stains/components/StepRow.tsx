@@ -8,7 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { StepMarker } from '@/components/common/StepMarker';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Step } from '@/stains/interfaces/guide.interface';
-import { formatDuration } from './labels';
+import { formatDuration } from '@/stains/rules/labels.rule';
 import { StepAmounts } from './StepAmounts';
 import { StepLines } from './StepLines';
 import { StepWarnings } from './StepWarnings';

@@ -16,9 +16,9 @@ import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { getStopAction } from '@/stains/rules/stop-action.rule';
 import { getExposureStatus } from '@/stains/rules/stop-advice.rule';
-import { AvoidPanel } from './AvoidPanel';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
+import { CautionsPanel } from './CautionsPanel';
 import { CleanerSummary } from './CleanerSummary';
 import { ExposureButton } from './ExposureButton';
 import { ExposureFirstAid } from './ExposureFirstAid';
@@ -87,7 +87,11 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
           />
         )}
         <CleanerSummary stainCase={stainCase} />
-        <AvoidPanel items={firstAid.avoid} />
+        <CautionsPanel
+          title={t('immediateAction.avoid')}
+          color="danger"
+          cautions={firstAid.avoid}
+        />
       </ScreenScroll>
     </>
   );

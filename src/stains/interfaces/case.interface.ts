@@ -108,7 +108,7 @@ export interface Case extends Required<Omit<TriageAnswers, 'excludedAgents'>>, A
   photoUri: string | null;
 }
 
-/** What a list row shows. Reading it parses no stored guide. */
+/** What a list row shows. */
 export interface CaseSummary
   extends Pick<
     Case,

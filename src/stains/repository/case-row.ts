@@ -1,4 +1,5 @@
 import type { SqlRow } from '@/interfaces/sql.interface';
+import { checkLocalText } from '@/stains/content/record-checks';
 import {
   CASE_STATES,
   OUTCOMES,
@@ -25,7 +26,6 @@ import {
   checkGuide,
   checkIds,
   checkFibres,
-  checkLocalText,
   checkLog,
   checkTreatedProducts,
   checkWarnings,

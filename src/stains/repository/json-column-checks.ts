@@ -11,7 +11,8 @@ import {
   formatMismatch,
   type Check,
 } from '@/helpers/value-checks.helper';
-import type { LocalText } from '@/interfaces/locale.interface';
+import { checkAgent, checkLocalText, checkTechnique } from '@/stains/content/record-checks';
+import { checkAmount, checkCheckLabels } from '@/stains/content/treatment-checks';
 import {
   COVER_CODES,
   FIBRE_CODES,
@@ -20,13 +21,11 @@ import {
 } from '@/stains/interfaces/care-label.interface';
 import { CASE_LOG_TYPES, type CaseLogEntry } from '@/stains/interfaces/case.interface';
 import {
-  CLEANING_AGENTS,
   COLOR_CODES,
   ITEM_CODES,
   MATERIAL_CODES,
   STEP_KINDS,
   STOP_REASONS,
-  TECHNIQUES,
   TREATED_CODES,
   TREATED_PRODUCTS,
   type WarningCode,
@@ -34,8 +33,6 @@ import {
 import {
   GUIDE_SECTIONS,
   UNIT_SYSTEMS,
-  type Amount,
-  type CheckLabels,
   type Guide,
   type GuideConditions,
   type Step,
@@ -54,14 +51,10 @@ const WARNING_CODES = Object.keys({
   dryer_ignition: true,
 } satisfies Record<WarningCode, true>);
 
-const LANGUAGE_CHECKS = { en: checkText, ru: checkText };
-
-const checkAgent = createMemberCheck(CLEANING_AGENTS, 'a CleaningAgent');
 const checkStepKind = createMemberCheck(STEP_KINDS, 'a StepKind');
 const checkTimestamp: Check = value =>
   isTimestamp(value) ? null : formatMismatch('an ISO 8601 timestamp', value);
 
-export const checkLocalText = createObjectCheck<LocalText>(LANGUAGE_CHECKS);
 export const checkIds = createArrayCheck(checkText);
 export const checkAgents = createArrayCheck(checkAgent);
 export const checkWarnings = createArrayCheck(createMemberCheck(WARNING_CODES, 'a WarningCode'));
@@ -101,12 +94,6 @@ export const checkLog = createArrayCheck(
   })
 );
 
-const checkAmount = createObjectCheck<Amount>({
-  label: checkLocalText,
-  metric: checkLocalText,
-  us: checkLocalText,
-});
-
 const checkStopCondition = createObjectCheck<StopCondition>({
   id: checkText,
   text: checkLocalText,
@@ -122,22 +109,21 @@ const checkStep = createObjectCheck<Step>({
   text: checkLocalText,
   amounts: createArrayCheck(checkAmount),
   kind: checkStepKind,
-  technique: createMemberCheck(TECHNIQUES, 'a Technique'),
+  technique: checkTechnique,
   cleaningAgent: allowNull(checkAgent),
   usesHeat: checkBoolean,
   warnings: createArrayCheck(checkLocalText),
   stopConditions: createArrayCheck(checkStopCondition),
   timerSeconds: allowNull(checkPositiveInteger),
   maxTimerSeconds: allowNull(checkPositiveInteger),
-  checkLabels: allowNull(
-    createObjectCheck<CheckLabels>({ yes: checkLocalText, no: checkLocalText })
-  ),
+  checkLabels: allowNull(checkCheckLabels),
   requiresSpotTest: checkBoolean,
 });
 
 const checkSupply = createObjectCheck<Supply>({
-  ...LANGUAGE_CHECKS,
   id: checkText,
+  en: checkText,
+  ru: checkText,
   optional: checkBoolean,
   agent: allowNull(checkAgent),
 });

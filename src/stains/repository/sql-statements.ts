@@ -14,7 +14,7 @@ export function buildPlaceholders(values: SqlValue[]): string {
 
 /** REPLACE INTO is no option: Android binds null and numbers only after INSERT, UPDATE or DELETE. */
 export function buildInsertStatement(
-  verb: 'INSERT' | 'INSERT OR IGNORE' | 'INSERT OR REPLACE',
+  verb: 'INSERT' | 'INSERT OR REPLACE',
   table: string,
   row: SqlRow,
   condition: SqlCondition = { sql: '1', parameters: [] }

@@ -3,26 +3,16 @@ import type { ItemCode, MaterialCode } from '@/stains/interfaces/codes.interface
 import type { AwayAdvice, Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
-import {
-  findFabricStopReason,
-  isFurnishing,
-  isLaundered,
-  listLimitingMaterials,
-} from './fabric.rule';
-import { suggestAwayReminderTime } from './reminder.rule';
+import { findFabricStopReason, isFurnishing, listLimitingMaterials } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
-import { getDraftAnswers } from './triage-draft.rule';
+import { getDraftAnswers, isFabricUnanswered } from './triage-draft.rule';
 import { getStainExtent } from './triage-form.rule';
 import { evaluateTriage } from './triage.rule';
 
 const WATER_SAFE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
 const WATER_SAFE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester', 'nylon', 'denim'];
 
-const MS_PER_HOUR = 60 * 60 * 1000;
-const REMINDER_PRECISION_MS = MS_PER_HOUR / 4;
-const REMINDER_DELAY_HOURS = [1, 3];
-
-/** Away from home there is no spot test, so water needs a fabric that is known to take it. */
+/** Away from home there is no spot test, so water needs a material in WATER_SAFE_MATERIALS. */
 function isWaterSafe(fabric: FabricAnswers): boolean {
   return (
     WATER_SAFE_ITEMS.includes(fabric.item) &&
@@ -44,17 +34,13 @@ export function findAwayAdvice(
 ): AwayAdvice | null {
   const isAssumedCotton = isWaterSafeConfirmed && isFabricUnanswered(draft);
   const answers = getDraftAnswers(isAssumedCotton ? { ...draft, material: 'cotton' } : draft);
-  const isAtHome = isFurnishing(answers.item) || getStainExtent(content, stain.id) !== 'spot';
-  if (stain.stopCause || isAtHome || isReactiveResidue(answers.treatedWith)) {
+  const isFurnishingOrWholeItem =
+    isFurnishing(answers.item) || getStainExtent(content, stain.id) !== 'spot';
+  if (stain.stopCause || isFurnishingOrWholeItem || isReactiveResidue(answers.treatedWith)) {
     return null;
   }
   const record = content.awayAdvice[content.treatments[stain.treatmentId].awayAdviceId];
   return isWaterSafe(answers) ? record : record.withoutWater ?? record;
-}
-
-/** Triage requires this answer, but the entry page and a case saved from it may lack it. */
-export function isFabricUnanswered({ item, material, careLabel }: TriageDraft): boolean {
-  return material === null && careLabel === null && isLaundered(item ?? 'washable');
 }
 
 /** True when draft names no fabric, and naming one could change the advice. */
@@ -74,19 +60,4 @@ export function isAwaitingTreatment({ guide, attemptNumber }: Case): boolean {
 /** False when draft would stop, so that a reminder would have no guide to lead to. */
 export function canSaveForLater(content: Content, draft: TriageDraft): boolean {
   return evaluateTriage(content, getDraftAnswers(draft)).kind === 'guide';
-}
-
-/** Returns the timestamp of the next quarter hour, from which the reminder times are counted. */
-export function getReminderBaseTime(now: Date): number {
-  return Math.ceil(now.getTime() / REMINDER_PRECISION_MS) * REMINDER_PRECISION_MS;
-}
-
-/** times holds ascending timestamps, one of which is defaultTime. */
-export function getReminderTimes(baseTime: number): { times: number[]; defaultTime: number } {
-  const delayedTimes = REMINDER_DELAY_HOURS.map(hours => baseTime + hours * MS_PER_HOUR);
-  const defaultTime = suggestAwayReminderTime(new Date(baseTime)).getTime();
-  const times = [...new Set([...delayedTimes, defaultTime])].sort(
-    (first, second) => first - second
-  );
-  return { times, defaultTime };
 }

@@ -7,15 +7,10 @@ import type {
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import {
-  findFabricStopReason,
-  hasProteinFibre,
-  listLimitingMaterials,
-  SPECIALIST_FIBRES,
-} from './fabric.rule';
+import { findFabricStopReason, hasProteinFibre, listLimitingMaterials } from './fabric.rule';
 import { getStain } from './stain.rule';
+import { getStopTopic, type StopTopic } from './stop-advice.rule';
 import { isReactiveResidue } from './treated-products.rule';
-import { EMPTY_CARE_LABEL } from './triage-draft.rule';
 
 export function isLabelEmpty(label: CareLabel): boolean {
   return label.fibres.length === 0 && label.washInstruction === null && label.coverCode === null;
@@ -26,22 +21,22 @@ export function mayHaveCoverCode(item: ItemCode): boolean {
   return item === 'washable' || item === 'upholstery';
 }
 
+const STOP_REASON_BY_TOPIC: Partial<Record<StopTopic, CareLabelStopReason>> = {
+  delicate: 'delicate',
+  dry_clean_only: 'dry_clean_only',
+  no_water: 'do_not_wash',
+  solvent_only: 'cover_no_water',
+  specialist_material: 'specialist_material',
+  vacuum_only: 'cover_no_water',
+  water_sensitive_fibre: 'water_sensitive',
+};
+
 function findFabricStop(stainCase: Case): CareLabelStopReason | null {
   const stopReason = findFabricStopReason(stainCase);
-  if (stopReason === null || stopReason === 'delicate') {
-    return stopReason;
+  if (stopReason === null) {
+    return null;
   }
-  if (stainCase.fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
-    return 'specialist_material';
-  }
-  if (stopReason !== 'dry_clean_only') {
-    return 'water_sensitive';
-  }
-  const { coverCode, washInstruction } = stainCase.givenAnswers.careLabel ?? EMPTY_CARE_LABEL;
-  if (coverCode === 'S' || coverCode === 'X') {
-    return 'cover_no_water';
-  }
-  return washInstruction === 'do_not_wash' ? 'do_not_wash' : 'dry_clean_only';
+  return STOP_REASON_BY_TOPIC[getStopTopic(null, stopReason, stainCase.givenAnswers)] ?? null;
 }
 
 function getGuideReason(stainCase: Case): CareLabelGuideReason {

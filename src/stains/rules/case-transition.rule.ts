@@ -43,7 +43,7 @@ export function applyAnswerConfirmation(stainCase: Case, lastActiveAt: string, n
   return markActive(stainCase, now);
 }
 
-/** A final case keeps its state and reason, but remembers an exposure. */
+/** A final case keeps its state and reason, but still sets humanExposure. */
 export function applyStop(stainCase: Case, stopReason: StopReason, now: Date): Case {
   const humanExposure = stainCase.humanExposure || stopReason === 'human_exposure';
   if (!isFinalState(stainCase.state)) {

@@ -1,4 +1,4 @@
-import { MATERIAL_CODES } from '@/stains/interfaces/codes.interface';
+import { MATERIAL_CODES, type CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Guide, Step, Substitution, Supply } from '@/stains/interfaces/guide.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
@@ -13,7 +13,7 @@ import { getImmediateAction } from './stain.rule';
 import { chooseStepId } from './step-limits.rule';
 import { selectVariant } from './variant-selection.rule';
 
-export const NO_PROGRESS: GuideProgress = {
+const NO_PROGRESS: GuideProgress = {
   keptSteps: [],
   pendingRinse: null,
   appliedAgents: [],
@@ -25,6 +25,13 @@ export const NO_PROGRESS: GuideProgress = {
 /** A guide depends on both records, and the sum increases when either version does. */
 export function getGuideVersion(content: Content, stain: TreatableStainEntry): number {
   return content.treatments[stain.treatmentId].version + content.sharedSteps.version;
+}
+
+export function listForbiddenAgents(content: Content, stain: TreatableStainEntry): CleaningAgent[] {
+  return addContainingProducts([
+    ...content.treatments[stain.treatmentId].forbiddenAgents,
+    ...(stain.forbiddenAgents ?? []),
+  ]);
 }
 
 function choosePendingRinse({ content, answers, progress }: GuideContext): StepChoice[] {
@@ -108,10 +115,7 @@ export function buildGuide(
   if (variant === null) {
     return null;
   }
-  const forbiddenAgents = addContainingProducts([
-    ...content.treatments[stain.treatmentId].forbiddenAgents,
-    ...(stain.forbiddenAgents ?? []),
-  ]);
+  const forbiddenAgents = listForbiddenAgents(content, stain);
   const context = { content, stain, variant, answers, progress, forbiddenAgents };
   const choices = chooseRemainingSteps(context);
   const hasSuitableStage = choices.some(

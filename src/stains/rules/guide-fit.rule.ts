@@ -3,6 +3,7 @@ import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { hasProteinFibre, isLaundered } from './fabric.rule';
 import { hasUnknownFibres } from './guide-kind.rule';
 import { isReactiveResidue } from './treated-products.rule';
+import { EMPTY_DRAFT, getDraftAnswers } from './triage-draft.rule';
 import { evaluateTriage } from './triage.rule';
 
 export type FitReason =
@@ -21,18 +22,7 @@ export type FitReason =
   | 'earlier_attempt';
 
 /** A fresh, untreated stain on coloured cotton clothes. */
-const BASELINE_ANSWERS: Omit<TriageAnswers, 'stainId'> = {
-  item: 'washable',
-  material: 'cotton',
-  fibres: [],
-  color: null,
-  dryCleanOnly: false,
-  delicate: false,
-  fresh: true,
-  treatedWith: null,
-  heatExposed: false,
-  excludedAgents: [],
-};
+const BASELINE_ANSWERS: TriageAnswers = getDraftAnswers({ ...EMPTY_DRAFT, material: 'cotton' });
 
 function getFabricReason(answers: TriageAnswers): FitReason {
   if (hasUnknownFibres(answers)) {

@@ -2,7 +2,7 @@ import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { Composition } from './fabric.rule';
 
 /** True for the guide that is selected after bleach or an unknown product. */
-export function isRinseOnlyGuide(guide: Guide): boolean {
+function isRinseOnlyGuide(guide: Guide): boolean {
   return guide.conditions.treated?.includes('bleach') ?? false;
 }
 

@@ -2,12 +2,13 @@ import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
 import { isLaundered } from './fabric.rule';
-import { EMPTY_DRAFT, getDraftAnswers } from './triage-draft.rule';
+import { EMPTY_DRAFT, getDraftAnswers, getDraftItem } from './triage-draft.rule';
 import { evaluateTriage } from './triage.rule';
 
 /** Triage requires a fabric only for a laundered item. Outdoor shells are usually synthetic. */
-function getDefaultMaterial({ item, careLabel }: TriageDraft): TriageDraft['material'] {
-  if (careLabel !== null || !isLaundered(item ?? 'washable')) {
+function getDefaultMaterial(draft: TriageDraft): TriageDraft['material'] {
+  const item = getDraftItem(draft);
+  if (draft.careLabel !== null || !isLaundered(item)) {
     return null;
   }
   return item === 'waterproof' || item === 'down' ? 'polyester' : 'cotton';

@@ -1,14 +1,14 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
-import { addContainingProducts } from './agent.rule';
+import { listForbiddenAgents } from './guide-builder.rule';
 import { findStain } from './stain.rule';
 
 const MAX_EXAMPLE_COUNT = 6;
 
 /** The examples that a product page can show, most common first. */
 // prettier-ignore
-export const EVERYDAY_STAIN_IDS = [
+export const EXAMPLE_STAIN_IDS = [
   'coffee', 'red_wine', 'cooking_oil', 'blood', 'tea', 'grass', 'tomato_sauce', 'sweat', 'berries',
   'butter', 'lipstick', 'foundation', 'sunscreen', 'general_rust', 'pet_urine', 'vomit', 'milk',
   'egg', 'deodorant', 'collar_soil', 'ballpoint_ink', 'permanent_marker', 'chocolate', 'mayonnaise',
@@ -18,13 +18,6 @@ export const EVERYDAY_STAIN_IDS = [
 
 function listTreatableStains(content: Content, stainIds: string[]): TreatableStainEntry[] {
   return stainIds.flatMap(id => findStain(content, id) ?? []).filter(stain => !stain.stopCause);
-}
-
-function isAgentForbidden(content: Content, stain: TreatableStainEntry, agent: CleaningAgent) {
-  const { forbiddenAgents } = content.treatments[stain.treatmentId];
-  return addContainingProducts([...forbiddenAgents, ...(stain.forbiddenAgents ?? [])]).includes(
-    agent
-  );
 }
 
 /** Returns the fewest stages and alternative agents that precede agent, or Infinity if unused. */
@@ -38,10 +31,10 @@ function getAgentRank(content: Content, stain: TreatableStainEntry, agent: Clean
   return Math.min(...ranks);
 }
 
-/** Returns everyday stains with a stage that uses agent, those that use it earliest first. */
+/** Returns those of EXAMPLE_STAIN_IDS with a stage that uses agent, earliest use first. */
 export function listTreatedStains(content: Content, agent: CleaningAgent): TreatableStainEntry[] {
-  return listTreatableStains(content, EVERYDAY_STAIN_IDS)
-    .filter(stain => !isAgentForbidden(content, stain, agent))
+  return listTreatableStains(content, EXAMPLE_STAIN_IDS)
+    .filter(stain => !listForbiddenAgents(content, stain).includes(agent))
     .map(stain => ({ stain, rank: getAgentRank(content, stain, agent) }))
     .filter(({ rank }) => rank !== Infinity)
     .sort((first, second) => first.rank - second.rank)
@@ -49,11 +42,11 @@ export function listTreatedStains(content: Content, agent: CleaningAgent): Treat
     .map(({ stain }) => stain);
 }
 
-/** Returns every stain that agent sets or reacts with, the everyday ones first. */
+/** Returns every stain that agent sets or reacts with, those of EXAMPLE_STAIN_IDS first. */
 export function listForbiddenStains(content: Content, agent: CleaningAgent): TreatableStainEntry[] {
   const stains = new Set([
-    ...listTreatableStains(content, EVERYDAY_STAIN_IDS),
+    ...listTreatableStains(content, EXAMPLE_STAIN_IDS),
     ...content.stains.filter(stain => !stain.stopCause),
   ]);
-  return [...stains].filter(stain => isAgentForbidden(content, stain, agent));
+  return [...stains].filter(stain => listForbiddenAgents(content, stain).includes(agent));
 }

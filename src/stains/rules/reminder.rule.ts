@@ -6,6 +6,9 @@ const MORNING_HOUR = 8;
 const EVENING_HOUR = 19;
 const LAST_EVENING_HOUR = 23;
 const MIN_LEAD_MINUTES = 90;
+const MS_PER_HOUR = 60 * 60 * 1000;
+const REMINDER_PRECISION_MS = MS_PER_HOUR / 4;
+const REMINDER_DELAY_HOURS = [1, 3];
 
 export interface Reminder {
   /** Null for the away-from-home reminder. */
@@ -47,6 +50,21 @@ export function suggestAwayReminderTime(now: Date): Date {
   const earliestHour = now.getHours() + Math.ceil((now.getMinutes() + MIN_LEAD_MINUTES) / 60);
   const hour = chooseReminderHour(earliestHour);
   return new Date(now.getFullYear(), now.getMonth(), now.getDate(), hour);
+}
+
+/** Returns the timestamp of the next quarter hour, from which the reminder times are counted. */
+export function getReminderBaseTime(now: Date): number {
+  return Math.ceil(now.getTime() / REMINDER_PRECISION_MS) * REMINDER_PRECISION_MS;
+}
+
+/** times holds ascending timestamps, one of which is defaultTime. */
+export function getReminderTimes(baseTime: number): { times: number[]; defaultTime: number } {
+  const delayedTimes = REMINDER_DELAY_HOURS.map(hours => baseTime + hours * MS_PER_HOUR);
+  const defaultTime = suggestAwayReminderTime(new Date(baseTime)).getTime();
+  const times = [...new Set([...delayedTimes, defaultTime])].sort(
+    (first, second) => first - second
+  );
+  return { times, defaultTime };
 }
 
 /** Returns the one reminder that the case should have. Its time may have passed. */

@@ -64,8 +64,8 @@ function hasProductOnFabric(stainCase: Case, storedTimer: Timer | null): boolean
 }
 
 /**
- * Returns changedCase with the lastActiveAt of storedCase while 'stale_answers' waits for a rinse,
- * so that the question still follows it.
+ * Returns changedCase with the lastActiveAt of storedCase while 'stale_answers' is deferred until
+ * the rinse, so that the question still follows it.
  */
 export function preserveStaleAnswers(
   changedCase: Case,

@@ -35,7 +35,7 @@ function formatTestFailure(t: TFunction, { cleaningAgent }: Step): string {
   return t(`share.testFailed.${isMildestDetergent(cleaningAgent) ? 'mildest' : 'other'}`);
 }
 
-/** Puts into words what the answer buttons of step do in the app. */
+/** Returns the text for each answer of step that changes the next step. */
 function listAnswerLines(t: TFunction, step: Step, steps: Step[]): string[] {
   if (step.requiresSpotTest) {
     return [formatTestFailure(t, step)];

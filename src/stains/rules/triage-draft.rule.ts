@@ -99,6 +99,11 @@ export function hasFabricAnswer(draft: TriageDraft): boolean {
   return draft.material !== null || draft.careLabel !== null;
 }
 
+/** True when draft names no fabric for an item whose fabric Triage requires. */
+export function isFabricUnanswered(draft: TriageDraft): boolean {
+  return !hasFabricAnswer(draft) && isLaundered(getDraftItem(draft));
+}
+
 /** Combines the tiles and switches with the care label. The label never turns a switch off. */
 export function getDraftFabric(draft: TriageDraft): FabricAnswers {
   const label = draft.careLabel ?? EMPTY_CARE_LABEL;
@@ -144,7 +149,7 @@ export function findMissingQuestion(content: Content, draft: TriageDraft): Triag
   if (draft.stainId === null) {
     return 'cause';
   }
-  if (!hasFabricAnswer(draft) && isLaundered(answers.item)) {
+  if (isFabricUnanswered(draft)) {
     return 'material';
   }
   return draft.treated && draft.treatedProducts.length === 0 ? 'treated' : null;

@@ -38,7 +38,7 @@ test('returns to the full duration on Reset', async () => {
   expect(getControl('button', 'Start 5 min timer')).toBeVisible();
 });
 
-test('stays on the step when the time is up', async () => {
+test('stays on the step when the timer ends', async () => {
   const services = await launchOnRunningTimer();
 
   await advanceClock(services, 300);

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { findStoredCase, launchOnCaseDetail, launchOnGuide } from '../../support/app-cases';
 import {
   advanceTimers,
-  choosePhotoSource,
+  pressAndDismissSheet,
   finishGuide,
   getControl,
   pressButton,
@@ -63,7 +63,7 @@ test('saves before the photo picker opens', async () => {
   await pressButton('Add a photo');
 
   typeNote(NOTE);
-  await choosePhotoSource('Take a photo');
+  await pressAndDismissSheet('Take a photo');
 
   expect(noteAtPickerLaunch).toBe(NOTE);
 });

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import type { PhotoImportResult } from '@/interfaces/photo.interface';
 import { launchOnCaseWithPhoto } from '../../support/app-cases';
-import { choosePhotoSource, pressButton } from '../../support/app-driver';
+import { pressAndDismissSheet, pressButton } from '../../support/app-driver';
 
 async function replacePhoto(importResult: PhotoImportResult) {
   const services = await launchOnCaseWithPhoto();
   services.fakes.photoStorage.setNextImportResult(importResult);
   await pressButton('Replace');
-  await choosePhotoSource('Take a photo');
+  await pressAndDismissSheet('Take a photo');
   return services;
 }
 

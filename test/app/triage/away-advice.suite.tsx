@@ -95,7 +95,7 @@ describe('on an entry', () => {
     expect(screen.getByText(NO_WATER_PATTERN)).toBeVisible();
   });
 
-  test('advises water once the user confirms a fabric that takes it', async () => {
+  test('advises water once the user confirms a water-safe fabric', async () => {
     await openSheet();
 
     await pressControl('switch', /washable cotton/);

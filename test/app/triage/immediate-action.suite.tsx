@@ -38,7 +38,7 @@ describe('"Change answers"', () => {
     });
   });
 
-  test('leaves no stray case', async () => {
+  test('deletes the replaced case', async () => {
     const services = await changeAnswers();
 
     await pressButton('Show first action');

@@ -77,7 +77,7 @@ describe('endings', () => {
   });
 });
 
-describe('dead ends', () => {
+describe('results without steps', () => {
   test('no guide is empty', () => {
     expect(listScenarioViolations(scenarios, ({ steps }) => steps.length === 0)).toEqual([]);
   });

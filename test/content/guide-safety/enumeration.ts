@@ -12,7 +12,7 @@ import {
   type Answers,
 } from '../support/answer-values';
 import { content, distinctStains } from '../support/bundled-content';
-import { deduplicate, groupBy } from '../support/collections';
+import { deduplicateByKey, groupBy } from '../support/collections';
 import { listInputClasses } from '../support/input-classes';
 import { listPairwiseAnswers } from '../support/pairwise-answers';
 import { listRefitScenarios } from '../support/refit-scenarios';
@@ -75,7 +75,7 @@ function listClassScenarios(stain: TreatableStainEntry, equivalentInputs: Answer
 /** Each rule reads the item and one other answer, so a guide needs each value of an answer once. */
 function omitRedundantAnswers<T>(items: T[], getAnswers: (item: T) => Answers): T[] {
   const firstOccurrences = SINGLE_ANSWER_NAMES.flatMap(name =>
-    deduplicate(items, item => getAnswers(item)[name])
+    deduplicateByKey(items, item => getAnswers(item)[name])
   );
   return [...new Set(firstOccurrences)];
 }
@@ -110,7 +110,7 @@ function getBranchKey({ stain, variantId, steps }: Scenario): string {
 }
 
 const singleValuedScenarios = listSingleValuedScenarios();
-const listValuedScenarios = deduplicate(distinctStains, getStageKey).flatMap(stain =>
+const listValuedScenarios = deduplicateByKey(distinctStains, getStageKey).flatMap(stain =>
   listValuedInputs.flatMap(answers => listClassScenarios(stain, [answers]))
 );
 
@@ -119,7 +119,7 @@ export const triageScenarios = [...singleValuedScenarios, ...listValuedScenarios
 
 /** Each distinct guide after each skip, missing product, failed spot test and confirmed check. */
 export const refitScenarios = [
-  ...deduplicate(singleValuedScenarios, getBranchKey),
+  ...deduplicateByKey(singleValuedScenarios, getBranchKey),
   ...listValuedScenarios.filter((_scenario, index) => index % REFIT_SAMPLE_INTERVAL === 0),
 ].flatMap(listRefitScenarios);
 

@@ -7,7 +7,7 @@ import { scenarios, triageScenarios } from './enumeration';
 const isUrgent = createStepMatcher(record => record.urgent === true);
 
 /** A test of any water-based solution also tests water. */
-function testsWater(step: Step): boolean {
+function isWaterTest(step: Step): boolean {
   return step.requiresSpotTest && step.cleaningAgent !== 'ice' && !usesAgent(step, SOLVENTS);
 }
 
@@ -29,7 +29,7 @@ describe('spot tests', () => {
   test('water that is rated T is tested before it wets the stain, unless the step is urgent', () => {
     const violations = listOrderViolations(
       scenarios.filter(({ answers }) => getRating('water', answers) === 'T'),
-      (step, earlierSteps) => !earlierSteps.some(testsWater) && wetsStain(step) && !isUrgent(step)
+      (step, earlierSteps) => !earlierSteps.some(isWaterTest) && wetsStain(step) && !isUrgent(step)
     );
 
     expect(violations).toEqual([]);
@@ -37,9 +37,9 @@ describe('spot tests', () => {
 
   test('what is tested is used afterwards', () => {
     const violations = listStepViolations(triageScenarios, (test, { steps }, index) => {
-      const usesTested = (step: Step) =>
+      const usesTestedAgent = (step: Step) =>
         test.cleaningAgent === null ? wetsStain(step) : step.cleaningAgent === test.cleaningAgent;
-      return test.requiresSpotTest && !steps.slice(index + 1).some(usesTested);
+      return test.requiresSpotTest && !steps.slice(index + 1).some(usesTestedAgent);
     });
 
     expect(violations).toEqual([]);
@@ -59,7 +59,7 @@ describe('spot tests', () => {
     const violations = listOrderViolations(
       triageScenarios,
       (test, earlierSteps) =>
-        test.requiresSpotTest && test.cleaningAgent === null && earlierSteps.some(testsWater)
+        test.requiresSpotTest && test.cleaningAgent === null && earlierSteps.some(isWaterTest)
     );
 
     expect(violations).toEqual([]);

@@ -1,6 +1,6 @@
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { getBundledContent } from '../../../dev/bundled-content';
-import { deduplicate } from './collections';
+import { deduplicateByKey } from './collections';
 
 export const content = getBundledContent();
 export const treatableStains = content.stains.filter(stain => !stain.stopCause);
@@ -14,4 +14,4 @@ export function getTreatmentKey(stain: TreatableStainEntry): string {
 }
 
 /** One entry for each treatment and for each distinct set of entry-level overrides. */
-export const distinctStains = deduplicate(treatableStains, getTreatmentKey);
+export const distinctStains = deduplicateByKey(treatableStains, getTreatmentKey);

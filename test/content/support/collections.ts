@@ -11,6 +11,6 @@ export function groupBy<T>(items: T[], getKey: (item: T) => unknown): T[][] {
 }
 
 /** Keeps the first item for each key. */
-export function deduplicate<T>(items: T[], getKey: (item: T) => unknown): T[] {
+export function deduplicateByKey<T>(items: T[], getKey: (item: T) => unknown): T[] {
   return groupBy(items, getKey).map(([first]) => first);
 }

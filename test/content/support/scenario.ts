@@ -2,7 +2,7 @@ import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.inter
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import { formatAnswers, type Answers } from './answer-values';
-import { deduplicate } from './collections';
+import { deduplicateByKey } from './collections';
 import { summarizeViolations } from './violations';
 
 /** The events that made the case rules refit a guide. */
@@ -40,7 +40,10 @@ export function listScenarioViolations(
   scenarios: Scenario[],
   isViolation: (scenario: Scenario) => boolean
 ): string[] {
-  const examples = deduplicate(scenarios.filter(isViolation), ({ stain }) => stain.treatmentId);
+  const examples = deduplicateByKey(
+    scenarios.filter(isViolation),
+    ({ stain }) => stain.treatmentId
+  );
   return summarizeViolations(examples.map(formatScenario));
 }
 

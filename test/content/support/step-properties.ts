@@ -18,7 +18,7 @@ export function createStepMatcher(
   return step => recordIds.has(getRecordId(step.id));
 }
 
-export const isTestPatchRinse = createStepMatcher(({ id }) =>
+const isTestPatchRinse = createStepMatcher(({ id }) =>
   content.sharedSteps.testPatchRinse.includes(id)
 );
 
@@ -51,7 +51,7 @@ export function wetsStain(step: Step): boolean {
 }
 
 /** A wash includes its own rinse. */
-export function rinsesStain(step: Step): boolean {
+function rinsesStain(step: Step): boolean {
   return step.kind === 'wash' || (step.kind === 'rinse' && !isTestPatchRinse(step));
 }
 

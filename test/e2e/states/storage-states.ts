@@ -69,7 +69,7 @@ export const STORAGE_STATES: ScreenState[] = [
       await app.getVisibleText('common.all').waitFor();
       await app.pressButton('common.back');
     },
-    expectedText: 'unsaved.roomText',
+    expectedText: 'unsaved.belowLimitText',
   },
   {
     name: 'storage-settings-error',

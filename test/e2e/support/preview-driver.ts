@@ -4,11 +4,11 @@ import type { ParseKeys } from 'i18next';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/helpers/double-tap.helper';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/interfaces/locale.interface';
-import { getMaterialTileKey } from '@/stains/components/labels';
 import type { Outcome } from '@/stains/interfaces/case.interface';
 import type { ColorCode, ItemCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
 import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 import { isFurnishing } from '@/stains/rules/fabric.rule';
+import { getMaterialTileKey } from '@/stains/rules/labels.rule';
 import { getStain } from '@/stains/rules/stain.rule';
 import { getBundledContent } from '../../../dev/bundled-content';
 

@@ -8,9 +8,9 @@ import { getDayNumber } from '@/helpers/date.helper';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import { useTodayNumber } from '@/stains/hooks/device/useTodayNumber';
-import { getReminderBaseTime, getReminderTimes } from '@/stains/rules/away-advice.rule';
+import { getReminderBaseTime, getReminderTimes } from '@/stains/rules/reminder.rule';
 
-/** One press takes the suggested time. The other times stay folded, so that the advice has room. */
+/** One press takes the suggested time. The other times are collapsed by default to limit the footer height. */
 export function ReminderTimePicker({ onConfirm }: { onConfirm: (fireAt: Date) => void }) {
   const { t } = useTranslation();
   const formatTime = useTimeFormatter();

@@ -20,7 +20,7 @@ export interface TechniqueIllustrationProps {
   /** null keeps the fabric's default colour. */
   color: ColorCode | null;
   blot: Blot;
-  /** The width is 1.5 × height. The picture scales down when its container is smaller. */
+  /** The width is 1.5 × height. It scales down when its container is smaller. */
   height: number;
   /** Set on the navy header, which is dark in both themes. */
   isOnHeader?: boolean;
@@ -52,5 +52,5 @@ function TechniqueIllustrationComponent({
   );
 }
 
-/** A decorative picture of a technique, drawn with the case's item, fabric and stain. */
+/** A decorative illustration of a technique, drawn with the case's item, fabric and stain. */
 export const TechniqueIllustration = memo(TechniqueIllustrationComponent);

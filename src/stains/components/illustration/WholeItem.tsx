@@ -1,6 +1,6 @@
 import { FigureLayer } from '../swatch/FigureLayer';
 import { FIGURES, type FigureName } from '../swatch/figures';
-import { getPlacement } from '../swatch/paths';
+import { getCenteringTransform } from '../swatch/paths';
 import { FLOOR_Y, renderFloorShadow } from './marks';
 import type { Subject } from './scene.interface';
 
@@ -41,7 +41,7 @@ export function StandingItem({ x, maxWidth, maxHeight, ...itemProps }: StandingI
   return (
     <>
       {renderFloorShadow(x, scale * 50)}
-      <WholeItem transform={getPlacement(x, y, scale)} {...itemProps} />
+      <WholeItem transform={getCenteringTransform(x, y, scale)} {...itemProps} />
     </>
   );
 }

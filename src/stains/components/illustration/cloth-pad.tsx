@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 import { COLORS } from '../swatch/colors';
-import { getPlacement } from '../swatch/paths';
+import { getCenteringTransform } from '../swatch/paths';
 
 export const CLOTH_PAD = (
   <>
@@ -18,4 +18,4 @@ export const CLOTH_PAD = (
 );
 
 /** Lays a hand on CLOTH_PAD. */
-export const PRESSING_TRANSFORM = `scale(1 0.72) ${getPlacement(140, 70, 0.92, -122)}`;
+export const PRESSING_TRANSFORM = `scale(1 0.72) ${getCenteringTransform(140, 70, 0.92, -122)}`;

@@ -14,11 +14,11 @@ type Point = [x: number, y: number];
 export function drawArrow(start: Point, end: Point, control: Point = start): string {
   const [x, y] = end;
   const tailAngle = Math.atan2(control[1] - y, control[0] - x);
-  const [leftBarb, rightBarb] = [-ARROW_HEAD_RADIANS, ARROW_HEAD_RADIANS].map(offset => [
+  const [leftHeadPoint, rightHeadPoint] = [-ARROW_HEAD_RADIANS, ARROW_HEAD_RADIANS].map(offset => [
     (x + ARROW_HEAD_LENGTH * Math.cos(tailAngle + offset)).toFixed(1),
     (y + ARROW_HEAD_LENGTH * Math.sin(tailAngle + offset)).toFixed(1),
   ]);
-  return `M${start}Q${control} ${end}M${leftBarb}L${end}L${rightBarb}`;
+  return `M${start}Q${control} ${end}M${leftHeadPoint}L${end}L${rightHeadPoint}`;
 }
 
 export function renderArrows(...paths: string[]) {

@@ -7,11 +7,11 @@ import { COLORS } from './colors';
 import { getFabric } from './fabrics';
 import { FigureLayer } from './FigureLayer';
 import { FIGURES } from './figures';
-import { getPlacement } from './paths';
+import { getCenteringTransform } from './paths';
 import { PINKED_EDGE_PATH, PINKED_WEAVE_TRANSFORM, type SwatchMaterial } from './weaves';
 
 const SQUARE_PATH = 'M0 0H100V100H0Z';
-const FIGURE_PLACEMENT = getPlacement(50, 50, 0.86);
+const FIGURE_PLACEMENT = getCenteringTransform(50, 50, 0.86);
 
 interface FabricSwatchProps extends Partial<BlotProps> {
   material?: SwatchMaterial;

@@ -32,19 +32,25 @@ export function drawSparkles(...circles: Circle[]): string {
     .join('');
 }
 
-/** Draws a rectangle with corner radius r. */
-export function drawRect(x: number, y: number, width: number, height: number, r: number): string {
-  const arc = `a${r} ${r} 0 0 1`;
+/** Draws a rectangle with rounded corners. */
+export function drawRect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number
+): string {
+  const arc = `a${radius} ${radius} 0 0 1`;
   return [
-    `M${x + r} ${y}`,
-    `H${x + width - r}${arc} ${r} ${r}`,
-    `V${y + height - r}${arc} ${-r} ${r}`,
-    `H${x + r}${arc} ${-r} ${-r}`,
-    `V${y + r}${arc} ${r} ${-r}Z`,
+    `M${x + radius} ${y}`,
+    `H${x + width - radius}${arc} ${radius} ${radius}`,
+    `V${y + height - radius}${arc} ${-radius} ${radius}`,
+    `H${x + radius}${arc} ${-radius} ${-radius}`,
+    `V${y + radius}${arc} ${radius} ${-radius}Z`,
   ].join('');
 }
 
 /** Returns the transform that centres a 100 × 100 drawing on (x, y). angle is in degrees. */
-export function getPlacement(x: number, y: number, scale: number, angle = 0): string {
+export function getCenteringTransform(x: number, y: number, scale: number, angle = 0): string {
   return `translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -50)`;
 }

@@ -1,13 +1,7 @@
 import { answerStep } from '@/stains/actions/answer-step.action';
-import { useContent } from '@/stains/providers/ContentProvider';
-import type { StepEvent } from '@/stains/rules/step-progress.rule';
 import { QUERY_KEYS } from '../query-keys';
-import { useActionMutation } from '../useActionMutation';
+import { useContentMutation } from '../useContentMutation';
 
 export function useAnswerStep() {
-  const content = useContent();
-  return useActionMutation(
-    (services, event: { caseId: string } & StepEvent) => answerStep(services, content, event),
-    [QUERY_KEYS.cases]
-  );
+  return useContentMutation(answerStep, [QUERY_KEYS.cases]);
 }

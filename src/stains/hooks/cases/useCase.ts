@@ -12,7 +12,7 @@ export interface CaseWithTimer {
 }
 
 /** Resolves to null when no case has caseId. */
-export async function findCaseWithTimer(
+async function findCaseWithTimer(
   { repositories: { cases, timers }, logger }: Services,
   caseId: string
 ): Promise<CaseWithTimer | 'unreadable' | null> {

@@ -15,6 +15,7 @@ export function useContinueStoppedCase(onContinued: (caseId: string) => void) {
       }
       return result;
     },
-    [QUERY_KEYS.cases]
+    [QUERY_KEYS.cases],
+    { actionName: 'continueStoppedCase' }
   );
 }

@@ -3,5 +3,5 @@ import { QUERY_KEYS } from '../query-keys';
 import { useActionMutation } from '../useActionMutation';
 
 export function useDeleteCases(onDeleted: () => void) {
-  return useActionMutation(deleteCases, [QUERY_KEYS.cases], onDeleted);
+  return useActionMutation(deleteCases, [QUERY_KEYS.cases], { onSuccess: onDeleted });
 }

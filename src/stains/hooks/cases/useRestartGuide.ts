@@ -1,12 +1,7 @@
 import { restartGuide } from '@/stains/actions/restart-guide.action';
-import { useContent } from '@/stains/providers/ContentProvider';
 import { QUERY_KEYS } from '../query-keys';
-import { useActionMutation } from '../useActionMutation';
+import { useContentMutation } from '../useContentMutation';
 
 export function useRestartGuide() {
-  const content = useContent();
-  return useActionMutation(
-    (services, caseId: string) => restartGuide(services, content, caseId),
-    [QUERY_KEYS.cases]
-  );
+  return useContentMutation(restartGuide, [QUERY_KEYS.cases]);
 }

@@ -1,12 +1,7 @@
-import { skipProduct, type ProductTarget } from '@/stains/actions/skip-product.action';
-import { useContent } from '@/stains/providers/ContentProvider';
+import { skipProduct } from '@/stains/actions/skip-product.action';
 import { QUERY_KEYS } from '../query-keys';
-import { useActionMutation } from '../useActionMutation';
+import { useContentMutation } from '../useContentMutation';
 
 export function useSkipProduct() {
-  const content = useContent();
-  return useActionMutation(
-    (services, target: ProductTarget) => skipProduct(services, content, target),
-    [QUERY_KEYS.cases]
-  );
+  return useContentMutation(skipProduct, [QUERY_KEYS.cases]);
 }

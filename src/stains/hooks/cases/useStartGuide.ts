@@ -1,12 +1,7 @@
 import { startGuide } from '@/stains/actions/start-guide.action';
-import { useContent } from '@/stains/providers/ContentProvider';
 import { QUERY_KEYS } from '../query-keys';
-import { useActionMutation } from '../useActionMutation';
+import { useContentMutation } from '../useContentMutation';
 
 export function useStartGuide() {
-  const content = useContent();
-  return useActionMutation(
-    (services, caseId: string) => startGuide(services, content, caseId),
-    [QUERY_KEYS.cases]
-  );
+  return useContentMutation(startGuide, [QUERY_KEYS.cases]);
 }

@@ -10,6 +10,7 @@ export function useSetProductMissing() {
   const content = useOptionalContent();
   return useActionMutation(
     (services, change: MissingProductChange) => setProductMissing(services, content, change),
-    [QUERY_KEYS.preferences, QUERY_KEYS.cases]
+    [QUERY_KEYS.preferences, QUERY_KEYS.cases],
+    { actionName: 'setProductMissing' }
   );
 }

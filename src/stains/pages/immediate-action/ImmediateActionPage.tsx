@@ -12,8 +12,8 @@ import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { isFabricUnanswered } from '@/stains/rules/away-advice.rule';
 import { buildCorrectionOrigin } from '@/stains/rules/next-attempt.rule';
+import { isFabricUnanswered } from '@/stains/rules/triage-draft.rule';
 
 interface ImmediateActionPageProps {
   stainCase: Case;

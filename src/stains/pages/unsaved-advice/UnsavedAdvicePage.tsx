@@ -28,8 +28,8 @@ function SaveStatusNotice({
       <Notice
         tone="info"
         icon="save-outline"
-        title={t('unsaved.roomTitle')}
-        text={t('unsaved.roomText')}
+        title={t('unsaved.belowLimitTitle')}
+        text={t('unsaved.belowLimitText')}
       />
     );
   }

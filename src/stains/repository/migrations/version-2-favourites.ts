@@ -1,7 +1,5 @@
 import type { SqlRow, SqlStatement } from '@/interfaces/sql.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { getFavouriteGuideId } from '@/stains/rules/favourite.rule';
-import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
 
 const UNKNOWN_PRODUCT: Partial<TriageDraft> = { treated: true, treatedProducts: ['unknown'] };
 
@@ -26,12 +24,34 @@ const ANSWERS_BY_VARIANT: Partial<Record<string, Partial<TriageDraft>>> = {
 function buildDraft(oldGuideId: string): TriageDraft {
   const [stainId, variantId = ''] = oldGuideId.split('.');
   return {
-    ...EMPTY_DRAFT,
+    item: null,
+    material: null,
+    color: null,
+    careLabel: null,
+    dryCleanOnly: false,
+    delicate: false,
+    treated: false,
+    treatedProducts: [],
     ...ANSWERS_BY_VARIANT[variantId.replace(/_(old|heat)$/, '')],
     stainId,
     fresh: variantId.endsWith('_old') ? false : null,
     heatExposed: variantId.endsWith('_heat'),
   };
+}
+
+/** The id format of version 2. It is not imported, so that a later change cannot alter this migration. */
+function buildGuideId(draft: TriageDraft): string {
+  const segments = [
+    draft.stainId,
+    'washable',
+    draft.material ?? 'cotton',
+    'colored',
+    draft.fresh === false ? 'old' : 'fresh',
+    draft.delicate && 'delicate',
+    draft.heatExposed && 'heat',
+    draft.treated && 'treated.unknown',
+  ];
+  return segments.filter(Boolean).join('.');
 }
 
 /** A row whose new id is taken, which needs an unknown variant, keeps its old id. */
@@ -40,7 +60,7 @@ export function buildFavouriteConversions(rows: SqlRow[]): SqlStatement[] {
   const takenIds = new Set(oldGuideIds);
   return oldGuideIds.map(oldGuideId => {
     const draft = buildDraft(oldGuideId);
-    const newGuideId = getFavouriteGuideId(draft);
+    const newGuideId = buildGuideId(draft);
     const guideId = takenIds.has(newGuideId) ? oldGuideId : newGuideId;
     takenIds.add(guideId);
     return {

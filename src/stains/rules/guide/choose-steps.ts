@@ -50,7 +50,7 @@ function reactsWithResidue(
   );
 }
 
-/** Returns those of stepIds that suit the stain and the item, whatever the user has at hand. */
+/** Returns those of stepIds that suit the stain and the item, ignoring excluded and skipped agents. */
 function listSuitableIds(
   context: GuideContext,
   stepIds: string[],
@@ -166,7 +166,7 @@ function hasLiquidPretreatment(context: GuideContext, choices: StepChoice[]): bo
 }
 
 /**
- * Leads with the agents that have not been tried, and repeats the others only when nothing new
+ * Ranks agents outside listTriedAgents first, and repeats the others only when nothing new
  * suits the item. When every liquid agent is excluded, adds what water or blotting can do.
  */
 export function chooseStages(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {

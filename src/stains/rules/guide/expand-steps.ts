@@ -76,13 +76,13 @@ function needsWaterTest(
   // Every liquid agent is rinsed out with water.
   const usesWater = isWetTechnique(record.technique) || isLiquidAgent(record.cleaningAgent);
   // When the mildest detergent fails its test, the water in it may be the cause.
-  const isWaterSuspect =
+  const isWaterTestRequired =
     getAgentRating('water', answers) === 'spot_test' ||
     (failedAgent !== null && isMildestDetergent(failedAgent));
   const isTested = earlierSteps.some(
     step => isWaterTest(step) && (failedAgent === null || step.cleaningAgent !== failedAgent)
   );
-  return usesWater && isWaterSuspect && !isTested && !record.urgent;
+  return usesWater && isWaterTestRequired && !isTested && !record.urgent;
 }
 
 function listTestIds(context: GuideContext, record: StepRecord, earlierSteps: Step[]): string[] {

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
 import type { FigureName } from '../../swatch/figures';
-import { drawCircles, drawRect, drawSparkles, getPlacement } from '../../swatch/paths';
+import { drawCircles, drawRect, drawSparkles, getCenteringTransform } from '../../swatch/paths';
 import { Appliance } from '../Appliance';
 import { drawArrow, renderArrows, renderBreeze } from '../marks';
 import type { Scene, Subject } from '../scene.interface';
@@ -38,7 +38,11 @@ function renderDryingItem(subject: Subject) {
   return (
     <>
       {CLOTHES_LINE}
-      <WholeItem subject={subject} transform={getPlacement(112, centerY, HANGING_SCALE)} isClean />
+      <WholeItem
+        subject={subject}
+        transform={getCenteringTransform(112, centerY, HANGING_SCALE)}
+        isClean
+      />
       <Path d={pegsPath} fill={COLORS.lime} stroke={COLORS.limeDark} />
     </>
   );
@@ -125,7 +129,7 @@ export const TUMBLE_DRY_SCENE: Scene = {
   startOffset: [0, 8],
   renderBackground: subject => (
     <Appliance drumColor={COLORS.yellowLight}>
-      <WholeItem subject={subject} transform={getPlacement(120, 90, 0.56, 28)} isClean />
+      <WholeItem subject={subject} transform={getCenteringTransform(120, 90, 0.56, 28)} isClean />
     </Appliance>
   ),
   renderForeground: () => TUMBLE_MARKS,

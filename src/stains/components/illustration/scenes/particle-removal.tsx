@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
-import { drawCircles, drawEllipse, getPlacement } from '../../swatch/paths';
+import { drawCircles, drawEllipse, getCenteringTransform } from '../../swatch/paths';
 import { drawArrow, renderArrows, renderFloorShadow } from '../marks';
 import { renderPatch } from '../Patch';
 import type { Scene } from '../scene.interface';
@@ -71,7 +71,7 @@ export const SHAKE_SCENE: Scene = {
     </>
   ),
   renderForeground: subject => (
-    <WholeItem subject={subject} transform={getPlacement(121, 67, 1.14, -10)} />
+    <WholeItem subject={subject} transform={getCenteringTransform(121, 67, 1.14, -10)} />
   ),
 };
 

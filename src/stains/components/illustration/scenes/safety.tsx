@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
-import { drawCircles, drawRect, drawSparkles, getPlacement } from '../../swatch/paths';
+import { drawCircles, drawRect, drawSparkles, getCenteringTransform } from '../../swatch/paths';
 import { MIRROR_TRANSFORM, renderGlove, renderHand } from '../hands';
 import { drawArrow, renderArrows, renderBreeze, renderFloorShadow } from '../marks';
 import { Patch, renderPatch } from '../Patch';
@@ -46,7 +46,7 @@ export const SEPARATE_SCENE: Scene = {
 const HANDS_OFF_SIGN = (
   <>
     <Path d={drawCircles([84, 44, 31])} fill={COLORS.white} />
-    {renderHand(getPlacement(85, 42, 0.52))}
+    {renderHand(getCenteringTransform(85, 42, 0.52))}
     <Path d={`${drawCircles([84, 44, 31])}M62 22L106 66`} stroke={COLORS.red} strokeWidth={4} />
   </>
 );
@@ -78,8 +78,8 @@ export const LEAVE_SCENE: Scene = {
 
 const GLOVES = (
   <>
-    {renderGlove(getPlacement(76, 46, 0.84, -16), MIRROR_TRANSFORM)}
-    {renderGlove(getPlacement(164, 46, 0.84, 16))}
+    {renderGlove(getCenteringTransform(76, 46, 0.84, -16), MIRROR_TRANSFORM)}
+    {renderGlove(getCenteringTransform(164, 46, 0.84, 16))}
     <Path d={drawSparkles([120, 24, 8], [206, 44, 6], [34, 52, 5])} fill="currentColor" />
   </>
 );

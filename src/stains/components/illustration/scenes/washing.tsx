@@ -1,6 +1,12 @@
 import { G, Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
-import { drawCircles, drawDrops, drawEllipse, drawRect, getPlacement } from '../../swatch/paths';
+import {
+  drawCircles,
+  drawDrops,
+  drawEllipse,
+  drawRect,
+  getCenteringTransform,
+} from '../../swatch/paths';
 import { Appliance } from '../Appliance';
 import { MIRROR_TRANSFORM, renderGlove } from '../hands';
 import { renderBubbles, renderFloorShadow } from '../marks';
@@ -105,8 +111,8 @@ export const SOAK_SCENE: Scene = {
 
 const WASHING_HANDS = (
   <>
-    {renderGlove(getPlacement(168, 48, 0.76, -142), MIRROR_TRANSFORM)}
-    {renderGlove(getPlacement(72, 48, 0.76, 142))}
+    {renderGlove(getCenteringTransform(168, 48, 0.76, -142), MIRROR_TRANSFORM)}
+    {renderGlove(getCenteringTransform(72, 48, 0.76, 142))}
     {renderBubbles(
       [72, 82, 6],
       [94, 84, 5],
@@ -140,7 +146,7 @@ export const MACHINE_WASH_SCENE: Scene = {
   startOffset: [0, 10],
   renderBackground: subject => (
     <Appliance drumColor={COLORS.waterLight}>
-      <WholeItem subject={subject} transform={getPlacement(120, 87, 0.58, -18)} />
+      <WholeItem subject={subject} transform={getCenteringTransform(120, 87, 0.58, -18)} />
       <Path d="M85 101Q102 92 120 101T156 98A37 37 0 0 1 85 101Z" fill={COLORS.waterVeil} />
     </Appliance>
   ),

@@ -7,13 +7,13 @@ import { StatusPill } from '@/components/common/StatusPill';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CaseStatusPill } from '@/stains/components/CaseStatusPill';
 import { FailedTestNotice } from '@/stains/components/FailedTestNotice';
-import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { CaseWithTimer } from '@/stains/hooks/cases/useCase';
 import { useOptionalStain } from '@/stains/hooks/content/useOptionalStain';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import { findCurrentTimer } from '@/stains/rules/case-timer.rule';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import { getStopTopic } from '@/stains/rules/stop-advice.rule';
 
 export function CaseOverview({ stainCase, timer }: CaseWithTimer) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useLanguage } from '@/i18n/useLanguage';
-import { AvoidPanel } from '@/stains/components/AvoidPanel';
 import { AwayAdviceRow } from '@/stains/components/AwayAdviceRow';
+import { CautionsPanel } from '@/stains/components/CautionsPanel';
 import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import { SafetyPanel } from '@/stains/components/SafetyPanel';
 import { StainRow } from '@/stains/components/StainRow';
@@ -67,7 +67,7 @@ function EntryBodyComponent({
           <GuidePreview stain={stain} previewDraft={previewDraft} result={result} />
         </>
       )}
-      <AvoidPanel items={firstAid.avoid} />
+      <CautionsPanel title={t('immediateAction.avoid')} color="danger" cautions={firstAid.avoid} />
       <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
       <SafetyPanel />
     </>

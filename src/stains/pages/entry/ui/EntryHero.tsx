@@ -5,10 +5,10 @@ import { Overline } from '@/components/common/Overline';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatEstimate } from '@/stains/components/labels';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
+import { formatEstimate } from '@/stains/rules/labels.rule';
 import { getStopTopic } from '@/stains/rules/stop-advice.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 

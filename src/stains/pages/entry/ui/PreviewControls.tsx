@@ -5,11 +5,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { joinPhrases, lowercaseFirst } from '@/helpers/text.helper';
 import { AgeControl } from '@/stains/components/AgeControl';
 import { ColorChips } from '@/stains/components/ColorChips';
-import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/components/labels';
 import { MaterialSheet } from '@/stains/components/MaterialSheet';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { getStainExtent } from '@/stains/rules/triage-form.rule';
 

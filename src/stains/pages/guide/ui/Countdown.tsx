@@ -13,7 +13,7 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { getRemainingSeconds } from '@/stains/rules/timer.rule';
 
 const SECONDS_PER_HOUR = 3600;
-/** The smallest ring that has room for the digits. Below it, they stand beside the ring. */
+/** The smallest ring that encloses the digits. Below it, they are laid out beside the ring. */
 const MIN_ENCLOSING_RING_SIZE = 216;
 /** The width of the digits, their gap and the gutters. */
 const WIDTH_BESIDE_RING = 236;

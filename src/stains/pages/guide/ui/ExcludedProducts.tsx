@@ -56,7 +56,7 @@ interface ExcludedProductsProps {
   onRestore: (agent: CleaningAgent) => void;
 }
 
-/** The products that the guide does without: missing, skipped or failed. */
+/** The products that the guide excludes: missing, skipped or failed. */
 export function ExcludedProducts({ stainCase, onRestore }: ExcludedProductsProps) {
   const { t } = useTranslation();
   const undoMutation = useUndoSkip();

@@ -7,12 +7,12 @@ import { AppText } from '@/components/common/AppText';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { GuidePlan } from '@/stains/components/GuidePlan';
-import { formatDuration } from '@/stains/components/labels';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
 import { estimateMinutes, listRequiredSteps } from '@/stains/rules/guide-steps.rule';
+import { formatDuration } from '@/stains/rules/labels.rule';
 import { FitReasons } from './FitReasons';
 import { SuppliesChecklist } from './SuppliesChecklist';
 

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { FavouriteButton } from '@/stains/components/FavouriteButton';
 import { Sheet } from '@/stains/components/Sheet';
-import { useShareGuide } from '@/stains/components/useShareGuide';
+import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';

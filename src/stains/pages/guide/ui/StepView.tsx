@@ -20,7 +20,7 @@ import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notice
 import { getOverdueSeconds, isTimerIdle } from '@/stains/rules/timer.rule';
 import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
-import { StepPicture } from './StepPicture';
+import { StepMedia } from './StepMedia';
 
 interface StepViewProps {
   stainCase: Case;
@@ -57,7 +57,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
           <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
             {step.title[language]}
           </AppText>
-          <StepPicture illustration={illustration} timer={timer} />
+          <StepMedia illustration={illustration} timer={timer} />
           {isOverdue ? (
             // The dose and the lines would invite a second soak.
             <IllustrationPanel {...illustration} technique="rinse" height={200} />

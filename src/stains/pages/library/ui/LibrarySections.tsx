@@ -31,7 +31,7 @@ export const LAUNDRY_PROBLEMS = [
   { id: 'washed_nappy', icon: 'happy-outline' },
 ] as const;
 
-const EVERYDAY_AGENTS: CleaningAgent[] = [
+const COMMON_AGENTS: CleaningAgent[] = [
   'dish_soap',
   'laundry_detergent',
   'oxygen_bleach',
@@ -39,7 +39,7 @@ const EVERYDAY_AGENTS: CleaningAgent[] = [
   'peroxide',
   'baking_soda',
 ];
-const SORTED_AGENTS = [...new Set([...EVERYDAY_AGENTS, ...CLEANING_AGENTS])];
+const SORTED_AGENTS = [...new Set([...COMMON_AGENTS, ...CLEANING_AGENTS])];
 
 function LibrarySectionsComponent() {
   const { t } = useTranslation();

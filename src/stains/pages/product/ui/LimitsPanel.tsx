@@ -5,11 +5,11 @@ import { Panel } from '@/components/common/Panel';
 import { TextButton } from '@/components/common/TextButton';
 import { lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { BulletRow } from '@/stains/components/BulletRow';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { listForbiddenStains } from '@/stains/rules/product-stains.rule';
 import { getAgentLimits } from '@/stains/rules/product.rule';
-import { BulletRow } from './BulletRow';
 
 const INITIAL_STAIN_COUNT = 5;
 

@@ -14,7 +14,7 @@ export function ResultFooter({ stainCase, advice }: { stainCase: Case; advice: O
   const navigation = useNavigation();
   const { data: nextCaseId } = useNextCaseId(stainCase.id);
   const { missingAgents } = usePreferences().data ?? stainCase;
-  // Only the latest attempt knows what is on the fabric now.
+  // Only a case without nextCaseId has the current residue now.
   const offersNextAttempt = nextCaseId === null && canStartNextAttempt(advice, missingAgents);
 
   return (

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/common/Icon';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
 import { ColorChips } from '@/stains/components/ColorChips';
-import { getSwitchLabel } from '@/stains/components/labels';
+import { getSwitchLabel } from '@/stains/rules/labels.rule';
 import { getDraftItem } from '@/stains/rules/triage-draft.rule';
 import { listFabricSwitches, type FabricSwitch } from '@/stains/rules/triage-form.rule';
 import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';

@@ -6,13 +6,13 @@ import { AppText } from '@/components/common/AppText';
 import { Overline } from '@/components/common/Overline';
 import { joinLabels } from '@/helpers/text.helper';
 import { ItemPicker } from '@/stains/components/ItemPicker';
-import { listGivenFabricLabels } from '@/stains/components/labels';
 import { MaterialPicker } from '@/stains/components/MaterialPicker';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useStainExtent } from '@/stains/hooks/triage/useStainExtent';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { isLaundered } from '@/stains/rules/fabric.rule';
+import { listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import {
   EMPTY_DRAFT,
   getDraftFabric,

@@ -12,6 +12,9 @@ interface CautionsPanelProps {
 
 export function CautionsPanel({ title, color, cautions }: CautionsPanelProps) {
   const language = useLanguage();
+  if (cautions.length === 0) {
+    return null;
+  }
   return (
     <Panel className="gap-2.5 p-4">
       <Overline color={color} text={title} />

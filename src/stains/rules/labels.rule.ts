@@ -2,13 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ItemCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
-import { isLaundered } from '@/stains/rules/fabric.rule';
-import { estimateMinutes } from '@/stains/rules/guide-steps.rule';
-import { findFabricName, formatItemLabel, isFibreInName } from '@/stains/rules/item-label.rule';
-import { EMPTY_CARE_LABEL, getDraftItem } from '@/stains/rules/triage-draft.rule';
-import type { FabricSwitch } from '@/stains/rules/triage-form.rule';
-
-export { formatItemLabel };
+import { isLaundered } from './fabric.rule';
+import { estimateMinutes } from './guide-steps.rule';
+import { findFabricName, formatItemLabel, isFibreInName } from './item-label.rule';
+import { EMPTY_CARE_LABEL, getDraftItem } from './triage-draft.rule';
+import type { FabricSwitch } from './triage-form.rule';
 
 export function formatDuration(t: TFunction, minutes: number): string {
   return minutes % 60 === 0

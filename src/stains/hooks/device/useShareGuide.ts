@@ -7,9 +7,9 @@ import type { WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import { formatGuideText } from '@/stains/rules/share-text.rule';
 import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
-import { listGivenConditionLabels, listGivenFabricLabels } from './labels';
 
 /** draft holds the answers that guide was built for, a previewed default fabric included. */
 export function useShareGuide() {

@@ -7,21 +7,23 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { Countdown, type StepIllustration } from './Countdown';
 import { TimerEndPanel } from './TimerEndPanel';
 
-const PICTURE_HEIGHTS = { minHeight: 64, maxHeight: 200 };
-/** In the compact layout, a long step has no picture. */
-const COMPACT_PICTURE_HEIGHTS = { ...PICTURE_HEIGHTS, minHeight: 0 };
+const ILLUSTRATION_HEIGHTS = { minHeight: 64, maxHeight: 200 };
+/** In the compact layout, a long step has no illustration. */
+const COMPACT_ILLUSTRATION_HEIGHTS = { ...ILLUSTRATION_HEIGHTS, minHeight: 0 };
 const COUNTDOWN_HEIGHTS = { minHeight: 80, maxHeight: 248 };
 
-interface StepPictureProps {
+interface StepMediaProps {
   illustration: StepIllustration;
   /** Null when the step is not timed. */
   timer: Timer | null;
 }
 
 /** Takes the height that the rest of the step leaves: the illustration, or the started timer. */
-export function StepPicture({ illustration, timer }: StepPictureProps) {
+export function StepMedia({ illustration, timer }: StepMediaProps) {
   const status = useTimerStatus(timer);
-  const pictureHeights = useCompactLayout() ? COMPACT_PICTURE_HEIGHTS : PICTURE_HEIGHTS;
+  const illustrationHeights = useCompactLayout()
+    ? COMPACT_ILLUSTRATION_HEIGHTS
+    : ILLUSTRATION_HEIGHTS;
   const [height, setHeight] = useState(COUNTDOWN_HEIGHTS.minHeight);
   if (timer !== null && status === 'ready') {
     return <TimerEndPanel timer={timer} />;
@@ -30,14 +32,14 @@ export function StepPicture({ illustration, timer }: StepPictureProps) {
   return (
     <View
       className="grow"
-      style={isStarted ? COUNTDOWN_HEIGHTS : pictureHeights}
+      style={isStarted ? COUNTDOWN_HEIGHTS : illustrationHeights}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       {/* Absolute, so that the content does not add to the height. */}
       <View className={`absolute inset-0 ${isStarted ? '' : 'overflow-hidden'}`}>
         {isStarted && <Countdown timer={timer} illustration={illustration} height={height} />}
-        {!isStarted && Math.round(height) >= PICTURE_HEIGHTS.minHeight && (
-          <IllustrationPanel {...illustration} height={PICTURE_HEIGHTS.maxHeight} />
+        {!isStarted && Math.round(height) >= ILLUSTRATION_HEIGHTS.minHeight && (
+          <IllustrationPanel {...illustration} height={ILLUSTRATION_HEIGHTS.maxHeight} />
         )}
       </View>
     </View>

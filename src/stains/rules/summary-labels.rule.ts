@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { joinPhrases } from '@/helpers/text.helper';
 import type { Language } from '@/interfaces/locale.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { listFailedAgents } from '@/stains/rules/case-log.rule';
-import { buildNextHistory } from '@/stains/rules/next-attempt.rule';
-import { hasFailedWaterTest } from '@/stains/rules/stop-action.rule';
-import { getTreatedLabel, listGivenFabricLabels } from './labels';
+import { listFailedAgents } from './case-log.rule';
+import { getTreatedLabel, listGivenFabricLabels } from './labels.rule';
+import { buildNextHistory } from './next-attempt.rule';
+import { hasFailedWaterTest } from './stop-action.rule';
 
 export interface SummaryRow {
   label: string;
