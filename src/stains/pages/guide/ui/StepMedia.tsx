@@ -31,6 +31,7 @@ export function StepMedia({ illustration, timer }: StepMediaProps) {
   const isStarted = timer !== null && status !== 'idle';
   return (
     <View
+      testID="step-picture"
       className="grow"
       style={isStarted ? COUNTDOWN_HEIGHTS : illustrationHeights}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
