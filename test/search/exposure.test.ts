@@ -27,6 +27,9 @@ describe('English', () => {
     'breathed in the fumes',
     'mixed bleach and vinegar, coughing',
     'dizzy from white spirit',
+    'headache from the paint',
+    'toddler ate washing powder, water did not help',
+    'he drank something, maybe bleach',
     'can’t breathe',
     'chemical burn',
     'rash from washing powder',
@@ -55,6 +58,8 @@ describe('English', () => {
     'detergent marks under the arms',
     'red wine on my hands and shirt',
     'baby ate carrots',
+    'ate curry, detergent did not help',
+    'spilled paint all over me',
     'cut my finger, blood, used detergent',
     'drank wine, spilled it and then tried detergent',
     'cleaned vomit with bleach',
@@ -88,6 +93,9 @@ describe('Russian', () => {
     'ожог от борщевика',
     'смешала средства, кашляю',
     'от растворителя кружится голова',
+    'болит голова от краски',
+    'съел порошок, вода не помогла',
+    'съел, кажется, стиральный порошок',
     'трудно дышать',
     'отравление белизной',
     'порошок во рту',
@@ -116,6 +124,8 @@ describe('Russian', () => {
     'средство от крови из носа',
     'ребёнок съел чернику',
     'хлорка съела цвет',
+    'съел борщ, порошок не помог',
+    'пролила краску на себя',
   ])('does not recognize «%s»', query => {
     expect(runBundledSearch(query, 'ru').isExposure).toBe(false);
   });

@@ -1,12 +1,11 @@
 import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import { COMMON_STAIN_IDS_BY_ITEM } from '@/stains/rules/search/suggest-stains';
-import { findQueryItem } from '@/stains/rules/search.rule';
 import { findStain } from '@/stains/rules/stain.rule';
 import { content } from '../content/support/bundled-content';
 import { runBundledSearch, searchIds } from './bundled-search';
 
-describe('findQueryItem', () => {
+describe('the item of a query', () => {
   test.each<[string, Language, ItemCode]>([
     ['blood on mattress', 'en', 'mattress'],
     ['pee on the MATRESS', 'en', 'mattress'],
@@ -37,7 +36,7 @@ describe('findQueryItem', () => {
     ['пот на кепке', 'ru', 'cap'],
     ['мягкая игрушка', 'ru', 'soft_toy'],
   ])('finds the item of "%s"', (query, language, expectedItem) => {
-    expect(findQueryItem(query, language)).toBe(expectedItem);
+    expect(runBundledSearch(query, language).item).toBe(expectedItem);
   });
 
   test.each<[string, Language]>([
@@ -58,7 +57,7 @@ describe('findQueryItem', () => {
     ['оливка на наматраснике', 'ru'],
     ['кедровая смола', 'ru'],
   ])('returns null for "%s"', (query, language) => {
-    expect(findQueryItem(query, language)).toBeNull();
+    expect(runBundledSearch(query, language).item).toBeNull();
   });
 });
 

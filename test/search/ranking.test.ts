@@ -149,7 +149,7 @@ describe('hazards', () => {
   });
 
   test('lists a hazard that is only a typo correction after the named stain', () => {
-    expect(searchTitles([buildHazard('Fuel'), 'Oil'], 'feel the oil')).toEqual(['Oil', 'Fuel']);
+    expect(searchTitles([buildHazard('Fuel'), 'Oil'], 'fule and oil')).toEqual(['Oil', 'Fuel']);
   });
 
   test('ranks a hazard that is named as the remedy above the stain', () => {

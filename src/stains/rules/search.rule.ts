@@ -3,19 +3,26 @@ import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Product } from '@/stains/interfaces/product.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { addSuggestions, LEADING_STAIN_COUNT } from './search/add-suggestions';
 import {
   compileExposurePatterns,
   describesExposure,
   type ExposurePatterns,
 } from './search/describes-exposure';
 import { findItemMentions } from './search/find-item-mentions';
+import { compileSymptomPatterns, type SymptomPatterns } from './search/find-symptom-stains';
 import { createLexicon, type Lexicon } from './search/lexicon';
 import { matchNames } from './search/match-names';
 import { matchProducts, type ProductMatches } from './search/match-products';
 import { parseQuery } from './search/parse-query';
 import { normalizeText } from './search/phrase-list';
 import { rankStains } from './search/rank-stains';
-import { selectDescriptionMatches, suggestStainIds } from './search/suggest-stains';
+import {
+  hasSubstanceWord,
+  listStainWords,
+  selectDescriptionMatches,
+  suggestStainIds,
+} from './search/suggest-stains';
 import { addProduct, addStain, createVocabulary, type Vocabulary } from './search/vocabulary';
 import { isHazard } from './stain.rule';
 
@@ -23,14 +30,13 @@ import { isHazard } from './stain.rule';
 const INDEX_BATCH_SIZE = 20;
 /** A query that is too long to search is still read for an exposure, up to this length. */
 const MAX_EXPOSURE_TEXT_LENGTH = 2000;
-/** Stains listed above a product that the query does not name exactly. */
-const LEADING_STAIN_COUNT = 2;
 const TRAILING_SEPARATOR = /[\s.,!?]$/;
 
 export interface SearchIndex {
   lexicon: Lexicon;
   vocabulary: Vocabulary;
   exposurePatterns: ExposurePatterns;
+  symptomPatterns: SymptomPatterns;
 }
 
 export interface SearchResults extends ProductMatches {
@@ -38,7 +44,7 @@ export interface SearchResults extends ProductMatches {
   stains: StainEntry[];
   /** Those of stains that the query names, as opposed to sharing a word or a prefix with it. */
   namedStains: StainEntry[];
-  /** See findQueryItem. */
+  /** The first item that the query names. Null for none and for ordinary laundry. */
   item: ItemCode | null;
   /** The query says that something was swallowed or inhaled, or reached skin or eyes. */
   isExposure: boolean;
@@ -63,7 +69,12 @@ export function createSearchIndex(
   const vocabulary = createVocabulary();
   stains.forEach(stain => addStain(vocabulary, stain, lexicon));
   products.forEach(product => addProduct(vocabulary, product, lexicon));
-  return { lexicon, vocabulary, exposurePatterns: compileExposurePatterns(language) };
+  return {
+    lexicon,
+    vocabulary,
+    exposurePatterns: compileExposurePatterns(language),
+    symptomPatterns: compileSymptomPatterns(language),
+  };
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -92,44 +103,43 @@ export function isQueryTooLong(query: string): boolean {
   return query.length > MAX_QUERY_LENGTH;
 }
 
-/** Returns the first item that query names, or null for none and for ordinary laundry. */
-export function findQueryItem(query: string, language: Language): ItemCode | null {
-  const mentions = isQueryTooLong(query) ? [] : findItemMentions(normalizeText(query), language);
-  return mentions.at(0)?.item ?? null;
-}
-
 function isDamage(stain: StainEntry): boolean {
   return stain.stopCause && stain.stopKind === 'damage';
 }
 
 export function runSearch(index: SearchIndex, query: string): SearchResults {
-  const { lexicon, vocabulary, exposurePatterns } = index;
-  const text = normalizeText(query.slice(0, MAX_EXPOSURE_TEXT_LENGTH));
+  const { lexicon, vocabulary, exposurePatterns, symptomPatterns } = index;
   if (isQueryTooLong(query)) {
-    const isExposure = describesExposure(text, [], exposurePatterns);
+    const isExposure = describesExposure(
+      query.slice(0, MAX_EXPOSURE_TEXT_LENGTH),
+      [],
+      exposurePatterns
+    );
     return { ...NO_RESULTS, isExposure };
   }
 
+  const text = normalizeText(query);
   const mentions = findItemMentions(text, lexicon.language);
   const isLastWordFinished =
     TRAILING_SEPARATOR.test(query) || mentions.some(mention => text.endsWith(` ${mention.text} `));
   const queryWords = parseQuery(text, isLastWordFinished, vocabulary, lexicon);
-  const suggestions = suggestStainIds(queryWords, mentions).flatMap(
-    id => vocabulary.stainsById.get(id) ?? []
-  );
-  const matches = matchNames(queryWords);
-  const ranking = rankStains(
-    suggestions.length === 0 ? matches : selectDescriptionMatches(matches, mentions),
-    queryWords
-  );
+  const isDescription =
+    !hasSubstanceWord(queryWords, mentions) && suggestStainIds(queryWords, mentions).length > 0;
+  const allMatches = matchNames(queryWords);
+  const matches = isDescription ? selectDescriptionMatches(allMatches, mentions) : allMatches;
+  const ranking = rankStains(matches, queryWords);
   const { namedStains } = ranking;
-  const productMatches = matchProducts(queryWords);
+  const stainWords = listStainWords(matches);
+  const productMatches = matchProducts(queryWords, stainWords);
   // "bleached" has the stem of a product, but names the damage.
   const isProductName = productMatches.isProductName && !namedStains.slice(0, 1).some(isDamage);
-  const stains = [...new Set([...ranking.stains, ...suggestions])].filter(
-    stain => !(isProductName && isDamage(stain))
-  );
-  const isExposure = describesExposure(text, ranking.hazardTokens, exposurePatterns);
+  const stains = addSuggestions(
+    ranking,
+    { text, queryWords, stainWords, mentions },
+    vocabulary,
+    symptomPatterns
+  ).filter(stain => !(isProductName && isDamage(stain)));
+  const isExposure = describesExposure(query, ranking.hazardTokens, exposurePatterns);
   return {
     // For "bleach in my eyes", the partial match Eye drops would read as advice.
     stains: isExposure
@@ -148,12 +158,14 @@ export function searchStains(index: SearchIndex, query: string): StainEntry[] {
   return runSearch(index, query).stains;
 }
 
-/** Returns stains with products among them, below the hazards that lead the list. */
+/** Returns stains with products among them, below the named hazards that lead the list. */
 export function insertProducts(
   stains: StainEntry[],
-  { products, isProductName }: ProductMatches
+  { products, isProductName, namedStains }: Omit<SearchResults, 'stains'>
 ): (StainEntry | Product)[] {
-  const firstOtherIndex = stains.findIndex(stain => !isHazard(stain));
+  const firstOtherIndex = stains.findIndex(
+    stain => !(isHazard(stain) && namedStains.includes(stain))
+  );
   const hazardCount = firstOtherIndex === -1 ? stains.length : firstOtherIndex;
   const index = Math.max(hazardCount, isProductName ? 0 : LEADING_STAIN_COUNT);
   return [...stains.slice(0, index), ...products, ...stains.slice(index)];

@@ -12,11 +12,15 @@ export interface ExposurePhrases {
   bodyParts: string;
   /** An exposure together with a body part. */
   irritations: string;
-  /** An exposure together with a chemical. */
+  /** An exposure together with a chemical or an inedible. */
   symptoms: string;
+  /** An exposure together with a chemical. */
+  contacts: string;
   /** An exposure beside a chemical or an inedible. */
   intakeVerbs: string;
-  /** Harmless on skin, but not when swallowed. */
+  /** A clause with one of these and no intake verb is about cleaning, not about what was eaten. */
+  cleaningReports: string;
+  /** Harmless on skin, but not when swallowed or when they cause a symptom. */
   inedibles: string;
   /** In addition to the names of the hazard entries. */
   chemicals: string;
@@ -62,12 +66,17 @@ export const EXPOSURE_PHRASES: Record<Language, ExposurePhrases> = {
       cough*, dizzy, dizziness, lightheaded, light headed, headache*, nausea, nauseous, feel* sick,
       feel* ill, feel* faint, feel* unwell, felt sick, felt ill, felt faint, is vomiting,
       passed out, chest pain, chest hurts, tight chest, rash, hives, blister*, itch*, sting, stung,
+      vomit* after, threw up after, sick after, head hurts, head aches, migraine*`,
+    contacts: `
       on me, over me, on myself, over myself, splashed me, sprayed me, over baby, over toddler,
-      over child, on child, on son, on daughter, vomit* after, threw up after, sick after`,
+      over child, on child, on son, on daughter`,
     intakeVerbs: `
       ate, eat, eats, eaten, eating, drank, drunk, drinks, drinking, sip of, sipped, mouthful of,
       lick*, chewed, chews, bit, bitten, sucked, sucking, tasted, breathed, breathing, sniffed,
       toddler got into, baby got into, child got into, son got into, daughter got into`,
+    cleaningReports: `
+      did not help, didnt help, did not work, didnt work, did nothing, washed with, washed it with,
+      soaked in, soaked it in`,
     inedibles: `
       sanitiser, sanitizer, hand gel, perfume, aftershave, mouthwash, shampoo, soap, glue, paint,
       ink, dye, slime, silica gel, water bead*, air freshener, glow stick*`,
@@ -107,11 +116,15 @@ export const EXPOSURE_PHRASES: Record<Language, ExposurePhrases> = {
     symptoms: `
       кашель, кашля*, кружится, закружилась, головокружен*, болит голова, голова болит, тошнит,
       тошнота, стало плохо, ожог*, обжег*, обожг*, волдыр*, сыпь, зуд*, чешется, чешусь, аллерги*,
-      на меня, на себя, на ребенка, облился, облилась, рвота после, вырвало после`,
+      рвота после, вырвало после, *болела голова, голова *болела, головн* бол*`,
+    contacts: 'на меня, на себя, на ребенка, облился, облилась',
     intakeVerbs: `
       съел*, сьел*, ест, наел*, выпил*, попил*, отпил*, пьет, глотнул*, глоток, хлебнул*, лизнул*,
       облизал*, слизал*, раскусил*, надкусил*, прокусил*, откусил*, разгрыз*, погрыз*, жевал*,
       разжевал*, пожевал*, вдохнул*, вдыхал*, дышал*, подышал*`,
+    cleaningReports: `
+      не помог*, не отстир*, не справ*, не берет, стирал, стирала, постирал*, застирал*, замочил*,
+      замачивал*`,
     inedibles: `
       духи, духов, одеколон*, шампун*, мыло, мыла, клей, клея, краск*, чернил*, лак, лака, слайм*,
       силикагел*, орбиз*, освежител*, йод, йода, зеленк*`,

@@ -35,14 +35,15 @@ const ENGLISH_ITEMS: ItemPhrases = {
     waterproof eye*, waterproof make*, waterproof foundation, waterproof lip*, waterproof sun*,
     waterproof ink, waterproof marker*, waterproof pen*, waterproof glue, waterproof paint,
     teddy coat*, teddy fleece*, teddy jacket*, button down, all down, spil* down, drip* down,
-    ran down, run* down, pour* down, dribbl* down, it down`,
+    ran down, run* down, pour* down, dribbl* down, it down, furniture polish*,
+    furniture wax, furniture oil, furniture stain, furniture varnish`,
   items: [
     {
       item: 'upholstery',
       phrases: `
         sofa bed*, sofa*, soffa, sopha, couch*, cauch, coutch, settee*, loveseat*, love seat*,
         armchair*, arm chair*, chair, chairs, recliner*, ottoman*, sectional, headboard*, pouf*,
-        upholster*, carseat*, car interior, seat, seats`,
+        upholster*, furniture, carseat*, car interior, seat, seats`,
       typoTargets: ['upholstery', 'armchair', 'recliner'],
     },
     {
@@ -107,7 +108,7 @@ const RUSSIAN_ITEMS: ItemPhrases = {
         диван*, кресл*, кресел, автокресл*, обивк*, сиден* авто*, автомобильн* сиден*,
         автомобильн* кресл*, сидень*, сидени*, сидушк*, стуле, стулья*,
         стульев, на стул, со стула, софа, софе, софу, софы, тахт*, кушетк*, пуф, пуфе, пуфик*,
-        мягк* мебел*, салон* авто*, салон* машины, изголовь*`,
+        мягк* мебел*, мебель, мебели, салон* авто*, салон* машины, изголовь*`,
       typoTargets: ['диван', 'диване', 'дивана', 'автокресло', 'автокресле'],
     },
     {

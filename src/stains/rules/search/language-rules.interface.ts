@@ -26,6 +26,8 @@ export interface LanguageRules {
   attributeWords: string;
   /** Verbs, people, places and other words that tell how the stain happened. */
   circumstanceWords: string;
+  /** Words of any topic, such as "tricks". They are never corrected to a substance. */
+  fillerWords: string;
   /** Comma-separated phrases: substances that people try as stain removers. */
   remedies: string;
   /**

@@ -12,7 +12,7 @@ const GENERIC_STEM = '*';
 const NUMBER_OR_LETTER = /^(\d+|.)$/;
 
 /** A word on none of the lists of LanguageRules has the role 'substance': it can name a stain. */
-type WordRole = 'stop' | 'generic' | 'item' | 'attribute' | 'circumstance' | 'substance';
+type WordRole = 'stop' | 'generic' | 'item' | 'attribute' | 'circumstance' | 'filler' | 'substance';
 
 export interface Word {
   text: string;
@@ -41,6 +41,7 @@ export function createLexicon(language: Language): Lexicon {
   const locationPrepositions = new Set(tokenizeText(rules.locationPrepositions));
   const negations = new Set(tokenizeText(rules.negations));
   const rolesByStem = new Map([
+    ...getRoleEntries(rules.fillerWords, 'filler'),
     ...getRoleEntries(rules.circumstanceWords, 'circumstance'),
     ...getRoleEntries(rules.itemWords, 'item'),
     ...getRoleEntries(rules.attributeWords, 'attribute'),

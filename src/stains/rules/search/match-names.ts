@@ -12,7 +12,7 @@ export interface NameMatch {
   wordMatches: WordMatch[];
 }
 
-export function isSubstanceMatch({ queryWord, term }: WordMatch): boolean {
+function isSubstanceMatch({ queryWord, term }: WordMatch): boolean {
   return queryWord.role === 'substance' && term.role === 'substance';
 }
 

@@ -5,7 +5,7 @@ import type { ProductName, Term } from './vocabulary';
 const MAX_PRODUCT_COUNT = 3;
 
 export interface ProductMatches {
-  /** Best match first. Empty when the query also names another substance. */
+  /** Best match first. Empty when the query also names a stain that is not a remedy. */
   products: Product[];
   /** The query is a whole name of the first of products, and nothing else. */
   isProductName: boolean;
@@ -19,18 +19,17 @@ function spellsTerm(word: QueryWord, term: Term): boolean {
   return word.termMatches.some(match => match.term === term && match.kind !== 'prefix');
 }
 
-/** Finds a whole name among context words ("vinegar on silk"), or a part of one alone ("oxyg"). */
-export function matchProducts(queryWords: QueryWord[]): ProductMatches {
+/** Finds a whole name among other words ("vinegar on silk"), or a part of one alone ("oxyg"). */
+export function matchProducts(queryWords: QueryWord[], stainWords: QueryWord[]): ProductMatches {
   const words = queryWords.filter(word => !word.isFragment);
-  const substanceWords = words.filter(word => word.role === 'substance');
   const names = words
     .flatMap(word => word.termMatches)
     .flatMap(({ term }) => term.productNames)
-    .filter(name => substanceWords.every(word => hasWord(name, word)));
+    .filter(name => stainWords.every(word => hasWord(name, word)));
 
-  const wholeNames = names.filter(name =>
-    name.terms.every(term => queryWords.some(word => spellsTerm(word, term)))
-  );
+  const wholeNames = names
+    .filter(name => name.terms.every(term => queryWords.some(word => spellsTerm(word, term))))
+    .sort((first, second) => second.terms.length - first.terms.length);
   const namesWithEveryWord = names.filter(name =>
     queryWords.every(word => word.role === 'stop' || hasWord(name, word))
   );

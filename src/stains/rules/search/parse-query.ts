@@ -9,7 +9,7 @@ import type { Vocabulary } from './vocabulary';
  */
 const MAX_DISTANCES = [2, 1, 1, 1];
 const MAX_FRAGMENT_LENGTH = 2;
-/** Later in a sentence, a fragment is not worth its hundreds of completions. */
+/** Bounds the number of prefix matches in a long query. */
 const MAX_WORDS_BEFORE_FRAGMENT = 8;
 
 export interface QueryWord extends Word {
@@ -25,12 +25,12 @@ export interface QueryWord extends Word {
   /** Describes the item or is negated: "cream" in "cream jumper" and in "no cream". */
   isContextOnly: boolean;
   /** Negated, or between a location preposition and its item: "on my Diesel jeans". */
-  isRuledOut: boolean;
+  isExcluded: boolean;
   /** Part of a remedy phrase: "baking soda". */
   isRemedy: boolean;
 }
 
-function isFiller(word: Word): boolean {
+function isStopOrGeneric(word: Word): boolean {
   return word.role === 'stop' || word.role === 'generic';
 }
 
@@ -45,7 +45,7 @@ function findRemedyWords(words: Word[], lexicon: Lexicon): Word[] {
 
 function shouldCompleteFragment(earlierWords: Word[]): boolean {
   // Completing the "m" of "coffee on m" would select "coffee with milk".
-  const endsPhrase = earlierWords.at(-1)?.role === 'stop' && !earlierWords.every(isFiller);
+  const endsPhrase = earlierWords.at(-1)?.role === 'stop' && !earlierWords.every(isStopOrGeneric);
   return !endsPhrase && earlierWords.length <= MAX_WORDS_BEFORE_FRAGMENT;
 }
 
@@ -74,7 +74,7 @@ export function parseQuery(
   // A single stop word may be the start of a name: "to" of "tomato", «как» of «какао».
   const isStopWordPrefix =
     normalizedQuery.trim() === unfinishedWord?.text && unfinishedWord.role === 'stop';
-  if (words.every(isFiller) && !isStopWordPrefix) {
+  if (words.every(isStopOrGeneric) && !isStopWordPrefix) {
     return [];
   }
 
@@ -115,7 +115,7 @@ export function parseQuery(
       isFragment,
       isLocation,
       isContextOnly: describesItem || isNegated,
-      isRuledOut: isNegated || (describesItem && isLocation && index < itemIndex),
+      isExcluded: isNegated || (describesItem && isLocation && index < itemIndex),
       isRemedy: remedyWords.includes(word),
     });
   });

@@ -10,7 +10,7 @@ const MIN_RELATIVE_SCORE = 0.5;
 const MIN_OUT_OF_DOMAIN_SCORE = 0.76;
 /** Reached by a name that lacks at most a context word: "wine" for "red wine". */
 const MIN_NAME_COVERAGE = 0.75;
-/** A shorter word is often one edit from a hazard by chance: "feel" and "fuel". */
+/** A shorter word is often one edit from a hazard by chance: "furl" and "fuel". */
 const MIN_HAZARD_TYPO_LENGTH = 6;
 
 export interface Ranking {
@@ -36,7 +36,7 @@ function isSubjectWord(word: QueryWord): boolean {
 
 function isAmbiguousWord(word: QueryWord): boolean {
   const isTypo = word.termMatches[0].kind === 'typo';
-  return word.isRuledOut || (isTypo && word.text.length < MIN_HAZARD_TYPO_LENGTH);
+  return word.isExcluded || (isTypo && word.text.length < MIN_HAZARD_TYPO_LENGTH);
 }
 
 function meetsNameCoverage(match: NameMatch): boolean {
@@ -46,7 +46,7 @@ function meetsNameCoverage(match: NameMatch): boolean {
 /** True when a finished word is unknown and no other word is about laundry. */
 function isOutOfDomain(queryWords: QueryWord[]): boolean {
   return (
-    queryWords.every(word => word.role === 'substance' || word.role === 'stop') &&
+    queryWords.every(word => ['substance', 'stop', 'filler'].includes(word.role)) &&
     queryWords.some(word => word.termMatches.length === 0 && !word.isUnfinished && !word.isLocation)
   );
 }

@@ -1,4 +1,5 @@
 import type { ItemMention } from './find-item-mentions';
+import { isWholeName } from './find-named-hazards';
 import type { SpecialItemCode } from './item-phrases';
 import { coversName, getQueryWords, type NameMatch } from './match-names';
 import type { QueryWord } from './parse-query';
@@ -50,17 +51,38 @@ export function selectDescriptionMatches(
   );
 }
 
+/** True when a word other than the item may be a substance, whether or not it is in a name. */
+export function hasSubstanceWord(queryWords: QueryWord[], mentions: ItemMention[]): boolean {
+  return queryWords.some(word => word.role === 'substance' && !isItemWord(word, mentions));
+}
+
+/** Returns the substances, other than remedies, that are part of a whole name of a stain. */
+export function listStainWords(matches: NameMatch[]): QueryWord[] {
+  return matches
+    .filter(isWholeName)
+    .flatMap(getQueryWords)
+    .filter(word => word.role === 'substance' && !word.isRemedy);
+}
+
+/** True when the last word is only the start of a substance: "stain from cof". */
+export function endsWithPrefix(queryWords: QueryWord[]): boolean {
+  return queryWords.some(
+    ({ isUnfinished, role, text, termMatches }) =>
+      isUnfinished &&
+      role === 'substance' &&
+      termMatches.at(0)?.kind === 'prefix' &&
+      termMatches[0].term.text.startsWith(text)
+  );
+}
+
 /**
- * Returns the entries to offer when queryWords name no substance: the unknown stain for "old
- * stain", and the common stains of the item for "carpet". Returns [] for any other query.
+ * Returns the entries to offer for a query that names no stain: the unknown stain for "old stain"
+ * and "goo on carpet", then the common stains of the item. Returns [] for an unrelated query.
  */
 export function suggestStainIds(queryWords: QueryWord[], mentions: ItemMention[]): string[] {
-  if (queryWords.some(word => word.role === 'substance' && !isItemWord(word, mentions))) {
-    return [];
-  }
-  const mentionsStain = queryWords.some(({ role }) => role === 'generic');
-  return [
-    ...(mentionsStain ? [UNKNOWN_STAIN_ID] : []),
-    ...(mentions.length > 0 ? COMMON_STAIN_IDS_BY_ITEM[mentions[0].item] : []),
-  ];
+  const commonIds = mentions.length > 0 ? COMMON_STAIN_IDS_BY_ITEM[mentions[0].item] : [];
+  const mentionsStain =
+    queryWords.some(({ role }) => role === 'generic') ||
+    (mentions.length > 0 && hasSubstanceWord(queryWords, mentions));
+  return mentionsStain ? [UNKNOWN_STAIN_ID, ...commonIds] : commonIds;
 }
