@@ -3,6 +3,7 @@ import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Product } from '@/stains/interfaces/product.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 import { addSuggestions, LEADING_STAIN_COUNT } from './search/add-suggestions';
 import {
   compileExposurePatterns,
@@ -10,6 +11,11 @@ import {
   type ExposurePatterns,
 } from './search/describes-exposure';
 import { findItemMentions } from './search/find-item-mentions';
+import {
+  compileMaterialPatterns,
+  findMaterial,
+  type MaterialPatterns,
+} from './search/find-material';
 import { compileSymptomPatterns, type SymptomPatterns } from './search/find-symptom-stains';
 import { createLexicon, type Lexicon } from './search/lexicon';
 import { matchNames } from './search/match-names';
@@ -37,6 +43,7 @@ export interface SearchIndex {
   vocabulary: Vocabulary;
   exposurePatterns: ExposurePatterns;
   symptomPatterns: SymptomPatterns;
+  materialPatterns: MaterialPatterns;
 }
 
 export interface SearchResults extends ProductMatches {
@@ -46,6 +53,8 @@ export interface SearchResults extends ProductMatches {
   namedStains: StainEntry[];
   /** The first item that the query names. Null for none and for ordinary laundry. */
   item: ItemCode | null;
+  /** See findMaterial. */
+  material: MaterialChoice | null;
   /** The query says that something was swallowed or inhaled, or reached skin or eyes. */
   isExposure: boolean;
 }
@@ -56,6 +65,7 @@ export const NO_RESULTS: SearchResults = {
   products: [],
   isProductName: false,
   item: null,
+  material: null,
   isExposure: false,
 };
 
@@ -74,6 +84,7 @@ export function createSearchIndex(
     vocabulary,
     exposurePatterns: compileExposurePatterns(language),
     symptomPatterns: compileSymptomPatterns(language),
+    materialPatterns: compileMaterialPatterns(language),
   };
 }
 
@@ -108,7 +119,7 @@ function isDamage(stain: StainEntry): boolean {
 }
 
 export function runSearch(index: SearchIndex, query: string): SearchResults {
-  const { lexicon, vocabulary, exposurePatterns, symptomPatterns } = index;
+  const { lexicon, vocabulary, exposurePatterns, symptomPatterns, materialPatterns } = index;
   if (isQueryTooLong(query)) {
     const isExposure = describesExposure(
       query.slice(0, MAX_EXPOSURE_TEXT_LENGTH),
@@ -149,6 +160,7 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
     products: isExposure ? [] : productMatches.products,
     isProductName,
     item: mentions.at(0)?.item ?? null,
+    material: findMaterial(text, materialPatterns),
     isExposure,
   };
 }

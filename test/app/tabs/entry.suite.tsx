@@ -117,6 +117,22 @@ describe.each(['Home', 'Library'])('an item in the query of %s', tabName => {
   });
 });
 
+describe.each(['Home', 'Library'])('a fabric in the query of %s', tabName => {
+  beforeEach(async () => {
+    await pressButton(tabName);
+    await typeText('Search stains', 'blood on wool jumper');
+    await pressText('Blood');
+  });
+
+  test('selects the fabric of the preview', () => {
+    expect(screen.getByText(/^Shown for wool/)).toBeVisible();
+  });
+
+  test('carries into the case', async () => {
+    expect((await submitEntry())?.givenAnswers).toMatchObject({ material: 'wool' });
+  });
+});
+
 describe('an entry that the advice names', () => {
   beforeEach(async () => {
     await pressButton('Coffee');

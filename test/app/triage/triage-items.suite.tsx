@@ -84,6 +84,14 @@ describe('an item in the search text', () => {
   });
 });
 
+describe('a fabric in the query', () => {
+  test('selects its tile', async () => {
+    await searchTriage('blood on silk dress', 'Blood');
+
+    expect(getControl('radio', 'Silk')).toBeSelected();
+  });
+});
+
 describe('an entry for a whole load', () => {
   beforeEach(async () => {
     const { titles } = getStain(getBundledContent(), 'dye_run_load');

@@ -25,7 +25,10 @@ export function HomePage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const search = useStainSearch();
-  const choices = useMemo(() => ({ item: search.item }), [search.item]);
+  const choices = useMemo(
+    () => ({ item: search.item, material: search.material }),
+    [search.item, search.material]
+  );
   const openEntry = useOpenEntry(choices);
   const openStainObservations = useOpenStainObservations(choices);
   useSystemBack(search.hasQuery, search.clearQuery);

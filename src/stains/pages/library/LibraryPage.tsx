@@ -15,8 +15,8 @@ export function LibraryPage() {
   const search = useStainSearch();
   const [filter, setFilter] = useState(NO_FILTER);
   const choices = useMemo(
-    () => ({ item: search.item, material: filter.material }),
-    [search.item, filter.material]
+    () => ({ item: search.item, material: search.material ?? filter.material }),
+    [search.item, search.material, filter.material]
   );
   useSystemBack(search.hasQuery, search.clearQuery);
 

@@ -7,6 +7,7 @@ import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
 import { useStainSearch } from '@/stains/hooks/content/useStainSearch';
 import type { CauseCode, ItemCode } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 import { getGeneralStainId } from '@/stains/rules/stain.rule';
 import {
   answerQuestion,
@@ -17,11 +18,11 @@ import {
 } from '@/stains/store/triage-draft.store';
 import { CausePicker } from './CausePicker';
 
-/** Expands the item question, so that the user sees the item that the query named. */
-function leaveSearch(queryItem: ItemCode | null) {
+/** Expands the item question, so that the user sees the item and fabric that the query named. */
+function leaveSearch(item: ItemCode | null, material: MaterialChoice | null) {
   Keyboard.dismiss();
-  if (queryItem !== null) {
-    updateDraft({ item: queryItem });
+  if (item !== null || material !== null) {
+    updateDraft({ ...(item && { item }), ...(material && { material }) });
     expandQuestion('material');
   }
 }
@@ -29,7 +30,7 @@ function leaveSearch(queryItem: ItemCode | null) {
 export function CauseFields({ stain }: { stain: StainEntry | null }) {
   const navigation = useNavigation();
   const search = useStainSearch();
-  const { hasQuery, namedStains, item } = search;
+  const { hasQuery, namedStains, item, material } = search;
   const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
 
   useEffect(() => {
@@ -41,10 +42,10 @@ export function CauseFields({ stain }: { stain: StainEntry | null }) {
 
   const selectResult = useCallback(
     (result: StainEntry) => {
-      leaveSearch(item);
+      leaveSearch(item, material);
       answerQuestion('cause', { stainId: result.id });
     },
-    [item]
+    [item, material]
   );
 
   /** The cause that is already selected keeps its specific stain. */
@@ -55,7 +56,7 @@ export function CauseFields({ stain }: { stain: StainEntry | null }) {
   }
 
   function openStainObservations() {
-    leaveSearch(item);
+    leaveSearch(item, material);
     navigation.navigate('StainObservations');
   }
 
