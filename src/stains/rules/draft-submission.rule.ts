@@ -8,8 +8,7 @@ import type {
 } from '@/stains/interfaces/triage.interface';
 import { listLimitingMaterials } from './fabric.rule';
 import { FIRST_ATTEMPT, type NewCaseInput } from './new-case.rule';
-import { UNKNOWN_STAIN_ID } from './stain-observations.rule';
-import { getStain, isGeneralStain } from './stain.rule';
+import { getStain, isGeneralStain, UNKNOWN_STAIN_ID } from './stain.rule';
 import { EMPTY_DRAFT, getDraftAnswers, getDraftFabric, getDraftItem } from './triage-draft.rule';
 
 type AttemptLink = Pick<NewCaseInput, 'previousCaseId' | 'history'>;

@@ -8,9 +8,6 @@ import type { SubmissionOverrides, TriageDraft } from '@/stains/interfaces/triag
 import { OBSERVATION_ROWS, type ObservationRow } from './stain-observations/observation-rows';
 import { getGeneralStainId, getStain } from './stain.rule';
 
-/** The entry whose guide is written for an unidentified stain. */
-export const UNKNOWN_STAIN_ID = 'unknown_stain';
-
 const MAX_SUGGESTION_COUNT = 5;
 
 /** The context narrows the cause more than the texture does. */

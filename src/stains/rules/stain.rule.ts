@@ -4,6 +4,9 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { FirstAid, ItemText, StainEntry } from '@/stains/interfaces/stain.interface';
 import { isFurnishing } from './fabric.rule';
 
+/** The entry whose guide is written for an unidentified stain. */
+export const UNKNOWN_STAIN_ID = 'unknown_stain';
+
 export function findStain(content: Content, stainId: string): StainEntry | null {
   return content.stains.find(stain => stain.id === stainId) ?? null;
 }

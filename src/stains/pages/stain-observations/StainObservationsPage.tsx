@@ -12,7 +12,8 @@ import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import type { RootPageProps } from '@/navigation/routes';
 import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
-import { getObservedCondition, UNKNOWN_STAIN_ID } from '@/stains/rules/stain-observations.rule';
+import { getObservedCondition } from '@/stains/rules/stain-observations.rule';
+import { UNKNOWN_STAIN_ID } from '@/stains/rules/stain.rule';
 import {
   answerQuestion,
   showObservationStep,

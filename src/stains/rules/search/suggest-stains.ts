@@ -1,10 +1,9 @@
+import { UNKNOWN_STAIN_ID } from '../stain.rule';
 import type { ItemMention } from './find-item-mentions';
 import { isWholeName } from './find-named-hazards';
 import type { SpecialItemCode } from './item-phrases';
 import { coversName, getQueryWords, type NameMatch } from './match-names';
 import type { QueryWord } from './parse-query';
-
-const UNKNOWN_STAIN_ID = 'unknown_stain';
 
 /** Most common first. */
 export const COMMON_STAIN_IDS_BY_ITEM: Record<SpecialItemCode, string[]> = {
