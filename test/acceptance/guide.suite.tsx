@@ -67,7 +67,7 @@ describe('check 6: failed spot test', () => {
   }
 
   test('opens the safe alternative', async () => {
-    await launchOnGuide({ material: 'unknown' });
+    await launchOnGuide({ material: 'silk' });
 
     await failSpotTest();
 
@@ -75,7 +75,7 @@ describe('check 6: failed spot test', () => {
   });
 
   test('shows Stop when the guide has no alternative', async () => {
-    await launchOnGuide({ material: 'unknown' });
+    await launchOnGuide({ material: 'silk' });
     await failSpotTest();
 
     await failSpotTest();
