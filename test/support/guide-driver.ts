@@ -1,14 +1,11 @@
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { launchOnGuide } from './app-cases';
-import { advanceUntilButton, pressButton, pressControl } from './app-driver';
+import { launchOnStep } from './advice-driver';
+import { pressButton, pressControl } from './app-driver';
 import type { TestServices } from './test-services';
 
 /** Launches the app on the oxygen bleach test of coffee on cotton. */
-export async function launchOnBleachTest(answers?: Partial<TriageDraft>): Promise<TestServices> {
-  const services = await launchOnGuide(answers);
-  await advanceUntilButton('Not yet');
-  await pressButton('Not yet');
-  return services;
+export function launchOnBleachTest(answers?: Partial<TriageDraft>): Promise<TestServices> {
+  return launchOnStep({ kind: 'spot_test', cleaningAgent: 'oxygen_bleach' }, answers);
 }
 
 export async function openSuppliesSheet(): Promise<void> {

@@ -55,7 +55,9 @@ function findDuration(steps: Step[]): MinuteRange | null {
   if (steps.some(step => step.section === 'closing' || step.kind === 'wash')) {
     return null;
   }
-  const minimum = getTotalMinutes(steps);
+  // An airing after the check of a stage prepares the next wash, and would overstate a soak.
+  const endsWithAiring = steps.at(-1)?.technique === 'ventilate';
+  const minimum = getTotalMinutes(endsWithAiring ? steps.slice(0, -1) : steps);
   const maximum = steps.reduce((total, step) => total + getExtraSoakMinutes(step), minimum);
   return { minimum: roundMinutes(minimum), maximum: roundMinutes(maximum) };
 }

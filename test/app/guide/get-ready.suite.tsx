@@ -137,8 +137,9 @@ describe('"I don’t have it"', () => {
   test('says what to buy when no product is left', async () => {
     await pressButton('None of these');
 
-    await markFirstProductMissing();
-    await pressButton('None of these');
+    while (queryControls('button', 'I don’t have it').length > 0) {
+      await markFirstProductMissing();
+    }
 
     expect(screen.getByText(/To finish the job, buy liquid detergent/)).toBeVisible();
   });
