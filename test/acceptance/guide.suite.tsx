@@ -75,12 +75,13 @@ describe('check 6: failed spot test', () => {
   });
 
   test('shows Stop when the guide has no alternative', async () => {
-    await launchOnGuide({ material: 'silk' });
+    const services = await launchOnGuide({ material: 'silk' });
     await failSpotTest();
 
     await failSpotTest();
 
     expect(screen.getByText('The fabric failed the spot test')).toBeVisible();
+    expect(await findStoredCase(services)).toMatchObject({ stopReason: 'spot_test_failed' });
   });
 });
 
@@ -143,5 +144,6 @@ describe('check 9: offline use', () => {
       state: 'completed',
       outcome: 'removed',
     });
+    expect(services.fakes.logger.entries).toEqual([]);
   });
 });

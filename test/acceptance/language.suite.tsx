@@ -37,8 +37,10 @@ describe('check 11: Russian device language', () => {
     ['Triage', ['Новое пятно']],
     ['a library entry', ['Кровь']],
     ['Settings', ['Настройки']],
-    ['Case detail', [/Красное вино/]],
-    ['Guide', [/Красное вино/, 'Продолжить']],
+    ['Case detail', ['История', /Красное вино/]],
+    ['Immediate Action', ['История', /Кофе/, 'Показать первый шаг']],
+    ['Get ready', ['История', /Кофе/, 'Показать первый шаг', 'Открыть инструкцию']],
+    ['Guide', ['История', /Красное вино/, 'Продолжить']],
     ['Stop', [/Плесень/, 'Что делать теперь']],
   ])('shows %s in Russian', async (_pageName, buttonNames) => {
     for (const name of buttonNames) {

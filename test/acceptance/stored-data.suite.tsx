@@ -25,6 +25,7 @@ describe('check 10: delete a case with a photo', () => {
   async function deleteCaseWithPhoto() {
     const services = await launchOnCaseWithPhoto();
     expect(screen.getByRole('button', { name: 'View photo full screen' })).toBeVisible();
+    expect(services.fakes.photoStorage.fileNames.size).toBe(1);
     await pressButton('Delete case');
     await pressButton('Delete');
     return services;

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-import { findStoredCase, findSubmittedCase, launchOnGuide } from '../../support/app-cases';
+import {
+  findStoredCase,
+  findSubmittedCase,
+  launchOnGuide,
+  START_TIMER_PATTERN,
+} from '../../support/app-cases';
 import {
   advanceUntilButton,
   fillTriage,
@@ -54,8 +59,9 @@ test('two activations before a render advance one step', async () => {
 
 test('accepts an immediate tap at another position', async () => {
   await launchOnGuide();
+  await pressButton('More options');
 
-  tapControl(getControl('button', 'Add to favourites'), { pageY: 80 });
+  tapControl(getControl('button', 'Add to favourites'), { pageY: 400 });
   tapControl(getControl('button', 'Stop this guide'), { pageY: 500, delayMs: 50 });
   await waitUntilIdle();
 
@@ -73,6 +79,7 @@ test('advances one step', async () => {
 test('does not pass the spot test behind a closing sheet', async () => {
   const services = await launchOnGuide({ material: 'unknown' });
   await advanceUntilButton('Passed');
+  await pressButton('More options');
   await pressButton('Stop this guide');
 
   await performDoubleTap('Keep going', 'Passed');
@@ -94,15 +101,16 @@ test('does not submit the Triage page behind a closing page', async () => {
 
 test('does not pause the timer that it starts', async () => {
   const services = await launchOnGuide();
-  await advanceUntilButton('Start timer');
+  await advanceUntilButton(START_TIMER_PATTERN);
 
-  await performDoubleTap('Start timer', 'Pause');
+  await performDoubleTap(START_TIMER_PATTERN, 'Pause');
 
   expect(await services.repositories.timers.findTimer(CASE_ID)).toMatchObject({ running: true });
 });
 
 test('does not remove the favourite that it adds', async () => {
   const services = await launchOnGuide();
+  await pressButton('More options');
 
   await performDoubleTap('Add to favourites', 'Remove from favourites');
 

@@ -27,6 +27,6 @@ describe('while the notification status call is pending', () => {
   test('the timer pauses', async () => {
     await pressButton('Pause');
 
-    expect(getControl('button', 'Start timer')).toBeVisible();
+    expect(getControl('button', 'Resume')).toBeVisible();
   });
 });
