@@ -1,7 +1,13 @@
 import { ITEM_CODES, MATERIAL_CODES } from '@/stains/interfaces/codes.interface';
 import { getFirstAid, getStain } from '@/stains/rules/stain.rule';
+import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
-import { formatAnswers, listCombinations, type Answers } from './support/answer-values';
+import {
+  ANSWER_NAMES,
+  formatAnswers,
+  listCombinations,
+  type Answers,
+} from './support/answer-values';
 import {
   content,
   distinctStains,
@@ -23,6 +29,11 @@ const inputs = listPairwiseAnswers().map((answers, index) => ({
 function listInputViolations(list: Answers[], isViolation: (answers: Answers) => boolean) {
   return summarizeViolations(list.filter(isViolation).map(formatAnswers));
 }
+
+// The return type of getDraftAnswers makes tsc reject an omitted answer.
+test('ANSWER_VALUES lists every answer', () => {
+  expect([...ANSWER_NAMES].sort()).toEqual(Object.keys(getDraftAnswers(EMPTY_DRAFT)).sort());
+});
 
 test.each<[Partial<Answers>, Partial<Answers>]>([
   [{ color: 'colored' }, { color: null }],

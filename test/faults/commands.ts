@@ -137,6 +137,7 @@ export const OPERATIONS = {
 export type OperationName = keyof typeof OPERATIONS;
 
 export const OPERATION_NAMES = Object.keys(OPERATIONS) as OperationName[];
+export const CLOCK_OPERATIONS: OperationName[] = ['advanceClock', 'rewindClockAndRefresh'];
 
 export interface Command {
   operation: OperationName;
@@ -178,9 +179,9 @@ export function buildTarget(data: StoredData, caseId: string): Target {
 export async function runCommand(
   device: FaultInjector,
   command: Command,
-  before: StoredData
+  before: StoredData,
+  target = buildTarget(before, command.caseId)
 ): Promise<CommandResult> {
-  const target = buildTarget(before, command.caseId);
   const result = await device.runTask(
     () => OPERATIONS[command.operation](device, target),
     command.fault

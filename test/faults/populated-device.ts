@@ -59,7 +59,7 @@ export function getTargetCaseId(operation: OperationName): string {
 }
 
 /** Returns the file of a database with INITIAL_CASES and rows in every other table. */
-async function buildDatabaseFile(): Promise<Uint8Array> {
+export async function buildDatabaseFile(): Promise<Uint8Array> {
   const database = await createTestDatabase();
   const { services } = createFaultInjector(database);
   await insertCases(services.repositories, INITIAL_CASES);

@@ -1,11 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { drainDeviceQueues } from '../fakes/fake-services';
-import { buildTarget, OPERATION_NAMES, OPERATIONS, type OperationName } from './commands';
+import { createTestDatabase, queryColumn } from '../fakes/test-database';
+import { EMPTY_DATA } from '../repository/stored-data';
+import {
+  buildTarget,
+  CLOCK_OPERATIONS,
+  OPERATION_NAMES,
+  OPERATIONS,
+  type OperationName,
+} from './commands';
 import type { FaultInjector } from './fault-injector';
-import { createPopulatedDevice, getTargetCaseId } from './populated-device';
+import { buildDatabaseFile, createPopulatedDevice, getTargetCaseId } from './populated-device';
 
-const CLOCK_OPERATIONS: OperationName[] = ['advanceClock', 'rewindClockAndRefresh'];
 const REPAIR_OPERATIONS: OperationName[] = ['refreshTimers', 'reconcileStorage', 'restartApp'];
 
 async function readDeviceState({ services, readData }: FaultInjector) {
@@ -65,6 +72,18 @@ test('OPERATIONS covers every action that writes a row', () => {
     .filter(fileName => fileName.endsWith('.action.ts'))
     .filter(fileName => !commandsSource.includes(`/${path.basename(fileName, '.ts')}'`));
 
-  // resetDatabase replaces the test database, and signalTimerEnd only reads.
+  // database-reset.test.ts covers resetDatabase, and signalTimerEnd only reads.
   expect(uncoveredFileNames).toEqual(['reset-database.action.ts', 'signal-timer-end.action.ts']);
+});
+
+test('every table is populated and is part of the compared data', async () => {
+  const database = await createTestDatabase(await buildDatabaseFile());
+
+  const tableNames = queryColumn(database, "SELECT name FROM sqlite_master WHERE type = 'table'");
+  const emptyTableNames = tableNames.filter(
+    name => queryColumn(database, `SELECT 1 FROM ${name}`).length === 0
+  );
+
+  expect(tableNames.sort()).toEqual(Object.keys(EMPTY_DATA).sort());
+  expect(emptyTableNames).toEqual([]);
 });

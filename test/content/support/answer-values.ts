@@ -4,6 +4,7 @@ import {
   COLOR_CODES,
   ITEM_CODES,
   MATERIAL_CODES,
+  TREATED_CODES,
   TREATED_PRODUCTS,
 } from '@/stains/interfaces/codes.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
@@ -33,7 +34,10 @@ export const ANSWER_VALUES = {
   delicate: [false, true],
   fresh: [true, false],
   heatExposed: [false, true],
-  treatedWith: [null, 'commercial_remover', 'bleach'],
+  treatedWith: [
+    null,
+    ...TREATED_CODES.filter(code => !['water', 'soap', 'unknown'].includes(code)),
+  ],
   fibres: listSmallSubsets(
     FIBRE_CODES.filter(fibre => !['leather', 'suede', 'fur'].includes(fibre))
   ),
