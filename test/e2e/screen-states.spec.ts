@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { ALL_STATES } from './states/all-states';
+import { getExpectedElement } from './states/screen-state';
 import { test } from './support/fixtures';
 import { findBrokenWords, findSmallTargets } from './support/layout-checks';
 
@@ -36,17 +37,24 @@ for (const { name, options, fontScale, states } of CONFIGURATIONS) {
     test.use(options);
 
     for (const state of states) {
-      test(`${state.name} is accessible`, async ({ app, page }) => {
+      // `npm test` runs the main flow on the smallest screen, and `npm run test:matrix` the rest.
+      const tag = state.isMainFlow && name === 'ru-dark' ? [] : ['@matrix'];
+
+      test(`${state.name} is accessible`, { tag }, async ({ app, page }) => {
         await page.clock.install({ time: '2027-01-08T14:30:00' });
         await app.openApp(`fontScale=${fontScale}&${state.query ?? ''}`);
-        await state.reachState?.(app);
-        await app.getVisibleText(state.expectedText).waitFor();
+        const expectedElement = getExpectedElement(state, app);
+        if (state.reachState) {
+          await expect(expectedElement, 'must be absent before reachState').toBeHidden();
+          await state.reachState(app);
+        }
+        await expectedElement.waitFor();
 
         const { violations } = await new AxeBuilder({ page })
           .withTags(WCAG_TAGS)
           .setLegacyMode()
           .analyze();
-        await app.getVisibleText(state.expectedText).scrollIntoViewIfNeeded();
+        await expectedElement.scrollIntoViewIfNeeded();
         await page.screenshot({ path: `screenshots/${name}/${state.name}.png` });
 
         expect({

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { ScreenState } from '../states/screen-state';
+import { getExpectedElement, type ScreenState } from '../states/screen-state';
 import { test } from '../support/fixtures';
 
 const PAGES: ScreenState[] = [
@@ -20,11 +20,11 @@ const PAGES: ScreenState[] = [
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-for (const { name, query, reachState, expectedText } of PAGES) {
-  test(`the exposure button is in the viewport on ${name}`, async ({ app }) => {
-    await app.openApp(query);
-    await reachState?.(app);
-    await app.getVisibleText(expectedText).waitFor();
+for (const state of PAGES) {
+  test(`the exposure button is in the viewport on ${state.name}`, async ({ app }) => {
+    await app.openApp(state.query);
+    await state.reachState?.(app);
+    await getExpectedElement(state, app).waitFor();
 
     await expect(app.getControl('button', 'exposure.question')).toBeInViewport({ ratio: 1 });
   });

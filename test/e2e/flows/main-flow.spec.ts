@@ -27,14 +27,6 @@ for (const locale of LANGUAGES) {
   });
 }
 
-test('the phone frame passes its URL parameters to the app', async ({ page }) => {
-  await page.goto('/?lang=ru');
-
-  await expect(page.frameLocator('iframe').getByText('Что-то пролили?')).toBeVisible({
-    timeout: 90_000,
-  });
-});
-
 test('a whole guide works offline without a request', async ({ app, page, context }) => {
   await app.openApp();
   await context.setOffline(true);

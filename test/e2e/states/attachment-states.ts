@@ -69,12 +69,11 @@ export const ATTACHMENT_STATES: ScreenState[] = [
     query: 'sample=6',
     async reachState(app) {
       await app.openCaseDetail('coffee');
-      const note = NOTES[app.language].repeat(40);
+      const note = NOTES[app.language].repeat(40).slice(0, MAX_NOTE_LENGTH + 25);
       await app.getControl('textbox', 'note.label').fill(note);
-      const count = note.length - MAX_NOTE_LENGTH;
-      await app.page.getByText(i18n.t('note.tooLong', { count, lng: app.language })).waitFor();
     },
-    expectedText: 'note.private',
+    getExpectedElement: app =>
+      app.page.getByText(i18n.t('note.tooLong', { count: 25, lng: app.language })),
   },
   {
     name: 'note-failed-write',

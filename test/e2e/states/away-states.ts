@@ -25,7 +25,7 @@ export const AWAY_STATES: ScreenState[] = [
       await app.pressRow('away.question');
       await app.pressButton('away.changeTime');
     },
-    expectedText: 'away.waterSafeFabric',
+    getExpectedElement: app => app.getControl('radiogroup', 'away.reminderTime'),
   },
   { name: 'away-reminder-set', reachState: setAwayReminder, expectedText: 'away.reminderSet' },
   {

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
 
@@ -42,7 +41,7 @@ const GET_READY_STATES: ScreenState[] = [
       await app.getVisibleText('guide.getReady').waitFor();
       await app.pressControl(app.page.getByRole('checkbox').first());
     },
-    expectedText: 'guide.getReady',
+    getExpectedElement: app => app.page.getByRole('checkbox', { checked: true }),
   },
   {
     name: 'guide-plan',
@@ -92,7 +91,7 @@ const STEP_STATES: ScreenState[] = [
       await app.startGuide({ stainId: 'coffee', item: 'upholstery' });
       await app.advanceUntilButton('guide.skipProduct', 'no');
     },
-    expectedText: 'guide.allSteps',
+    expectedText: 'guide.skipProduct',
   },
   {
     name: 'guide-longest-step',
@@ -154,7 +153,7 @@ const STEP_STATES: ScreenState[] = [
       await app.advanceUntilButton('outcome.save');
       await app.selectRadio('outcomes.improved');
     },
-    expectedText: 'outcome.question',
+    getExpectedElement: app => app.getCheckedControl('radio', 'outcomes.improved'),
   },
 ];
 
@@ -184,7 +183,7 @@ const TIMER_STATES: ScreenState[] = [
       await startSoak(app);
       await app.page.clock.fastForward('17:40');
     },
-    expectedText: 'timer.pause',
+    getExpectedElement: app => app.page.getByRole('timer').getByText(/^[34]\d:\d\d$/),
   },
   {
     name: 'guide-soak-ready',
@@ -208,11 +207,8 @@ const TIMER_STATES: ScreenState[] = [
   {
     name: 'guide-reminder-on',
     query: RUNNING_TIMER_QUERY,
-    async reachState(app) {
-      await app.toggleSwitch('reminder.toggle');
-      await expect(app.getControl('switch', 'reminder.toggle')).toBeChecked();
-    },
-    expectedText: 'reminder.toggle',
+    reachState: app => app.toggleSwitch('reminder.toggle'),
+    getExpectedElement: app => app.getCheckedControl('switch', 'reminder.toggle'),
   },
   {
     name: 'guide-reminder-denied',
@@ -238,7 +234,7 @@ const SHEET_STATES: ScreenState[] = [
       await app.pressButton('guide.allSteps');
       await app.pressRow('guide.statuses.current');
     },
-    expectedText: 'guide.statuses.current',
+    getExpectedElement: app => app.page.getByRole('button', { expanded: true }),
   },
   {
     name: 'guide-supplies-sheet',

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { CASE_STATES, type CaseState } from '@/stains/interfaces/case.interface';
 import type { ScreenState } from './screen-state';
 
@@ -9,9 +8,8 @@ function buildFilterState(caseState: CaseState): ScreenState {
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.selectRadio(`states.${caseState}`);
-      await expect(app.getControl('radio', `states.${caseState}`)).toBeChecked();
     },
-    expectedText: 'tabs.history',
+    getExpectedElement: app => app.getCheckedControl('radio', `states.${caseState}`),
   };
 }
 
@@ -26,7 +24,7 @@ export const HISTORY_STATES: ScreenState[] = [
     query: 'sample=12',
     isMainFlow: true,
     reachState: app => app.openTab('tabs.history'),
-    expectedText: 'time.today',
+    getExpectedElement: app => app.getControl('heading', 'time.today'),
   },
   {
     name: 'history-second-attempt',
@@ -34,10 +32,9 @@ export const HISTORY_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.history');
       await app.selectRadio('states.completed');
-      const attemptLabel = app.getText('history.attempt').replace('{{attemptNumber}}', '2');
-      await app.page.getByText(attemptLabel).waitFor();
     },
-    expectedText: 'outcomes.improved',
+    getExpectedElement: app =>
+      app.page.getByText(app.getText('history.attempt').replace('{{attemptNumber}}', '2')),
   },
   {
     name: 'home-soak-overdue',

@@ -16,20 +16,19 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'start-database-error',
     query: 'fault=database',
-    reachState: app => app.openTab('tabs.history'),
-    expectedText: 'errors.storageTitle',
+    async reachState(app) {
+      await app.openTab('tabs.history');
+      await app.getControl('button', 'common.retry').waitFor();
+    },
+    // Home shows the same message, so the page heading identifies the state.
+    getExpectedElement: app => app.getControl('heading', 'tabs.history'),
   },
   { name: 'start-render-error', query: 'fault=render', expectedText: 'errors.renderTitle' },
   { name: 'home-first-run', isMainFlow: true, expectedText: 'home.title' },
   {
     name: 'home-timer-running',
     query: 'sample=6',
-    reachState: app =>
-      app.page
-        .getByText(/^\d+:\d\d$/)
-        .first()
-        .waitFor(),
-    expectedText: 'home.latestCases',
+    getExpectedElement: app => app.getRow(app.getStainTitle('red_wine')).getByText(/^\d+:\d\d$/),
   },
   {
     name: 'home-timer-ready',
@@ -40,11 +39,8 @@ export const HOME_STATES: ScreenState[] = [
   { name: 'home-database-error', query: 'fault=database', expectedText: 'common.retry' },
   {
     name: 'home-search-results',
-    async reachState(app) {
-      await app.typeQuery(app.getText('home.commonStains.cooking_oil'));
-      await app.getRow(app.getStainTitle('cooking_oil')).waitFor();
-    },
-    expectedText: 'app.name',
+    reachState: app => app.typeQuery(app.getText('home.commonStains.cooking_oil')),
+    getExpectedElement: app => app.getRow(app.getStainTitle('motor_oil')),
   },
   {
     name: 'home-search-exposure',

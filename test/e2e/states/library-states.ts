@@ -67,12 +67,13 @@ export const LIBRARY_STATES: ScreenState[] = [
       await app.openTab('tabs.library');
       await app.pressButton('library.anyFabric');
       await app.selectRadio('materials.wool');
-      await app.selectRadio('causes.drink');
       await app.getVisibleText('triage.materialQuestion').waitFor({ state: 'detached' });
+      await app.getControl('button', 'materials.wool').waitFor();
+      await app.selectRadio('causes.drink');
       await app.getVisibleText('library.commonStains').waitFor({ state: 'detached' });
-      await app.getRow(app.getStainTitle('cocoa')).waitFor();
+      await app.getRow(app.getStainTitle('blood')).waitFor({ state: 'hidden' });
     },
-    expectedText: 'materials.wool',
+    getExpectedElement: app => app.getRow(app.getStainTitle('cocoa')),
   },
   {
     name: 'library-search-other-cause',
@@ -80,12 +81,11 @@ export const LIBRARY_STATES: ScreenState[] = [
       await app.openTab('tabs.library');
       await app.selectRadio('causes.food');
       await app.typeQuery(app.getText('home.commonStains.cooking_oil'));
-      await app
-        .getRow(app.getStainTitle('cooking_oil'))
-        .getByText(app.getText('causes.grease'), { exact: true })
-        .waitFor();
     },
-    expectedText: 'causes.food',
+    getExpectedElement: app =>
+      app
+        .getRow(app.getStainTitle('cooking_oil'))
+        .getByText(app.getText('causes.grease'), { exact: true }),
   },
   {
     name: 'library-search-no-safe-method',

@@ -1,13 +1,26 @@
+import type { Locator } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 import type { PreviewDriver } from '../support/preview-driver';
 
-export interface ScreenState {
+/**
+ * The key of a text, or another element, that only the last action of reachState makes visible.
+ * It is scrolled into view.
+ */
+type Expectation =
+  | { expectedText: ParseKeys }
+  | { getExpectedElement(app: PreviewDriver): Locator };
+
+export type ScreenState = Expectation & {
   name: string;
   /** URL parameters of the preview. */
   query?: string;
-  /** Also checked with text at 200%. */
+  /** Part of `npm test`, and also checked with text at 200%. */
   isMainFlow?: boolean;
   reachState?(app: PreviewDriver): Promise<unknown>;
-  /** Key of a text that is visible in this state. It is scrolled into view. */
-  expectedText: ParseKeys;
+};
+
+export function getExpectedElement(state: ScreenState, app: PreviewDriver): Locator {
+  return 'expectedText' in state
+    ? app.getVisibleText(state.expectedText)
+    : state.getExpectedElement(app);
 }

@@ -1,10 +1,10 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
 
-function waitForSecondFailure(app: PreviewDriver): Promise<void> {
+function getSecondFailureText(app: PreviewDriver): Locator {
   const text = app.getText('common.attemptFailed').replace('{{attemptNumber}}', '2');
-  return app.page.getByText(text).waitFor();
+  return app.page.getByText(text);
 }
 
 export const STORAGE_STATES: ScreenState[] = [
@@ -17,7 +17,9 @@ export const STORAGE_STATES: ScreenState[] = [
     name: 'storage-unreadable-history',
     query: 'sample=6&fault=row',
     reachState: app => app.openTab('tabs.history'),
-    expectedText: 'caseDetail.unreadableRow',
+    // Home shows only the first of the two unreadable cases.
+    getExpectedElement: app =>
+      app.page.getByText(app.getText('caseDetail.unreadableRow')).filter({ visible: true }).nth(1),
   },
   {
     name: 'storage-unreadable-case',
@@ -43,9 +45,8 @@ export const STORAGE_STATES: ScreenState[] = [
     async reachState(app) {
       await app.openTab('tabs.favourites');
       await app.pressButton('common.retry');
-      await waitForSecondFailure(app);
     },
-    expectedText: 'common.retry',
+    getExpectedElement: getSecondFailureText,
   },
   {
     name: 'storage-save-retry-failed',
@@ -53,9 +54,8 @@ export const STORAGE_STATES: ScreenState[] = [
     async reachState(app) {
       await app.submitTriage({ stainId: 'red_wine', material: 'linen' });
       await app.pressButton('unsaved.retry');
-      await waitForSecondFailure(app);
     },
-    expectedText: 'unsaved.retry',
+    getExpectedElement: getSecondFailureText,
   },
   {
     name: 'storage-below-limit',

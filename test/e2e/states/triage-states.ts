@@ -55,7 +55,8 @@ export const TRIAGE_STATES: ScreenState[] = [
     name: 'triage-fabric-chosen',
     isMainFlow: true,
     reachState: app => app.fillTriage({ stainId: 'red_wine', material: 'cotton', color: 'white' }),
-    expectedText: 'triage.change',
+    getExpectedElement: app =>
+      app.page.getByRole('button', { name: app.getText('triage.changeLabels.material') }),
   },
   {
     name: 'triage-fabric-reopened',
@@ -115,7 +116,7 @@ export const TRIAGE_STATES: ScreenState[] = [
     isMainFlow: true,
     reachState: app =>
       app.fillTriage({ stainId: 'coffee', material: 'cotton', treatedWith: 'bleach' }),
-    expectedText: 'treated.alcohol',
+    getExpectedElement: app => app.getCheckedControl('checkbox', 'treated.bleach'),
   },
   {
     name: 'triage-exposure-notice',

@@ -49,6 +49,10 @@ export class PreviewDriver {
     return this.page.getByRole(role, { name: this.getMatcher(key), exact: true }).last();
   }
 
+  getCheckedControl(role: Role, key: ParseKeys): Locator {
+    return this.page.getByRole(role, { name: this.getMatcher(key), exact: true, checked: true });
+  }
+
   getVisibleText(key: ParseKeys): Locator {
     return this.page
       .getByText(this.getMatcher(key), { exact: true })
@@ -66,7 +70,7 @@ export class PreviewDriver {
 
   async openApp(query = ''): Promise<void> {
     await this.page.goto(`/app.html?${query}`);
-    await this.page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+    await this.page.getByRole('heading').first().waitFor();
   }
 
   /** Skips the double-tap timeout on the page's fake clock, so that the next press is accepted. */
