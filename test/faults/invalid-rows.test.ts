@@ -12,7 +12,7 @@ import { seedSampleData } from '../../dev/sample-data';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { createFakeServices, drainDeviceQueues, type FakeServices } from '../fakes/fake-services';
 import { createTestDatabase, createTestDriver } from '../fakes/test-database';
-import { buildFavourite } from '../repository/stored-data';
+import { buildFavourite, insertCases, readStoredData } from '../repository/stored-data';
 import { buildCaseAtStep, buildNewCaseInput, CASE_ID } from '../support/case-builders';
 
 const CASE_ASSIGNMENTS = [
@@ -175,8 +175,12 @@ test('a favourite with invalid answers is alone listed without a stain', async (
 
 test('no case that the app writes from the bundled content is unreadable', async () => {
   const content = getBundledContent();
+  // The thousands of intermediate writes stay in memory, and only each finished case goes to SQLite.
+  const inMemoryServices = createFakeServices();
+  await seedSampleData(inMemoryServices, content, content.stains.length);
+  const { cases } = await readStoredData(inMemoryServices.repositories);
 
-  await seedSampleData(services, content, content.stains.length);
+  await insertCases(services.repositories, cases);
 
   expect(Object.values(await readStatesById())).not.toContain('unreadable');
 });

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createServicesWithCase, createServicesWithGuide } from '../../support/app-cases';
+import {
+  createServicesWithCase,
+  createServicesWithGuide,
+  findStoredCase,
+} from '../../support/app-cases';
 import { launchApp, pressButton, typeText } from '../../support/app-driver';
 import { createTestServices, type TestServices } from '../../support/test-services';
 
@@ -20,7 +24,8 @@ describe('invalid content', () => {
     await pressButton('History');
     await pressButton(/Coffee/);
 
-    expect(screen.getByText('Rinse from the back')).toBeVisible();
+    const [firstStep] = (await findStoredCase(services))!.guide!.steps;
+    expect(screen.getByText(firstStep.title.en)).toBeVisible();
   });
 
   test('is logged', () => {

@@ -74,16 +74,16 @@ test('shows the notice without a press on the Stop page of a named hazard', asyn
   expect(screen.getByText(NOTICE_PATTERN)).toBeVisible();
 });
 
-test.each([/soaked clothes/, /running water, and keep rinsing/, /fresh air/, /Keep it at hand/])(
-  'the notice says %s',
-  async expectedText => {
-    await launchOnCase(await createServicesWithCase());
+test('the notice says how to get the chemical off the person', async () => {
+  await launchOnCase(await createServicesWithCase());
 
-    await confirmExposure();
+  await confirmExposure();
 
-    expect(screen.getByText(expectedText)).toBeVisible();
-  }
-);
+  expect(screen.getByText(/soaked clothes/)).toBeVisible();
+  expect(screen.getByText(/running water, and keep rinsing/)).toBeVisible();
+  expect(screen.getByText(/fresh air/)).toBeVisible();
+  expect(screen.getByText(/Keep it at hand/)).toBeVisible();
+});
 
 test('the notice has no number or link in either language', () => {
   expect(JSON.stringify([en.exposure, ru.exposure])).not.toMatch(/\d|http|www/);

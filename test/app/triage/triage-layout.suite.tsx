@@ -51,12 +51,10 @@ describe('after a fabric tile is pressed', () => {
     expect(queryControls('radio', 'Linen')).toEqual([]);
   });
 
-  test.each([
-    ['radio', 'White'],
-    ['switch', 'Dry-clean only'],
-    ['switch', 'Delicate'],
-  ] as const)('keeps the optional %s "%s" visible', (role, name) => {
-    expect(getControl(role, name)).toBeVisible();
+  test('keeps the optional answers visible', () => {
+    expect(getControl('radio', 'White')).toBeVisible();
+    expect(getControl('switch', 'Dry-clean only')).toBeVisible();
+    expect(getControl('switch', 'Delicate')).toBeVisible();
   });
 });
 

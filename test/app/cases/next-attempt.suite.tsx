@@ -11,18 +11,18 @@ async function startNextAttempt() {
   await pressButton('Start full guide');
 }
 
-test.each([
-  ['links to the previous case', { previousCaseId: CASE_ID }],
-  ['is stored as an old stain', { fresh: false }],
-  ['keeps the heat answer', { heatExposed: true }],
-])('the next attempt %s', async (_behaviour, expectedFields) => {
+test('the next attempt is a linked case of an old stain with the same heat answer', async () => {
   const services = await launchOnGuide({ heatExposed: true });
   await finishGuide('Improved');
 
   await pressButton('Try another round');
   await pressButton('Show first action');
 
-  expect(await findSubmittedCase(services)).toMatchObject(expectedFields);
+  expect(await findSubmittedCase(services)).toMatchObject({
+    previousCaseId: CASE_ID,
+    fresh: false,
+    heatExposed: true,
+  });
 });
 
 test('pre-fills the Vinegar chip when the answers are revised after the vinegar step', async () => {

@@ -1,0 +1,3 @@
+import { describeSuites } from '../../support/suites';
+
+describeSuites(__dirname);
