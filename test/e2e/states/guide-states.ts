@@ -1,3 +1,4 @@
+import { CLEANING_AGENTS } from '@/stains/interfaces/codes.interface';
 import type { PreviewDriver } from '../support/preview-driver';
 import type { ScreenState } from './screen-state';
 
@@ -23,13 +24,6 @@ function markFirstProductMissing(app: PreviewDriver): Promise<void> {
 
 function advanceToSpotTest(app: PreviewDriver): Promise<void> {
   return app.advanceUntilButton('guide.answers.failed', 'no');
-}
-
-async function startSoak(app: PreviewDriver): Promise<void> {
-  await advanceToSpotTest(app);
-  await app.advanceUntilButton('guide.next');
-  await app.pressButton('timer.start');
-  await app.getControl('button', 'timer.pause').waitFor();
 }
 
 const GET_READY_STATES: ScreenState[] = [
@@ -66,14 +60,8 @@ const GET_READY_STATES: ScreenState[] = [
   },
   {
     name: 'guide-no-product',
-    async reachState(app) {
-      await openGetReady(app);
-      for (let stageIndex = 0; stageIndex < 2; stageIndex += 1) {
-        await markFirstProductMissing(app);
-        await app.pressButton('supplies.noSubstitute');
-        await app.getVisibleText('supplies.otherSubstitutes').waitFor({ state: 'hidden' });
-      }
-    },
+    query: CLEANING_AGENTS.map(agent => `missing=${agent}`).join('&'),
+    reachState: openGetReady,
     expectedText: 'supplies.noProductText',
   },
 ];
@@ -180,7 +168,7 @@ const TIMER_STATES: ScreenState[] = [
     name: 'guide-soak-running',
     query: RUNNING_TIMER_QUERY,
     async reachState(app) {
-      await startSoak(app);
+      await app.startSoak();
       await app.page.clock.fastForward('17:40');
     },
     getExpectedElement: app => app.page.getByRole('timer').getByText(/^[34]\d:\d\d$/),
@@ -189,7 +177,7 @@ const TIMER_STATES: ScreenState[] = [
     name: 'guide-soak-ready',
     query: RUNNING_TIMER_QUERY,
     async reachState(app) {
-      await startSoak(app);
+      await app.startSoak();
       await app.page.clock.fastForward('01:01:00');
     },
     expectedText: 'timer.extend',
@@ -199,7 +187,7 @@ const TIMER_STATES: ScreenState[] = [
     query: RUNNING_TIMER_QUERY,
     isMainFlow: true,
     async reachState(app) {
-      await startSoak(app);
+      await app.startSoak();
       await app.page.clock.fastForward('09:00:00');
     },
     expectedText: 'timer.overdue',

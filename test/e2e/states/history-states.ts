@@ -41,9 +41,7 @@ export const HISTORY_STATES: ScreenState[] = [
     query: 'sample=6&tap=sample-0',
     isMainFlow: true,
     async reachState(app) {
-      await app.advanceUntilButton('guide.answers.failed', 'no');
-      await app.advanceUntilButton('guide.next');
-      await app.pressButton('timer.start');
+      await app.startSoak();
       await app.pressButton('common.back');
       await app.page.clock.fastForward('09:00:00');
     },

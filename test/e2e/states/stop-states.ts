@@ -101,11 +101,8 @@ export const STOP_STATES: ScreenState[] = [
     async reachState(app) {
       const label = getBundledContent().stopConditions.colour_runs.text[app.language];
       await app.startGuide({ stainId: 'red_wine', item: 'upholstery', color: 'colored' });
-      await app.advanceUntilButton('guide.answers.yes');
       const stopButton = app.page.getByRole('button', { name: label });
-      while (!(await stopButton.isVisible())) {
-        await app.pressButton('guide.previous');
-      }
+      await app.advanceUntilVisible(stopButton, 'no');
       await app.pressControl(stopButton);
     },
     expectedText: 'stop.actions.sponge_off',

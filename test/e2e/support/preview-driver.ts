@@ -170,17 +170,32 @@ export class PreviewDriver {
     await this.pressButton('guide.startSteps');
   }
 
-  /** Passes each spot test and gives checkAnswer at each check, until the button with key appears. */
-  async advanceUntilButton(key: ParseKeys, checkAnswer: 'yes' | 'no' = 'yes'): Promise<void> {
+  /** Passes each spot test and gives checkAnswer to "Is the stain gone?", until target appears. */
+  async advanceUntilVisible(target: Locator, checkAnswer: 'yes' | 'no'): Promise<void> {
+    const seatBeltCheck = getBundledContent().steps.check_restraint.check!;
     const forwardButton = this.getControl('button', 'guide.next')
       .or(this.getControl('button', 'guide.finish'))
       .or(this.getControl('button', 'guide.answers.passed'))
-      .or(this.getControl('button', `guide.answers.${checkAnswer}`));
-    while (!(await this.getControl('button', key).isVisible())) {
+      .or(this.getControl('button', `guide.answers.${checkAnswer}`))
+      .or(this.getRow(seatBeltCheck.labels!.no[this.language]));
+    await target.or(forwardButton).first().waitFor();
+    while (!(await target.isVisible())) {
       const stepIndex = await this.page.getByRole('progressbar').getAttribute('aria-valuenow');
       await this.pressControl(forwardButton);
       await this.page.locator(`[aria-valuenow="${stepIndex}"]`).waitFor({ state: 'detached' });
     }
+  }
+
+  advanceUntilButton(key: ParseKeys, checkAnswer: 'yes' | 'no' = 'yes'): Promise<void> {
+    return this.advanceUntilVisible(this.getControl('button', key), checkAnswer);
+  }
+
+  /** Starts the one-hour timer of the oxygen bleach soak in a guide for a white item. */
+  async startSoak(): Promise<void> {
+    const name = getBundledContent().steps.oxygen_soak_white.title[this.language];
+    await this.advanceUntilVisible(this.page.getByRole('heading', { name }), 'no');
+    await this.pressButton('timer.start');
+    await this.getControl('button', 'timer.pause').waitFor();
   }
 
   async finishGuide(outcome: Outcome): Promise<void> {
