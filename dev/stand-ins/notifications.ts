@@ -62,6 +62,11 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
       async cancelAll() {
         reminders.clear();
       },
+      async cancelAllExcept(keptIds) {
+        [...reminders.keys()]
+          .filter(id => !keptIds.includes(id))
+          .forEach(id => reminders.delete(id));
+      },
     },
     notificationStatus: {
       async getStatus() {

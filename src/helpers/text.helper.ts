@@ -1,5 +1,6 @@
 export const NO_BREAK_SPACE = '\u00A0';
-const NO_BREAK_PATTERN = /\d |[Dd]o not |Не /g;
+// \b does not recognize Cyrillic letters.
+const NO_BREAK_PATTERN = /\d |[Dd]o not |(?<![А-яЁё])[Нн]е /g;
 
 export function lowercaseFirst(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);

@@ -25,6 +25,8 @@ export interface NotificationScheduler {
 export interface ReminderCanceller {
   /** Removes every pending and displayed reminder. */
   cancelAll(): Promise<void>;
+  /** Removes every pending and displayed reminder whose id is not in keptIds. */
+  cancelAllExcept(keptIds: string[]): Promise<void>;
 }
 
 export interface NotificationStatus {

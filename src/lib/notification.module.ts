@@ -43,6 +43,12 @@ export const notificationStatusSource: NotificationStatusSource = {
 
 export const reminderCanceller: ReminderCanceller = {
   cancelAll: () => notifee.cancelAllNotifications(),
+  async cancelAllExcept(keptIds) {
+    const pendingIds = await notifee.getTriggerNotificationIds();
+    const displayedIds = (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []);
+    const orphanIds = [...pendingIds, ...displayedIds].filter(id => !keptIds.includes(id));
+    await Promise.all(orphanIds.map(id => notifee.cancelNotification(id)));
+  },
 };
 
 export function createNotificationScheduler(): NotificationScheduler {

@@ -21,7 +21,8 @@ export type RootStackParamList = {
   CaseDetail: { caseId: string };
   /** prefill holds the answers that the user gave in a query, a filter or a favourite. */
   Entry: { stainId: string; prefill?: Partial<TriageDraft> };
-  Product: { productId: ProductId };
+  /** caseId is the case whose guide follows the availability switch. */
+  Product: { productId: ProductId; caseId?: string };
   Settings: undefined;
   ContentError: undefined;
   /** History with a back button, for when the tabs are unavailable or a draft must be kept. */

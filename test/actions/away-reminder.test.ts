@@ -99,6 +99,7 @@ describe('a scheduled away-from-home reminder', () => {
 
   test('is not scheduled again at start after its time', async () => {
     services.fakes.clock.advanceSeconds(10 * 3600);
+    await services.reminderCanceller.cancelAll();
 
     await reconcileStorage(services);
 

@@ -39,7 +39,9 @@ test('deletes the picker copies', async () => {
 });
 
 test('repairs the files although the reminders cannot be cancelled', async () => {
-  jest.spyOn(services.reminderCanceller, 'cancelAll').mockRejectedValue(new Error('Unavailable'));
+  jest
+    .spyOn(services.reminderCanceller, 'cancelAllExcept')
+    .mockRejectedValue(new Error('Unavailable'));
 
   await reconcileStorage(services);
 
@@ -64,4 +66,12 @@ test('deletes no photo when the references cannot be read', async () => {
   await expect(reconcileStorage(services)).rejects.toThrow('Database locked');
 
   expect([...services.fakes.photoStorage.fileNames]).toEqual(['photo-1.jpg', 'orphan.jpg']);
+});
+
+test('keeps a reminder that is due', async () => {
+  services.fakes.clock.advanceSeconds(3600);
+
+  await reconcileStorage(services);
+
+  expect(listReminderCaseIds()).toEqual([CASE_ID]);
 });

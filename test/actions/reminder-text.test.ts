@@ -13,7 +13,7 @@ function buildSoakingCase(answers: Partial<TriageDraft> = {}): Case {
 }
 
 test.each([
-  ['en', 'Time is up · White cotton', 'The timer for “Soak in oxygen bleach” has ended.'],
+  ['en', 'Time’s up · White cotton', 'The timer for “Soak in oxygen bleach” has ended.'],
   ['ru', 'Время вышло · Белый хлопок', 'Сработал таймер шага «Замочите с отбеливателем».'],
 ] as const)('names the fabric and the step in %s', (language, title, body) => {
   expect(buildReminderText(buildSoakingCase({ color: 'white' }), language)).toMatchObject({
@@ -25,11 +25,11 @@ test.each([
 test('names the item', () => {
   const stainCase = buildSoakingCase({ item: 'carpet', material: 'wool' });
 
-  expect(buildReminderText(stainCase, 'en').title).toBe('Time is up · Wool carpet');
+  expect(buildReminderText(stainCase, 'en').title).toBe('Time’s up · Wool carpet');
 });
 
 test('names no fabric that the user did not give', () => {
-  expect(buildReminderText(buildSoakingCase({ material: null }), 'en').title).toBe('Time is up');
+  expect(buildReminderText(buildSoakingCase({ material: null }), 'en').title).toBe('Time’s up');
 });
 
 test('asks whether the user is home before the guide has started', () => {

@@ -78,7 +78,10 @@ export function createFaultInjector(database: Database): FaultInjector {
       schedule: injectFault(scheduler.schedule),
       cancel: injectFault(scheduler.cancel),
     },
-    reminderCanceller: { cancelAll: injectFault(reminderCanceller.cancelAll) },
+    reminderCanceller: {
+      cancelAll: injectFault(reminderCanceller.cancelAll),
+      cancelAllExcept: injectFault(reminderCanceller.cancelAllExcept),
+    },
     notificationStatus: { getStatus: injectFault(notificationStatus.getStatus) },
     photoStorage: {
       getPhotoUri: photoStorage.getPhotoUri,

@@ -91,6 +91,20 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     expect(device.reminders).toMatchObject([{ notification: { id: secondId } }]);
   });
 
+  test('cancelAllExcept removes the other pending and displayed reminders', async () => {
+    const { device, scheduler, canceller } = loadAdapter(platform);
+    const keptId = await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);
+    await scheduler.schedule('b', 'soak', FIRE_AT, TEXT);
+    device.displayedIds = ['case-c', 'case-d'];
+
+    await canceller.cancelAllExcept([keptId, 'case-c']);
+
+    expect(device).toMatchObject({
+      reminders: [{ notification: { id: keptId } }],
+      displayedIds: ['case-c'],
+    });
+  });
+
   test('cancelAll removes every reminder', async () => {
     const { device, scheduler, canceller } = loadAdapter(platform);
     await scheduler.schedule('a', 'soak', FIRE_AT, TEXT);

@@ -1,5 +1,5 @@
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { allowsRunningWater, findFabricStopReason } from '@/stains/rules/fabric.rule';
 import { buildTriageAnswers } from '../support/content-builders';
 
 describe.each<Partial<TriageAnswers>>([
@@ -16,4 +16,12 @@ describe.each<Partial<TriageAnswers>>([
   test('does not stop on clothes', () => {
     expect(findFabricStopReason(buildTriageAnswers(composition))).toBeNull();
   });
+});
+
+test.each<[Partial<TriageAnswers>, boolean]>([
+  [{ item: 'washable' }, true],
+  [{ item: 'down' }, false],
+  [{ material: 'upholstery_removable_cover' }, false],
+])('allowsRunningWater for %j is %s', (answers, expected) => {
+  expect(allowsRunningWater(buildTriageAnswers(answers))).toBe(expected);
 });

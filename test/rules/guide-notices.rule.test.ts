@@ -77,6 +77,7 @@ test.each([
   ['washable', 'rinse'],
   ['upholstery', 'sponge'],
   ['shoes', 'sponge'],
+  ['down', 'sponge'],
 ] as const)('getRinseTechnique for the item %s returns %s', (item, expectedTechnique) => {
   expect(getRinseTechnique(buildCase({ item }))).toBe(expectedTechnique);
 });

@@ -1,5 +1,5 @@
 import type { CaseState } from '@/stains/interfaces/case.interface';
-import { listCompletedSteps, listUsedAgents } from '@/stains/rules/case-log.rule';
+import { buildLogEntry, listCompletedSteps, listUsedAgents } from '@/stains/rules/case-log.rule';
 import { applyGuideRestart, applyGuideStart } from '@/stains/rules/guide-start.rule';
 import { getResumeCheck } from '@/stains/rules/resume.rule';
 import { applyStepEvent } from '@/stains/rules/step-progress.rule';
@@ -113,4 +113,10 @@ describe('applyGuideRestart', () => {
 
     expect(getResumeCheck(updatedContent, stainCase, null, NOW)).toBe('stale_answers');
   });
+});
+
+test('applyGuideStart ignores a case that was saved without Triage', () => {
+  const stainCase = buildCase({ log: [buildLogEntry('triage_deferred', null, getTimeAfter(0))] });
+
+  expect(applyGuideStart(FAKE_CONTENT, stainCase, [], getTimeAfter(0))).toBe(stainCase);
 });

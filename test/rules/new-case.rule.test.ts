@@ -49,3 +49,12 @@ test('stores a missing answer as not given, beside its evaluated value', () => {
     givenAnswers: { material: null, fresh: null },
   });
 });
+
+test('stores dryer_ignition on the stop of a flammable stain', () => {
+  const draft = buildTriageDraft({ stainId: 'cooking_oil', dryCleanOnly: true });
+
+  expect(buildCaseFromInput({ draft })).toMatchObject({
+    state: 'stopped',
+    warnings: ['dryer_ignition'],
+  });
+});

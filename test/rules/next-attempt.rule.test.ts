@@ -1,4 +1,5 @@
 import type { Case } from '@/stains/interfaces/case.interface';
+import { buildLogEntry } from '@/stains/rules/case-log.rule';
 import { FIRST_ATTEMPT } from '@/stains/rules/new-case.rule';
 import {
   buildCorrectionOrigin,
@@ -6,7 +7,15 @@ import {
   buildNextHistory,
   buildRevisedOrigin,
 } from '@/stains/rules/next-attempt.rule';
-import { buildCase, buildCaseAtStep, buildTriageDraft, CASE_ID } from '../support/case-builders';
+import { getTimeAfter } from '../fakes/fake-clock';
+import {
+  buildCase,
+  buildCaseAtStep,
+  buildStep,
+  buildStoredGuide,
+  buildTriageDraft,
+  CASE_ID,
+} from '../support/case-builders';
 import { answerCurrentStep } from '../support/case-events';
 import { buildCareLabel } from '../support/content-builders';
 
@@ -47,6 +56,13 @@ describe('buildNextAttemptDraft', () => {
     expect(buildNextAttemptDraft(stainCase, false)).toMatchObject(answers);
   });
 
+  test('answers heat after a completed tumble dry', () => {
+    const guide = buildStoredGuide({ steps: [buildStep('dry', { usesHeat: true })] });
+    const stainCase = answerCurrentStep(buildCase({ state: 'in_progress', guide }), 'done');
+
+    expect(buildNextAttemptDraft(stainCase, false).heatExposed).toBe(true);
+  });
+
   test('answers soap after a confirmed wash', () => {
     const stainCase = buildCase({ treatedWith: 'bleach', treatedProducts: ['bleach'] });
 
@@ -71,6 +87,12 @@ describe('buildRevisedOrigin', () => {
 
   test('begins no further attempt while no step is logged', () => {
     expect(buildRevisedOrigin(buildCase()).previousAttempt?.history).toEqual(FIRST_ATTEMPT);
+  });
+
+  test('begins no further attempt after only a restart', () => {
+    const stainCase = buildCase({ log: [buildLogEntry('guide_restarted', null, getTimeAfter(0))] });
+
+    expect(buildRevisedOrigin(stainCase).previousAttempt?.history).toEqual(FIRST_ATTEMPT);
   });
 
   test('begins a linked attempt after a logged step', () => {

@@ -9,7 +9,7 @@ import {
 import { applyStepStart } from '@/stains/rules/step-progress.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildCaseAtStep } from '../support/case-builders';
+import { buildCaseAtStep, buildStoredGuide } from '../support/case-builders';
 import { listRemainingStepIds } from '../support/case-events';
 
 const NOW = getTimeAfter(60);
@@ -28,6 +28,12 @@ describe('applyProductSkip', () => {
       'wash',
       'dry',
     ]);
+  });
+
+  test('ignores an outdated guide', () => {
+    const stainCase = { ...buildCaseAtStep('vinegar'), guide: buildStoredGuide({ version: 99 }) };
+
+    expect(skipProduct(stainCase, 'vinegar')).toBe(stainCase);
   });
 
   test('at an application is followed by a rinse of whatever was applied', () => {
@@ -87,7 +93,7 @@ test.each([
   ['the wash', buildCaseAtStep('wash')],
   ['a rinse', buildCaseAtStep('soap_rinse')],
 ])('findSkippableAgent returns null at %s', (_description, stainCase) => {
-  expect(findSkippableAgent(stainCase)).toBeNull();
+  expect(findSkippableAgent(FAKE_CONTENT, stainCase)).toBeNull();
 });
 
 describe('applyMissingAgents', () => {

@@ -1,6 +1,10 @@
 import type { Case } from '@/stains/interfaces/case.interface';
+import { buildLogEntry } from '@/stains/rules/case-log.rule';
+import { applyProductSkip } from '@/stains/rules/product-exclusion.rule';
 import { listResidueProducts, listUserProducts } from '@/stains/rules/residue.rule';
-import { buildCase, buildCaseAtStep } from '../support/case-builders';
+import { getTimeAfter } from '../fakes/fake-clock';
+import { FAKE_CONTENT } from '../fakes/fake-content';
+import { buildCase, buildCaseAtStep, buildStep } from '../support/case-builders';
 import { reopenLastStep } from '../support/case-events';
 
 describe('listResidueProducts', () => {
@@ -19,6 +23,31 @@ describe('listResidueProducts', () => {
     const stainCase = buildCaseAtStep('check', { treatedProducts: ['salt'] });
 
     expect(listResidueProducts(stainCase)).toEqual(['soap', 'salt']);
+  });
+
+  test('includes a product that was skipped at its application', () => {
+    const stainCase = applyProductSkip(
+      FAKE_CONTENT,
+      buildCaseAtStep('vinegar'),
+      'vinegar',
+      getTimeAfter(0)
+    );
+
+    expect(listResidueProducts(stainCase)).toContain('vinegar');
+  });
+
+  test('includes a product whose application was reopened', () => {
+    const stainCase = reopenLastStep(reopenLastStep(buildCaseAtStep('vinegar_rinse')));
+
+    expect(listResidueProducts(stainCase)).toContain('vinegar');
+  });
+
+  test.each(['enzyme_cleaner', 'glycerin'] as const)('returns soap for %s', cleaningAgent => {
+    const log = [
+      buildLogEntry('step_completed', buildStep('apply', { cleaningAgent }), getTimeAfter(0)),
+    ];
+
+    expect(listResidueProducts(buildCase({ log }))).toEqual(['soap']);
   });
 
   test('ignores a wash that was reopened', () => {

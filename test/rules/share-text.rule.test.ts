@@ -12,6 +12,7 @@ function formatSteps(steps: Step[], unitSystem: UnitSystem = 'metric'): string {
       answerLabels: ['cotton'],
       item: 'washable',
       guide: buildStoredGuide({ steps }),
+      branches: {},
       warnings: [],
     }
   );

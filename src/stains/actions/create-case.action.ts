@@ -1,6 +1,7 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
+import { hasLoggedStep } from '@/stains/rules/case-log.rule';
 import { applyStop } from '@/stains/rules/case-transition.rule';
 import { buildNewCase, buildReplacement, type NewCaseInput } from '@/stains/rules/new-case.rule';
 import { syncReminder } from './shared/reminder-sync';
@@ -13,21 +14,20 @@ async function replaceCase(
   newCase: Case
 ): Promise<CreateCaseResult> {
   const { cases } = services.repositories;
-  const result =
-    replacedCase.guide === null
-      ? await cases.insertCase(buildReplacement(replacedCase, newCase), {
-          deletedCaseId: replacedCase.id,
-        })
-      : await cases.insertCase(newCase, {
-          stoppedCase: applyStop(replacedCase, 'user_stop', services.clock.getNow()),
-        });
+  const result = hasLoggedStep(replacedCase)
+    ? await cases.insertCase(newCase, {
+        stoppedCase: applyStop(replacedCase, 'user_stop', services.clock.getNow()),
+      })
+    : await cases.insertCase(buildReplacement(replacedCase, newCase), {
+        deletedCaseId: replacedCase.id,
+      });
   syncReminder(services, replacedCase.id);
   syncReminder(services, newCase.id);
   return result;
 }
 
 /**
- * In the same transaction, deletes the case replacedCaseId if it never started its guide, and stops
+ * In the same transaction, deletes the case replacedCaseId if it has no logged step, and stops
  * it otherwise. Idempotent per input.id: an existing case stays unchanged and counts as 'created'.
  */
 export function createCase(

@@ -1,15 +1,19 @@
+import { getReminderId } from '@/helpers/reminder-id.helper';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { refreshTimers } from './refresh-timers.action';
 import { awaitAllTasks } from './shared/await-all-tasks';
 import { deletePhotosExcept } from './shared/photo-deletion';
 
-/** The id of a deleted case's reminder is not stored, so all reminders are cancelled first. */
+/** Does not cancel the reminder of a stored timer or case, because it may be displayed or late. */
 async function rebuildReminders(services: Services): Promise<void> {
-  // Rejects before any reminder is cancelled if the timers cannot be read.
-  await services.repositories.timers.listRunningTimers();
+  const { cases, timers } = services.repositories;
+  const caseIds = [
+    ...(await timers.listRunningTimers()).map(({ caseId }) => caseId),
+    ...(await cases.listAwayReminderCaseIds()),
+  ];
   await services.reminderQueue
-    .enqueue(() => services.reminderCanceller.cancelAll())
-    .catch(error => services.logger.logError('cancelAllReminders', error));
+    .enqueue(() => services.reminderCanceller.cancelAllExcept(caseIds.map(getReminderId)))
+    .catch(error => services.logger.logError('cancelOrphanReminders', error));
   await refreshTimers(services);
 }
 

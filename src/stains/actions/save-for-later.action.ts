@@ -10,13 +10,15 @@ export interface SaveForLaterRequest {
   caseId: string;
   draft: TriageDraft;
   fireAt: Date;
+  /** The case that an earlier reminder created from the same entry page. */
+  replacedCaseId?: string;
 }
 
 /** Creates a case with a reminder that opens it. A denied permission creates no case. */
 export async function saveForLater(
   services: Services,
   content: Content,
-  { caseId, draft, fireAt }: SaveForLaterRequest,
+  { caseId, draft, fireAt, replacedCaseId }: SaveForLaterRequest,
   onCommit?: () => void
 ): Promise<ReminderResult | 'limit_reached'> {
   if (!(await services.scheduler.requestPermission())) {
@@ -28,6 +30,8 @@ export async function saveForLater(
     humanExposure: false,
     previousCaseId: null,
     history: FIRST_ATTEMPT,
+    isTriageDeferred: true,
+    replacedCaseId,
   };
   if ((await createCase(services, content, input)) === 'limit_reached') {
     return 'limit_reached';

@@ -59,7 +59,11 @@ export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
         onClose={() => setIsSheetOpen(false)}
         footer={
           reminderCaseId && (
-            <AwayReminder caseId={reminderCaseId} newCaseDraft={caseId ? null : draft} />
+            <AwayReminder
+              caseId={reminderCaseId}
+              newCaseDraft={caseId ? null : draft}
+              onCaseIdChange={setReminderCaseId}
+            />
           )
         }
       >

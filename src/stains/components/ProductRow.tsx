@@ -8,10 +8,10 @@ import type { Product } from '@/stains/interfaces/product.interface';
 import { isCleaningAgent } from '@/stains/rules/product.rule';
 import { ProductPack } from './ProductPack';
 
-function ProductRowComponent({ product }: { product: Product }) {
+function ProductRowComponent({ product, caseId }: { product: Product; caseId?: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openProduct = useOpenProduct();
+  const openProduct = useOpenProduct(caseId);
   return (
     <ListRow
       leading={<ProductPack pack={product.pack} />}

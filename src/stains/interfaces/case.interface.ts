@@ -29,6 +29,7 @@ export type StepAnswer = 'done' | 'passed' | 'failed' | 'yes' | 'no';
 /**
  * step_started: its timer was started. check_confirmed: a check was answered 'yes'.
  * harm_reported: a stop condition of the step was pressed. stop_undone: a linked case continues.
+ * triage_deferred: the case was saved from an entry page, without Triage.
  */
 export const CASE_LOG_TYPES = [
   'step_started',
@@ -42,6 +43,7 @@ export const CASE_LOG_TYPES = [
   'harm_reported',
   'stop_undone',
   'guide_restarted',
+  'triage_deferred',
 ] as const;
 export type CaseLogType = (typeof CASE_LOG_TYPES)[number];
 

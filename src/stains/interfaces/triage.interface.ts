@@ -80,7 +80,7 @@ export interface DraftOrigin {
   prefill?: Partial<TriageDraft>;
   /** What the new case inherits while the draft describes the same stain and item as prefill. */
   previousAttempt?: { caseId: string | null; history: AttemptHistory };
-  /** Deleted on submission if it never started its guide, and stopped otherwise. */
+  /** Deleted on submission if it has no logged step, and stopped otherwise. */
   replacedCaseId?: string;
 }
 

@@ -1,21 +1,25 @@
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { ItemCode, MaterialCode } from '@/stains/interfaces/codes.interface';
+import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { AwayAdvice, Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
-import { findFabricStopReason, isFurnishing, listLimitingMaterials } from './fabric.rule';
+import {
+  allowsRunningWater,
+  findFabricStopReason,
+  isFurnishing,
+  listLimitingMaterials,
+} from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
 import { getDraftAnswers, isFabricUnanswered } from './triage-draft.rule';
 import { getStainExtent } from './triage-form.rule';
 import { evaluateTriage } from './triage.rule';
 
-const WATER_SAFE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
 const WATER_SAFE_MATERIALS: MaterialCode[] = ['cotton', 'linen', 'polyester', 'nylon', 'denim'];
 
 /** Away from home there is no spot test, so water needs a material in WATER_SAFE_MATERIALS. */
 function isWaterSafe(fabric: FabricAnswers): boolean {
   return (
-    WATER_SAFE_ITEMS.includes(fabric.item) &&
+    allowsRunningWater(fabric) &&
     !fabric.delicate &&
     findFabricStopReason(fabric) === null &&
     listLimitingMaterials(fabric).every(material => WATER_SAFE_MATERIALS.includes(material))

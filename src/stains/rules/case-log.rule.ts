@@ -2,7 +2,7 @@ import type { Case, CaseLogEntry, CaseLogType } from '@/stains/interfaces/case.i
 import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { isFlammableSolvent } from './agent.rule';
-import { isFurnishing } from './fabric.rule';
+import { addIgnitionWarning } from './fabric.rule';
 
 const COMPLETION_TYPES: CaseLogType[] = ['step_completed', 'check_confirmed', 'test_passed'];
 
@@ -13,6 +13,16 @@ export function isCompletion(entry: CaseLogEntry): boolean {
 /** True when entry shows that its step was carried out, at least in part. */
 export function isStepActivity(entry: CaseLogEntry): boolean {
   return isCompletion(entry) || entry.type === 'step_started' || entry.type === 'harm_reported';
+}
+
+/** True once a step has been started, answered or skipped, also before a restart. */
+export function hasLoggedStep({ log }: Case): boolean {
+  return log.some(entry => entry.stepId !== null);
+}
+
+/** True for a case that was saved from an entry. Triage must replace it before a guide starts. */
+export function needsTriage({ log }: Case): boolean {
+  return log.some(entry => entry.type === 'triage_deferred');
 }
 
 export function buildLogEntry(type: CaseLogType, step: Step | null, now: Date): CaseLogEntry {
@@ -93,13 +103,35 @@ export function listSkippedAgents({ log, previousSkippedAgents }: Case): Cleanin
   return [...skippedAgents];
 }
 
+/** True for "Skip this product" at an application, which the user may have partly done. */
+export function isInterruption({ type, stepKind }: CaseLogEntry): boolean {
+  return type === 'product_skipped' && stepKind === 'apply';
+}
+
+/** Returns the agents that entries interrupted, unless the skip was undone. */
+export function listInterruptedAgents(stainCase: Case, entries: CaseLogEntry[]): CleaningAgent[] {
+  const skips = entries.filter(isInterruption);
+  return listSkippedAgents(stainCase).filter(agent => skips.some(entry => entry.agent === agent));
+}
+
+/** Returns the agents that entries may have left on the stain, also by a reopened or skipped step. */
+export function listResidueAgents(stainCase: Case, entries: CaseLogEntry[]): CleaningAgent[] {
+  return [...listAppliedAgents(entries), ...listInterruptedAgents(stainCase, entries)];
+}
+
+/** True if the user said so, or completed a drying step that uses heat. */
+export function wasHeatExposed(stainCase: Case): boolean {
+  return (
+    stainCase.givenAnswers.heatExposed ||
+    listCompletedSteps(stainCase).some(step => step.kind === 'dry' && step.usesHeat)
+  );
+}
+
 /** Returns the stored warnings, and dryer_ignition once a solvent has touched the item. */
 export function listCaseWarnings({ warnings, log, item }: Case): WarningCode[] {
   const hasUsedSolvent = log.some(
     entry =>
       isFlammableSolvent(entry.agent) && (isStepActivity(entry) || entry.type === 'test_failed')
   );
-  return hasUsedSolvent && !isFurnishing(item)
-    ? [...new Set<WarningCode>([...warnings, 'dryer_ignition'])]
-    : warnings;
+  return hasUsedSolvent ? addIgnitionWarning(warnings, item) : warnings;
 }

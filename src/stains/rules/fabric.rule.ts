@@ -1,5 +1,10 @@
 import type { FibreCode } from '@/stains/interfaces/care-label.interface';
-import type { ItemCode, MaterialCode, StopReason } from '@/stains/interfaces/codes.interface';
+import type {
+  ItemCode,
+  MaterialCode,
+  StopReason,
+  WarningCode,
+} from '@/stains/interfaces/codes.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 
 export type Composition = Pick<FabricAnswers, 'material' | 'fibres'>;
@@ -8,6 +13,9 @@ export const SPECIALIST_FIBRES: FibreCode[] = ['leather', 'suede', 'fur'];
 
 /** Water that cannot be rinsed out and dried quickly browns, shrinks or marks these fibres. */
 const WATER_SENSITIVE_FIBRES: FibreCode[] = ['viscose', 'lyocell', 'acetate', 'jute', 'silk'];
+
+/** Every other item has a filling, backing or stiffener that running water would soak. */
+const RINSABLE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
 
 /** The material whose limits apply to each fibre. 'blend' allows only the mildest agents. */
 const MATERIAL_BY_FIBRE: Record<FibreCode, MaterialCode | null> = {
@@ -53,6 +61,16 @@ export function isFurnishing(item: ItemCode): boolean {
 /** True for an item that may be wetted through and rinsed. */
 export function isLaundered(item: ItemCode): boolean {
   return !isFurnishing(item) && item !== 'shoes';
+}
+
+/** A removable cover may still be on its cushion. */
+export function allowsRunningWater({ item, material }: FabricAnswers): boolean {
+  return RINSABLE_ITEMS.includes(item) && material !== 'upholstery_removable_cover';
+}
+
+/** Returns warnings unchanged for a furnishing, which never enters a dryer. */
+export function addIgnitionWarning(warnings: WarningCode[], item: ItemCode): WarningCode[] {
+  return isFurnishing(item) ? warnings : [...new Set<WarningCode>([...warnings, 'dryer_ignition'])];
 }
 
 /** Returns every material whose limits apply. Known fibres replace 'blend' and 'unknown'. */

@@ -144,3 +144,21 @@ export function buildGuide(
     version: getGuideVersion(content, stain),
   };
 }
+
+/** Returns the steps that follow the answer 'yes', by the id of each check that has a branch. */
+export function buildBranches(
+  content: Content,
+  stain: TreatableStainEntry,
+  answers: TriageAnswers,
+  { steps }: Guide
+): Record<string, Step[]> {
+  const branches = steps
+    .filter(step => step.checkLabels !== null)
+    .map(check => {
+      const keptSteps = steps.slice(0, steps.indexOf(check) + 1);
+      const progress = { ...NO_PROGRESS, keptSteps, confirmedCheckId: check.id };
+      const branchGuide = buildGuide(content, stain, answers, progress);
+      return [check.id, branchGuide?.steps.slice(keptSteps.length) ?? []];
+    });
+  return Object.fromEntries(branches);
+}

@@ -68,3 +68,14 @@ export function listFitReasons(content: Content, answers: TriageAnswers): FitRea
   }
   return reasons;
 }
+
+/** True when the fibres are not known, and cotton would get other steps. */
+export function isWeakenedByUnknownFabric(content: Content, answers: TriageAnswers): boolean {
+  return (
+    hasUnknownFibres(answers) &&
+    !answers.delicate &&
+    !isReactiveResidue(answers.treatedWith) &&
+    serializeStepIds(content, answers) !==
+      serializeStepIds(content, { ...answers, material: 'cotton' })
+  );
+}

@@ -3,7 +3,7 @@ import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.inter
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { isMildestDetergent } from './agent.rule';
 import { findFailedTest, listCaseWarnings, listGuideEntries } from './case-log.rule';
-import { isLaundered } from './fabric.rule';
+import { allowsRunningWater } from './fabric.rule';
 
 /** What a failed spot test changed in the guide. */
 export type FailureChange = { failedAgent: CleaningAgent } & (
@@ -65,7 +65,7 @@ export function findJustSkippedAgent({ log }: Case): CleaningAgent | null {
   return lastEntry?.type === 'product_skipped' ? lastEntry.agent : null;
 }
 
-/** Returns how a product is removed before a restart. A cover may still be on its cushion. */
-export function getRinseTechnique({ item, material }: Case): 'rinse' | 'sponge' {
-  return isLaundered(item) && material !== 'upholstery_removable_cover' ? 'rinse' : 'sponge';
+/** Returns how a product is removed before a restart. */
+export function getRinseTechnique(stainCase: Case): 'rinse' | 'sponge' {
+  return allowsRunningWater(stainCase) ? 'rinse' : 'sponge';
 }

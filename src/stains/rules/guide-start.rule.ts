@@ -1,7 +1,7 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import { buildLogEntry } from './case-log.rule';
+import { buildLogEntry, needsTriage } from './case-log.rule';
 import { appendLogEntry, applyStop, markActive } from './case-transition.rule';
 import { getCaseAnswers, refitGuide } from './guide-refit.rule';
 import { needsGuideRestart } from './resume.rule';
@@ -28,14 +28,14 @@ function assignSelectedGuide(content: Content, stainCase: Case, now: Date): Case
   });
 }
 
-/** Returns the same object unless the state is 'triage' or 'paused'. */
+/** Returns the same object unless the state is 'triage' or 'paused' and Triage was answered. */
 export function applyGuideStart(
   content: Content,
   stainCase: Case,
   missingAgents: CleaningAgent[],
   now: Date
 ): Case {
-  if (stainCase.state !== 'triage' && stainCase.state !== 'paused') {
+  if ((stainCase.state !== 'triage' && stainCase.state !== 'paused') || needsTriage(stainCase)) {
     return stainCase;
   }
   return assignSelectedGuide(content, { ...stainCase, missingAgents }, now);

@@ -1,11 +1,12 @@
 import type { AttemptHistory, Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { buildLogEntry } from './case-log.rule';
 import { applyStop } from './case-transition.rule';
 import { getCaseAnswers } from './guide-refit.rule';
 import { getStain } from './stain.rule';
 import { getDraftAnswers } from './triage-draft.rule';
-import { evaluateTriage } from './triage.rule';
+import { evaluateTriage, listResidueWarnings } from './triage.rule';
 
 export const FIRST_ATTEMPT: AttemptHistory = {
   attemptNumber: 1,
@@ -22,6 +23,8 @@ export interface NewCaseInput {
   humanExposure: boolean;
   previousCaseId: string | null;
   history: AttemptHistory;
+  /** True when draft comes from an entry page, which asks only some of the questions. */
+  isTriageDeferred?: boolean;
 }
 
 /**
@@ -48,9 +51,9 @@ export function buildNewCase(content: Content, input: NewCaseInput, now: Date): 
     state: 'triage',
     guideId: null,
     guide: null,
-    warnings: [],
+    warnings: listResidueWarnings(stain, { ...answers, ...input.history, excludedAgents: [] }),
     currentStepIndex: 0,
-    log: [],
+    log: input.isTriageDeferred ? [buildLogEntry('triage_deferred', null, now)] : [],
     checkedSupplyIds: [],
     awayReminderAt: null,
     spotTest: 'none',

@@ -1,7 +1,13 @@
 import type { AttemptHistory, Case } from '@/stains/interfaces/case.interface';
 import type { TreatedProduct } from '@/stains/interfaces/codes.interface';
 import type { DraftOrigin, TriageDraft } from '@/stains/interfaces/triage.interface';
-import { listFailedAgents, listSkippedAgents, listUsedAgents } from './case-log.rule';
+import {
+  hasLoggedStep,
+  listFailedAgents,
+  listSkippedAgents,
+  listUsedAgents,
+  wasHeatExposed,
+} from './case-log.rule';
 import { listResidueProducts, listUserProducts } from './residue.rule';
 import { isReactiveResidue } from './treated-products.rule';
 
@@ -40,6 +46,7 @@ function buildOldStainDraft(stainCase: Case, treatedProducts: TreatedProduct[]):
   return {
     ...stainCase.givenAnswers,
     fresh: false,
+    heatExposed: wasHeatExposed(stainCase),
     treated: treatedProducts.length > 0,
     treatedProducts,
   };
@@ -66,7 +73,7 @@ export function buildNextAttemptOrigin(stainCase: Case, isFullWashConfirmed: boo
   };
 }
 
-/** The origin for "Change answers": the same attempt, on a case that has not started its guide. */
+/** The origin for "Change answers": the same attempt, on a case without a logged step. */
 export function buildCorrectionOrigin(stainCase: Case): DraftOrigin {
   const { id, givenAnswers, previousCaseId } = stainCase;
   return {
@@ -79,7 +86,7 @@ export function buildCorrectionOrigin(stainCase: Case): DraftOrigin {
 /** The origin for "Answer again". It begins another attempt only if this one has a logged step. */
 export function buildRevisedOrigin(stainCase: Case): DraftOrigin {
   const nextOrigin = { ...buildNextAttemptOrigin(stainCase, false), replacedCaseId: stainCase.id };
-  return stainCase.log.length > 0
+  return hasLoggedStep(stainCase)
     ? nextOrigin
     : { ...buildCorrectionOrigin(stainCase), prefill: nextOrigin.prefill };
 }

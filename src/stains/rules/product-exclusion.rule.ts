@@ -7,16 +7,18 @@ import { findCurrentStep } from './current-step.rule';
 import { isDetergentWash } from './guide/step-exclusion';
 import { refitGuide } from './guide-refit.rule';
 import { isMainStep } from './guide-steps.rule';
+import { needsGuideRestart } from './resume.rule';
 
 // Each apply function returns the same object when its event does not apply to the case.
 
 /**
  * Returns the agent that "Skip this product" would exclude at the current step. Returns null for a
- * started spot test, which must be answered, and for a wash with a detergent or its test.
+ * started spot test, which must be answered, for a wash with a detergent or its test, and for an
+ * outdated guide, which cannot be refitted.
  */
-export function findSkippableAgent(stainCase: Case): CleaningAgent | null {
+export function findSkippableAgent(content: Content, stainCase: Case): CleaningAgent | null {
   const step = findCurrentStep(stainCase);
-  if (step === null || step.cleaningAgent === null) {
+  if (step === null || step.cleaningAgent === null || needsGuideRestart(content, stainCase)) {
     return null;
   }
   const application = stainCase.guide?.steps.slice(stainCase.currentStepIndex).find(isMainStep);
@@ -31,7 +33,7 @@ export function applyProductSkip(
   agent: CleaningAgent,
   now: Date
 ): Case {
-  if (findSkippableAgent(stainCase) !== agent) {
+  if (findSkippableAgent(content, stainCase) !== agent) {
     return stainCase;
   }
   const entry = buildLogEntry('product_skipped', findCurrentStep(stainCase), now);

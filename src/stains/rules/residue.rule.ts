@@ -1,10 +1,10 @@
-import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
+import type { Case } from '@/stains/interfaces/case.interface';
 import {
   TREATED_PRODUCTS,
   type CleaningAgent,
   type TreatedProduct,
 } from '@/stains/interfaces/codes.interface';
-import { isCompletion, listAppliedAgents, listUnrevertedEntries } from './case-log.rule';
+import { isCompletion, listResidueAgents, listUnrevertedEntries } from './case-log.rule';
 import { findCurrentStep } from './current-step.rule';
 import { isLaundered } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
@@ -18,12 +18,13 @@ const PRODUCT_BY_AGENT: Record<CleaningAgent, TreatedProduct | null> = {
   wool_wash: 'soap',
   down_wash: 'soap',
   bar_soap: 'soap',
+  // 'commercial_remover' may contain oxygen bleach, so it would exclude acids after these two.
+  enzyme_cleaner: 'soap',
+  glycerin: 'soap',
   prewash_remover: 'commercial_remover',
-  enzyme_cleaner: 'commercial_remover',
   // The chip 'bleach' means chlorine; oxygen bleach is sold as a stain remover.
   oxygen_bleach: 'commercial_remover',
   acetone: 'commercial_remover',
-  glycerin: 'commercial_remover',
   vinegar: 'vinegar',
   citric_acid: 'vinegar',
   baking_soda: 'salt',
@@ -37,14 +38,15 @@ function listAgentProducts(agents: CleaningAgent[]): TreatedProduct[] {
   return agents.flatMap(agent => PRODUCT_BY_AGENT[agent] ?? []);
 }
 
-/** Returns -1 without a full wash. Only the user can confirm one after a reactive residue. */
-function findLastWashIndex({ item, treatedWith }: Case, entries: CaseLogEntry[]): number {
+/** Returns an index in log, or -1. Only the user can confirm a full wash after a reactive residue. */
+function findLastWashIndex({ item, treatedWith, log }: Case): number {
   if (!isLaundered(item) || isReactiveResidue(treatedWith)) {
     return -1;
   }
-  return entries
-    .map(entry => isCompletion(entry) && entry.stepKind === 'wash' && entry.agent !== null)
-    .lastIndexOf(true);
+  const lastWash = listUnrevertedEntries(log)
+    .filter(entry => isCompletion(entry) && entry.stepKind === 'wash' && entry.agent !== null)
+    .at(-1);
+  return lastWash === undefined ? -1 : log.indexOf(lastWash);
 }
 
 /**
@@ -53,9 +55,9 @@ function findLastWashIndex({ item, treatedWith }: Case, entries: CaseLogEntry[])
  */
 export function listResidueProducts(stainCase: Case): TreatedProduct[] {
   const entries = listUnrevertedEntries(stainCase.log);
-  const washIndex = findLastWashIndex(stainCase, entries);
+  const washIndex = findLastWashIndex(stainCase);
   const currentStep = findCurrentStep(stainCase);
-  const agents = listAppliedAgents(entries.slice(washIndex + 1));
+  const agents = listResidueAgents(stainCase, stainCase.log.slice(washIndex + 1));
   if (currentStep?.kind === 'apply' && currentStep.cleaningAgent !== null) {
     agents.push(currentStep.cleaningAgent);
   }

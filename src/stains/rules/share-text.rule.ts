@@ -3,7 +3,7 @@ import type { Language } from '@/interfaces/locale.interface';
 import type { ItemCode, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Guide, Step, UnitSystem } from '@/stains/interfaces/guide.interface';
 import { isFlammableSolvent, isMildestDetergent } from './agent.rule';
-import { isFurnishing } from './fabric.rule';
+import { addIgnitionWarning } from './fabric.rule';
 
 interface TextFormat {
   t: TFunction;
@@ -17,15 +17,15 @@ interface SharedGuide {
   answerLabels: string[];
   item: ItemCode;
   guide: Guide;
+  /** The result of buildBranches. */
+  branches: Record<string, Step[]>;
   warnings: WarningCode[];
 }
 
 /** The app warns of a solvent once it is used. Text cannot, so it warns in advance. */
 function listSharedWarnings({ guide, warnings, item }: SharedGuide): WarningCode[] {
   const usesSolvent = guide.steps.some(step => isFlammableSolvent(step.cleaningAgent));
-  return usesSolvent && !isFurnishing(item)
-    ? [...new Set<WarningCode>([...warnings, 'dryer_ignition'])]
-    : warnings;
+  return usesSolvent ? addIgnitionWarning(warnings, item) : warnings;
 }
 
 function formatTestFailure(t: TFunction, { cleaningAgent }: Step): string {
@@ -36,30 +36,45 @@ function formatTestFailure(t: TFunction, { cleaningAgent }: Step): string {
 }
 
 /** Returns the text for each answer of step that changes the next step. */
-function listAnswerLines(t: TFunction, step: Step, steps: Step[]): string[] {
+function listAnswerLines({ t, language }: TextFormat, step: Step, steps: Step[]): string[] {
   if (step.requiresSpotTest) {
     return [formatTestFailure(t, step)];
   }
+  if (step.checkLabels !== null) {
+    const answer = step.checkLabels.yes[language];
+    return [t('share.goToBranch', { answer, stepNumber: steps.indexOf(step) + 1 })];
+  }
   const closingIndex = steps.findIndex(({ section }) => section === 'closing');
   const skipsSteps = closingIndex > steps.indexOf(step) + 1;
-  return step.kind === 'check' && step.checkLabels === null && skipsSteps
+  return step.kind === 'check' && skipsSteps
     ? [t('share.stainGone', { stepNumber: closingIndex + 1 })]
     : [];
 }
 
-function listStepLines(
-  { t, language, unitSystem }: TextFormat,
-  step: Step,
-  steps: Step[]
-): string[] {
+function listStepLines(format: TextFormat, step: Step, steps: Step[], numberPrefix = ''): string[] {
+  const { t, language, unitSystem } = format;
   return [
-    `${steps.indexOf(step) + 1}. ${step.title[language]}`,
+    `${numberPrefix}${steps.indexOf(step) + 1}. ${step.title[language]}`,
     ...step.warnings.map(warning => t('share.warning', { text: warning[language] })),
     ...step.amounts.map(amount => `• ${amount.label[language]}: ${amount[unitSystem][language]}`),
     step.text[language],
-    ...listAnswerLines(t, step, steps),
+    ...listAnswerLines(format, step, steps),
     ...step.stopConditions.map(condition => `${condition.text[language]}.`),
   ];
+}
+
+/** Numbers the branch of step 3 as 3.1, 3.2 and so on. */
+function listBranchParagraphs(format: TextFormat, { guide, branches }: SharedGuide): string[][] {
+  return guide.steps.flatMap(({ id, checkLabels }, index) => {
+    if (checkLabels === null) {
+      return [];
+    }
+    const stepNumber = index + 1;
+    return [
+      [format.t('share.branch', { answer: checkLabels.yes[format.language], stepNumber })],
+      ...branches[id].map(step => listStepLines(format, step, branches[id], `${stepNumber}.`)),
+    ];
+  });
 }
 
 /** Returns a guide as plain text that can be followed without the app. */
@@ -77,6 +92,7 @@ export function formatGuideText(format: TextFormat, sharedGuide: SharedGuide): s
     ),
     supplyLines.length > 0 ? [t('share.supplies'), ...supplyLines] : [],
     ...guide.steps.map(step => listStepLines(format, step, guide.steps)),
+    ...listBranchParagraphs(format, sharedGuide),
     [t('share.disclaimer')],
   ];
   return paragraphs

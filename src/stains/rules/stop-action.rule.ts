@@ -1,14 +1,15 @@
 import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
-import type {
-  CleaningAgent,
-  ItemCode,
-  StepKind,
-  StopReason,
-} from '@/stains/interfaces/codes.interface';
+import type { CleaningAgent, StepKind, StopReason } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { isLiquidAgent } from './agent.rule';
-import { isCompletion, isStepActivity, listUnrevertedEntries } from './case-log.rule';
+import {
+  isCompletion,
+  isInterruption,
+  isStepActivity,
+  listUnrevertedEntries,
+} from './case-log.rule';
+import { allowsRunningWater } from './fabric.rule';
 
 /**
  * rinse_off uses running water, and sponge_off a damp cloth. immediate_action is the entry's own,
@@ -20,9 +21,6 @@ export type StopAction =
   | 'remove_powder'
   | 'blot_dry'
   | 'immediate_action';
-
-/** Every other item has a filling, backing or stiffener that running water would soak. */
-const RINSABLE_ITEMS: ItemCode[] = ['washable', 'flame_resistant', 'waterproof'];
 
 const WET_STEP_KINDS: Array<StepKind | null> = ['spot_test', 'apply', 'rinse', 'wash'];
 
@@ -42,8 +40,7 @@ function findLastRinseIndex({ log }: Case): number {
 }
 
 function mayHaveTouchedFabric(entry: CaseLogEntry): boolean {
-  const isSkippedApplication = entry.type === 'product_skipped' && entry.stepKind === 'apply';
-  return isStepActivity(entry) || entry.type === 'test_failed' || isSkippedApplication;
+  return isStepActivity(entry) || entry.type === 'test_failed' || isInterruption(entry);
 }
 
 /** Includes the agents of reopened steps, of spot tests and of the interrupted step. */
@@ -108,7 +105,7 @@ export function getStopAction(
     isProductRinsePending(stainCase) ||
     needsEarlierProductRinse(stainCase);
   if (isWaterSafe && needsRinse) {
-    return RINSABLE_ITEMS.includes(stainCase.item) ? 'rinse_off' : 'sponge_off';
+    return allowsRunningWater(stainCase) ? 'rinse_off' : 'sponge_off';
   }
   if (agents.includes('absorbent')) {
     return 'remove_powder';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { joinPhrases } from '@/helpers/text.helper';
 import type { Language } from '@/interfaces/locale.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { listFailedAgents } from './case-log.rule';
+import { listFailedAgents, wasHeatExposed } from './case-log.rule';
 import { getTreatedLabel, listGivenFabricLabels } from './labels.rule';
 import { buildNextHistory } from './next-attempt.rule';
 import { hasFailedWaterTest } from './stop-action.rule';
@@ -42,7 +42,7 @@ export function listSummaryRows(t: TFunction, language: Language, stainCase: Cas
     { label: t('summary.attempt'), values: attemptNumber > 1 ? [String(attemptNumber)] : [] },
     { label: t('summary.used'), values: listUsedProductLabels(t, stainCase) },
     { label: t('summary.failed'), values: listFailedProductLabels(t, stainCase) },
-    { label: t('summary.heat'), values: givenAnswers.heatExposed ? [t('summary.heated')] : [] },
+    { label: t('summary.heat'), values: wasHeatExposed(stainCase) ? [t('summary.heated')] : [] },
   ]
     .filter(({ values }) => values.length > 0)
     .map(({ label, values }) => ({ label, value: joinPhrases(values) }));

@@ -1,14 +1,21 @@
 import type { StopReason, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
-import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
+import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.interface';
 import { isFlammableSolvent } from './agent.rule';
-import { findFabricStopReason, isFurnishing } from './fabric.rule';
+import { addIgnitionWarning, findFabricStopReason } from './fabric.rule';
 import { buildGuide } from './guide-builder.rule';
 import { getImmediateAction, getStain } from './stain.rule';
 import { isReactiveResidue, listTriedAgents } from './treated-products.rule';
 
-/** A solvent of the guide itself adds dryer_ignition once it is used: see listCaseWarnings. */
+/** These apply to a stop too. listCaseWarnings adds the warning for a solvent of the guide. */
+export function listResidueWarnings(stain: StainEntry, answers: TriageAnswers): WarningCode[] {
+  const isFlammable =
+    (!stain.stopCause && stain.flammableResidue) ||
+    listTriedAgents(answers).some(isFlammableSolvent);
+  return isFlammable ? addIgnitionWarning([], answers.item) : [];
+}
+
 function listWarnings(stain: TreatableStainEntry, answers: TriageAnswers): WarningCode[] {
   const warnings: WarningCode[] = [];
   if (answers.heatExposed) {
@@ -17,11 +24,7 @@ function listWarnings(stain: TreatableStainEntry, answers: TriageAnswers): Warni
   if (isReactiveResidue(answers.treatedWith) || answers.treatedWith === 'commercial_remover') {
     warnings.push('rinse_first');
   }
-  const isFlammable = stain.flammableResidue || listTriedAgents(answers).some(isFlammableSolvent);
-  if (isFlammable && !isFurnishing(answers.item)) {
-    warnings.push('dryer_ignition');
-  }
-  return warnings;
+  return [...warnings, ...listResidueWarnings(stain, answers)];
 }
 
 /**

@@ -3,6 +3,8 @@ import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import {
   createServicesWithGuide,
   failProgressWrites,
+  findStoredCase,
+  findSubmittedCase,
   launchOnCase,
   launchOnGuide,
 } from '../../support/app-cases';
@@ -142,5 +144,36 @@ describe('"I don’t have it"', () => {
     }
 
     expect(screen.getByText(/To finish the job, buy liquid detergent/)).toBeVisible();
+  });
+});
+
+test('"I have this at home" on a product page refits the guide that opened it', async () => {
+  const services = await launchOnGetReady();
+  await pressButton(/^Oxygen bleach/);
+
+  await pressControl('switch', 'I have this at home');
+
+  expect((await findStoredCase(services))?.missingAgents).toEqual(['oxygen_bleach']);
+});
+
+describe('"Choose the fabric"', () => {
+  test('replaces the case of an unknown sofa fabric', async () => {
+    const services = await launchOnGetReady({ item: 'upholstery', material: null });
+    await pressButton(/Choose the fabric/);
+    await pressControl('radio', 'Polyester');
+
+    await pressButton('Show first action');
+
+    expect(await findStoredCase(services)).toBeNull();
+    expect(await findSubmittedCase(services)).toMatchObject({
+      item: 'upholstery',
+      material: 'polyester',
+    });
+  });
+
+  test('is not offered for a known fabric', async () => {
+    await launchOnGetReady();
+
+    expect(queryControls('button', /Choose the fabric/)).toEqual([]);
   });
 });

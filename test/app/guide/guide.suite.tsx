@@ -8,7 +8,13 @@ import {
   launchOnGuide,
   START_TIMER_PATTERN,
 } from '../../support/app-cases';
-import { advanceUntilButton, getControl, pressButton, setAppState } from '../../support/app-driver';
+import {
+  advanceUntilButton,
+  getControl,
+  pressAndDismissSheet,
+  pressButton,
+  setAppState,
+} from '../../support/app-driver';
 import { launchOnBleachTest } from '../../support/guide-driver';
 
 describe('steps', () => {
@@ -176,7 +182,7 @@ describe('the menu', () => {
     const { fakes } = await launchOnCase(await createServicesWithGuide());
     await pressButton('More options');
 
-    await pressButton(/Share this guide/);
+    await pressAndDismissSheet('Share guide');
 
     expect(fakes.sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining('Test the oxygen bleach')

@@ -6,8 +6,9 @@ import {
   createServicesWithCase,
   createServicesWithGuide,
   launchOnCase,
+  launchOnGuide,
 } from '../../support/app-cases';
-import { pressButton } from '../../support/app-driver';
+import { advanceUntilButton, pressAndDismissSheet, pressButton } from '../../support/app-driver';
 import { CASE_ID } from '../../support/case-builders';
 
 test('shares the dated summary without the note', async () => {
@@ -43,8 +44,52 @@ test.each([
   await launchOnCase(services);
 
   await pressButton('More options');
-  await pressButton('Share this guide');
+  await pressAndDismissSheet('Share guide');
 
   expect(getSharedText(services)).toContain(expectedUnit);
   expect(getSharedText(services)).not.toContain(otherUnit);
+});
+
+describe('from the guide menu', () => {
+  async function shareGuide() {
+    await pressButton('More options');
+    await pressAndDismissSheet('Share guide');
+  }
+
+  test('opens the share sheet only after the menu is dismissed', async () => {
+    const { fakes } = await launchOnGuide();
+    await pressButton('More options');
+
+    await pressButton('Share guide');
+
+    expect(fakes.sharing.shareText).not.toHaveBeenCalled();
+  });
+
+  test('shares the stages that "Yes, it’s gone" removed from the case', async () => {
+    const services = await launchOnGuide();
+    await advanceUntilButton('Save and close case');
+
+    await shareGuide();
+
+    expect(getSharedText(services)).toContain('Test the oxygen bleach');
+  });
+
+  test('shares the steps of the illness branch', async () => {
+    const services = await launchOnGuide({ stainId: 'vomit' });
+
+    await shareGuide();
+
+    expect(getSharedText(services)).toMatch(
+      /Only if you answered “Yes, or not sure” at step (\d+):\n\n\1\.1\. /
+    );
+  });
+
+  test('reports a share sheet that does not open', async () => {
+    const { fakes } = await launchOnGuide();
+    jest.mocked(fakes.sharing.shareText).mockRejectedValue(new Error('No activity'));
+
+    await shareGuide();
+
+    expect(screen.getByText(/^The share sheet did not open/)).toBeVisible();
+  });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { formatTime } from '@/helpers/date.helper';
 import { getTimeAfter } from '../../fakes/fake-clock';
+import { launchOnStep } from '../../support/advice-driver';
 import {
   launchOnCase,
   launchOnGuide,
@@ -98,7 +99,7 @@ describe('a one-hour soak of white cotton', () => {
   test('asks for a rinse after nine hours', async () => {
     await returnAfterHours(9);
 
-    expect(screen.getByText('Ended 8 h ago: rinse it now')).toBeVisible();
+    expect(screen.getByText('Time was up 8 h ago: rinse it now')).toBeVisible();
   });
 
   test('hides its dose after its maximum', async () => {
@@ -259,4 +260,13 @@ describe('the reminder', () => {
 
     expect(screen.getByText(/^The reminder could not be set/)).toBeVisible();
   });
+});
+
+test('says that a soak continues while its timer is paused', async () => {
+  await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
+  await pressButton(START_TIMER_PATTERN);
+
+  await pressButton('Pause');
+
+  expect(screen.getByText(/^The item keeps soaking/)).toBeVisible();
 });

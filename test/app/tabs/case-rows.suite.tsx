@@ -79,7 +79,7 @@ describe('a running case', () => {
 
     await advanceClock(services, 9 * 3600);
 
-    expect(screen.getByRole('button', { name: /Ended 8 h ago: rinse it now/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /Time was up 8 h ago: rinse it now/ })).toBeVisible();
   });
 
   test('does not count down while Home is not focused', async () => {

@@ -103,7 +103,7 @@ describe('on an entry', () => {
     expect(screen.getByText(WATER_PATTERN)).toBeVisible();
   });
 
-  test('the reminder opens a case that asks for the fabric', async () => {
+  test('the reminder opens a case that leads to Triage', async () => {
     const services = await openSheet();
     const { notifications } = services.fakes;
     await pressButton(REMIND_PATTERN);
@@ -111,8 +111,23 @@ describe('on an entry', () => {
 
     notifications.tapReminder(notifications.getScheduledReminders()[0].caseId);
     await launchApp(services);
+    await pressButton('Fit the guide to my item');
 
-    expect(screen.getByText(/^No fabric is chosen/)).toBeVisible();
+    expect(screen.getByRole('switch', { name: /Already treated/ })).toBeVisible();
+  });
+
+  test('setting the reminder again replaces the case with the current choices', async () => {
+    const { repositories } = await openSheet();
+    await pressButton(REMIND_PATTERN);
+    await pressButton('Cancel reminder');
+    await pressButton('Close');
+    await pressControl('radio', /^White/);
+    await pressButton(/Not at home/);
+
+    await pressButton(REMIND_PATTERN);
+
+    expect(await repositories.cases.findCase('id-1')).toBeNull();
+    expect(await repositories.cases.findCase('id-2')).toMatchObject({ color: 'white' });
   });
 
   test('a denied permission creates no case', async () => {

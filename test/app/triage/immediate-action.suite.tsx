@@ -54,3 +54,9 @@ describe('"Change answers"', () => {
     expect(screen.getByRole('button', { name: 'Start full guide' })).toBeVisible();
   });
 });
+
+test('offers to choose a fabric that is not known', async () => {
+  await launchOnCase(await createServicesWithCase({ material: 'unknown' }));
+
+  expect(screen.getByRole('button', { name: /Choose the fabric/ })).toBeVisible();
+});

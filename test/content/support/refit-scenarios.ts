@@ -40,7 +40,7 @@ function listAgentBranches(stainCase: Case, step: Step, agent: CleaningAgent): B
       missingAgent: agent,
     },
   ];
-  if (findSkippableAgent(stainCase) === agent) {
+  if (findSkippableAgent(content, stainCase) === agent) {
     branches.push({
       description: 'skip',
       resultCase: applyProductSkip(content, stainCase, agent, NOW),

@@ -50,6 +50,11 @@ const GET_READY_STATES: ScreenState[] = [
     expectedText: 'warnings.rinse_first',
   },
   {
+    name: 'guide-unknown-fabric',
+    reachState: app => openGetReady(app, { stainId: 'red_wine', item: 'upholstery' }),
+    expectedText: 'guide.getReady',
+  },
+  {
     name: 'guide-substitutes',
     isMainFlow: true,
     async reachState(app) {
@@ -174,6 +179,16 @@ const TIMER_STATES: ScreenState[] = [
     getExpectedElement: app => app.page.getByRole('timer').getByText(/^[34]\d:\d\d$/),
   },
   {
+    name: 'guide-soak-paused',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await startSoak(app);
+      await app.page.clock.fastForward('17:40');
+      await app.pressButton('timer.pause');
+    },
+    expectedText: 'timer.resume',
+  },
+  {
     name: 'guide-soak-ready',
     query: RUNNING_TIMER_QUERY,
     async reachState(app) {
@@ -238,7 +253,7 @@ const SHEET_STATES: ScreenState[] = [
     name: 'guide-menu',
     query: RUNNING_TIMER_QUERY,
     reachState: app => app.pressButton('guide.menu'),
-    expectedText: 'guide.share',
+    expectedText: 'share.guide',
   },
   {
     name: 'guide-stop-sheet',

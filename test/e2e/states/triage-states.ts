@@ -221,6 +221,11 @@ export const TRIAGE_STATES: ScreenState[] = [
     expectedText: 'immediateAction.overline',
   },
   {
+    name: 'immediate-action-unknown-fabric',
+    reachState: app => app.submitTriage({ stainId: 'red_wine', item: 'upholstery' }),
+    expectedText: 'immediateAction.chooseFabric',
+  },
+  {
     name: 'immediate-action-warnings',
     reachState: app =>
       app.submitTriage({

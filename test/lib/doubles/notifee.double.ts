@@ -22,6 +22,7 @@ export class NotifeeDouble {
   initialNotification: EventDetail | null = null;
   readonly channels = new Map<string, AndroidChannel>();
   reminders: Array<{ notification: NativeNotification; trigger: TimestampTrigger }> = [];
+  displayedIds: string[] = [];
 
   readonly openAlarmPermissionSettings = jest.fn(async () => undefined);
   readonly addListener = jest.fn();
@@ -73,10 +74,20 @@ export class NotifeeDouble {
 
   async cancelAllNotificationsWithIds(ids: string[]) {
     this.reminders = this.reminders.filter(({ notification }) => !ids.includes(notification.id));
+    this.displayedIds = this.displayedIds.filter(id => !ids.includes(id));
   }
 
   async cancelAllNotifications() {
     this.reminders = [];
+    this.displayedIds = [];
+  }
+
+  async getTriggerNotificationIds() {
+    return this.reminders.map(({ notification }) => notification.id);
+  }
+
+  async getDisplayedNotifications() {
+    return this.displayedIds.map(id => ({ id }));
   }
 
   async getInitialNotification() {

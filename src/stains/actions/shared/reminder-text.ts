@@ -12,7 +12,7 @@ import { formatItemLabel } from '@/stains/rules/item-label.rule';
 export function buildReminderText(stainCase: Case, language: Language): ReminderText {
   const t = i18n.getFixedT(language);
   const step = findCurrentStep(stainCase);
-  const heading = t(step === null ? 'reminder.awayTitle' : 'reminder.timerTitle');
+  const heading = t(step === null ? 'reminder.awayTitle' : 'timer.ready');
   const itemLabel = formatItemLabel(t, stainCase.givenAnswers);
   return {
     title: itemLabel === null ? heading : `${heading} · ${itemLabel}`,

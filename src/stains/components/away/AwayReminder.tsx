@@ -38,15 +38,16 @@ function ScheduledReminder({ fireAt, onCancel }: { fireAt: Date; onCancel: () =>
 
 interface AwayReminderProps {
   caseId: string;
-  /** Set when no case has caseId yet, and the reminder should create it. */
+  /** Set when the reminder should create a case, or replace the one that it created. */
   newCaseDraft: TriageDraft | null;
+  onCaseIdChange: (caseId: string) => void;
 }
 
 /** Renders nothing unless the reminder could open a case whose guide can start. */
-export function AwayReminder({ caseId, newCaseDraft }: AwayReminderProps) {
+export function AwayReminder({ caseId, newCaseDraft, onCaseIdChange }: AwayReminderProps) {
   const { t } = useTranslation();
   const content = useContent();
-  const { clock } = useServices();
+  const { clock, generateId } = useServices();
   const { data } = useCase(caseId);
   const permission = useNotificationStatus().data?.permission;
   const reminderMutation = useSetAwayReminder();
@@ -66,7 +67,15 @@ export function AwayReminder({ caseId, newCaseDraft }: AwayReminderProps) {
 
   function setReminder(fireAt: Date) {
     if (newCaseDraft) {
-      saveMutation.mutate({ caseId, draft: newCaseDraft, fireAt });
+      // The answers of a stored case never change, and newCaseDraft may have.
+      const newCaseId = stainCase ? generateId() : caseId;
+      saveMutation.mutate({
+        caseId: newCaseId,
+        draft: newCaseDraft,
+        fireAt,
+        replacedCaseId: stainCase?.id,
+      });
+      onCaseIdChange(newCaseId);
     } else {
       reminderMutation.mutate({ caseId, fireAt });
     }

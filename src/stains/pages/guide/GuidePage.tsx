@@ -45,12 +45,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
 
   function renderView() {
     const menu = (
-      <GuideMenu
-        stainCase={stainCase}
-        stain={stain}
-        guide={guide}
-        onStop={() => onStop('user_stop')}
-      />
+      <GuideMenu stainCase={stainCase} stain={stain} onStop={() => onStop('user_stop')} />
     );
     if (isGettingReady) {
       return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
-import { Notice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ChooseFabricRow } from '@/stains/components/ChooseFabricRow';
 import { ImmediateActionView } from '@/stains/components/ImmediateActionView';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePauseCase } from '@/stains/hooks/cases/usePauseCase';
@@ -12,8 +12,8 @@ import { useOpenTriage } from '@/stains/hooks/navigation/useOpenTriage';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
+import { needsTriage } from '@/stains/rules/case-log.rule';
 import { buildCorrectionOrigin } from '@/stains/rules/next-attempt.rule';
-import { isFabricUnanswered } from '@/stains/rules/triage-draft.rule';
 
 interface ImmediateActionPageProps {
   stainCase: Case;
@@ -27,41 +27,46 @@ export function ImmediateActionPage({ stainCase, stain, onStop }: ImmediateActio
   const openTriage = useOpenTriage();
   const startMutation = useStartGuide();
   const pauseMutation = usePauseCase();
+  const openAnswers = () => openTriage(buildCorrectionOrigin(stainCase));
   return (
     <>
       <ImmediateActionView
         stainCase={stainCase}
         stain={stain}
         onExposure={() => onStop('human_exposure')}
-        notice={
-          isFabricUnanswered(stainCase.givenAnswers) && (
-            <Notice tone="info" icon="shirt-outline" text={t('immediateAction.fabricMissing')} />
-          )
-        }
+        notice={<ChooseFabricRow stainCase={stainCase} />}
       />
-      <ActionFooter>
-        {(startMutation.isError || pauseMutation.isError) && <SaveErrorNotice />}
-        <ActionButton
-          label={t('immediateAction.start')}
-          onPress={() => startMutation.mutate(stainCase.id)}
-        />
-        <View className="flex-row">
+      {needsTriage(stainCase) ? (
+        <ActionFooter>
+          <ActionButton label={t('immediateAction.answerQuestions')} onPress={openAnswers} />
+        </ActionFooter>
+      ) : (
+        <ActionFooter>
+          {(startMutation.isError || pauseMutation.isError) && <SaveErrorNotice />}
           <ActionButton
-            variant="plain"
-            size="small"
-            label={t('immediateAction.changeAnswers')}
-            onPress={() => openTriage(buildCorrectionOrigin(stainCase))}
-            className="shrink grow"
+            label={t('immediateAction.start')}
+            onPress={() => startMutation.mutate(stainCase.id)}
           />
-          <ActionButton
-            variant="plain"
-            size="small"
-            label={t('immediateAction.pause')}
-            onPress={() => pauseMutation.mutate(stainCase.id, { onSuccess: () => openTab('Home') })}
-            className="shrink grow"
-          />
-        </View>
-      </ActionFooter>
+          <View className="flex-row">
+            <ActionButton
+              variant="plain"
+              size="small"
+              label={t('immediateAction.changeAnswers')}
+              onPress={openAnswers}
+              className="shrink grow"
+            />
+            <ActionButton
+              variant="plain"
+              size="small"
+              label={t('immediateAction.pause')}
+              onPress={() =>
+                pauseMutation.mutate(stainCase.id, { onSuccess: () => openTab('Home') })
+              }
+              className="shrink grow"
+            />
+          </View>
+        </ActionFooter>
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
   const language = useLanguage();
   const isCompact = useCompactLayout();
   const { products } = useContent();
-  const { productId } = route.params;
+  const { productId, caseId } = route.params;
   const product = products[productId];
   const isAgent = isCleaningAgent(productId);
 
@@ -44,7 +44,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
       >
         {isAgent ? (
           <>
-            <AvailabilitySwitch agent={productId} />
+            <AvailabilitySwitch agent={productId} caseId={caseId ?? null} />
             <PackagingPanel title={t('product.howToFind')} packaging={product.packaging} />
             <TreatedStainsPanel agent={productId} />
             <LimitsPanel agent={productId} />
@@ -69,7 +69,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
           text={product.substituteAdvice[language]}
         />
         {product.substituteIds.map(id => (
-          <ProductRow key={id} product={products[id]} />
+          <ProductRow key={id} product={products[id]} caseId={caseId} />
         ))}
         <SafetyPanel />
       </ScreenScroll>

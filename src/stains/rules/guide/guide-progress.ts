@@ -1,12 +1,14 @@
-import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
+import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import { isFlammableSolvent, isLiquidAgent } from '../agent.rule';
 import {
   findFailedTest,
   isCompletion,
-  listAppliedAgents,
+  isInterruption,
   listGuideEntries,
+  listInterruptedAgents,
+  listResidueAgents,
   listSkippedAgents,
   listUnrevertedEntries,
   wasStepStarted,
@@ -20,17 +22,6 @@ function listFollowUps(steps: Step[], startIndex: number): Step[] {
   const laterSteps = steps.slice(startIndex);
   const endIndex = laterSteps.findIndex(step => !step.isFollowUp);
   return endIndex === -1 ? laterSteps : laterSteps.slice(0, endIndex);
-}
-
-/** True for "Skip this product" at an application, which the user may have partly done. */
-function isInterruption({ type, stepKind }: CaseLogEntry): boolean {
-  return type === 'product_skipped' && stepKind === 'apply';
-}
-
-/** Returns the agents that entries interrupted, unless the skip was undone. */
-function listInterruptedAgents(stainCase: Case, entries: CaseLogEntry[]): CleaningAgent[] {
-  const skips = entries.filter(isInterruption);
-  return listSkippedAgents(stainCase).filter(agent => skips.some(entry => entry.agent === agent));
 }
 
 /** An interrupted solvent counts as started, so that its own rinse and airing precede any wash. */
@@ -92,11 +83,7 @@ export function getGuideProgress(
   return {
     keptSteps: [...steps.slice(0, currentStepIndex), ...stepsInProgress],
     pendingRinse: isRinseKept ? null : findPendingRinse(stainCase),
-    appliedAgents: [
-      ...listProductAgents(previousProducts),
-      ...listAppliedAgents(log),
-      ...listInterruptedAgents(stainCase, log),
-    ],
+    appliedAgents: [...listProductAgents(previousProducts), ...listResidueAgents(stainCase, log)],
     skippedAgents,
     failedAgent: findFailedTest(stainCase)?.agent ?? null,
     confirmedCheckId: confirmation?.stepId ?? null,

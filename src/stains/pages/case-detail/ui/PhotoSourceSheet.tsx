@@ -1,9 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { useSheetDismissal } from '@/components/hooks/useSheetDismissal';
 import type { PhotoSource } from '@/interfaces/photo.interface';
 import { Sheet, type SheetControlProps } from '@/stains/components/Sheet';
 
@@ -13,32 +12,11 @@ interface PhotoSourceSheetProps extends SheetControlProps {
 
 export function PhotoSourceSheet({ visible, onClose, onSelect }: PhotoSourceSheetProps) {
   const { t } = useTranslation();
-  const pendingSourceRef = useRef<PhotoSource | null>(null);
-
-  function selectSource(source: PhotoSource) {
-    onClose();
-    // iOS presents the picker from this sheet and would dismiss both, so it waits for onDismiss.
-    if (Platform.OS === 'ios') {
-      pendingSourceRef.current = source;
-    } else {
-      onSelect(source);
-    }
-  }
-
-  function reportPendingSource() {
-    if (pendingSourceRef.current !== null) {
-      onSelect(pendingSourceRef.current);
-      pendingSourceRef.current = null;
-    }
-  }
+  const { closeAndRun, handleDismiss } = useSheetDismissal(onClose);
+  const selectSource = (source: PhotoSource) => closeAndRun(() => onSelect(source));
 
   return (
-    <Sheet
-      visible={visible}
-      title={t('photo.add')}
-      onClose={onClose}
-      onDismiss={reportPendingSource}
-    >
+    <Sheet visible={visible} title={t('photo.add')} onClose={onClose} onDismiss={handleDismiss}>
       <AppText color="muted">{t('photo.private')}</AppText>
       <ListRow
         leading={<IconTile icon="camera-outline" />}

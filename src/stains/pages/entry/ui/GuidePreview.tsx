@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { Notice } from '@/components/common/Notice';
+import { ErrorNotice, Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
@@ -8,10 +8,12 @@ import { StepRow } from '@/stains/components/StepRow';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useStopText } from '@/stains/hooks/content/useStopText';
 import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
+import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
-import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
+import { getDraftAnswers } from '@/stains/rules/triage-draft.rule';
+import { listResidueWarnings } from '@/stains/rules/triage.rule';
 import { SupplyList } from './SupplyList';
 
 interface StopNoticeProps {
@@ -33,9 +35,16 @@ interface GuidePreviewProps {
 
 export function GuidePreview({ stain, previewDraft, result }: GuidePreviewProps) {
   const { t } = useTranslation();
-  const shareGuide = useShareGuide();
+  const shareMutation = useShareGuide();
+  const excludedAgents = usePreferences().data?.missingAgents ?? [];
+  const answers = { ...getDraftAnswers(previewDraft), excludedAgents };
   if (result.kind === 'stop') {
-    return <StopNotice stain={stain} reason={result.reason} previewDraft={previewDraft} />;
+    return (
+      <>
+        <StopNotice stain={stain} reason={result.reason} previewDraft={previewDraft} />
+        <WarningNotices warnings={listResidueWarnings(stain, answers)} />
+      </>
+    );
   }
   const { guide, warnings } = result;
 
@@ -51,13 +60,14 @@ export function GuidePreview({ stain, previewDraft, result }: GuidePreviewProps)
           <StepRow key={step.id} step={step} index={index} status="upcoming" />
         ))}
       </Panel>
-      <CareLabelHint guide={guide} fabric={getDraftFabric(previewDraft)} />
+      <CareLabelHint guide={guide} fabric={answers} />
       <ActionButton
         variant="outline"
         icon="share-outline"
         label={t('share.guide')}
-        onPress={() => shareGuide(stain, previewDraft, guide, warnings)}
+        onPress={() => shareMutation.mutate({ stain, draft: previewDraft, answers })}
       />
+      {shareMutation.isError && <ErrorNotice text={t('share.failed')} />}
     </>
   );
 }

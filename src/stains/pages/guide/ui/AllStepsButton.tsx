@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
@@ -65,6 +66,8 @@ function GuideLists({ stainCase, guide }: GuideListsProps) {
 export function AllStepsButton(props: GuideListsProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // Closes on blur: iOS would present the sheet again during the return from a product page.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
   return (
     <>
       <AppPressable

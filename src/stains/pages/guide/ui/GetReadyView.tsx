@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { ActionFooter } from '@/components/layout/ActionFooter';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
+import { ChooseFabricRow } from '@/stains/components/ChooseFabricRow';
 import { GuidePlan } from '@/stains/components/GuidePlan';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import type { Case } from '@/stains/interfaces/case.interface';
@@ -51,6 +52,7 @@ export function GetReadyView({ stainCase, guide, menu, onStart }: GetReadyViewPr
           </AppText>
         </View>
         <WarningNotices warnings={listCaseWarnings(stainCase)} />
+        <ChooseFabricRow stainCase={stainCase} />
         <SuppliesChecklist stainCase={stainCase} />
         <GuidePlan guide={guide} />
         <FitReasons stainCase={stainCase} />

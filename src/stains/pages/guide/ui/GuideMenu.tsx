@@ -6,33 +6,41 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { ErrorNotice } from '@/components/common/Notice';
+import { useSheetDismissal } from '@/components/hooks/useSheetDismissal';
 import { FavouriteButton } from '@/stains/components/FavouriteButton';
 import { Sheet } from '@/stains/components/Sheet';
 import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { listCaseWarnings } from '@/stains/rules/case-log.rule';
+import { getCaseAnswers } from '@/stains/rules/guide-refit.rule';
 
 interface GuideMenuProps {
   stainCase: Case;
   stain: StainEntry;
-  guide: Guide;
   onStop: () => void;
 }
 
 /** The confirmation replaces the menu in one sheet: iOS cannot open a modal while another closes. */
-export function GuideMenu({ stainCase, stain, guide, onStop }: GuideMenuProps) {
+export function GuideMenu({ stainCase, stain, onStop }: GuideMenuProps) {
   const { t } = useTranslation();
-  const shareGuide = useShareGuide();
+  const shareMutation = useShareGuide();
   const [isOpen, setIsOpen] = useState(false);
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const draft = stainCase.givenAnswers;
   const closeSheet = () => setIsOpen(false);
+  const { closeAndRun, handleDismiss } = useSheetDismissal(closeSheet);
 
   function openMenu() {
     setIsConfirmingStop(false);
     setIsOpen(true);
+  }
+
+  function shareGuide() {
+    shareMutation.mutate(
+      { stain, draft, answers: getCaseAnswers(stainCase) },
+      { onError: openMenu }
+    );
   }
 
   const confirmationButtons = (
@@ -61,6 +69,7 @@ export function GuideMenu({ stainCase, stain, guide, onStop }: GuideMenuProps) {
         visible={isOpen}
         title={t(isConfirmingStop ? 'guide.stopTitle' : 'guide.menu')}
         onClose={closeSheet}
+        onDismiss={handleDismiss}
         footer={isConfirmingStop && confirmationButtons}
       >
         {isConfirmingStop ? (
@@ -70,10 +79,11 @@ export function GuideMenu({ stainCase, stain, guide, onStop }: GuideMenuProps) {
             <FavouriteButton variant="row" draft={draft} />
             <ListRow
               leading={<IconTile icon="share-outline" />}
-              title={t('guide.share')}
+              title={t('share.guide')}
               trailing={false}
-              onPress={() => shareGuide(stain, draft, guide, listCaseWarnings(stainCase))}
+              onPress={() => closeAndRun(shareGuide)}
             />
+            {shareMutation.isError && <ErrorNotice text={t('share.failed')} />}
             <ListRow
               leading={<IconTile icon="stop-circle-outline" color="danger" />}
               title={t('guide.stop')}

@@ -5,15 +5,13 @@ import { useSkipProduct } from '@/stains/hooks/cases/useSkipProduct';
 import type { Case } from '@/stains/interfaces/case.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { findSkippableAgent } from '@/stains/rules/product-exclusion.rule';
-import { needsGuideRestart } from '@/stains/rules/resume.rule';
 
 export function SkipProductButton({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
   const content = useContent();
   const { mutate, isError } = useSkipProduct();
-  const agent = findSkippableAgent(stainCase);
-  // An outdated guide cannot be refitted.
-  if (agent === null || needsGuideRestart(content, stainCase)) {
+  const agent = findSkippableAgent(content, stainCase);
+  if (agent === null) {
     return null;
   }
   return (

@@ -14,10 +14,16 @@ import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { ChecklistItem } from '@/stains/rules/guide-supplies.rule';
 
-function ProductLink({ item, agent }: { item: ChecklistItem; agent: CleaningAgent }) {
+interface ProductLinkProps {
+  caseId: string;
+  item: ChecklistItem;
+  agent: CleaningAgent;
+}
+
+function ProductLink({ caseId, item, agent }: ProductLinkProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openProduct = useOpenProduct();
+  const openProduct = useOpenProduct(caseId);
   const replacedAgent = item.replacedAgents.at(0);
   return (
     <AppPressable
@@ -87,7 +93,7 @@ export function SupplyRow({
             />
           </AppPressable>
           <View className={isCompact ? 'flex-1' : 'flex-1 flex-row justify-between gap-3'}>
-            <ProductLink item={item} agent={agent} />
+            <ProductLink caseId={caseId} item={item} agent={agent} />
             <View className={isCompact ? 'flex-row flex-wrap gap-x-6' : 'justify-center'}>
               {canRefit && !isChecked && (
                 <TextButton label={t('supplies.markMissing')} onPress={() => onMissing(agent)} />

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Notice } from '@/components/common/Notice';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
 import { useExtendTimer } from '@/stains/hooks/timers/useExtendTimer';
@@ -94,6 +96,15 @@ export function TimerControls({ timer, status, answerButtons }: TimerControlsPro
   return (
     <>
       {errorNotice}
+      {status === 'paused' && timer.maxDurationSeconds !== null && (
+        <Notice
+          tone="warning"
+          icon="water-outline"
+          text={insertNoBreakSpaces(
+            t('timer.soakContinues', { duration: formatDuration(t, timer.maxDurationSeconds / 60) })
+          )}
+        />
+      )}
       <ReminderNotice problem={reminder.problem} onDismiss={reminder.dismissProblem} />
       <View className="flex-row flex-wrap justify-end gap-2">
         <ActionButton

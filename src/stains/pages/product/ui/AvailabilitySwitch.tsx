@@ -7,7 +7,12 @@ import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 
-export function AvailabilitySwitch({ agent }: { agent: CleaningAgent }) {
+interface AvailabilitySwitchProps {
+  agent: CleaningAgent;
+  caseId: string | null;
+}
+
+export function AvailabilitySwitch({ agent, caseId }: AvailabilitySwitchProps) {
   const { t } = useTranslation();
   const isMissing = usePreferences().data?.missingAgents.includes(agent) ?? false;
   const mutation = useSetProductMissing();
@@ -18,9 +23,7 @@ export function AvailabilitySwitch({ agent }: { agent: CleaningAgent }) {
           icon="basket-outline"
           label={t('product.available')}
           value={!isMissing}
-          onChange={isAvailable =>
-            mutation.mutate({ agent, isMissing: !isAvailable, caseId: null })
-          }
+          onChange={isAvailable => mutation.mutate({ agent, isMissing: !isAvailable, caseId })}
         />
         {isMissing && (
           <AppText size="secondary" color="muted" className="pb-3">
