@@ -7,6 +7,12 @@ import { runBundledSearch, searchIds } from './bundled-search';
 
 describe('the item of a query', () => {
   test.each<[string, Language, ItemCode]>([
+    ['coffee on seat belt', 'en', 'upholstery'],
+    ['seatbelt', 'en', 'upholstery'],
+    ['vomit on the harness', 'en', 'upholstery'],
+    ['juice in the pram', 'en', 'upholstery'],
+    ['кофе на ремне безопасности', 'ru', 'upholstery'],
+    ['сок в коляске', 'ru', 'upholstery'],
     ['blood on mattress', 'en', 'mattress'],
     ['pee on the MATRESS', 'en', 'mattress'],
     ['mattrass', 'en', 'mattress'],
@@ -83,6 +89,7 @@ describe('a query without a substance', () => {
     ['old stain', 'en'],
     ['stubborn dried marks on my shirt', 'en'],
     ['stain on the sofa', 'en'],
+    ['gloop on the carpet', 'en'],
     ['старое пятно', 'ru'],
     ['въевшиеся пятна на диване', 'ru'],
   ])('ranks the unknown stain first for "%s"', (query, language) => {

@@ -19,6 +19,7 @@ test.each<[string, Language, string]>([
   ['corn starch', 'en', 'absorbent'],
   ['glicerin', 'en', 'glycerin'],
   ['salt', 'en', 'salt'],
+  ['enzyme cleaner', 'en', 'enzyme_cleaner'],
   ['ваниш', 'ru', 'oxygen_bleach'],
   ['ПЕРСОЛЬ', 'ru', 'oxygen_bleach'],
   ['пирекись', 'ru', 'peroxide'],
@@ -60,9 +61,12 @@ test.each(['bleach mark', 'bleached'])('"%s" lists the damage first', query => {
   expect(listRowIds(query, 'en')[0]).toBe('bleach_damage');
 });
 
-test.each(['oxyg', 'can I use oxygen bleach on wool'])('"%s" lists the product', query => {
-  expect(listRowIds(query, 'en').slice(0, 3)).toContain('oxygen_bleach');
-});
+test.each(['oxyg', 'can I use oxygen bleach on wool', 'pros and cons of oxygen bleach'])(
+  '"%s" lists the product',
+  query => {
+    expect(listRowIds(query, 'en').slice(0, 3)).toContain('oxygen_bleach');
+  }
+);
 
 test.each(['c', 'ice cream', 'balsamic vinegar', 'coffee on wool', 'bleach in my eyes'])(
   '"%s" finds no product',

@@ -5,10 +5,13 @@ import { findSymptomStainIds, type SymptomPatterns } from './find-symptom-stains
 import type { QueryWord } from './parse-query';
 import type { Ranking } from './rank-stains';
 import { endsWithPrefix, suggestStainIds } from './suggest-stains';
+import { HINTS, SYMPTOMS } from './symptoms';
 import type { Vocabulary } from './vocabulary';
 
 /** Matches listed above the products and entries that the query does not name exactly. */
 export const LEADING_STAIN_COUNT = 2;
+/** Causes of a symptom that are listed in addition to a named substance. */
+const MAX_ALTERNATIVE_COUNT = 2;
 
 interface ParsedQuery {
   /** A normalizeText result. */
@@ -35,15 +38,23 @@ export function addSuggestions(
   symptomPatterns: SymptomPatterns
 ): StainEntry[] {
   const getStains = (ids: string[]) => ids.flatMap(id => vocabulary.stainsById.get(id) ?? []);
-  const symptomStains = getStains(findSymptomStainIds(text, symptomPatterns));
   if (stainWords.length > 0 || endsWithPrefix(queryWords)) {
-    return insertRows(stains, symptomStains, LEADING_STAIN_COUNT);
+    const symptomIds = findSymptomStainIds(text, SYMPTOMS, symptomPatterns);
+    return insertRows(
+      stains,
+      getStains(symptomIds.slice(0, MAX_ALTERNATIVE_COUNT)),
+      LEADING_STAIN_COUNT
+    );
   }
 
   // The only names left are remedies ("salt marks") and descriptions ("white marks").
   const hasName = namedStains.length > 0;
   const namesRemedy = hasName && queryWords.some(word => word.isRemedy);
   const suggestions = namesRemedy ? [] : getStains(suggestStainIds(queryWords, mentions));
+  const hints = mentions.length === 0 && queryWords.length > 0 ? HINTS : [];
+  const symptomStains = getStains(
+    findSymptomStainIds(text, [...SYMPTOMS, ...hints], symptomPatterns)
+  );
   return insertRows(
     insertRows(stains, suggestions, LEADING_STAIN_COUNT),
     symptomStains,

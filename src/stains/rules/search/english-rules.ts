@@ -48,15 +48,15 @@ export const ENGLISH_RULES: LanguageRules = {
     blemish blotch mark patch removal smudge splotch spot stain`,
   itemWords: `
     apparel apron babygrow backpack bag bathrobe bed bedding bedsheet bib bikini blanket blazer
-    blouse boot bra button cap cardigan carpet chair chinos cloth clothes coat collar comforter
-    costume couch cover cuff curtain cushion dress dungarees duvet fabric furniture garment glove
-    gown hat hem hoodie item jacket jeans jersey joggers jumper jumpsuit kit knee knickers lap
-    laundry leg leggings lining mat material mattress napkin necktie nightgown nightie onesie
-    outfit overalls pajamas panties pants parka pillow pillowcase pocket polo pullover pyjamas
-    quilt rag raincoat robe rug runner scarf scrubs seat shawl sheet shirt shoe shorts skirt
-    sleeve slipcover sneakers sock sofa suit sweater sweatpants sweatshirt swimsuit tablecloth tee
-    textile tie tights top towel tracksuit trainers trousers tshirt underwear uniform upholstery
-    vest washcloth zip zipper`,
+    blouse boot bra buggy button cap cardigan carpet chair chinos cloth clothes coat collar
+    comforter costume couch cover cuff curtain cushion dress dungarees duvet fabric furniture
+    garment glove gown harness hat hem hoodie item jacket jeans jersey joggers jumper jumpsuit kit
+    knee knickers lap laundry leg leggings lining mat material mattress napkin necktie nightgown
+    nightie onesie outfit overalls pajamas panties pants parka pillow pillowcase pocket polo
+    pullover pushchair pyjamas quilt rag raincoat robe rug runner scarf scrubs seat seatbelt shawl
+    sheet shirt shoe shorts skirt sleeve slipcover sneakers sock sofa suit sweater sweatpants
+    sweatshirt swimsuit tablecloth tee textile tie tights top towel tracksuit trainers trousers
+    tshirt underwear uniform upholstery vest washcloth zip zipper`,
   attributeWords: `
     beige black blue bright brown color colour dark gray green grey ivory khaki light maroon navy
     pale pink purple red teal white yellow
@@ -72,22 +72,23 @@ export const ENGLISH_RULES: LanguageRules = {
     leave left lift like little look lunch machine made make mom more morning mum neck new night
     no not notice nursery odor odour off office old one out part party pet plate pour product
     puppy put quick ran reek restaurant rinse rub ruin sat save school set sew shift sit small
-    smear smell soak soft son spill spilt spin splash splatter start stench stink stinky stop
-    strong stubborn stuck table take through time today toddler treat tried try turn two type up
-    use wall warm wash washer wear wedding week went wet wife winter wipe without wore work worn
-    year yesterday`,
+    smear smell smelly soak soft son spill spilt spin splash splatter start stench stink stinky
+    stop strong stubborn stuck table take through time today toddler treat tried try turn two type
+    up use wall warm wash washer wear wedding week went wet wife winter wipe without wore work
+    worn year yesterday`,
   fillerWords: `
     able actual add advice annoying answer area avoid awful banish beat better blog bottom bought
-    brand bring buy care case cause cheap chest clever common complete cool culprit cure deal
-    delicate different disaster discover diy easily effective eliminate entire essential expert
-    fact fail family feel fight find fine forgot form full fun gentle give great gross guide hack
-    handle hold homemade horrible hour idea important instantly issue keep kept kind late later
-    layer life live long lot lovely mean method mild minute mishap miss mistake month move nasty
-    natural nice normal original pair pass perfect pesky pile point possible post prevent pristine
-    problem proper proven push question quickly reason recently regular remedy rescue rest restore
-    result revive ride room rule safely said science secret see seem seen shade show side simple
-    solve sort stand stay step stray stuff suddenly tackle tell terrible thing think thought tough
-    treatment trick ugly ultimate understand unpleasant unsightly unwanted wonder worst`,
+    brand bring buy care case cause cheap chest clever common complete condition cool culprit cure
+    deal delicate different disaster discover diy easily effective eliminate entire essential
+    expert fact fail family feel fight find fine forgot form full fun gentle give great gross
+    guide hack handle hold homemade horrible hour idea important instantly issue keep kept kind
+    late later layer life live long lot lovely mean method mild minute mishap miss mistake month
+    move nasty natural nice normal original pair pass perfect pesky pile point possible post
+    prevent pristine problem proper proven push question quickly reason recently regular remedy
+    rescue rest restore result revive ride room rule safely said science secret see seem seen
+    shade show side simple solve sort stand stay step stray stuff suddenly tackle tell terrible
+    thing think thought tough treatment trick ugly ultimate understand unpleasant unsightly
+    unwanted wonder worst`,
   remedies: `
     acetone, alcohol, ammonia, baking soda, bicarb, bleach, cleaner, club soda, cornstarch,
     detergent, dish soap, hair spray, hairspray, hand sanitizer, hydrogen peroxide, ice, iron,
@@ -103,5 +104,6 @@ export const ENGLISH_RULES: LanguageRules = {
     fell on the concrete, paw patrol, mickey mouse, minnie mouse, easy to, easy way,
     without using bleach, without using chlorine bleach, instead of bleach, bleach alternative*,
     without chemicals, without harsh chemicals, snow white, steam clean*, cream colo*, wine colo*,
-    rust colo*, coffee colo*, coffee table*`,
+    rust colo*, coffee colo*, coffee table*, lighter patch*, lighter spot*, lighter area*,
+    lighter colo*, lighter shade*, lighter cloth*, lighter fabric*, went lighter, turned lighter`,
 };

@@ -10,6 +10,8 @@ const GARMENT = groupPhrases(`
   sock*, underwear, bra, bras, jeans, pants, trousers, sweater*, jumper*, hoodie*, jacket*, coat*,
   suit, hat, hats, shoe*, sneaker*, collar*, bed, bedding, sheet*, pillow*, blanket*, towel*,
   curtain*, fabric*, linen*, fleece, silk, wool, cashmere, suede, leather`);
+/** Follows a colour, to exclude the colour that the garment always had: "yellow dress". */
+const NOT_BEFORE_GARMENT = `(?! ${GARMENT} )`;
 const BECOME_VERB = groupPhrases(`
   turn*, went, gone, go, goes, going, becom*, became, get, gets, getting, got, came out, come out,
   comes out, coming out, look*, now, dyed, stained, tinted, tinged, ended up`);
@@ -37,7 +39,7 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
   stiffness: `
     stiff*, crunchy, scratchy, rough, crispy, cardboard, soften, soft again, fluffy, absorben*,
     absorbing, ${BECOME_VERB} hard, are hard, hard towel*, strip, stripping, absorb, softness,
-    softer, towels soft`,
+    softer, towels soft, hard water`,
   whitening: `
     whiten, whitens, whitening, whiter, whitest, whiteness, white again, whites white,
     whites bright, ${RESTORE} white*, ${RESTORE} * white*, white ${GARMENT} white,
@@ -56,10 +58,10 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
   greying: `
     greying, graying, greyed, grayed, greyish, grayish, greyness, grayness, dingy, dinginess,
     dull*, drab, grubby, ${BECOME} ${GREY}, ${GREY} ${TINT}, are ${GREY}, is ${GREY},
-    ${GREY} whites, laundry stripping, strip wash*, ${GREY} after, ${GREY} over time,
-    not com* clean, still dirty, not getting clean, the ${GREY} out, ${GREY} out,
-    ${GREY} colo* white*, ${GREY} white ${GARMENT}, ${GREY} laundry, whites fad*, faded whites,
-    lust*, brightness`,
+    ${GREY} whites, laundry stripping, strip wash*, ${GREY} after, ${GREY} over time, still dirty,
+    the ${GREY} out, ${GREY} out, ${GREY} colo* white*, ${GREY} white ${GARMENT}, ${GREY} laundry,
+    whites fad*, faded whites, lust*, brightness, or ${GREY}, come clean, coming clean,
+    com* out clean, ${GREY} or, not getting clean`,
   fading: `
     fade, fades, faded, fading, washed out look*, look* washed out, los* ${COLOR}, los* * ${COLOR},
     ${COLOR} loss, ${RESTORE} ${COLOR}, ${RESTORE} * ${COLOR}, ${RESTORE} * * ${COLOR},
@@ -70,14 +72,14 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     bled, bleed, bleeds,
     ${COLOR} ${groupPhrases('run*, ran, bleeding, transfer*, rub*, catcher*')},
     ${COLOR} * ${groupPhrases('run, ran, bleeding, transferred, mix*')}, bleeding ${COLOR},
-    from bleeding, bleeding on*, bleeding into, ${BECOME} ${DYE_COLOR}, ${DYE_COLOR} ${TINT},
-    ${TINT} of ${DYE_COLOR}, accidentally dyed, got dyed, dyed my, chang* ${COLOR}, rub* off on*,
-    red sock, colorfast*, colourfast*, picked up ${COLOR}, ${COLOR} stain*, whites with,
-    jeans stain* *, denim stain* *, jeans bleeding, are bleeding, stop bleeding, ${COLOR} com* off,
-    ${COLOR} came off, ${COLOR} leak*, set ${COLOR}, set the ${COLOR}, came out * ${DYE_COLOR},
-    from other cloth*, from another, ${COLOR} chang*, in with * whites, in with * * whites,
-    with whites, with the whites, with my whites, mix* ${COLOR}, white* * with ${COLOR},
-    with colored, with coloured`,
+    from bleeding, bleeding on*, bleeding into, ${DYE_COLOR} ${TINT}, ${TINT} of ${DYE_COLOR},
+    accidentally dyed, got dyed, dyed my, chang* ${COLOR}, rub* off on*, red sock, colorfast*,
+    colourfast*, picked up ${COLOR}, ${COLOR} stain*, whites with, jeans stain* *, denim stain* *,
+    jeans bleeding, are bleeding, stop bleeding, ${COLOR} com* off, ${COLOR} came off,
+    ${COLOR} leak*, set ${COLOR}, set the ${COLOR}, came out * ${DYE_COLOR}, from other cloth*,
+    from another, ${COLOR} chang*, in with * whites, in with * * whites, with whites,
+    with the whites, with my whites, mix* ${COLOR}, white* * with ${COLOR}, with colored,
+    with coloured, ${BECOME} ${DYE_COLOR}(?! ${MARK} )`,
   hair: `
     fur, furs, hairs, hairy, ${PET} hair, hair off, hair from, hair out, hair on, hair in, of hair,
     hair all, hair stuck, hair stick*, moult*, molting, dander, hair * laundry, hair and lint,
@@ -97,7 +99,7 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
   shine: 'shiny, shine, sheen, glossy',
   soiling: `
     ${MARK}, dirt*, grim*, soil*, filthy, mess, messes, accident, accidents, scum*, dusty,
-    not clean, buildup, build up, crud, crust*, burn*`,
+    not clean, buildup, build up, crud, crust*, burn*, damage*, scuff*`,
   cleaning: `
     ${CLEAN} ${GARMENT}, ${CLEAN} * ${GARMENT}, ${CLEAN} a * ${GARMENT}, ${GARMENT} cleaning`,
   whiteMarks: `
@@ -146,4 +148,16 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
   pets: PET,
   paper: 'tissue*, kleenex, paper, receipt*',
   diaper: 'diaper*, nappy, nappies, pull up*',
+  shoes: 'shoe*, sneaker*, trainers, boot, boots, uggs, converse, vans',
+  water: 'water, watermark*, rain, rained, raindrop*, flood*, got wet',
+  meal: 'dinner, lunch, breakfast, supper, eating, restaurant',
+  baby: 'baby, babys, babies, newborn*, infant*, onesie*, bib, bibs',
+  laundry: `
+    wash*, laund*, clean*, dryer*, load, soak*, bleaching, fix, rescue, save, restor*, care,
+    caring, keep*, like new, as new`,
+  white: 'white, whites',
+  yellow: `yellow${NOT_BEFORE_GARMENT}`,
+  grey: `${GREY}${NOT_BEFORE_GARMENT}`,
+  dyeColor: `${DYE_COLOR}, reds, blues`,
+  color: `${COLOR}, colored, coloured, coloreds, coloureds, hue, tint`,
 };

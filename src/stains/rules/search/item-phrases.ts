@@ -29,21 +29,22 @@ const ENGLISH_ITEMS: ItemPhrases = {
   exclusions: `
     carpet beetle*, carpet cleaner*, carpet shampoo, carpet glue, upholstery cleaner*, shoe polish*,
     boot polish*, shoe cream, shoe dye, shoe wax, shoe glue, shoe whitener, mattress protector*,
-    mattress cover*, mattress pad*, sofa throw*, couch throw*, seat cover*, seat belt*, seat of,
+    mattress cover*, mattress pad*, sofa throw*, couch throw*, seat cover*, seat of,
     toilet seat*, bike seat*, high chair*, car boot, boot cut, bottle cap*, pen cap*, fuel cap*,
     gas cap*, petrol cap*, cap of, cap came, cap sleeve*, cradle cap, waterproof mascara,
     waterproof eye*, waterproof make*, waterproof foundation, waterproof lip*, waterproof sun*,
     waterproof ink, waterproof marker*, waterproof pen*, waterproof glue, waterproof paint,
     teddy coat*, teddy fleece*, teddy jacket*, button down, all down, spil* down, drip* down,
     ran down, run* down, pour* down, dribbl* down, it down, furniture polish*,
-    furniture wax, furniture oil, furniture stain, furniture varnish`,
+    pram wheel*, stroller wheel*, furniture wax, furniture oil, furniture stain, furniture varnish`,
   items: [
     {
       item: 'upholstery',
       phrases: `
         sofa bed*, sofa*, soffa, sopha, couch*, cauch, coutch, settee*, loveseat*, love seat*,
         armchair*, arm chair*, chair, chairs, recliner*, ottoman*, sectional, headboard*, pouf*,
-        upholster*, furniture, carseat*, car interior, seat, seats`,
+        upholster*, furniture, carseat*, car interior, seat belt*, seatbelt*, safety belt*,
+        harness*, child seat*, booster seat*, pram, prams, pushchair*, stroller*, buggy, seat, seats`,
       typoTargets: ['upholstery', 'armchair', 'recliner'],
     },
     {
@@ -100,7 +101,8 @@ const ENGLISH_ITEMS: ItemPhrases = {
 const RUSSIAN_ITEMS: ItemPhrases = {
   exclusions: `
     для обуви, для ковр*, для мебели, для диван*, чех* от диван*, чех* на диван, чех* на матрас,
-    покрывал* на диван, плед* на диван, жидк* стул*, стул ребенка, стул малыша, стул грудничка`,
+    покрывал* на диван, плед* на диван, жидк* стул*, стул ребенка, стул малыша, стул грудничка,
+    колес* коляски`,
   items: [
     {
       item: 'upholstery',
@@ -108,7 +110,8 @@ const RUSSIAN_ITEMS: ItemPhrases = {
         диван*, кресл*, кресел, автокресл*, обивк*, сиден* авто*, автомобильн* сиден*,
         автомобильн* кресл*, сидень*, сидени*, сидушк*, стуле, стулья*,
         стульев, на стул, со стула, софа, софе, софу, софы, тахт*, кушетк*, пуф, пуфе, пуфик*,
-        мягк* мебел*, мебель, мебели, салон* авто*, салон* машины, изголовь*`,
+        мягк* мебел*, мебель, мебели, салон* авто*, салон* машины, изголовь*, рем* безопасност*,
+        автолюльк*, коляск*, колясок`,
       typoTargets: ['диван', 'диване', 'дивана', 'автокресло', 'автокресле'],
     },
     {

@@ -19,6 +19,10 @@ function spellsTerm(word: QueryWord, term: Term): boolean {
   return word.termMatches.some(match => match.term === term && match.kind !== 'prefix');
 }
 
+function countSubstances({ terms }: ProductName): number {
+  return terms.filter(({ role }) => role === 'substance').length;
+}
+
 /** Finds a whole name among other words ("vinegar on silk"), or a part of one alone ("oxyg"). */
 export function matchProducts(queryWords: QueryWord[], stainWords: QueryWord[]): ProductMatches {
   const words = queryWords.filter(word => !word.isFragment);
@@ -29,7 +33,10 @@ export function matchProducts(queryWords: QueryWord[], stainWords: QueryWord[]):
 
   const wholeNames = names
     .filter(name => name.terms.every(term => queryWords.some(word => spellsTerm(word, term))))
-    .sort((first, second) => second.terms.length - first.terms.length);
+    .sort(
+      (first, second) =>
+        countSubstances(second) - countSubstances(first) || first.terms.length - second.terms.length
+    );
   const namesWithEveryWord = names.filter(name =>
     queryWords.every(word => word.role === 'stop' || hasWord(name, word))
   );

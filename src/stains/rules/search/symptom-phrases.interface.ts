@@ -33,6 +33,7 @@ export type SymptomFeature =
   | 'darkFabric'
   | 'multicolorFabric'
   | 'denim'
+  | 'shoes'
   // What it followed.
   | 'washing'
   | 'ironing'
@@ -40,7 +41,17 @@ export type SymptomFeature =
   | 'cooking'
   | 'pets'
   | 'paper'
-  | 'diaper';
+  | 'diaper'
+  | 'water'
+  | 'meal'
+  | 'baby'
+  // Single words that only hint at a topic.
+  | 'laundry'
+  | 'white'
+  | 'yellow'
+  | 'grey'
+  | 'dyeColor'
+  | 'color';
 
 /** Each value is a phrase list for compilePhrases. */
 export type SymptomPhrases = Record<SymptomFeature, string>;
