@@ -172,12 +172,12 @@ export class PreviewDriver {
 
   /** Passes each spot test and gives checkAnswer to "Is the stain gone?", until target appears. */
   async advanceUntilVisible(target: Locator, checkAnswer: 'yes' | 'no'): Promise<void> {
-    const seatBeltCheck = getBundledContent().steps.check_restraint.check!;
+    const seatBeltCheck = getBundledContent().steps.check_restraint.branch!;
     const forwardButton = this.getControl('button', 'guide.next')
       .or(this.getControl('button', 'guide.finish'))
       .or(this.getControl('button', 'guide.answers.passed'))
       .or(this.getControl('button', `guide.answers.${checkAnswer}`))
-      .or(this.getRow(seatBeltCheck.labels!.no[this.language]));
+      .or(this.getRow(seatBeltCheck.labels.no[this.language]));
     await target.or(forwardButton).first().waitFor();
     while (!(await target.isVisible())) {
       const stepIndex = await this.page.getByRole('progressbar').getAttribute('aria-valuenow');
