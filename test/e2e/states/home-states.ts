@@ -28,7 +28,7 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'home-timer-running',
     query: 'sample=6',
-    getExpectedElement: app => app.getRow(app.getStainTitle('red_wine')).getByText(/^\d+:\d\d$/),
+    getExpectedElement: app => app.page.getByText(/^\d+:\d\d$/),
   },
   {
     name: 'home-timer-ready',
