@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { LAUNDRY_PROBLEMS } from '@/stains/pages/library/ui/LibrarySections';
 import { findStain, getStain } from '@/stains/rules/stain.rule';
 import { content } from '../../content/support/bundled-content';
-import { getControl, launchApp, pressButton, pressControl, typeText } from '../../support/app-driver';
+import {
+  getControl,
+  launchApp,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/app-driver';
 import { createTestServices } from '../../support/test-services';
 
 describe('the Library', () => {
