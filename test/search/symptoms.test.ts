@@ -95,6 +95,7 @@ describe.each<[string, Query[]]>([
       ['свежевыкрашенная скамейка', 'ru', 'paint'],
       ['иод', 'ru', 'iodine'],
       ['ketsup', 'en', 'ketchup'],
+      ['chain grease on down jacket', 'en', 'bicycle_grease'],
     ],
   ],
 ])('%s', (_kind, queries) => {

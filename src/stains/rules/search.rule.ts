@@ -21,7 +21,7 @@ import { createLexicon, type Lexicon } from './search/lexicon';
 import { matchNames } from './search/match-names';
 import { matchProducts, type ProductMatches } from './search/match-products';
 import { parseQuery } from './search/parse-query';
-import { normalizeText } from './search/phrase-list';
+import { hasPhrase, normalizeText } from './search/phrase-list';
 import { rankStains } from './search/rank-stains';
 import {
   hasSubstanceWord,
@@ -34,6 +34,8 @@ import { isHazard } from './stain.rule';
 
 /** Entries indexed per task. A batch fits in one frame without a JIT. */
 const INDEX_BATCH_SIZE = 20;
+/** Symptom patterns compiled per task. */
+const PATTERN_BATCH_SIZE = 5;
 /** A query that is too long to search is still read for an exposure, up to this length. */
 const MAX_EXPOSURE_TEXT_LENGTH = 2000;
 const TRAILING_SEPARATOR = /[\s.,!?]$/;
@@ -107,6 +109,13 @@ export async function createSearchIndexInBatches(
   }
   await yieldToEventLoop();
   products.forEach(product => addProduct(index.vocabulary, product, index.lexicon));
+  // An engine may compile a pattern at its first use, which would delay the first keystroke.
+  for (let start = 0; start < index.symptomPatterns.length; start += PATTERN_BATCH_SIZE) {
+    await yieldToEventLoop();
+    index.symptomPatterns
+      .slice(start, start + PATTERN_BATCH_SIZE)
+      .forEach(([, pattern]) => hasPhrase(stains[0].titles[language], pattern));
+  }
   return index;
 }
 

@@ -24,6 +24,7 @@ const DYE_COLOR = groupPhrases(
   'pink*, blue, bluish, blueish, green*, purpl*, red, lilac, lavender'
 );
 const RUST_COLOR = groupPhrases('orange, orangey, brown*, reddish, rust colo*, tan');
+const OILY = groupPhrases('oil, oily, grease, greasy, waxy, oil like, grease like, oily looking');
 const GREY = groupPhrases('grey, gray, greys, grays');
 const COLOR = groupPhrases('color, colors, colour, colours, dye, dyes');
 const RESTORE = groupPhrases('restor*, reviv*, bring* back, brighten*, refresh*, renew*');
@@ -35,7 +36,8 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     smell*, smelt, stink*, stank, stunk, odor*, odour*, malodo*, stench*, reek*, funk*, pong*,
     whiff*, musty, mustiness, fusty, stale, sour scent, mildewy, deodoriz*, deodoris*, freshen*,
     permastink, mothball*, not fresh, wet laundry, wet cloth* in, thrift*, scent out, scents,
-    fragrance out, rancid, air out, airing, left wet, wet * too long, sit too long, sat too long`,
+    fragrance out, rancid, air out, airing, left wet, wet * too long, sit too long, sat too long,
+    wet towel*, damp ${GARMENT}, left in the wash*, washer overnight, machine overnight`,
   stiffness: `
     stiff*, crunchy, scratchy, rough, crispy, cardboard, soften, soft again, fluffy, absorben*,
     absorbing, ${BECOME_VERB} hard, are hard, hard towel*, strip, stripping, absorb, softness,
@@ -43,18 +45,19 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
   whitening: `
     whiten, whitens, whitening, whiter, whitest, whiteness, white again, whites white,
     whites bright, ${RESTORE} white*, ${RESTORE} * white*, white ${GARMENT} white,
-    white ${GARMENT} bright, keep* whites, keep* * whites, back to white, bright whites,
-    no longer white, not white, not as white, wash* whites, sparkling white, bleach whites,
-    stay* white, keep* white, keep* * white, keep* * * white, crisp white, snow white,
-    bright white, pristine white, brilliant white, ${RESTORE} * * white*, brighten*,
-    wash* white ${GARMENT}, clean white ${GARMENT}, whites look*, whites clean, to bleach white*,
-    to bleach * white*`,
+    white ${GARMENT} bright, back to white, bright whites, no longer white, not white,
+    not as white, wash* whites, sparkling white, bleach whites, stay* white, keep* white,
+    keep* * white, keep* * * white, crisp white, snow white, bright white, pristine white,
+    brilliant white, brighten*, wash* white ${GARMENT}, clean white ${GARMENT}, whites look*,
+    whites clean, to bleach white*, to bleach * white*, keep* whites, keep* * whites,
+    ${RESTORE} * * white*`,
   yellowing: `
     yellowed, yellowing, yellowish, yellowy, yellowness, yellows, ${BECOME} yellow, yellow ${MARK},
     yellow ${TINT}, yellow * * ${MARK}, yellow * ${MARK}, are yellow, is yellow, yellow out,
-    yellow from, oxidation, oxidi*ed, with age, discolo* white*, yellow pillow*, yellow sheet*,
-    yellow collar*, yellow mattress*, yellow after, yellow over, yellow in, to yellow, and yellow,
-    yellow and, or yellow, yellow or, unyellow*, yellow ${GARMENT} white`,
+    yellow from, oxidation, oxidi*ed, with age, yellow after, yellow over, yellow in, to yellow,
+    and yellow, yellow and, or yellow, yellow or, unyellow*, yellow ${GARMENT} white,
+    yellow ${groupPhrases('pillow*, sheet*, collar*, mattress*')}, discolo* white*,
+    discolo* * white*, discolo* * * white*`,
   greying: `
     greying, graying, greyed, grayed, greyish, grayish, greyness, grayness, dingy, dinginess,
     dull*, drab, grubby, ${BECOME} ${GREY}, ${GREY} ${TINT}, are ${GREY}, is ${GREY},
@@ -67,7 +70,8 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     ${COLOR} loss, ${RESTORE} ${COLOR}, ${RESTORE} * ${COLOR}, ${RESTORE} * * ${COLOR},
     ${RESTORE} black, ${COLOR} back, black again, vibran*, sun bleach*, bleached by the sun,
     ${COLOR} out, ${COLOR} wash* out, keep* black*, keep* dark*, ${COLOR} bright,
-    brighten ${COLOR}, bleached out, lightened, re dye*, redye*`,
+    brighten ${COLOR}, bleached out, lightened, re dye*, redye*, not as black, not as bright,
+    not as dark, stay* black, stay* dark, muted`,
   dyeRun: `
     bled, bleed, bleeds,
     ${COLOR} ${groupPhrases('run*, ran, bleeding, transfer*, rub*, catcher*')},
@@ -77,9 +81,8 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     colourfast*, picked up ${COLOR}, ${COLOR} stain*, whites with, jeans stain* *, denim stain* *,
     jeans bleeding, are bleeding, stop bleeding, ${COLOR} com* off, ${COLOR} came off,
     ${COLOR} leak*, set ${COLOR}, set the ${COLOR}, came out * ${DYE_COLOR}, from other cloth*,
-    from another, ${COLOR} chang*, in with * whites, in with * * whites, with whites,
-    with the whites, with my whites, mix* ${COLOR}, white* * with ${COLOR}, with colored,
-    with coloured, ${BECOME} ${DYE_COLOR}(?! ${MARK} )`,
+    ${COLOR} chang*, in with * whites, in with * * whites, mix* ${COLOR}, white* * with ${COLOR},
+    with colored, with coloured, ${BECOME} ${DYE_COLOR}(?! ${MARK} ), with whites, with * whites`,
   hair: `
     fur, furs, hairs, hairy, ${PET} hair, hair off, hair from, hair out, hair on, hair in, of hair,
     hair all, hair stuck, hair stick*, moult*, molting, dander, hair * laundry, hair and lint,
@@ -118,9 +121,7 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     ${RUST_COLOR} ${MARK}, ${RUST_COLOR} ${TINT}, ${BECOME} ${RUST_COLOR},
     ${RUST_COLOR} ${GARMENT} ${MARK}`,
   colorMarks: `${DYE_COLOR} ${MARK}, colored ${MARK}, coloured ${MARK}, ${DYE_COLOR} shadow*`,
-  oilyMarks: `${groupPhrases(
-    'oil, oily, grease, greasy, waxy, oil like, grease like, looking'
-  )} ${MARK}`,
+  oilyMarks: `${OILY} ${MARK}`,
   towels: 'towel*, washcloth*, flannels, dishcloth*, dishtowel*, bathrobe*',
   sportswear: `
     sport*, gym, workout*, work out, activewear, athletic*, exercis*, running, cycling, yoga,

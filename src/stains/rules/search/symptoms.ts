@@ -103,8 +103,9 @@ export const HINTS: Symptom[] = [
   { features: ['dyeColor', 'washing'], stainIds: ['dye_transfer', 'dye_run_load'] },
   { features: ['color', 'laundry'], stainIds: ['dye_transfer', 'sun_fading'] },
   { features: ['darkFabric', 'laundry'], stainIds: ['sun_fading', 'detergent_streaks'] },
-  { features: ['towels', 'laundry'], stainIds: ['smelly_towels', 'kitchen_towels'] },
+  { features: ['bedding', 'laundry'], stainIds: ['body_oil'] },
   { features: ['storage', 'laundry'], stainIds: ['yellowing', 'musty_smell'] },
   { features: ['pets', 'laundry'], stainIds: ['pet_hair', 'pet_urine'] },
+  { features: ['towels'], stainIds: ['smelly_towels', 'kitchen_towels'] },
   { features: ['cleaning'], stainIds: ['unknown_stain'] },
 ];
