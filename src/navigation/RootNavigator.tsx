@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { usePalette } from '@/components/hooks/usePalette';
 import { useDeviceSync } from '@/stains/hooks/device/useDeviceSync';
 import { CareLabelPage } from '@/stains/pages/care-label/CareLabelPage';
@@ -25,12 +25,43 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function RootStackComponent({ hasContent }: { hasContent: boolean }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasContent ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Triage" component={TriagePage} />
+          <Stack.Screen name="CareLabel" component={CareLabelPage} />
+          <Stack.Screen name="StainObservations" component={StainObservationsPage} />
+          <Stack.Screen name="UnsavedAdvice" component={UnsavedAdvicePage} />
+          <Stack.Screen name="CaseFlow" component={CaseFlowPage} />
+          <Stack.Screen name="Entry" component={EntryPage} />
+          <Stack.Screen name="Product" component={ProductPage} />
+        </>
+      ) : (
+        <Stack.Screen name="ContentError" component={ContentErrorPage} />
+      )}
+      <Stack.Screen name="StackedHistory" component={HistoryPage} />
+      <Stack.Screen name="CaseDetail" component={CaseDetailPage} />
+      <Stack.Screen name="Settings" component={SettingsPage} />
+    </Stack.Navigator>
+  );
+}
+
+/** Memoized, because useDeviceSync re-renders RootNavigator at launch and on each foreground. */
+const RootStack = memo(RootStackComponent);
+
 export function RootNavigator() {
   const { background } = usePalette();
   const { notificationTaps } = useServices();
   const hasContent = useOptionalContent() !== null;
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background]
+  );
   useDeviceSync();
 
   useEffect(() => {
@@ -43,30 +74,8 @@ export function RootNavigator() {
   }, [isReady, notificationTaps, navigationRef, hasContent]);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      onReady={() => setIsReady(true)}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {hasContent ? (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Triage" component={TriagePage} />
-            <Stack.Screen name="CareLabel" component={CareLabelPage} />
-            <Stack.Screen name="StainObservations" component={StainObservationsPage} />
-            <Stack.Screen name="UnsavedAdvice" component={UnsavedAdvicePage} />
-            <Stack.Screen name="CaseFlow" component={CaseFlowPage} />
-            <Stack.Screen name="Entry" component={EntryPage} />
-            <Stack.Screen name="Product" component={ProductPage} />
-          </>
-        ) : (
-          <Stack.Screen name="ContentError" component={ContentErrorPage} />
-        )}
-        <Stack.Screen name="StackedHistory" component={HistoryPage} />
-        <Stack.Screen name="CaseDetail" component={CaseDetailPage} />
-        <Stack.Screen name="Settings" component={SettingsPage} />
-      </Stack.Navigator>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      <RootStack hasContent={hasContent} />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -21,13 +21,20 @@ export interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Mounted only while the modal is shown, so that a closed sheet creates no gesture handlers. */
-function SheetContent({ visible, title, closeLabel, onClose, footer, children }: BottomSheetProps) {
+interface SheetViewProps extends BottomSheetProps {
+  drag: ReturnType<typeof useSheetDrag>;
+}
+
+function SheetViewComponent({
+  drag,
+  title,
+  closeLabel,
+  onClose,
+  footer,
+  children,
+}: SheetViewProps) {
   const insets = useSafeAreaInsets();
-  const { dragGesture, scrollGesture, animatedStyle, handleScroll } = useSheetDrag(
-    visible,
-    onClose
-  );
+  const { dragGesture, scrollGesture, animatedStyle, handleScroll } = drag;
   return (
     <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
       <AppPressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow" />
@@ -63,6 +70,15 @@ function SheetContent({ visible, title, closeLabel, onClose, footer, children }:
       </GestureDetector>
     </View>
   );
+}
+
+/** A closing sheet does not re-render: it slides out with the content that it had. */
+const SheetView = memo(SheetViewComponent, (_previousProps, props) => !props.visible);
+
+/** Mounted only while the modal is shown, so that a closed sheet creates no gesture handlers. */
+function SheetContent(props: BottomSheetProps) {
+  const drag = useSheetDrag(props.visible, props.onClose);
+  return <SheetView {...props} drag={drag} />;
 }
 
 export function BottomSheet(props: BottomSheetProps) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -6,7 +7,7 @@ interface SegmentProps {
   isCurrent: boolean;
 }
 
-function Segment({ isDone, isCurrent }: SegmentProps) {
+function SegmentComponent({ isDone, isCurrent }: SegmentProps) {
   const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(isDone ? 1 : 0) }));
   return (
     <View className={`flex-1 rounded-full ${isCurrent ? 'bg-on-header' : 'bg-header-control'}`}>
@@ -16,6 +17,8 @@ function Segment({ isDone, isCurrent }: SegmentProps) {
     </View>
   );
 }
+
+const Segment = memo(SegmentComponent);
 
 interface SegmentedProgressProps {
   label: string;

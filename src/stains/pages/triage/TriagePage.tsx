@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { useScrollControl } from '@/components/hooks/useScrollControl';
 import { ActionFooter } from '@/components/layout/ActionFooter';
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
@@ -28,6 +29,7 @@ export function TriagePage() {
   const { t } = useTranslation();
   const content = useContent();
   const caseId = useTriageDraftStore(state => state.caseId);
+  const startsWithCauseGrid = useTriageDraftStore(state => !state.origin.prefill?.stainId);
   const { submitDraft } = useSubmitDraft();
   const { scrollRef, scrollToChild } = useScrollControl();
 
@@ -57,13 +59,15 @@ export function TriagePage() {
         <QuestionAnchor question="cause" onScrollRequest={scrollToChild}>
           <CauseSection />
         </QuestionAnchor>
-        <QuestionAnchor question="material" onScrollRequest={scrollToChild}>
-          <ItemSection />
-          <FabricDetails />
-        </QuestionAnchor>
-        <QuestionAnchor question="treated" onScrollRequest={scrollToChild}>
-          <ConditionSection />
-        </QuestionAnchor>
+        <DeferredContent isDeferred={startsWithCauseGrid}>
+          <QuestionAnchor question="material" onScrollRequest={scrollToChild}>
+            <ItemSection />
+            <FabricDetails />
+          </QuestionAnchor>
+          <QuestionAnchor question="treated" onScrollRequest={scrollToChild}>
+            <ConditionSection />
+          </QuestionAnchor>
+        </DeferredContent>
       </ScreenScroll>
       <ActionFooter>
         <DraftSummary />

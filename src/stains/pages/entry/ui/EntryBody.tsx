@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { TextPanel } from '@/components/common/TextPanel';
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { useLanguage } from '@/i18n/useLanguage';
 import { AwayAdviceRow } from '@/stains/components/AwayAdviceRow';
 import { CautionsPanel } from '@/stains/components/CautionsPanel';
@@ -61,15 +62,19 @@ function EntryBodyComponent({
         item={fabric.item}
         onChange={item => updateChoices({ item })}
       />
-      {!stain.stopCause && (
-        <>
-          <PreviewControls previewDraft={previewDraft} onChange={updateChoices} />
+      {!stain.stopCause && <PreviewControls previewDraft={previewDraft} onChange={updateChoices} />}
+      <DeferredContent isDeferred={!stain.stopCause}>
+        {!stain.stopCause && (
           <GuidePreview stain={stain} previewDraft={previewDraft} result={result} />
-        </>
-      )}
-      <CautionsPanel title={t('immediateAction.avoid')} color="danger" cautions={firstAid.avoid} />
-      <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
-      <SafetyPanel />
+        )}
+        <CautionsPanel
+          title={t('immediateAction.avoid')}
+          color="danger"
+          cautions={firstAid.avoid}
+        />
+        <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
+        <SafetyPanel />
+      </DeferredContent>
     </>
   );
 }

@@ -24,6 +24,7 @@ function LibraryListComponent({ filter, choices, onFilterChange }: LibraryListPr
   const content = useContent();
   const { data: favouriteStainIds = [] } = useFavouriteStainIds();
   const openEntry = useOpenEntry(choices);
+  const showsSections = filter.cause === null && filter.material === null;
 
   const stains = useMemo(() => {
     const collator = new Intl.Collator(language);
@@ -45,9 +46,9 @@ function LibraryListComponent({ filter, choices, onFilterChange }: LibraryListPr
           onPress={openEntry}
         />
       )}
-      ListHeaderComponent={
-        filter.cause === null && filter.material === null ? <LibrarySections /> : null
-      }
+      ListHeaderComponent={showsSections ? <LibrarySections /> : null}
+      // The sections fill the viewport, so the rows can follow in later batches.
+      initialNumToRender={showsSections ? 1 : undefined}
       ListEmptyComponent={
         <SwatchMessage icon="options" title={t('library.noMatchTitle')}>
           <ActionButton
