@@ -52,7 +52,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
     <>
       <ScreenScroll ref={scrollRef}>
         <View className="-my-4">{toolbar}</View>
-        <View key={step.id} className="grow gap-2.5">
+        <View className="grow gap-2.5">
           {isAfterFailedTest(stainCase) && <AlternativeNotice stainCase={stainCase} />}
           <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
             {step.title[language]}
@@ -68,7 +68,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
               <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
             </View>
           )}
-          <View className="-my-2">
+          <View key={step.id} className="-my-2">
             {!isStarted && <SkipProductButton stainCase={stainCase} />}
             {step.stopConditions.map(({ id, text, reason }) => (
               <TextButton
