@@ -60,6 +60,7 @@ describe('English', () => {
     'baby ate carrots',
     'ate curry, detergent did not help',
     'spilled paint all over me',
+    'ink stains are a headache',
     'cut my finger, blood, used detergent',
     'drank wine, spilled it and then tried detergent',
     'cleaned vomit with bleach',
@@ -126,6 +127,7 @@ describe('Russian', () => {
     'хлорка съела цвет',
     'съел борщ, порошок не помог',
     'пролила краску на себя',
+    'чернила — настоящая головная боль',
   ])('does not recognize «%s»', query => {
     expect(runBundledSearch(query, 'ru').isExposure).toBe(false);
   });

@@ -109,7 +109,7 @@ export const ENGLISH_SYMPTOMS: SymptomPhrases = {
     ${groupPhrases('white, whitish, chalky, powdery, soap, soapy, detergent')} ${MARK},
     white powder*, white dust, soap scum, undissolved, not dissolv*, detergent build*, soap build*,
     residue on, residue from, too much detergent, too much soap, suds, chalky, powdery, white cast,
-    white coating`,
+    white coating, white substance`,
   paleMarks: `
     ${groupPhrases('light, lighter, pale, faded, bleached, bleach like, discolo*')} ${MARK},
     discolo*, like bleach`,

@@ -34,8 +34,8 @@ export const EXPOSURE_PHRASES: Record<Language, ExposurePhrases> = {
     exclusions: `
       eye shadow*, eye liner*, eye drop*, eye pencil*, eye cream*, eye make*, eye mask*, eye gel,
       hook and eye*, skin cream*, skin care, skin oil*, skin lotion*, skin tone*, skin colo*,
-      skin tight, sheep skin, hand cream*, hand lotion*, hand wash*, hand side,
-      hand soap, hand towel*, hand knit*, hand made, hand dyed, by hand, second hand, have on hand,
+      skin tight, sheep skin, hand cream*, hand lotion*, hand wash*, hand side, hand soap,
+      hand towel*, hand knit*, hand made, hand dyed, by hand, second hand, have on hand,
       had on hand, at hand, to hand, face paint*, face cream*, face mask*, face powder*,
       face cloth*, face towel*, face wash, face serum*, north face, finger paint*, mouth wash,
       nose drop*, nose spray*, nose bleed*, throat spray*, trouser leg*, pant leg*, pants leg*,
@@ -46,7 +46,8 @@ export const EXPOSURE_PHRASES: Record<Language, ExposurePhrases> = {
       cough drop*, cough sweet*, blister pack*, food poisoning, swallow dropping*, swallow poo*,
       swallows nest*, ate through, ate hole*, ate away, ate into, ate colo*, eat* through,
       eat* hole*, eat* away, bit of, moth ate, moths ate, moth eaten, swallowtail*, coffee pod*,
-      from nose, cut finger, cut hand, leg wax*, is pain`,
+      from nose, cut finger, cut hand, leg wax*, is pain, are headache, be headache, real headache,
+      household headache, blister* paint`,
     signs: `
       swallow*, swalow*, swollow*, swolow*, ingest*, inhaled, inhaling, inhalation, breathed in,
       breathing in, cant breath*, cannot breath*, can not breath*, not breathing, hard to breath*,
@@ -98,7 +99,8 @@ export const EXPOSURE_PHRASES: Record<Language, ExposurePhrases> = {
       натуральн* кож*, искусственн* кож*, кож* диван*, кож* куртк*, кож* сумк*, кож* салон*,
       кож* сидень*, кож* обуви, кож* кресл*, из носа, от ожог*, от кашля, от сыпи, от зуда,
       пищев* отравлен*, съел* цвет, съел* краск*, съел* ткань, моль съела, съела моль,
-      в глаза броса*, от лица, от рук, порезал* палец, порезал* руку`,
+      в глаза броса*, от лица, от рук, порезал* палец, порезал* руку, настоящ* головн* бол*,
+      стат* головной болью, головн* бол* хозя*, ожог* от утюга`,
     signs: `
       проглот*, праглот*, проглат*, заглот*, наглотал*, надышал*, нанюхал*, отравил*, отравлен*,
       передозиров*, химическ* ожог*, химожог*, задыха*, удушье, трудно дышать, тяжело дышать,
