@@ -11,9 +11,11 @@ const DATE_FORMATS = {
 export function formatDate(
   date: Date,
   format: keyof typeof DATE_FORMATS,
-  language: Language
+  language: Language,
+  countryCode: string | null = null
 ): string {
-  return new Intl.DateTimeFormat(language, DATE_FORMATS[format]).format(date);
+  const locale = countryCode ? `${language}-${countryCode}` : language;
+  return new Intl.DateTimeFormat(locale, DATE_FORMATS[format]).format(date);
 }
 
 /** Without hourCycle, Hermes uses the default of language and ignores the device setting. */

@@ -24,6 +24,7 @@ import {
 } from './action-setup';
 
 const END_TIME = getTimeAfter(300);
+const SOAP_TARGET = { caseId: CASE_ID, agent: 'dish_soap' } as const;
 
 let services: FakeServices;
 
@@ -120,7 +121,6 @@ describe('a step that receives the id of the timed step has an idle timer', () =
     remainingSeconds: 300,
     reminderEnabled: true,
   };
-  const SOAP_TARGET = { caseId: CASE_ID, agent: 'dish_soap' } as const;
 
   test('after a restart', async () => {
     await restartGuide(services, buildUpdatedContent(), CASE_ID);
@@ -130,18 +130,28 @@ describe('a step that receives the id of the timed step has an idle timer', () =
     expect(await findDisplayedTimer(services)).toMatchObject(IDLE_TIMER);
   });
 
+  test('after a skip that was undone after the rinse', async () => {
+    await skipProduct(services, FAKE_CONTENT, SOAP_TARGET);
+    await sendAnswer(services, 'soap_rinse', 'done');
+    await undoSkip(services, FAKE_CONTENT, SOAP_TARGET);
+
+    expect(await findStoredTimer(services)).toMatchObject(IDLE_TIMER);
+  });
+});
+
+describe('a started step continues with its timer', () => {
   test('after a skip that was undone', async () => {
     await skipProduct(services, FAKE_CONTENT, SOAP_TARGET);
     await undoSkip(services, FAKE_CONTENT, SOAP_TARGET);
 
-    expect(await findStoredTimer(services)).toMatchObject(IDLE_TIMER);
+    expect(await findDisplayedTimer(services)).toMatchObject({ endsAt: END_TIME.toISOString() });
   });
 
   test('after a missing product was restored', async () => {
     await setProductMissing(services, FAKE_CONTENT, { ...SOAP_TARGET, isMissing: true });
     await setProductMissing(services, FAKE_CONTENT, { ...SOAP_TARGET, isMissing: false });
 
-    expect(await findStoredTimer(services)).toMatchObject(IDLE_TIMER);
+    expect(await findDisplayedTimer(services)).toMatchObject({ endsAt: END_TIME.toISOString() });
   });
 });
 

@@ -26,3 +26,7 @@ test.each([
 ] as const)('formatTime with language=%s uses hourCycle=%s', (language, hourCycle, pattern) => {
   expect(formatTime(new Date(2027, 0, 2, 0, 5), language, hourCycle)).toMatch(pattern);
 });
+
+test('formatDate uses the order of countryCode', () => {
+  expect(formatDate(new Date(2027, 0, 9), 'dayWithYear', 'en', 'GB')).toBe('9 Jan 2027');
+});

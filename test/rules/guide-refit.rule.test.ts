@@ -141,6 +141,18 @@ test('a started application is only rinsed after going back and confirming a che
   ]);
 });
 
+test('a started spot test stays after going back and confirming a check', () => {
+  const content = buildStagedContent(['dish_soap'], ['vinegar']);
+  const stainCase = applyStepStart(startCase(content, ['done', 'done', 'no']), NOW);
+  const reopenedCase = applyStepBack(content, stainCase, 'check', NOW);
+
+  expect(listRemainingStepIds(answerSteps(content, reopenedCase, ['yes']))).toEqual([
+    'vinegar_test',
+    'wash',
+    'dry',
+  ]);
+});
+
 describe('a confirmed check with a branch', () => {
   function confirmBranch(closingListIds: string[]): string[] {
     const labels = { yes: buildLocalText('Yes'), no: buildLocalText('No') };

@@ -1,4 +1,4 @@
-import { estimateMinutes } from '@/stains/rules/guide-steps.rule';
+import { estimateMinutes, listRequiredSteps } from '@/stains/rules/guide-steps.rule';
 import { buildStep } from '../support/case-builders';
 
 describe('estimateMinutes', () => {
@@ -34,4 +34,10 @@ describe('estimateMinutes', () => {
   test('returns at least 5 minutes', () => {
     expect(estimateMinutes([buildStep('rinse')])).toBe(5);
   });
+});
+
+test('listRequiredSteps includes a later wash that replaces the closing one', () => {
+  const steps = [buildStep('check'), buildStep('wash'), buildStep('dry', { section: 'closing' })];
+
+  expect(listRequiredSteps(steps)).toEqual(steps);
 });

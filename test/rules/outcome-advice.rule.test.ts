@@ -26,6 +26,7 @@ test.each<[Partial<Case>, string]>([
   [{ outcome: 'improved', item: 'carpet', ...AFTER_BLEACH }, 'professional'],
   [{ outcome: 'improved', previousFailedAgents: ['dish_soap'] }, 'professional'],
   [{ outcome: 'improved', stainId: 'removed_entry' }, 'professional'],
+  [{ outcome: 'improved', item: 'down', ...AFTER_BLEACH }, 'professional'],
   [WITHOUT_PRODUCTS, 'buy_product'],
 ])('%j gives next=%s', (overrides, expectedAction) => {
   expect(getAdvice(overrides).next).toBe(expectedAction);

@@ -1,4 +1,5 @@
-import { getObservedCondition } from '@/stains/rules/stain-observations.rule';
+import { getObservedCondition, suggestStains } from '@/stains/rules/stain-observations.rule';
+import { getBundledContent } from '../../dev/bundled-content';
 import { buildTriageDraft } from '../support/case-builders';
 
 const NO_OBSERVATIONS = { color: null, texture: null, context: null };
@@ -15,4 +16,14 @@ test('after_wash does not replace the products that the user selected', () => {
   expect(getObservedCondition(draft, { ...NO_OBSERVATIONS, context: 'after_wash' })).toEqual({
     fresh: false,
   });
+});
+
+test('suggestStains omits the marks of laundry for a carpet', () => {
+  const stains = suggestStains(
+    getBundledContent(),
+    { ...NO_OBSERVATIONS, color: 'black_grey' },
+    'carpet'
+  );
+
+  expect(stains.map(({ id }) => id)).not.toContain('collar_soil');
 });

@@ -122,6 +122,12 @@ describe('resetCountdown', () => {
     expect(resetCountdown(IDLE_TIMER, getTimeAfter(0))).toBe(IDLE_TIMER);
   });
 
+  test('ignores a soak that another countdown would take past its maximum', () => {
+    const timer = buildSoakTimer();
+
+    expect(resetCountdown(timer, getTimeAfter(1300))).toBe(timer);
+  });
+
   test('ignores an overdue soak', () => {
     const timer = buildSoakTimer();
 

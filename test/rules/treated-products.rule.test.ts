@@ -1,5 +1,5 @@
 import type { TreatedCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
-import { getHighestRiskCode } from '@/stains/rules/treated-products.rule';
+import { getHighestRiskCode, isToxicMixture } from '@/stains/rules/treated-products.rule';
 
 test.each<[TreatedProduct[], TreatedCode | null]>([
   [[], null],
@@ -17,3 +17,12 @@ test.each<TreatedProduct>(['vinegar', 'salt', 'peroxide', 'alcohol'])(
     expect(getHighestRiskCode([product])).toBe('commercial_remover');
   }
 );
+
+test.each<[TreatedProduct[], boolean]>([
+  [['bleach', 'vinegar'], true],
+  [['bleach', 'unknown'], true],
+  [['bleach', 'water'], false],
+  [['salt', 'vinegar'], false],
+])('isToxicMixture for %j is %s', (products, expected) => {
+  expect(isToxicMixture(products)).toBe(expected);
+});

@@ -22,10 +22,12 @@ interface AwayAdviceRowProps {
   draft: TriageDraft;
   /** Without it, setting the reminder creates a case from draft. */
   caseId?: string;
+  /** Receives the id of each case that the reminder creates. */
+  onCaseCreate?: (caseId: string) => void;
 }
 
 /** Renders nothing when findAwayAdvice has no advice. */
-export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
+export function AwayAdviceRow({ stain, draft, caseId, onCaseCreate }: AwayAdviceRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
@@ -39,6 +41,11 @@ export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
     return null;
   }
   const { item, material, color } = getDraftFabric(draft);
+
+  function changeCaseId(newCaseId: string) {
+    setReminderCaseId(newCaseId);
+    onCaseCreate?.(newCaseId);
+  }
 
   function openSheet() {
     setReminderCaseId(reminderCaseId ?? services.generateId());
@@ -62,7 +69,7 @@ export function AwayAdviceRow({ stain, draft, caseId }: AwayAdviceRowProps) {
             <AwayReminder
               caseId={reminderCaseId}
               newCaseDraft={caseId ? null : draft}
-              onCaseIdChange={setReminderCaseId}
+              onCaseIdChange={changeCaseId}
             />
           )
         }

@@ -53,11 +53,7 @@ function CaseRowComponent({ summary, dayLabel, routeName = 'CaseDetail' }: CaseR
       leading={<DraftSwatch draft={givenAnswers} stain={stain} />}
       title={summary.stainTitles[language]}
       subtitle={uppercaseFirst(joinLabels(labels.map(insertNoBreakSpaces)))}
-      badge={
-        overdueText === null && (
-          <CaseStatusPill state={state} outcome={summary.outcome} timer={summary.timer} />
-        )
-      }
+      badge={overdueText === null && <CaseStatusPill {...summary} />}
       footer={
         overdueText !== null && <Notice tone="danger" icon="water-outline" text={overdueText} />
       }

@@ -32,8 +32,12 @@ export function CaseStatusPill({
   state,
   outcome,
   timer,
-}: Pick<CaseSummary, 'state' | 'outcome' | 'timer'>) {
+  isStopUndone,
+}: Pick<CaseSummary, 'state' | 'outcome' | 'timer'> & { isStopUndone?: boolean }) {
   const { t } = useTranslation();
+  if (isStopUndone) {
+    return <StatusPill tone="muted" label={t('history.stopUndone')} />;
+  }
   if (timer?.running) {
     return <TimerPill timer={timer} />;
   }

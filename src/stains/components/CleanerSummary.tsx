@@ -10,6 +10,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useShareText } from '@/stains/hooks/device/useShareText';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { Case } from '@/stains/interfaces/case.interface';
+import { useRegionSettings } from '@/stains/providers/RegionProvider';
 import { getItemGroup } from '@/stains/rules/stop-advice.rule';
 import { listSummaryRows, type SummaryRow } from '@/stains/rules/summary-labels.rule';
 
@@ -28,17 +29,20 @@ function SummaryLine({ label, value }: SummaryRow) {
 }
 
 /** The facts for a dry cleaner or a professional cleaner. Sharing sends exactly these rows. */
-export function CleanerSummary({ stainCase }: { stainCase: Case }) {
+export function CleanerSummary({ stainCase, isDamage }: { stainCase: Case; isDamage?: boolean }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTime = useTimeFormatter();
+  const { countryCode } = useRegionSettings();
   const shareMutation = useShareText();
   const createdAt = new Date(stainCase.createdAt);
-  const title = t(`summary.titles.${getItemGroup(stainCase.item)}`);
+  const title = t(`summary.titles.${isDamage ? 'damage' : getItemGroup(stainCase.item)}`);
   const rows = [
     {
       label: t('summary.date'),
-      value: `${formatDate(createdAt, 'dayWithYear', language)}, ${formatTime(createdAt)}`,
+      value: `${formatDate(createdAt, 'dayWithYear', language, countryCode)}, ${formatTime(
+        createdAt
+      )}`,
     },
     ...listSummaryRows(t, language, stainCase),
   ];

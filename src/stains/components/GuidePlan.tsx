@@ -17,7 +17,7 @@ function formatRange(t: TFunction, { minimum, maximum }: MinuteRange): string {
   if (minimum === maximum) {
     return to;
   }
-  return t('plan.range', { from: maximum < 60 ? minimum : formatDuration(t, minimum), to });
+  return t('plan.range', { from: maximum % 60 > 0 ? minimum : formatDuration(t, minimum), to });
 }
 
 function PlanRow({ stage, stageNumber }: { stage: PlanStage; stageNumber: number }) {

@@ -14,12 +14,14 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
+import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
 import { CautionsPanel } from './CautionsPanel';
 import { ExposureButton } from './ExposureButton';
 import { TechniqueIllustration } from './illustration/TechniqueIllustration';
 import { SafetyPanel } from './SafetyPanel';
+import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
 
 interface ImmediateActionViewProps {
@@ -41,13 +43,15 @@ export function ImmediateActionView({
   const isCompact = useCompactLayout();
   const { item, material, color, givenAnswers } = stainCase;
   const firstAid = getFirstAid(useContent(), stain, item);
+  const isToxic = isToxicMixture(stainCase.treatedProducts);
+  const action = isToxic ? t('immediateAction.ventilate') : firstAid.immediateAction[language];
 
   const hero = (
     <View className="gap-2">
       <View className="items-center">
         <TechniqueIllustration
           isOnHeader
-          technique={firstAid.technique}
+          technique={isToxic ? 'ventilate' : firstAid.technique}
           item={item}
           material={material}
           color={color}
@@ -57,7 +61,7 @@ export function ImmediateActionView({
       </View>
       <Overline color="lime" text={t('immediateAction.overline')} />
       <AppText size={isCompact ? 'title' : 'display'} weight="bold" color="on-header">
-        {insertNoBreakSpaces(firstAid.immediateAction[language])}
+        {insertNoBreakSpaces(action)}
       </AppText>
     </View>
   );
@@ -71,6 +75,7 @@ export function ImmediateActionView({
         trailing={<ExposureButton onConfirm={onExposure} />}
       />
       <ScreenScroll hero={hero}>
+        {isToxic && <ToxicMixtureNotice />}
         {notice}
         <WarningNotices warnings={listCaseWarnings(stainCase)} />
         {isAwaitingTreatment(stainCase) && (

@@ -15,7 +15,8 @@ import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { getStopAction } from '@/stains/rules/stop-action.rule';
-import { getExposureStatus } from '@/stains/rules/stop-advice.rule';
+import { getExposureStatus, isDamage, isDiscardOnly } from '@/stains/rules/stop-advice.rule';
+import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
 import { CautionsPanel } from './CautionsPanel';
@@ -25,6 +26,7 @@ import { ExposureFirstAid } from './ExposureFirstAid';
 import { ExposureNotice } from './ExposureNotice';
 import { FailedTestNotice } from './FailedTestNotice';
 import { StopActionCard } from './StopActionCard';
+import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
 
 interface StopViewProps {
@@ -64,6 +66,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         {exposureStatus === 'possible' && <ExposureNotice />}
         <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={heading} />
         {isExposed && <ExposureFirstAid />}
+        {isToxicMixture(stainCase.treatedProducts) && <ToxicMixtureNotice />}
         {action !== null && (
           <StopActionCard
             stainCase={stainCase}
@@ -86,7 +89,9 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
             text={firstAid.expectedOutcome[language]}
           />
         )}
-        <CleanerSummary stainCase={stainCase} />
+        {!isDiscardOnly(stain) && (
+          <CleanerSummary stainCase={stainCase} isDamage={isDamage(stain)} />
+        )}
         <CautionsPanel
           title={t('immediateAction.avoid')}
           color="danger"

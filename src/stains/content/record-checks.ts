@@ -119,6 +119,7 @@ export function createStainCheck(references: ReferenceChecks): Check {
     ...commonChecks,
     stopReason: checkStopReason,
     stopKind: createMemberCheck(STOP_KINDS, 'a StopKind'),
+    discardOnly: allowUndefined(checkBoolean),
     expectedOutcome: checkItemText,
   });
   return value =>

@@ -125,6 +125,8 @@ export interface CaseSummary
     | 'currentStepIndex'
   > {
   stepCount: number;
-  /** Null unless it belongs to the current step. */
+  /** Null unless it belongs to the current step or to a later soak. */
   timer: Timer | null;
+  /** True after "Tapped by mistake", when a linked case continues this one. */
+  isStopUndone: boolean;
 }

@@ -95,6 +95,7 @@ export const CLEANING_AGENTS = [
   'acetone',
   'glycerin',
   'absorbent',
+  'dry_baking_soda',
   'ice',
 ] as const;
 export type CleaningAgent = (typeof CLEANING_AGENTS)[number];

@@ -53,6 +53,8 @@ export interface StopStainEntry extends StainEntryBase {
   stopCause: true;
   stopReason: StopReason;
   stopKind: StopKind;
+  /** True when the item must not go to a professional cleaner. */
+  discardOnly?: boolean;
   expectedOutcome: ItemText;
 }
 

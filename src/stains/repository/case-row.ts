@@ -18,6 +18,7 @@ import {
 } from '@/stains/interfaces/codes.interface';
 import type { CaseProgress, CaseReference } from '@/stains/interfaces/repository.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findLaterSoak } from '@/stains/rules/case-timer.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { readEntity, type ColumnMap } from './column-map';
 import {
@@ -127,7 +128,9 @@ export function summarizeCase(stainCase: Case, timer: Timer | null): CaseSummary
     outcome: stainCase.outcome,
     currentStepIndex: stainCase.currentStepIndex,
     stepCount: stainCase.guide?.steps.length ?? 0,
-    timer: timer?.stepId === findCurrentStep(stainCase)?.id ? timer : null,
+    timer:
+      timer?.stepId === findCurrentStep(stainCase)?.id ? timer : findLaterSoak(stainCase, timer),
+    isStopUndone: stainCase.log.at(-1)?.type === 'stop_undone',
   };
 }
 

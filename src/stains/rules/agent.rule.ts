@@ -18,8 +18,12 @@ import {
 } from './agents/agent-table';
 import { listLimitingMaterials } from './fabric.rule';
 
+export function isDryPowder(agent: CleaningAgent | null): boolean {
+  return agent === 'absorbent' || agent === 'dry_baking_soda';
+}
+
 export function isLiquidAgent(agent: CleaningAgent | null): boolean {
-  return agent !== null && agent !== 'absorbent' && agent !== 'ice';
+  return agent !== null && !isDryPowder(agent) && agent !== 'ice';
 }
 
 export function isFlammableSolvent(agent: CleaningAgent | null): boolean {

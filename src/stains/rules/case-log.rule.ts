@@ -79,6 +79,14 @@ export function wasStepStarted({ log }: Case, stepId: string): boolean {
   return listGuideEntries(log).some(entry => entry.stepId === stepId && isStepActivity(entry));
 }
 
+/** Returns the step whose timer was started, unless the user has answered or reopened a step since. */
+export function findStartedStepId({ log }: Case): string | null {
+  const lastEntry = log
+    .filter(({ type }) => type !== 'product_skipped' && type !== 'skip_undone')
+    .at(-1);
+  return lastEntry?.type === 'step_started' ? lastEntry.stepId : null;
+}
+
 /** Returns the first failed spot test of this attempt, or null. */
 export function findFailedTest({ log }: Case): CaseLogEntry | null {
   return log.find(entry => entry.type === 'test_failed') ?? null;

@@ -1,15 +1,27 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
+import { findStartedStepId } from './case-log.rule';
 import { findCurrentStep } from './current-step.rule';
 import { buildIdleTimer, clearCountdown, isTimerIdle } from './timer.rule';
+
+/** Returns storedTimer if it is a started soak that the user has gone back from. */
+export function findLaterSoak(stainCase: Case, storedTimer: Timer | null): Timer | null {
+  const { state, guide, currentStepIndex } = stainCase;
+  if (state !== 'in_progress' || !storedTimer?.maxDurationSeconds || isTimerIdle(storedTimer)) {
+    return null;
+  }
+  const laterSteps = guide?.steps.slice(currentStepIndex + 1) ?? [];
+  return laterSteps.some(step => step.id === storedTimer.stepId) ? storedTimer : null;
+}
 
 /**
  * Returns the timer of the current step: storedTimer if it was started for that step, otherwise an
  * idle timer with its reminder setting. Returns null unless the case is open at a timed step.
+ * Also returns null during a later soak, which starting another timer would replace.
  */
 export function findCurrentTimer(stainCase: Case, storedTimer: Timer | null): Timer | null {
   const step = findCurrentStep(stainCase);
-  if (step === null || step.timerSeconds === null) {
+  if (step === null || step.timerSeconds === null || findLaterSoak(stainCase, storedTimer)) {
     return null;
   }
   if (storedTimer?.stepId === step.id && !isTimerIdle(storedTimer)) {
@@ -22,8 +34,8 @@ export function findCurrentTimer(stainCase: Case, storedTimer: Timer | null): Ti
 }
 
 /**
- * Returns the timer to store with changedCase. The countdown is cleared by a restart, and by a
- * refit that removes its step, because a later step can receive the same id.
+ * Returns the timer to store with changedCase. The countdown is cleared by a restart, and once a
+ * step that a refit removed can no longer be restored, because its id can be reused.
  */
 export function getRetainedTimer(changedCase: Case, storedTimer: Timer | null): Timer | null {
   if (storedTimer === null || changedCase.state === 'completed') {
@@ -31,7 +43,8 @@ export function getRetainedTimer(changedCase: Case, storedTimer: Timer | null): 
   }
   const isRestarted = changedCase.log.at(-1)?.type === 'guide_restarted';
   const hasTimerStep = changedCase.guide?.steps.some(step => step.id === storedTimer.stepId);
-  if (isRestarted || !hasTimerStep) {
+  const isRestorable = findStartedStepId(changedCase) === storedTimer.stepId;
+  if (isRestarted || !(hasTimerStep || isRestorable)) {
     return clearCountdown(storedTimer);
   }
   const isCurrent = findCurrentStep(changedCase)?.id === storedTimer.stepId;

@@ -63,9 +63,13 @@ export function isLaundered(item: ItemCode): boolean {
   return !isFurnishing(item) && item !== 'shoes';
 }
 
+export function isRinsable(item: ItemCode): boolean {
+  return RINSABLE_ITEMS.includes(item);
+}
+
 /** A removable cover may still be on its cushion. */
 export function allowsRunningWater({ item, material }: FabricAnswers): boolean {
-  return RINSABLE_ITEMS.includes(item) && material !== 'upholstery_removable_cover';
+  return isRinsable(item) && material !== 'upholstery_removable_cover';
 }
 
 /** Returns warnings unchanged for a furnishing, which never enters a dryer. */

@@ -12,8 +12,15 @@ export function isMainStep(step: Step): boolean {
 /** Returns the steps that are done even if the stain is gone at the first check of a stage. */
 export function listRequiredSteps(steps: Step[]): Step[] {
   const checkIndex = steps.findIndex(step => step.kind === 'check' && step.checkLabels === null);
+  // The closing steps omit their wash after a stage that washes, and regain it without that stage.
+  const washes = steps.filter(step => step.kind === 'wash');
+  const requiredWash = washes.find(step => step.section === 'closing') ?? washes.at(0);
   return steps.filter(
-    (step, index) => checkIndex === -1 || index <= checkIndex || step.section === 'closing'
+    (step, index) =>
+      checkIndex === -1 ||
+      index <= checkIndex ||
+      step.section === 'closing' ||
+      step === requiredWash
   );
 }
 

@@ -9,8 +9,6 @@ import { applyMissingAgents } from './product-exclusion.rule';
 export interface ChecklistItem extends Supply {
   /** The missing, skipped or failed agents that this product replaces, best first. */
   replacedAgents: CleaningAgent[];
-  /** Those of replacedAgents that the user does not have. */
-  replacedMissingAgents: CleaningAgent[];
 }
 
 function listSubstitutions({ guide }: Case): Substitution[] {
@@ -44,7 +42,6 @@ export function listSkippedProducts(stainCase: Case): CleaningAgent[] {
 export function listChecklistItems(stainCase: Case): ChecklistItem[] {
   const { supplies = [], steps = [] } = stainCase.guide ?? {};
   const remainingAgents = steps.slice(stainCase.currentStepIndex).map(step => step.cleaningAgent);
-  const missingProducts = listMissingProducts(stainCase);
   const products = supplies.filter(
     ({ agent }) => agent !== null && remainingAgents.includes(agent)
   );
@@ -53,8 +50,7 @@ export function listChecklistItems(stainCase: Case): ChecklistItem[] {
     const replacedAgents = listSubstitutions(stainCase)
       .filter(({ substitute }) => substitute !== null && substitute === supply.agent)
       .map(({ excludedAgent }) => excludedAgent);
-    const replacedMissingAgents = replacedAgents.filter(agent => missingProducts.includes(agent));
-    return { ...supply, replacedAgents, replacedMissingAgents };
+    return { ...supply, replacedAgents };
   });
 }
 

@@ -3,7 +3,7 @@ import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.inter
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { findFailedTest, listCaseWarnings } from './case-log.rule';
-import { isFurnishing, isLaundered } from './fabric.rule';
+import { isFurnishing, isRinsable } from './fabric.rule';
 import { applyGuideStart } from './guide-start.rule';
 import { buildNewCase } from './new-case.rule';
 import {
@@ -61,7 +61,7 @@ function findResidueRemoval(stainCase: Case): OutcomeAdvice['residueRemoval'] {
   if (!needsWashConfirmation(stainCase) || stainCase.outcome === 'worse') {
     return null;
   }
-  return isLaundered(stainCase.item) ? 'wash' : 'professional';
+  return isRinsable(stainCase.item) ? 'wash' : 'professional';
 }
 
 function getNextAction(

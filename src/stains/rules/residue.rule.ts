@@ -31,6 +31,7 @@ const PRODUCT_BY_AGENT: Record<CleaningAgent, TreatedProduct | null> = {
   peroxide: 'peroxide',
   alcohol: 'alcohol',
   absorbent: null,
+  dry_baking_soda: null,
   ice: null,
 };
 

@@ -2,7 +2,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { listGuideEntries } from './case-log.rule';
-import { findCurrentTimer } from './case-timer.rule';
+import { findCurrentTimer, findLaterSoak } from './case-timer.rule';
 import { isFinalState } from './case-transition.rule';
 import { findCurrentStep } from './current-step.rule';
 import { getGuideVersion } from './guide-builder.rule';
@@ -50,6 +50,9 @@ function hasProductOnFabric(stainCase: Case, storedTimer: Timer | null): boolean
   const step = findCurrentStep(stainCase);
   if (step === null) {
     return false;
+  }
+  if (findLaterSoak(stainCase, storedTimer) !== null) {
+    return true;
   }
   if (step.kind === 'apply' || step.maxTimerSeconds !== null) {
     const timer = findCurrentTimer(stainCase, storedTimer);

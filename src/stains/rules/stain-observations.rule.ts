@@ -1,3 +1,4 @@
+import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type {
   HazardSign,
@@ -5,6 +6,7 @@ import type {
 } from '@/stains/interfaces/stain-observations.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { SubmissionOverrides, TriageDraft } from '@/stains/interfaces/triage.interface';
+import { isLaundered } from './fabric.rule';
 import { OBSERVATION_ROWS, type ObservationRow } from './stain-observations/observation-rows';
 import { getGeneralStainId, getStain } from './stain.rule';
 
@@ -33,12 +35,22 @@ function scoreRow(
   return colorScore + textureScore + contextScore;
 }
 
+function isLaundryOnly([, , , contexts]: ObservationRow): boolean {
+  return contexts.every(context => context === 'collar_underarm' || context === 'after_wash');
+}
+
 /** Returns the entries that match observations, best first, or [] if every observation is null. */
-export function suggestStains(content: Content, observations: StainObservations): StainEntry[] {
-  const candidates = OBSERVATION_ROWS.map(row => ({
-    stainId: row[0],
-    score: scoreRow(row, observations),
-  }))
+export function suggestStains(
+  content: Content,
+  observations: StainObservations,
+  item: ItemCode = 'washable'
+): StainEntry[] {
+  const rows = OBSERVATION_ROWS.filter(row => isLaundered(item) || !isLaundryOnly(row));
+  const candidates = rows
+    .map(row => ({
+      stainId: row[0],
+      score: scoreRow(row, observations),
+    }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
   return candidates

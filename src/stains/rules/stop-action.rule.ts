@@ -2,7 +2,7 @@ import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent, StepKind, StopReason } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { isLiquidAgent } from './agent.rule';
+import { isDryPowder, isLiquidAgent } from './agent.rule';
 import {
   isCompletion,
   isInterruption,
@@ -107,7 +107,7 @@ export function getStopAction(
   if (isWaterSafe && needsRinse) {
     return allowsRunningWater(stainCase) ? 'rinse_off' : 'sponge_off';
   }
-  if (agents.includes('absorbent')) {
+  if (agents.some(isDryPowder)) {
     return 'remove_powder';
   }
   return mayBeWet(stainCase) ? 'blot_dry' : 'immediate_action';

@@ -35,6 +35,14 @@ function getNoWaterTopic(draft: TriageDraft): StopTopic {
   return isStated && !isFurnishing(item) ? 'dry_clean_only' : 'no_water';
 }
 
+export function isDamage(stain: StainEntry): boolean {
+  return stain.stopCause && stain.stopKind === 'damage';
+}
+
+export function isDiscardOnly(stain: StainEntry): boolean {
+  return stain.stopCause && stain.discardOnly === true;
+}
+
 /** stain is null when the content does not have the entry. */
 export function getStopTopic(
   stain: StainEntry | null,
@@ -43,6 +51,9 @@ export function getStopTopic(
 ): StopTopic {
   if (reason === 'dry_clean_only') {
     return getNoWaterTopic(draft);
+  }
+  if (reason === 'fire_damage' && stain !== null && isDamage(stain)) {
+    return 'damage';
   }
   if (reason !== 'no_safe_guide') {
     return reason;

@@ -27,6 +27,18 @@ function listUsedProductLabels(t: TFunction, stainCase: Case): string[] {
   return isUnnamed ? [t('summary.unnamedProduct')] : [...new Set(labels)];
 }
 
+/** Names the product of the step that was open at a stop, unless the user had gone back to it. */
+function listUnconfirmedProductLabels(t: TFunction, stainCase: Case): string[] {
+  const step = stainCase.guide?.steps.at(stainCase.currentStepIndex);
+  const agent = step?.requiresSpotTest ? null : step?.cleaningAgent;
+  const isReopened = stainCase.log.some(
+    ({ type, stepId }) => type === 'step_reopened' && stepId === step?.id
+  );
+  return !agent || isReopened || buildNextHistory(stainCase).previousAgents.includes(agent)
+    ? []
+    : [t(`agents.${agent}`)];
+}
+
 function listStainLabels(t: TFunction, language: Language, stainCase: Case): string[] {
   const { stainId, fresh } = stainCase.givenAnswers;
   const labels = stainId === null ? [] : [stainCase.stainTitles[language]];
@@ -41,6 +53,7 @@ export function listSummaryRows(t: TFunction, language: Language, stainCase: Cas
     { label: t('summary.item'), values: listGivenFabricLabels(t, givenAnswers) },
     { label: t('summary.attempt'), values: attemptNumber > 1 ? [String(attemptNumber)] : [] },
     { label: t('summary.used'), values: listUsedProductLabels(t, stainCase) },
+    { label: t('summary.possiblyUsed'), values: listUnconfirmedProductLabels(t, stainCase) },
     { label: t('summary.failed'), values: listFailedProductLabels(t, stainCase) },
     { label: t('summary.heat'), values: wasHeatExposed(stainCase) ? [t('summary.heated')] : [] },
   ]

@@ -2,6 +2,9 @@ import type { Timer, TimerStatus } from '@/stains/interfaces/timer.interface';
 
 // Each function that changes a timer returns the same object when the change does not apply.
 
+/** A soak that was started by mistake can always be reset within this time. */
+const MIN_RESET_WINDOW_SECONDS = 60;
+
 function getEndTime(remainingSeconds: number, now: Date): Date {
   return new Date(now.getTime() + remainingSeconds * 1000);
 }
@@ -74,9 +77,13 @@ export function getOverdueSeconds(timer: Timer, now: Date): number | null {
   return isOverdue ? elapsedSeconds - timer.durationSeconds : null;
 }
 
-/** False for an overdue soak, because a reset would offer the whole soak again. */
+/** False for a soak that another whole countdown would take past its maximum. */
 export function canResetTimer(timer: Timer, now: Date): boolean {
-  return !isTimerIdle(timer) && getOverdueSeconds(timer, now) === null;
+  const spareSeconds = (timer.maxDurationSeconds ?? Infinity) - timer.durationSeconds;
+  return (
+    !isTimerIdle(timer) &&
+    getElapsedSeconds(timer, now) < Math.max(spareSeconds, MIN_RESET_WINDOW_SECONDS)
+  );
 }
 
 export function startCountdown(timer: Timer, now: Date): Timer {

@@ -31,6 +31,14 @@ const AGENT_BY_PRODUCT: Record<TreatedProduct, CleaningAgent | null> = {
   unknown: null,
 };
 
+const BLEACH_REACTANTS: TreatedProduct[] = [
+  'commercial_remover',
+  'vinegar',
+  'peroxide',
+  'alcohol',
+  'unknown',
+];
+
 /** Returns the code with the highest risk among products, or null if products is empty. */
 export function getHighestRiskCode(products: TreatedProduct[]): TreatedCode | null {
   const codes = products.map(product => TREATED_CODE_BY_PRODUCT[product]);
@@ -40,6 +48,13 @@ export function getHighestRiskCode(products: TreatedProduct[]): TreatedCode | nu
 /** True when the fabric may hold a product that reacts with any cleaning agent. */
 export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
   return treatedWith === 'bleach' || treatedWith === 'unknown';
+}
+
+/** True when products holds chlorine bleach and a product that can release a toxic gas from it. */
+export function isToxicMixture(products: TreatedProduct[]): boolean {
+  return (
+    products.includes('bleach') && products.some(product => BLEACH_REACTANTS.includes(product))
+  );
 }
 
 export function listProductAgents(products: TreatedProduct[]): CleaningAgent[] {

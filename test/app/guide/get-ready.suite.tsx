@@ -120,6 +120,24 @@ describe('"I don’t have it"', () => {
     expect(getControl('checkbox', 'Liquid detergent')).toBeVisible();
   });
 
+  test('is reverted one tap at a time', async () => {
+    await markFirstProductMissing();
+
+    await pressButton('Undo');
+
+    expect(getControl('button', /^Clear dish soap/)).toHaveTextContent(
+      /Instead of liquid detergent/
+    );
+  });
+
+  test('offers Undo after "None of these"', async () => {
+    await pressButton('None of these');
+
+    await pressButton('Undo');
+
+    expect(getControl('button', /^Clear dish soap/)).toBeVisible();
+  });
+
   test('offers a later substitute in one tap', async () => {
     await pressButton('Wool wash');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from '@/stains/actions/save-note.action';
 import { setUnitSystem } from '@/stains/actions/set-unit-system.action';
-import { getSharedText } from '../../support/advice-driver';
+import { getSharedText, launchOnStep, shareSummary, stopGuide } from '../../support/advice-driver';
 import {
   createServicesWithCase,
   createServicesWithGuide,
@@ -92,4 +92,18 @@ describe('from the guide menu', () => {
 
     expect(screen.getByText(/^The share sheet did not open/)).toBeVisible();
   });
+});
+
+test('lists the product of the step that was open at a stop as possibly used', async () => {
+  const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'laundry_detergent' });
+
+  await stopGuide();
+
+  expect(await shareSummary(services)).toContain('Possibly used: Liquid detergent');
+});
+
+test('offers no summary for an item that must be discarded', async () => {
+  await launchOnCase(await createServicesWithCase({ stainId: 'mercury' }));
+
+  expect(screen.queryByRole('button', { name: 'Share summary' })).toBeNull();
 });

@@ -13,6 +13,7 @@ import {
   advanceClock,
   advanceUntilButton,
   getControl,
+  launchApp,
   pressButton,
   pressControl,
   queryControls,
@@ -263,10 +264,40 @@ describe('the reminder', () => {
 });
 
 test('says that a soak continues while its timer is paused', async () => {
-  await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
+  const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
   await pressButton(START_TIMER_PATTERN);
+  await advanceClock(services, 20);
 
   await pressButton('Pause');
 
   expect(screen.getByText(/^The item keeps soaking/)).toBeVisible();
+});
+
+describe('an overdue soak that the user went back from', () => {
+  async function leaveSoak() {
+    const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
+    await pressButton(START_TIMER_PATTERN);
+    await pressButton('Back a step');
+    screen.unmount();
+    services.fakes.clock.advanceSeconds(9 * 3600);
+    return services;
+  }
+
+  test('is shown on Home', async () => {
+    await launchApp(await leaveSoak());
+
+    expect(screen.getByText(/ago: rinse it now/)).toBeVisible();
+  });
+
+  test('precedes the resume check', async () => {
+    await launchOnCase(await leaveSoak());
+
+    expect(screen.getByText(/ago: rinse it now/)).toBeVisible();
+  });
+
+  test('cannot be replaced by the timer of the earlier step', async () => {
+    await launchOnCase(await leaveSoak());
+
+    expect(queryControls('button', START_TIMER_PATTERN)).toEqual([]);
+  });
 });

@@ -130,6 +130,18 @@ describe('on an entry', () => {
     expect(await repositories.cases.findCase('id-2')).toMatchObject({ color: 'white' });
   });
 
+  test('starting a case replaces the one that the reminder created', async () => {
+    const services = await openSheet();
+    await pressButton(REMIND_PATTERN);
+    await pressButton('Close');
+    await pressButton('Start case from this');
+    await pressControl('radio', 'Cotton');
+
+    await pressButton('Show first action');
+
+    expect(await services.repositories.cases.findCase('id-1')).toBeNull();
+  });
+
   test('a denied permission creates no case', async () => {
     const services = await openSheet();
     services.fakes.notifications.setGrantsPermission(false);

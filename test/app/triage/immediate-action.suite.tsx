@@ -60,3 +60,11 @@ test('offers to choose a fabric that is not known', async () => {
 
   expect(screen.getByRole('button', { name: /Choose the fabric/ })).toBeVisible();
 });
+
+test('asks for fresh air and gloves after chlorine bleach with vinegar', async () => {
+  await launchOnCase(
+    await createServicesWithCase({ treated: true, treatedProducts: ['bleach', 'vinegar'] })
+  );
+
+  expect(screen.getByText(/^Open a window/)).toBeVisible();
+});

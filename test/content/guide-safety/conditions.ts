@@ -10,7 +10,13 @@ const HEAT_PATTERN = {
   en: /\bhot\b|boil|dryer|tumble|machine.dr[iy]/i,
   ru: /горяч|кипят|сушильн|сушилк|машинн\S* сушк|(?<![а-яё])фен(а|ом)?(?![а-яё])/i,
 };
-const DELICATE_AGENTS: CleaningAgent[] = ['dish_soap', 'wool_wash', 'ice', 'absorbent'];
+const DELICATE_AGENTS: CleaningAgent[] = [
+  'dish_soap',
+  'wool_wash',
+  'ice',
+  'absorbent',
+  'dry_baking_soda',
+];
 
 const mentionsHeat = createStepMatcher(record =>
   listStepTexts(record).some(text => matchesAnyLanguage(text, HEAT_PATTERN))

@@ -31,7 +31,8 @@ const AGENTS_EXCLUDED_BY_FAILURE: Record<CleaningAgent, CleaningAgent[]> = {
   glycerin: ['glycerin', ...SOLVENTS],
   alcohol: SOLVENTS,
   acetone: ['acetone'],
-  absorbent: ['absorbent'],
+  absorbent: ['absorbent', 'dry_baking_soda'],
+  dry_baking_soda: ['absorbent', 'dry_baking_soda'],
   ice: ['ice'],
 };
 

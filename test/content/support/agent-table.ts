@@ -67,6 +67,7 @@ const RATINGS: Record<Row, { material: string; item: string; color: string }> = 
   acetone:           { material: 'TTTTNNTNN', item: 'YNNNNNYYYY', color: 'YYY' },
   glycerin:          { material: 'YYYYTTYTT', item: 'YTTTNNYYYY', color: 'YYY' },
   absorbent:         { material: 'YYYYYYYYY', item: 'YYYYNYNYYY', color: 'YYY' },
+  dry_baking_soda:   { material: 'YYYYYYYYY', item: 'YYYYNYNYYY', color: 'YYY' },
   ice:               { material: 'YYYYYTYYT', item: 'YYYYYYYYYY', color: 'YYY' },
 };
 

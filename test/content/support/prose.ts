@@ -29,8 +29,12 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
   acetone: { en: /acetone/i, ru: /ацетон/i },
   glycerin: { en: /glycerin/i, ru: /глицерин/i },
   absorbent: {
-    en: /(corn|potato |with )starch|cornflour|talc|dry baking soda/i,
-    ru: /крахмал|тальк|сух\S* (пищев\S* )?сод/i,
+    en: /(corn|potato |with )starch|cornflour|talc/i,
+    ru: /крахмал|тальк/i,
+  },
+  dry_baking_soda: {
+    en: /dry baking soda/i,
+    ru: /сух\S* (пищев\S* )?сод/i,
   },
   ice: { en: /\bice\b/i, ru: /(?<![а-яё])(лёд|льд)/i },
 };

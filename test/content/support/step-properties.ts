@@ -40,6 +40,7 @@ export function appliesLiquidAgent({ requiresSpotTest, cleaningAgent }: Step): b
     !requiresSpotTest &&
     cleaningAgent !== null &&
     cleaningAgent !== 'absorbent' &&
+    cleaningAgent !== 'dry_baking_soda' &&
     cleaningAgent !== 'ice'
   );
 }

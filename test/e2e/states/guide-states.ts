@@ -182,7 +182,7 @@ const TIMER_STATES: ScreenState[] = [
     name: 'guide-soak-paused',
     query: RUNNING_TIMER_QUERY,
     async reachState(app) {
-      await startSoak(app);
+      await app.startSoak();
       await app.page.clock.fastForward('17:40');
       await app.pressButton('timer.pause');
     },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate, getDayNumber } from '@/helpers/date.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useRegionSettings } from '@/stains/providers/RegionProvider';
 import { useTodayNumber } from './useTodayNumber';
 
 /** From this age a day and month alone could be read as this year's. */
@@ -10,6 +11,7 @@ const YEAR_SHOWN_AFTER_DAYS = 300;
 export function useDayFormatter(): (date: Date, format: 'shortDay' | 'longDay') => string {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { countryCode } = useRegionSettings();
   const todayNumber = useTodayNumber();
   return (date, format) => {
     const ageInDays = todayNumber - getDayNumber(date);
@@ -19,6 +21,11 @@ export function useDayFormatter(): (date: Date, format: 'shortDay' | 'longDay') 
     if (ageInDays === 1) {
       return t('time.yesterday');
     }
-    return formatDate(date, ageInDays > YEAR_SHOWN_AFTER_DAYS ? 'dayWithYear' : format, language);
+    return formatDate(
+      date,
+      ageInDays > YEAR_SHOWN_AFTER_DAYS ? 'dayWithYear' : format,
+      language,
+      countryCode
+    );
   };
 }

@@ -30,6 +30,8 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
   const openTriage = useOpenTriage();
   const missingAgents = usePreferences().data?.missingAgents;
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  // The case of a "Not at home?" reminder, which starting a case replaces.
+  const [replacedCaseId, setReplacedCaseId] = useState<string>();
   const { stainId, prefill } = route.params;
   const stain = getStain(content, stainId);
 
@@ -61,12 +63,13 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
           previewDraft={previewDraft}
           result={result}
           onChoicesChange={setChoices}
+          onCaseCreate={setReplacedCaseId}
         />
       </ScreenScroll>
       <ActionFooter>
         <ActionButton
           label={t(result.kind === 'stop' ? 'entry.record' : 'entry.start')}
-          onPress={() => openTriage({ prefill: choices })}
+          onPress={() => openTriage({ prefill: choices, replacedCaseId })}
         />
       </ActionFooter>
     </Screen>

@@ -11,7 +11,7 @@ import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { findCurrentTimer } from '@/stains/rules/case-timer.rule';
+import { findCurrentTimer, findLaterSoak } from '@/stains/rules/case-timer.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { hasGuideBegun } from '@/stains/rules/guide-notices.rule';
 import { GetReadyView } from './ui/GetReadyView';
@@ -74,6 +74,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
         stainCase={stainCase}
         step={step}
         timer={findCurrentTimer(stainCase, timer)}
+        laterSoak={findLaterSoak(stainCase, timer)}
         blot={stain.blot}
         toolbar={toolbar}
         onStop={onStop}

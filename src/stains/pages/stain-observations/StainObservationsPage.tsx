@@ -12,11 +12,14 @@ import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import type { RootPageProps } from '@/navigation/routes';
 import type { StainObservations } from '@/stains/interfaces/stain-observations.interface';
+import { isLaundered } from '@/stains/rules/fabric.rule';
 import { getObservedCondition } from '@/stains/rules/stain-observations.rule';
 import { UNKNOWN_STAIN_ID } from '@/stains/rules/stain.rule';
+import { getDraftItem } from '@/stains/rules/triage-draft.rule';
 import {
   answerQuestion,
   showObservationStep,
+  useDraftValue,
   useTriageDraftStore,
 } from '@/stains/store/triage-draft.store';
 import { ColorOptions } from './ui/ColorOptions';
@@ -31,9 +34,13 @@ const BACK_ACTION_TYPES = ['POP', 'GO_BACK'];
 
 export function StainObservationsPage({ navigation }: RootPageProps<'StainObservations'>) {
   const { t } = useTranslation();
-  const stepIndex = useTriageDraftStore(state => state.observationStepIndex);
+  const storedStepIndex = useTriageDraftStore(state => state.observationStepIndex);
   const observations = useTriageDraftStore(state => state.observations);
-  const step = STEPS[stepIndex];
+  const item = useDraftValue(getDraftItem);
+  // Every answer of the context question describes laundry.
+  const steps = STEPS.filter(name => name !== 'context' || isLaundered(item));
+  const stepIndex = Math.min(storedStepIndex, steps.length - 1);
+  const step = steps[stepIndex];
   const question = t(`observations.questions.${step}`);
   useAnnouncement(question);
 
@@ -66,8 +73,8 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
         title={t('observations.title')}
       >
         <SegmentedProgress
-          label={t('observations.progress', { stepNumber: stepIndex + 1, stepCount: STEPS.length })}
-          segmentCount={STEPS.length}
+          label={t('observations.progress', { stepNumber: stepIndex + 1, stepCount: steps.length })}
+          segmentCount={steps.length}
           currentIndex={stepIndex}
         />
       </ScreenHeader>
@@ -93,7 +100,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
           />
         )}
         {step === 'result' && (
-          <SuggestedStains observations={observations} onSelect={selectStain} />
+          <SuggestedStains item={item} observations={observations} onSelect={selectStain} />
         )}
       </ScreenScroll>
       <ActionFooter>

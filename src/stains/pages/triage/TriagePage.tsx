@@ -11,6 +11,7 @@ import { BackButton } from '@/stains/components/BackButton';
 import { ExposureButton } from '@/stains/components/ExposureButton';
 import { useSubmitDraft } from '@/stains/hooks/triage/useSubmitDraft';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { buildCaseInput } from '@/stains/rules/draft-submission.rule';
 import { getExposureOverrides } from '@/stains/rules/triage-form.rule';
 import {
   findOpenQuestion,
@@ -30,6 +31,9 @@ export function TriagePage() {
   const content = useContent();
   const caseId = useTriageDraftStore(state => state.caseId);
   const startsWithCauseGrid = useTriageDraftStore(state => !state.origin.prefill?.stainId);
+  const attemptNumber = useTriageDraftStore(
+    state => buildCaseInput(content, state).history.attemptNumber
+  );
   const { submitDraft } = useSubmitDraft();
   const { scrollRef, scrollToChild } = useScrollControl();
 
@@ -52,7 +56,7 @@ export function TriagePage() {
     <Screen>
       <ScreenHeader
         leading={<BackButton variant="close" />}
-        title={t('common.newStain')}
+        title={attemptNumber > 1 ? t('history.attempt', { attemptNumber }) : t('common.newStain')}
         trailing={<ExposureButton onConfirm={submitExposure} />}
       />
       <ScreenScroll key={caseId} ref={scrollRef}>

@@ -31,6 +31,7 @@ export const MATERIAL_RATINGS: Record<AgentTableRow, AgentRating[]> = {
   acetone:           [T,    T,    T,        T,    N,   N,   T,    N,    N,    N],
   glycerin:          [Y,    Y,    Y,        Y,    T,   T,   Y,    T,    T,    T],
   absorbent:         [Y,    Y,    Y,        Y,    Y,   Y,   Y,    Y,    Y,    Y],
+  dry_baking_soda:   [Y,    Y,    Y,        Y,    Y,   Y,   Y,    Y,    Y,    Y],
   ice:               [Y,    Y,    Y,        Y,    Y,   T,   Y,    T,    Y,    T],
 };
 
@@ -58,6 +59,7 @@ export const ITEM_RATINGS: Record<AgentTableRow, AgentRating[]> = {
   acetone:           [Y,      N,         N,     N,       N,         N,   N,    N,    N,  N],
   glycerin:          [Y,      T,         T,     T,       N,         N,   N,    T,    T,  T],
   absorbent:         [Y,      Y,         Y,     Y,       N,         Y,   N,    Y,    Y,  Y],
+  dry_baking_soda:   [Y,      Y,         Y,     Y,       N,         Y,   N,    Y,    Y,  Y],
   ice:               [Y,      Y,         Y,     Y,       Y,         Y,   Y,    Y,    Y,  Y],
 };
 
@@ -79,6 +81,7 @@ export const DELICATE_FABRIC_ROWS: AgentTableRow[] = [
   'wool_wash',
   'ice',
   'absorbent',
+  'dry_baking_soda',
 ];
 
 export const AGENT_PROFILES: Record<CleaningAgent, AgentProfile> = {
@@ -100,6 +103,7 @@ export const AGENT_PROFILES: Record<CleaningAgent, AgentProfile> = {
   alcohol: { family: 'solvent', rank: 2, mayContain: [] },
   acetone: { family: 'solvent', rank: 3, mayContain: [] },
   absorbent: { family: 'absorbent', rank: 1, mayContain: [] },
+  dry_baking_soda: { family: 'absorbent', rank: 1, mayContain: [] },
   ice: { family: 'ice', rank: 1, mayContain: [] },
 };
 

@@ -45,9 +45,9 @@ function listStepsInProgress(stainCase: Case, remainingSteps: Step[]): Step[] {
   return steps;
 }
 
-/** Once the stain is gone, an application that was started earlier is only rinsed out. */
+/** Once the stain is gone, a started application is only rinsed out. A started test is answered. */
 function isNeededAfterConfirmation({ section, isFollowUp, kind }: Step): boolean {
-  return section === 'closing' || (isFollowUp && kind !== 'check');
+  return section === 'closing' || kind === 'spot_test' || (isFollowUp && kind !== 'check');
 }
 
 function findPendingRinse(stainCase: Case): GuideProgress['pendingRinse'] {

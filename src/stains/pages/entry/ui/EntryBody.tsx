@@ -9,12 +9,14 @@ import { CautionsPanel } from '@/stains/components/CautionsPanel';
 import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import { SafetyPanel } from '@/stains/components/SafetyPanel';
 import { StainRow } from '@/stains/components/StainRow';
+import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
+import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { listLinkedStains } from '@/stains/rules/entry-links.rule';
-import { getFirstAid, isHazard } from '@/stains/rules/stain.rule';
+import { getFirstAid, isHazard, UNKNOWN_STAIN_ID } from '@/stains/rules/stain.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { FirstActionCard } from './FirstActionCard';
 import { GuidePreview } from './GuidePreview';
@@ -28,6 +30,7 @@ interface EntryBodyProps {
   previewDraft: TriageDraft;
   result: TriageResult;
   onChoicesChange: (choices: TriageDraft) => void;
+  onCaseCreate: (caseId: string) => void;
 }
 
 function EntryBodyComponent({
@@ -36,11 +39,13 @@ function EntryBodyComponent({
   previewDraft,
   result,
   onChoicesChange,
+  onCaseCreate,
 }: EntryBodyProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
   const openEntry = useOpenEntry(choices);
+  const openStainObservations = useOpenStainObservations(choices);
   const fabric = getDraftFabric(previewDraft);
   const firstAid = getFirstAid(content, stain, fabric.item);
 
@@ -56,7 +61,8 @@ function EntryBodyComponent({
       {listLinkedStains(content, firstAid).map(linkedStain => (
         <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />
       ))}
-      <AwayAdviceRow stain={stain} draft={choices} />
+      {stain.id === UNKNOWN_STAIN_ID && <UnknownStainRow onPress={openStainObservations} />}
+      <AwayAdviceRow stain={stain} draft={choices} onCaseCreate={onCaseCreate} />
       <ItemControl
         stainId={stain.id}
         item={fabric.item}

@@ -22,7 +22,7 @@ function formatTotalTime(t: TFunction, { steps }: Guide): string {
   const total = t(hasOptionalSteps ? 'plan.totalIfFirstWorks' : 'plan.total', {
     duration: formatDuration(t, estimateMinutes(steps)),
   });
-  if (steps.some(step => step.kind === 'wash')) {
+  if (steps.some(({ technique }) => technique === 'machine_wash' || technique === 'hand_wash')) {
     return t('plan.plusWash', { total });
   }
   return steps.some(step => step.kind === 'dry') ? t('plan.plusDrying', { total }) : total;

@@ -18,6 +18,7 @@ import type { Blot } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
 import { getOverdueSeconds, isTimerIdle } from '@/stains/rules/timer.rule';
+import { LaterSoakNotice } from './LaterSoakNotice';
 import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
 import { StepMedia } from './StepMedia';
@@ -27,12 +28,21 @@ interface StepViewProps {
   step: Step;
   /** Null when step is not timed. */
   timer: Timer | null;
+  laterSoak: Timer | null;
   blot: Blot;
   toolbar: ReactNode;
   onStop: (reason: StopReason, conditionId: string) => void;
 }
 
-export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: StepViewProps) {
+export function StepView({
+  stainCase,
+  step,
+  timer,
+  laterSoak,
+  blot,
+  toolbar,
+  onStop,
+}: StepViewProps) {
   const language = useLanguage();
   const isCompact = useCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
@@ -53,6 +63,7 @@ export function StepView({ stainCase, step, timer, blot, toolbar, onStop }: Step
       <ScreenScroll ref={scrollRef}>
         <View className="-my-4">{toolbar}</View>
         <View className="grow gap-2.5">
+          {laterSoak !== null && <LaterSoakNotice timer={laterSoak} />}
           {isAfterFailedTest(stainCase) && <AlternativeNotice stainCase={stainCase} />}
           <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
             {step.title[language]}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
+import { Snackbar } from '@/components/ui/Snackbar';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { Case } from '@/stains/interfaces/case.interface';
@@ -19,18 +20,24 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
   const { mutate, isError } = useSetProductMissing();
   // The row that replaces this agent lists the further substitutes.
   const [lastMissingAgent, setLastMissingAgent] = useState<CleaningAgent | null>(null);
+  // The agents that the latest tap marked as missing.
+  const [undoableAgents, setUndoableAgents] = useState<CleaningAgent[]>([]);
   const canRefit = !needsGuideRestart(useContent(), stainCase);
   const caseId = stainCase.id;
   const items = listChecklistItems(stainCase);
   const optionalItems = items.filter(item => item.optional);
+  const substituteItem = items.find(item => item.replacedAgents.includes(undoableAgents[0]));
+  const isUndoable = stainCase.missingAgents.includes(undoableAgents[0]);
+  const undoMissing = () => setMissing(undoableAgents, false);
 
   function setMissing(agents: CleaningAgent[], isMissing: boolean) {
     agents.forEach(agent => mutate({ agent, isMissing, caseId }));
     setLastMissingAgent(null);
+    setUndoableAgents(isMissing ? agents : []);
   }
 
   function markMissing(agent: CleaningAgent) {
-    mutate({ agent, isMissing: true, caseId });
+    setMissing([agent], true);
     setLastMissingAgent(agent);
   }
 
@@ -45,7 +52,7 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
           isChecked={isChecked}
           canRefit={canRefit}
           onMissing={markMissing}
-          onUndo={() => setMissing(item.replacedMissingAgents, false)}
+          onUndo={item === substituteItem ? undoMissing : undefined}
         />
         {item.agent !== null && isNewSubstitute && !isChecked && (
           <SubstituteChoices
@@ -74,6 +81,13 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
           )}
           {optionalItems.map(renderItem)}
         </Panel>
+      )}
+      {isUndoable && substituteItem === undefined && (
+        <Snackbar
+          text={t('supplies.markedMissing')}
+          actionLabel={t('guide.undo')}
+          onActionPress={undoMissing}
+        />
       )}
       <ExcludedProducts stainCase={stainCase} onRestore={agent => setMissing([agent], false)} />
     </>

@@ -52,8 +52,8 @@ interface SupplyRowProps {
   isChecked: boolean;
   canRefit: boolean;
   onMissing: (agent: CleaningAgent) => void;
-  /** Restores the missing products that item replaces. */
-  onUndo: () => void;
+  /** Set when item replaces the products that were just marked as missing. */
+  onUndo?: () => void;
 }
 
 export function SupplyRow({
@@ -98,9 +98,7 @@ export function SupplyRow({
               {canRefit && !isChecked && (
                 <TextButton label={t('supplies.markMissing')} onPress={() => onMissing(agent)} />
               )}
-              {item.replacedMissingAgents.length > 0 && (
-                <TextButton label={t('guide.undo')} onPress={onUndo} />
-              )}
+              {onUndo !== undefined && <TextButton label={t('guide.undo')} onPress={onUndo} />}
             </View>
           </View>
         </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
@@ -15,6 +15,7 @@ import {
   setPendingSearch,
   showStainChips,
   updateDraft,
+  useDraftValue,
 } from '@/stains/store/triage-draft.store';
 import { CausePicker } from './CausePicker';
 
@@ -32,6 +33,11 @@ export function CauseFields({ stain }: { stain: StainEntry | null }) {
   const search = useStainSearch();
   const { hasQuery, namedStains, item, material } = search;
   const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
+  const draft = useDraftValue(answers => ({ item: answers.item, material: answers.material }));
+  const choices = useMemo(
+    () => ({ item: item ?? draft.item, material: material ?? draft.material }),
+    [item, material, draft]
+  );
 
   useEffect(() => {
     if (hasQuery) {
@@ -68,6 +74,7 @@ export function CauseFields({ stain }: { stain: StainEntry | null }) {
       ) : (
         <TopSearchResults
           search={search}
+          choices={choices}
           onSelect={selectResult}
           onSelectUnknown={openStainObservations}
         />
