@@ -1,6 +1,7 @@
 import { buildReminderText } from '@/stains/actions/shared/reminder-text';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { getBundledContent } from '../../dev/bundled-content';
 import { buildCase, buildStep, buildStoredGuide, buildTriageDraft } from '../support/case-builders';
 
 function buildSoakingCase(answers: Partial<TriageDraft> = {}): Case {
@@ -44,3 +45,17 @@ test.each([buildCase(), buildSoakingCase()])(
     expect(JSON.stringify(text)).not.toMatch(/coffee|private/i);
   }
 );
+
+test('no title of a timed step names a stain', () => {
+  const stainPattern =
+    /\b(oil|greas|paint|smell|dye|blood|urine)|жир|краск|красител|запах|кров|моч[аи](?![а-я])/i;
+  const timedSteps = Object.values(getBundledContent().steps).filter(
+    step => step.timerSeconds !== null
+  );
+
+  expect(
+    timedSteps
+      .flatMap(({ title }) => [title.en, title.ru])
+      .filter(title => stainPattern.test(title))
+  ).toEqual([]);
+});

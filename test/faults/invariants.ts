@@ -1,4 +1,5 @@
 import type { Case } from '@/stains/interfaces/case.interface';
+import { findStartedStepId } from '@/stains/rules/case-log.rule';
 import { isFinalState } from '@/stains/rules/case-transition.rule';
 import { findReminder } from '@/stains/rules/reminder.rule';
 import { isTimerIdle } from '@/stains/rules/timer.rule';
@@ -94,7 +95,9 @@ export function expectTimersOnStoredSteps({ after }: CommandResult): void {
   for (const { caseId, stepId } of after.timers.filter(timer => !isTimerIdle(timer))) {
     const stainCase = findCase(after, caseId);
     expect(stainCase?.state).not.toBe('completed');
-    expect(stainCase?.guide?.steps.map(step => step.id)).toContain(stepId);
+    // A started step that a refit removed keeps its timer while Undo can restore it.
+    const stepIds = stainCase!.guide!.steps.map(step => step.id);
+    expect([...stepIds, findStartedStepId(stainCase!)]).toContain(stepId);
   }
 }
 

@@ -13,7 +13,7 @@ export const EXAMPLE_STAIN_IDS = [
   'butter', 'lipstick', 'foundation', 'sunscreen', 'general_rust', 'pet_urine', 'vomit', 'milk',
   'egg', 'deodorant', 'collar_soil', 'ballpoint_ink', 'permanent_marker', 'chocolate', 'mayonnaise',
   'motor_oil', 'general_mud', 'candle_wax', 'chewing_gum', 'tree_resin', 'nail_polish',
-  'super_glue', 'rusty_water', 'limescale', 'fabric_softener', 'tar',
+  'super_glue', 'rusty_water', 'limescale', 'fabric_softener', 'tar', 'musty_smell',
 ];
 
 function listTreatableStains(content: Content, stainIds: string[]): TreatableStainEntry[] {

@@ -189,6 +189,15 @@ const TIMER_STATES: ScreenState[] = [
     expectedText: 'timer.resume',
   },
   {
+    name: 'guide-soak-earlier-step',
+    query: RUNNING_TIMER_QUERY,
+    async reachState(app) {
+      await app.startSoak();
+      await app.pressButton('guide.previous');
+    },
+    expectedText: 'timer.stillSoaking',
+  },
+  {
     name: 'guide-soak-ready',
     query: RUNNING_TIMER_QUERY,
     async reachState(app) {

@@ -226,6 +226,15 @@ export const TRIAGE_STATES: ScreenState[] = [
     expectedText: 'immediateAction.chooseFabric',
   },
   {
+    name: 'immediate-action-toxic-mixture',
+    async reachState(app) {
+      await app.fillTriage({ stainId: 'red_wine', material: 'cotton', treatedWith: 'bleach' });
+      await app.toggleCheckbox('treated.vinegar');
+      await app.pressButton('triage.submit');
+    },
+    expectedText: 'immediateAction.toxicMixture',
+  },
+  {
     name: 'immediate-action-warnings',
     reachState: app =>
       app.submitTriage({

@@ -113,6 +113,7 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
         currentStepIndex: 1,
         stepCount: 9,
         timer: buildTimer(),
+        isStopUndone: false,
       },
     ]);
   });
