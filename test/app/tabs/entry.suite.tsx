@@ -124,6 +124,10 @@ describe.each(['Home', 'Library'])('a fabric in the query of %s', tabName => {
     await pressText('Blood');
   });
 
+  test('is named below the title', () => {
+    expect(screen.getByText(/^Wool.*steps/)).toBeVisible();
+  });
+
   test('selects the fabric of the preview', () => {
     expect(screen.getByText(/^Shown for wool/)).toBeVisible();
   });

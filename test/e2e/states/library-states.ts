@@ -138,6 +138,15 @@ export const LIBRARY_STATES: ScreenState[] = [
     expectedText: 'items.mattress',
   },
   {
+    name: 'entry-fabric',
+    async reachState(app) {
+      await app.typeQuery(SEARCH_QUERIES.wineOnWoolRug[app.language]);
+      await app.getVisibleText('home.title').waitFor({ state: 'detached' });
+      await app.pressStainRow('red_wine');
+    },
+    expectedText: 'entry.start',
+  },
+  {
     name: 'entry-item-sheet',
     async reachState(app) {
       await app.pressRow('home.commonStains.coffee');

@@ -55,7 +55,14 @@ export function EntryPage({ route }: RootPageProps<'Entry'>) {
       />
       <ScreenScroll
         onScroll={event => setIsHeroHidden(event.nativeEvent.contentOffset.y > HERO_TITLE_OFFSET)}
-        hero={<EntryHero stain={stain} previewDraft={previewDraft} result={result} />}
+        hero={
+          <EntryHero
+            stain={stain}
+            previewDraft={previewDraft}
+            chosenMaterial={choices.material}
+            result={result}
+          />
+        }
       >
         <EntryBody
           stain={stain}

@@ -7,7 +7,11 @@ import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
+import type {
+  MaterialChoice,
+  TriageDraft,
+  TriageResult,
+} from '@/stains/interfaces/triage.interface';
 import { formatEstimate } from '@/stains/rules/labels.rule';
 import { getStopTopic } from '@/stains/rules/stop-advice.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
@@ -18,10 +22,12 @@ const MAX_DISPLAY_TITLE_LENGTH = 11;
 interface EntryHeroProps {
   stain: StainEntry;
   previewDraft: TriageDraft;
+  /** Null while previewDraft has the default fabric. */
+  chosenMaterial: MaterialChoice | null;
   result: TriageResult;
 }
 
-export function EntryHero({ stain, previewDraft, result }: EntryHeroProps) {
+export function EntryHero({ stain, previewDraft, chosenMaterial, result }: EntryHeroProps) {
   const { t } = useTranslation();
   const title = stain.titles[useLanguage()];
   const isCompact = useCompactLayout();
@@ -33,6 +39,10 @@ export function EntryHero({ stain, previewDraft, result }: EntryHeroProps) {
           formatEstimate(t, result.guide),
         ])
       : t(`stop.titles.${getStopTopic(stain, result.reason, previewDraft)}`);
+  const choiceLabels = [
+    ...(item === 'washable' ? [] : [t(`items.${item}`)]),
+    ...(chosenMaterial === null ? [] : [t(`materials.${chosenMaterial}`)]),
+  ];
 
   return (
     <View className="flex-row items-center gap-3">
@@ -52,7 +62,7 @@ export function EntryHero({ stain, previewDraft, result }: EntryHeroProps) {
           {title}
         </AppText>
         <AppText size="secondary" color="on-header-muted">
-          {item === 'washable' ? subtitle : joinLabels([t(`items.${item}`), subtitle])}
+          {joinLabels([...choiceLabels, subtitle])}
         </AppText>
       </View>
       {!isCompact && (
