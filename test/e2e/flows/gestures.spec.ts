@@ -57,8 +57,11 @@ for (const tab of ['home', 'library', 'history', 'favourites'] as const) {
     await app.openApp('sample=20&fontScale=2');
     await app.openTab(`tabs.${tab}`);
     await page.mouse.move(160, 420);
-    await page.mouse.wheel(0, 300);
-    await expect.poll(getScrollOffset).toBeGreaterThan(0);
+    // A wheel event has no effect until the rows are loaded.
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      expect(await getScrollOffset()).toBeGreaterThan(0);
+    }).toPass();
 
     await app.openTab(`tabs.${tab}`);
 

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/helpers/double-tap.helper';
 import { LANGUAGES } from '@/interfaces/locale.interface';
 import { test } from '../support/fixtures';
 
@@ -61,15 +60,23 @@ test('the result of the care label is in view on returning to Triage', async ({ 
 });
 
 test('a double tap on "Next step" advances one step', async ({ app, page }) => {
+  const progressBar = page.getByRole('progressbar');
   await app.openApp();
   await app.startGuide({ stainId: 'coffee', material: 'cotton' });
+  await app.getControl('button', 'guide.next').hover();
+  // On a paused clock, the taps stay within the double-tap timeout on a machine of any speed.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 
-  await app.getControl('button', 'guide.next').dblclick({ delay: 80 });
-  await page.clock.fastForward(DOUBLE_TAP_TIMEOUT_MS);
-  await page.locator('[aria-valuenow="0"]').waitFor({ state: 'detached' });
+  await app.getControl('button', 'guide.next').click();
+  await expect(async () => {
+    await page.clock.runFor(5);
+    expect(await progressBar.getAttribute('aria-valuenow')).toBe('1');
+  }).toPass();
+  await app.pressButton('guide.next');
+  await page.clock.resume();
   await app.pressButton('guide.previous');
 
-  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '0');
+  await expect(progressBar).toHaveAttribute('aria-valuenow', '0');
 });
 
 test('the safety line needs no scrolling on the first run', async ({ app }) => {
