@@ -65,7 +65,7 @@ function replaceCase({ services }: FaultInjector, { caseId, linkedCaseId }: Targ
 export const OPERATIONS = {
   createCase: ({ services }, { caseId }) =>
     createCase(services, FAKE_CONTENT, buildNewCaseInput({ id: caseId })),
-  // These differ in their target: a case without a guide is deleted, and a started one is stopped.
+  // These differ in their target: a case without a logged step is deleted, and any other is stopped.
   changeAnswers: replaceCase,
   answerAgain: replaceCase,
   saveForLater: ({ services }, { caseId }) =>

@@ -109,17 +109,20 @@ export async function expectNoOrphansAfterRestart(device: FaultInjector): Promis
 
   expect(photoStorage.fileNames).toEqual(new Set(cases.flatMap(({ photoUri }) => photoUri ?? [])));
 
-  const scheduledReminders = notifications
-    .getScheduledReminders()
-    .map(({ caseId, fireAt }) => `${caseId} ${fireAt.toISOString()}`);
-  const expectedReminders = cases.flatMap(stainCase => {
-    const reminder = findReminder(
-      stainCase,
-      timers.find(({ caseId }) => caseId === stainCase.id) ?? null
-    );
-    return reminder && new Date(reminder.fireAt) > clock.getNow()
-      ? `${stainCase.id} ${reminder.fireAt}`
-      : [];
+  const storedReminders = cases.flatMap(stainCase => {
+    const timer = timers.find(({ caseId }) => caseId === stainCase.id) ?? null;
+    const reminder = findReminder(stainCase, timer);
+    return reminder ? { caseId: stainCase.id, fireAt: new Date(reminder.fireAt) } : [];
   });
-  expect(scheduledReminders.sort()).toEqual(expectedReminders.sort());
+  const scheduledReminders = notifications.getScheduledReminders();
+  const listPendingReminders = (reminders: typeof storedReminders) =>
+    reminders
+      .filter(({ fireAt }) => fireAt > clock.getNow())
+      .map(({ caseId, fireAt }) => `${caseId} ${fireAt.toISOString()}`)
+      .sort();
+  expect(listPendingReminders(scheduledReminders)).toEqual(listPendingReminders(storedReminders));
+  // A due reminder may be displayed or late, so it remains while its case has a stored reminder.
+  expect(storedReminders.map(({ caseId }) => caseId)).toEqual(
+    expect.arrayContaining(scheduledReminders.map(({ caseId }) => caseId))
+  );
 }
