@@ -20,12 +20,15 @@ function listTreatableStains(content: Content, stainIds: string[]): TreatableSta
   return stainIds.flatMap(id => findStain(content, id) ?? []).filter(stain => !stain.stopCause);
 }
 
-/** Returns the fewest stages and alternative agents that precede agent, or Infinity if unused. */
+/**
+ * Counts the alternatives that precede agent, plus 1 after the first stage, or returns Infinity if
+ * agent is unused. Later stages count equally: they are ordered by harshness, not by effect.
+ */
 function getAgentRank(content: Content, stain: TreatableStainEntry, agent: CleaningAgent): number {
   const ranks = content.treatments[stain.treatmentId].variants.flatMap(variant =>
     variant.stages.map(({ stepIds }, stageIndex) => {
       const agents = [...new Set(stepIds.flatMap(id => content.steps[id].cleaningAgent ?? []))];
-      return agents.includes(agent) ? stageIndex + agents.indexOf(agent) : Infinity;
+      return agents.includes(agent) ? Math.min(stageIndex, 1) + agents.indexOf(agent) : Infinity;
     })
   );
   return Math.min(...ranks);
