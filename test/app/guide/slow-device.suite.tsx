@@ -1,4 +1,4 @@
-import { launchOnRunningTimer } from '../../support/app-cases';
+import { launchOnRunningTimer, START_TIMER_PATTERN } from '../../support/app-cases';
 import {
   fillTriage,
   getControl,
@@ -27,6 +27,6 @@ describe('while the notification status call is pending', () => {
   test('the timer pauses', async () => {
     await pressButton('Pause');
 
-    expect(getControl('button', 'Resume')).toBeVisible();
+    expect(getControl('button', START_TIMER_PATTERN)).toBeVisible();
   });
 });
