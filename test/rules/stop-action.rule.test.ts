@@ -93,6 +93,12 @@ describe('with a product from before the case', () => {
     expect(getAction(stainCase)).toBe('immediate_action');
   });
 
+  test('rinses it off when the label check follows the rinse', () => {
+    const stainCase = buildCaseWithSteps([buildStep('rinse'), LABEL_CHECK], treated);
+
+    expect(getAction(stainCase)).toBe('rinse_off');
+  });
+
   test('adds no water after a failed test of water', () => {
     const stainCase = buildCaseWithSteps([buildStep('spot_test')], treated);
 

@@ -86,6 +86,7 @@ export function buildSharedSteps(overrides: Partial<SharedSteps> = {}): SharedSt
     waterTest: ['water_test'],
     testPatchRinse: ['patch_rinse'],
     skippedProductRinse: ['skipped_rinse'],
+    garmentStopIds: [],
     ...overrides,
   };
 }

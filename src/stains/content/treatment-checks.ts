@@ -137,5 +137,6 @@ export function createSharedStepsCheck(references: ReferenceChecks): Check {
     waterTest: checkStepIds,
     testPatchRinse: checkStepIds,
     skippedProductRinse: checkStepIds,
+    garmentStopIds: createArrayCheck(references.stopCondition),
   });
 }

@@ -140,6 +140,8 @@ export interface SharedSteps {
   testPatchRinse: string[];
   /** Follows "Skip this product" on a step that applies a liquid. */
   skippedProductRinse: string[];
+  /** Ids in stopConditions that rule out an unwashable garment before any water. */
+  garmentStopIds: string[];
 }
 
 /** Each Record is keyed by record id. */

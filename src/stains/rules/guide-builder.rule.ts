@@ -6,6 +6,7 @@ import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { addContainingProducts } from './agent.rule';
 import { chooseClosing, chooseOpening, chooseStages } from './guide/choose-steps';
 import { expandChoices } from './guide/expand-steps';
+import { addGarmentStops } from './guide/garment-stop';
 import type { GuideContext, GuideProgress, StepChoice } from './guide/guide-context.interface';
 import { getRecordId } from './guide/step-ids';
 import { isMainStep, listRequiredSteps } from './guide-steps.rule';
@@ -126,7 +127,7 @@ export function buildGuide(
     return null;
   }
 
-  const steps = expandChoices(context, choices);
+  const steps = addGarmentStops(context, expandChoices(context, choices));
   const id = `${stain.id}.${variant.id}`;
   const alternativeId = `${id}.alternative`;
   const isAlternative = progress.failedAgent !== null;

@@ -10,6 +10,7 @@ import {
   listUnrevertedEntries,
 } from './case-log.rule';
 import { allowsRunningWater } from './fabric.rule';
+import { hasNoWaterStop } from './guide/garment-stop';
 
 /**
  * rinse_off uses running water, and sponge_off a damp cloth. immediate_action is the entry's own,
@@ -64,10 +65,10 @@ function needsEarlierProductRinse(stainCase: Case): boolean {
   if (guide === null || !warnings.includes('rinse_first')) {
     return false;
   }
-  const isLabelCheckPending = guide.steps
+  const nextRinseOrCheck = guide.steps
     .slice(currentStepIndex)
-    .filter(step => step.section === 'opening')
-    .some(step => step.stopConditions.some(({ reason }) => reason === 'dry_clean_only'));
+    .find(step => step.kind === 'rinse' || hasNoWaterStop(step));
+  const isLabelCheckPending = nextRinseOrCheck !== undefined && hasNoWaterStop(nextRinseOrCheck);
   return findLastRinseIndex(stainCase) === -1 && !isLabelCheckPending;
 }
 

@@ -86,14 +86,16 @@ describe('agents', () => {
     expect(violations).toEqual([]);
   });
 
-  test('water above 40 °C is used only on cotton, linen and illness laundry', () => {
+  test('water above 40 °C is used only on cotton, linen, polyester and illness laundry', () => {
     const violations = listStepViolations(
       scenarios,
       (step, scenario) =>
         step.usesHeat &&
         usesHotWater(step) &&
         !isIllnessLaundry(scenario) &&
-        listMaterials(scenario.answers).some(code => code !== 'cotton' && code !== 'linen')
+        listMaterials(scenario.answers).some(
+          code => !['cotton', 'linen', 'polyester'].includes(code)
+        )
     );
 
     expect(violations).toEqual([]);

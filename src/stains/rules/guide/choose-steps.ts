@@ -198,22 +198,25 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
   const isFlammable =
     stain.flammableResidue === true ||
     listEarlierAgents(context, earlierChoices).some(isFlammableSolvent);
+  const choices: StepChoice[] = [];
 
-  function isApplicable({ kind, usesHeat, requiresStainGone }: StepRecord): boolean {
+  function isApplicable({ kind, technique, usesHeat, requiresStainGone }: StepRecord): boolean {
     const isRepeatedWash = kind === 'wash' && isJustWashed;
     const isFireHazard = kind === 'dry' && usesHeat && isFlammable;
-    return !isRepeatedWash && !isFireHazard && (isStainGone || !requiresStainGone);
+    const isNeedlessTumbling =
+      technique === 'tumble_dry' &&
+      listRecords(context, choices).some(record => record.technique === 'sponge');
+    return (
+      !isRepeatedWash && !isFireHazard && !isNeedlessTumbling && (isStainGone || !requiresStainGone)
+    );
   }
 
   const { closingListIds } = branch ?? variant;
-  return closingListIds
-    .slice(getNextStageIndex(closingListIds, 'closing', earlierChoices))
-    .map(listId => {
-      const stepIds = content.stepLists[listId].filter(id => isApplicable(content.steps[id]));
-      const choice = chooseAvailableStep(
-        context,
-        listSuitableIds(context, stepIds, earlierChoices)
-      );
-      return { section: 'closing', stageId: listId, ...choice };
-    });
+  const nextIndex = getNextStageIndex(closingListIds, 'closing', earlierChoices);
+  for (const listId of closingListIds.slice(nextIndex)) {
+    const stepIds = content.stepLists[listId].filter(id => isApplicable(content.steps[id]));
+    const choice = chooseAvailableStep(context, listSuitableIds(context, stepIds, earlierChoices));
+    choices.push({ section: 'closing', stageId: listId, ...choice });
+  }
+  return choices;
 }
