@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -16,6 +16,8 @@ import { ProductRow } from './ProductRow';
 import { StainRow } from './StainRow';
 import { UnknownStainRow } from './UnknownStainRow';
 
+/** The rows that fit above the keyboard. The first results commit these before the others. */
+const VISIBLE_ROW_COUNT = 4;
 /** More rows than fit above the keyboard. A keystroke renders no others. */
 const TOP_ROW_COUNT = 6;
 const PAGE_ROW_COUNT = 20;
@@ -45,6 +47,7 @@ export function TopSearchResults({
   const content = useContent();
   const [expansion, setExpansion] = useState({ query: '', rowCount: TOP_ROW_COUNT });
   const rowCount = expansion.query === search.query ? expansion.rowCount : TOP_ROW_COUNT;
+  const isFirstCommit = useDeferredValue(false, true);
   const stains = filterSearchResults(search.results ?? [], search.namedStains, cause);
   const matches = showsProducts ? insertProducts(stains, search) : stains;
   const hasNoMatch = matches.length === 0 && !search.isQueryTooLong;
@@ -66,7 +69,7 @@ export function TopSearchResults({
         </>
       )}
       {rows
-        .slice(0, rowCount)
+        .slice(0, isFirstCommit ? VISIBLE_ROW_COUNT : rowCount)
         .map(row =>
           'pack' in row ? (
             <ProductRow key={`product.${row.id}`} product={row} />
