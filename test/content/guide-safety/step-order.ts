@@ -8,6 +8,7 @@ import { appliesAgent, appliesLiquidAgent, findUnrinsedAgent } from '../support/
 import { scenarios, triageScenarios } from './enumeration';
 
 const PROTEIN_TREATMENT_IDS = ['blood', 'protein', 'protein_fat', 'body_soil', 'tannin_dairy'];
+const WARM_AFTER_ENZYME_TREATMENT_IDS = ['sweat', 'plant_green', 'grass_and_mud'];
 const PROTEIN_SETTING_AGENTS: CleaningAgent[] = [
   ...ACIDS,
   ...SOLVENTS,
@@ -46,6 +47,16 @@ function isStageDone(stage: Stage, earlierSteps: Step[], { answers, refit }: Sce
     stage.stepIds.some(id =>
       answers.previousAgents.some(agent => agent === content.steps[id].cleaningAgent)
     )
+  );
+}
+
+/** Down is washed cool; its wash uses heat only because it commits the item to a dryer. */
+function listUnconfirmedScenarios(treatmentIds: string[]): Scenario[] {
+  return scenarios.filter(
+    ({ stain, answers, refit }) =>
+      treatmentIds.includes(stain.treatmentId) &&
+      answers.item !== 'down' &&
+      refit?.confirmedCheck === undefined
   );
 }
 
@@ -111,6 +122,27 @@ describe('step order', () => {
       (step, earlierSteps) =>
         appliesAgent(step, PROTEIN_SETTING_AGENTS) &&
         !earlierSteps.some(earlierStep => appliesAgent(earlierStep, PROTEIN_REMOVING_AGENTS))
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('protein is not heated until a check is confirmed', () => {
+    const unconfirmed = listUnconfirmedScenarios(PROTEIN_TREATMENT_IDS);
+
+    expect(listOrderViolations(unconfirmed, step => step.usesHeat)).toEqual([]);
+  });
+
+  test('sweat and grass are heated only after enzymes', () => {
+    const violations = listOrderViolations(
+      listUnconfirmedScenarios(WARM_AFTER_ENZYME_TREATMENT_IDS),
+      (step, earlierSteps, scenario) => {
+        const stage = findRequiredStage(step, scenario);
+        const followsEnzymes =
+          stage?.stepIds.every(id => content.steps[id].cleaningAgent === 'enzyme_detergent') &&
+          isStageDone(stage, earlierSteps, scenario);
+        return step.usesHeat && !followsEnzymes;
+      }
     );
 
     expect(violations).toEqual([]);
