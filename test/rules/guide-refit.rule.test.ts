@@ -1,10 +1,12 @@
 import type { Case, StepAnswer } from '@/stains/interfaces/case.interface';
+import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { refitGuide } from '@/stains/rules/guide-refit.rule';
 import { applyGuideStart } from '@/stains/rules/guide-start.rule';
 import { applyProductSkip } from '@/stains/rules/product-exclusion.rule';
 import { applyStepBack, applyStepEvent, applyStepStart } from '@/stains/rules/step-progress.rule';
+import { getBundledContent } from '../../dev/bundled-content';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { buildCase } from '../support/case-builders';
 import { listRemainingStepIds } from '../support/case-events';
@@ -203,5 +205,25 @@ describe('on a carpet', () => {
     const stainCase = startCase(content, [], { item: 'carpet', previousProducts: ['peroxide'] });
 
     expect(listRemainingStepIds(stainCase)).not.toContain('vinegar');
+  });
+});
+
+describe('a wash after enzyme detergent was skipped', () => {
+  function listWashAgents(missingAgents: CleaningAgent[]): Set<CleaningAgent | null> {
+    const stainCase = buildCase({ stainId: 'blood', previousSkippedAgents: ['enzyme_detergent'] });
+    const { guide } = applyGuideStart(getBundledContent(), stainCase, missingAgents, NOW);
+    return new Set(
+      guide?.steps.filter(step => step.kind === 'wash').map(step => step.cleaningAgent)
+    );
+  }
+
+  test('uses another detergent', () => {
+    expect(listWashAgents([])).toEqual(new Set(['laundry_detergent']));
+  });
+
+  test('uses it rather than plain water', () => {
+    const otherAgents = CLEANING_AGENTS.filter(agent => agent !== 'enzyme_detergent');
+
+    expect(listWashAgents(otherAgents)).toEqual(new Set(['enzyme_detergent']));
   });
 });

@@ -71,8 +71,14 @@ function chooseAvailableStep(
   suitableIds: string[]
 ): Pick<StepChoice, 'recordId' | 'excludedAgents'> {
   const records = suitableIds.map(id => content.steps[id]);
-  const index = records.findIndex(
-    record => !isStepExcluded(record, answers.excludedAgents, progress.skippedAgents)
+  const { skippedAgents } = progress;
+  const availableRecords = records.filter(
+    record => !isStepExcluded(record, answers.excludedAgents, skippedAgents)
+  );
+  // A wash uses a skipped detergent only when the next alternative is plain water or nothing.
+  const unskippedRecord = availableRecords.find(record => !usesAnyAgent(record, skippedAgents));
+  const index = records.indexOf(
+    unskippedRecord?.cleaningAgent ? unskippedRecord : availableRecords[0]
   );
   const excludedRecords = index === -1 ? records : records.slice(0, index);
   return {

@@ -12,7 +12,7 @@ export interface GuideProgress {
   pendingRinse: 'testPatchRinse' | 'skippedProductRinse' | null;
   /** Agents that may be on the stain in addition to those that the answers name. */
   appliedAgents: CleaningAgent[];
-  /** Excluded from every step except a wash with a detergent. */
+  /** Excluded from every step except a wash with a detergent, where they rank last. */
   skippedAgents: CleaningAgent[];
   /** The agent that failed a spot test in this attempt. */
   failedAgent: CleaningAgent | null;

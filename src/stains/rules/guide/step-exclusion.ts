@@ -9,8 +9,8 @@ export function isDetergentWash({ kind, cleaningAgent }: AgentUse): boolean {
 }
 
 /**
- * A skipped detergent stays in a wash. A product that may contain a skipped agent does not, because
- * the reason may be a label that forbids bleach.
+ * A skipped detergent is allowed in a wash. A product that may contain a skipped agent is not,
+ * because the reason may be a label that forbids bleach.
  */
 export function isStepExcluded(
   step: AgentUse,
