@@ -5,6 +5,8 @@ import { isMildestDetergent } from './agent.rule';
 import { findFailedTest, listCaseWarnings, listGuideEntries } from './case-log.rule';
 import { allowsRunningWater } from './fabric.rule';
 
+const DRYING_WARNINGS: WarningCode[] = ['dryer_ignition', 'no_heat_drying'];
+
 /** What a failed spot test changed in the guide. */
 export type FailureChange = { failedAgent: CleaningAgent } & (
   | { kind: 'substitute'; substitute: CleaningAgent }
@@ -16,22 +18,13 @@ export function hasGuideBegun({ currentStepIndex, log }: Case): boolean {
   return currentStepIndex > 0 || listGuideEntries(log).some(entry => entry.stepId !== null);
 }
 
-/** Returns those of listCaseWarnings that apply at step, dangers to people first. */
+/** Returns those of listCaseWarnings that the drying step repeats, dangers to people first. */
 export function listStepWarnings(stainCase: Case, step: Step): WarningCode[] {
-  const steps = stainCase.guide?.steps ?? [];
-  const isFirstRinse = steps.find(({ kind }) => kind === 'rinse')?.id === step.id;
-  const isDrying = step.section === 'closing' && step.kind === 'dry';
-  // A load often goes from the washer into the dryer before the next step is read.
-  const isMachineWash = step.technique === 'machine_wash';
-  const applicability: [WarningCode, boolean][] = [
-    ['rinse_first', isFirstRinse],
-    ['dryer_ignition', isMachineWash || isDrying],
-    ['no_heat_drying', isDrying],
-  ];
-  const caseWarnings = listCaseWarnings(stainCase);
-  return applicability
-    .filter(([code, isApplicable]) => isApplicable && caseWarnings.includes(code))
-    .map(([code]) => code);
+  const dryingStep = stainCase.guide?.steps.find(
+    ({ section, kind }) => section === 'closing' && kind === 'dry'
+  );
+  const caseWarnings = step.id === dryingStep?.id ? listCaseWarnings(stainCase) : [];
+  return DRYING_WARNINGS.filter(code => caseWarnings.includes(code));
 }
 
 /** True on the step that directly follows a failed spot test. */
