@@ -1,5 +1,6 @@
 import type { Case } from '@/stains/interfaces/case.interface';
-import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { applyGuideStart } from '@/stains/rules/guide-start.rule';
 import {
   findProductToBuy,
   listChecklistItems,
@@ -8,9 +9,10 @@ import {
   listSubstituteChain,
 } from '@/stains/rules/guide-supplies.rule';
 import { applyMissingAgents, applyProductSkip } from '@/stains/rules/product-exclusion.rule';
+import { getBundledContent } from '../../dev/bundled-content';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildCaseAtStep } from '../support/case-builders';
+import { buildCase, buildCaseAtStep } from '../support/case-builders';
 import { answerCurrentStep } from '../support/case-events';
 
 const FAILED_CASE = answerCurrentStep(buildCaseAtStep('vinegar_test'), 'failed');
@@ -72,5 +74,17 @@ describe('findProductToBuy', () => {
     expect(findProductToBuy(markMissing(['vinegar', 'oxygen_bleach', 'dish_soap']))).toBe(
       'dish_soap'
     );
+  });
+});
+
+test('a first-choice product replaces no agent, even if a later step uses it as a substitute', () => {
+  const otherAgents = CLEANING_AGENTS.filter(agent => agent !== 'dish_soap');
+  const oilCase = buildCase({ stainId: 'cooking_oil' });
+
+  const stainCase = applyGuideStart(getBundledContent(), oilCase, otherAgents, getTimeAfter(0));
+
+  expect(listChecklistItems(stainCase)[0]).toMatchObject({
+    agent: 'dish_soap',
+    replacedAgents: [],
   });
 });

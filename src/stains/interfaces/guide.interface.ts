@@ -72,6 +72,8 @@ export interface Substitution {
   excludedAgent: CleaningAgent;
   /** Null when the stage is omitted or uses plain water. */
   substitute: CleaningAgent | null;
+  /** True when an earlier step needs substitute anyway. */
+  isReused?: boolean;
 }
 
 export interface GuideConditions {

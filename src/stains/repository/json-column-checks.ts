@@ -131,6 +131,7 @@ const checkSupply = createObjectCheck<Supply>({
 const checkSubstitution = createObjectCheck<Substitution>({
   excludedAgent: checkAgent,
   substitute: allowNull(checkAgent),
+  isReused: allowUndefined(checkBoolean),
 });
 
 const checkConditions = createObjectCheck<GuideConditions>({

@@ -92,9 +92,17 @@ function buildSupplies(content: Content, steps: Step[]): Supply[] {
 
 /** Lists each excluded agent once, with what replaces its first use. */
 function buildSubstitutions(content: Content, choices: StepChoice[]): Substitution[] {
-  const substitutions = choices.flatMap(({ recordId, excludedAgents }) => {
-    const substitute = recordId === null ? null : content.steps[recordId].cleaningAgent;
-    return excludedAgents.map(excludedAgent => ({ excludedAgent, substitute }));
+  const agents = choices.map(({ recordId }) =>
+    recordId === null ? null : content.steps[recordId].cleaningAgent
+  );
+  const substitutions = choices.flatMap(({ excludedAgents }, index) => {
+    const substitute = agents[index];
+    const isReused = substitute !== null && agents.indexOf(substitute) < index;
+    return excludedAgents.map(excludedAgent => ({
+      excludedAgent,
+      substitute,
+      ...(isReused && { isReused }),
+    }));
   });
   return substitutions.filter(
     (substitution, index) =>

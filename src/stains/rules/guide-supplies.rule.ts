@@ -7,7 +7,7 @@ import { listFailedAgents, listSkippedAgents } from './case-log.rule';
 import { applyMissingAgents } from './product-exclusion.rule';
 
 export interface ChecklistItem extends Supply {
-  /** The missing, skipped or failed agents that this product replaces, best first. */
+  /** The missing, skipped or failed agents that its first use replaces, best first. */
   replacedAgents: CleaningAgent[];
 }
 
@@ -48,7 +48,10 @@ export function listChecklistItems(stainCase: Case): ChecklistItem[] {
   const tools = supplies.filter(({ agent }) => agent === null);
   return [...products, ...tools].map(supply => {
     const replacedAgents = listSubstitutions(stainCase)
-      .filter(({ substitute }) => substitute !== null && substitute === supply.agent)
+      .filter(
+        ({ substitute, isReused }) =>
+          !isReused && substitute !== null && substitute === supply.agent
+      )
       .map(({ excludedAgent }) => excludedAgent);
     return { ...supply, replacedAgents };
   });
