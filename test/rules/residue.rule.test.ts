@@ -2,6 +2,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import { buildLogEntry } from '@/stains/rules/case-log.rule';
 import { applyProductSkip } from '@/stains/rules/product-exclusion.rule';
 import { listResidueProducts, listUserProducts } from '@/stains/rules/residue.rule';
+import { applyStepStart } from '@/stains/rules/step-progress.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { FAKE_CONTENT } from '../fakes/fake-content';
 import { buildCase, buildCaseAtStep, buildStep } from '../support/case-builders';
@@ -17,6 +18,16 @@ describe('listResidueProducts', () => {
     ['dry', ['soap']],
   ])('at step %s returns %j', (stepId, expectedProducts) => {
     expect(listResidueProducts(buildCaseAtStep(stepId))).toEqual(expectedProducts);
+  });
+
+  test('omits the product of a soak that was not started', () => {
+    expect(listResidueProducts(buildCaseAtStep('vinegar'))).toEqual(['soap']);
+  });
+
+  test('includes the product of a started soak', () => {
+    const stainCase = applyStepStart(buildCaseAtStep('vinegar'), getTimeAfter(0));
+
+    expect(listResidueProducts(stainCase)).toContain('vinegar');
   });
 
   test('keeps the chips of the case until a wash', () => {

@@ -52,14 +52,18 @@ function findLastWashIndex({ item, treatedWith, log }: Case): number {
 
 /**
  * Returns the chips for what is on the stain since its last full wash. The agent of a current
- * application counts, because that step may be partly done.
+ * application counts, because that step may be partly done. A soak counts only once its timer starts.
  */
 export function listResidueProducts(stainCase: Case): TreatedProduct[] {
   const entries = listUnrevertedEntries(stainCase.log);
   const washIndex = findLastWashIndex(stainCase);
   const currentStep = findCurrentStep(stainCase);
   const agents = listResidueAgents(stainCase, stainCase.log.slice(washIndex + 1));
-  if (currentStep?.kind === 'apply' && currentStep.cleaningAgent !== null) {
+  if (
+    currentStep?.kind === 'apply' &&
+    currentStep.cleaningAgent !== null &&
+    currentStep.maxTimerSeconds === null
+  ) {
     agents.push(currentStep.cleaningAgent);
   }
   const earlierProducts: TreatedProduct[] = washIndex === -1 ? stainCase.treatedProducts : ['soap'];
