@@ -3,7 +3,12 @@ import { setProductMissing } from '@/stains/actions/set-product-missing.action';
 import { CLEANING_AGENTS } from '@/stains/interfaces/codes.interface';
 import { getBundledContent } from '../../../dev/bundled-content';
 import { createServicesWithGuide, launchOnCase, launchOnGuide } from '../../support/app-cases';
-import { finishGuide, pressControl } from '../../support/app-driver';
+import {
+  advanceUntilButton,
+  finishGuide,
+  pressButton,
+  pressControl,
+} from '../../support/app-driver';
 import { CASE_ID } from '../../support/case-builders';
 
 test('shows the success title for a removed stain', async () => {
@@ -78,4 +83,14 @@ describe('when a mark remains and every product is missing', () => {
 
     expect(screen.getByRole('button', { name: 'Try another round' })).toBeVisible();
   });
+});
+
+test('acknowledges the dryer that the guide advised after an illness', async () => {
+  await launchOnGuide({ stainId: 'vomit' });
+  await advanceUntilButton('Yes, or not sure');
+  await pressButton('Yes, or not sure');
+
+  await finishGuide('Unchanged');
+
+  expect(screen.getByText(/^It needed that drying/)).toBeVisible();
 });

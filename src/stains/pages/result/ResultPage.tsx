@@ -12,6 +12,7 @@ import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { wasDriedWithHeat } from '@/stains/rules/case-log.rule';
 import { getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
 import { getItemGroup } from '@/stains/rules/stop-advice.rule';
 import { ProductsToBuy } from './ui/ProductsToBuy';
@@ -30,6 +31,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const advice = useMemo(() => getOutcomeAdvice(content, stainCase), [content, stainCase]);
   const { next, agentsToBuy, residueRemoval } = advice;
+  const heatAdvice = wasDriedWithHeat(stainCase) ? 'afterDryer' : getItemGroup(stainCase.item);
 
   return (
     <>
@@ -55,7 +57,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           <Notice
             tone="warning"
             icon="thermometer-outline"
-            text={t(`result.keepFromHeat.${getItemGroup(stainCase.item)}`)}
+            text={t(`result.keepFromHeat.${heatAdvice}`)}
           />
         )}
         {advice.mayWickBack && (
