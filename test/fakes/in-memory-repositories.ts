@@ -41,6 +41,10 @@ function createCaseRepository(
   }
 
   function deleteCase(caseId: string): void {
+    const previousCaseId = cases.get(caseId)?.previousCaseId ?? null;
+    [...cases.values()]
+      .filter(stainCase => stainCase.previousCaseId === caseId)
+      .forEach(nextCase => cases.set(nextCase.id, { ...nextCase, previousCaseId }));
     cases.delete(caseId);
     timers.delete(caseId);
   }

@@ -241,6 +241,7 @@ export const DATABASE_V2_DATA: StoredData = {
       remainingSeconds: 4000,
       durationSeconds: 7200,
       maxDurationSeconds: 21600,
+      soakStartedAt: '2027-02-06T10:50:00.000Z',
       running: true,
       reminderEnabled: true,
       reminderId: 'case-timer-running',

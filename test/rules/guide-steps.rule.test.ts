@@ -1,4 +1,9 @@
-import { estimateMinutes, listRequiredSteps } from '@/stains/rules/guide-steps.rule';
+import {
+  canExceedEstimate,
+  countPlannedSteps,
+  estimateMinutes,
+  listRequiredSteps,
+} from '@/stains/rules/guide-steps.rule';
 import { buildStep } from '../support/case-builders';
 
 describe('estimateMinutes', () => {
@@ -31,6 +36,10 @@ describe('estimateMinutes', () => {
     expect(estimateMinutes([buildStep('apply', { timerSeconds: 1800 })])).toBe(30);
   });
 
+  test('rounds to the nearest 30 minutes from one hour up', () => {
+    expect(estimateMinutes([buildStep('apply', { timerSeconds: 64 * 60 })])).toBe(60);
+  });
+
   test('returns at least 5 minutes', () => {
     expect(estimateMinutes([buildStep('rinse')])).toBe(5);
   });
@@ -40,4 +49,25 @@ test('listRequiredSteps includes a later wash that replaces the closing one', ()
   const steps = [buildStep('check'), buildStep('wash'), buildStep('dry', { section: 'closing' })];
 
   expect(listRequiredSteps(steps)).toEqual(steps);
+});
+
+test.each([
+  [0, 3],
+  [1, 3],
+  [2, 5],
+  [4, 6],
+  [6, 6],
+])('countPlannedSteps at index %d returns %d', (currentStepIndex, expectedCount) => {
+  const stageSteps = (['apply', 'check', 'apply', 'check', 'apply'] as const).map(kind =>
+    buildStep(kind)
+  );
+  const steps = [...stageSteps, buildStep('dry', { section: 'closing' })];
+
+  expect(countPlannedSteps(steps, currentStepIndex)).toBe(expectedCount);
+});
+
+test('canExceedEstimate returns true for a soak that can be extended', () => {
+  const soak = buildStep('apply', { timerSeconds: 3600, maxTimerSeconds: 21_600 });
+
+  expect(canExceedEstimate([soak])).toBe(true);
 });

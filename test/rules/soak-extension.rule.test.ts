@@ -8,6 +8,7 @@ import {
   correctClockRollback,
   getRemainingSeconds,
   pauseCountdown,
+  startCountdown,
 } from '@/stains/rules/timer.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
 import { buildSoakTimer, buildTimer } from '../support/case-builders';
@@ -90,4 +91,10 @@ describe('extendCountdown', () => {
   ])('ignores %s', (_description, timer, durationSeconds, elapsedSeconds) => {
     expect(extendCountdown(timer, durationSeconds, getTimeAfter(elapsedSeconds))).toBe(timer);
   });
+});
+
+test('a pause shortens the extension that remains', () => {
+  const timer = startCountdown(pauseCountdown(SOAK_TIMER, getTimeAfter(60)), getTimeAfter(960));
+
+  expect(findExtensionSeconds(timer, getTimeAfter(1500))).toBe(300);
 });

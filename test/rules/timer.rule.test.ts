@@ -150,3 +150,33 @@ describe('correctClockRollback', () => {
     expect(correctClockRollback(IDLE_TIMER, getTimeAfter(-3600))).toBe(IDLE_TIMER);
   });
 });
+
+describe('a soak with a maximum of 1800 s', () => {
+  const pausedSoak = pauseCountdown(buildSoakTimer(), getTimeAfter(120));
+
+  test('is overdue while paused', () => {
+    expect(getOverdueSeconds(pausedSoak, getTimeAfter(2400))).toBe(600);
+  });
+
+  test('ends at the maximum when it is resumed late', () => {
+    const timer = startCountdown(pausedSoak, getTimeAfter(1700));
+
+    expect(timer.endsAt).toBe(getTimeAfter(1800).toISOString());
+  });
+
+  test('cannot be resumed at the maximum', () => {
+    expect(startCountdown(pausedSoak, getTimeAfter(1800))).toBe(pausedSoak);
+  });
+
+  test('counts from its first start after a reset', () => {
+    const timer = resetCountdown(buildSoakTimer(), getTimeAfter(300));
+
+    expect(getOverdueSeconds(timer, getTimeAfter(1800))).toBe(0);
+  });
+
+  test('is cancelled by a reset in its first minute', () => {
+    const timer = resetCountdown(buildSoakTimer(), getTimeAfter(59));
+
+    expect(getTimerStatus(timer, getTimeAfter(1800))).toBe('idle');
+  });
+});

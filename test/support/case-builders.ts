@@ -105,6 +105,7 @@ export function buildTimer(overrides: Partial<Timer> = {}): Timer {
     remainingSeconds: 300,
     durationSeconds: 300,
     maxDurationSeconds: null,
+    soakStartedAt: null,
     running: true,
     reminderEnabled: false,
     reminderId: null,
@@ -121,6 +122,7 @@ export function buildSoakTimer(overrides: Partial<Timer> = {}): Timer {
     remainingSeconds: durationSeconds,
     durationSeconds,
     maxDurationSeconds: 1800,
+    soakStartedAt: getTimeAfter(0).toISOString(),
     ...overrides,
   });
 }

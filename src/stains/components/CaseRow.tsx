@@ -31,7 +31,7 @@ function CaseRowComponent({ summary, dayLabel, routeName = 'CaseDetail' }: CaseR
   const formatTime = useTimeFormatter();
   const navigation = useNavigation();
   const stain = useOptionalStain(summary.stainId);
-  const overdueText = useOverdueText(summary.timer);
+  const overdueText = useOverdueText(summary.unrinsedSoak ?? summary.timer);
   const { state, stepCount, givenAnswers, attemptNumber } = summary;
 
   function getProgressOrTimeLabel(): string {

@@ -17,7 +17,8 @@ export type StepStatus = 'done' | 'failed' | 'skipped' | 'current' | 'upcoming';
 
 interface StepRowProps {
   step: Step;
-  index: number;
+  /** Null for an optional step, which has no number. */
+  index: number | null;
   status: StepStatus;
 }
 
@@ -50,10 +51,12 @@ export function StepRow({ step, index, status }: StepRowProps) {
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
       >
-        <StepMarker
-          stepNumber={index + 1}
-          status={status === 'done' || status === 'current' ? status : 'upcoming'}
-        />
+        {index !== null && (
+          <StepMarker
+            stepNumber={index + 1}
+            status={status === 'done' || status === 'current' ? status : 'upcoming'}
+          />
+        )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText
             weight={isExpanded || status === 'current' ? 'semibold' : 'regular'}

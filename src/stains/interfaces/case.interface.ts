@@ -124,9 +124,12 @@ export interface CaseSummary
     | 'outcome'
     | 'currentStepIndex'
   > {
+  /** The result of countPlannedSteps. */
   stepCount: number;
   /** Null unless it belongs to the current step or to a later soak. */
   timer: Timer | null;
+  /** The result of findUnrinsedSoak. */
+  unrinsedSoak: Timer | null;
   /** True after "Tapped by mistake", when a linked case continues this one. */
   isStopUndone: boolean;
 }

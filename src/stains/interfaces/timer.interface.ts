@@ -10,6 +10,8 @@ export interface Timer {
   durationSeconds: number;
   /** The step's maxTimerSeconds. Non-null exactly for a soak. */
   maxDurationSeconds: number | null;
+  /** The first start of a soak, from which its maximum counts. Null for any other timer. */
+  soakStartedAt: string | null;
   running: boolean;
   /** The user's choice for all timers of the case. A revoked permission does not change it. */
   reminderEnabled: boolean;

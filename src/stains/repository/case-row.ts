@@ -18,8 +18,9 @@ import {
 } from '@/stains/interfaces/codes.interface';
 import type { CaseProgress, CaseReference } from '@/stains/interfaces/repository.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { findLaterSoak } from '@/stains/rules/case-timer.rule';
+import { findLaterSoak, findUnrinsedSoak } from '@/stains/rules/case-timer.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { countPlannedSteps } from '@/stains/rules/guide-steps.rule';
 import { readEntity, type ColumnMap } from './column-map';
 import {
   checkAgents,
@@ -127,9 +128,10 @@ export function summarizeCase(stainCase: Case, timer: Timer | null): CaseSummary
     state: stainCase.state,
     outcome: stainCase.outcome,
     currentStepIndex: stainCase.currentStepIndex,
-    stepCount: stainCase.guide?.steps.length ?? 0,
+    stepCount: countPlannedSteps(stainCase.guide?.steps ?? [], stainCase.currentStepIndex),
     timer:
       timer?.stepId === findCurrentStep(stainCase)?.id ? timer : findLaterSoak(stainCase, timer),
+    unrinsedSoak: findUnrinsedSoak(stainCase, timer),
     isStopUndone: stainCase.log.at(-1)?.type === 'stop_undone',
   };
 }

@@ -24,9 +24,15 @@ export function buildIdCondition(caseId: string): SqlCondition {
   return { sql: 'id = ?', parameters: [caseId] };
 }
 
+/** Links each following case to the predecessor of the deleted one. */
 export function buildDeleteStatements(caseIds: string[]): SqlStatement[] {
   const placeholders = buildPlaceholders(caseIds);
   return [
+    ...caseIds.map(caseId => ({
+      sql: `UPDATE cases SET previous_case_id = (SELECT previous_case_id FROM cases WHERE id = ?)
+        WHERE previous_case_id = ?`,
+      parameters: [caseId, caseId],
+    })),
     { sql: `DELETE FROM timers WHERE case_id IN (${placeholders})`, parameters: caseIds },
     { sql: `DELETE FROM cases WHERE id IN (${placeholders})`, parameters: caseIds },
   ];

@@ -18,6 +18,7 @@ const TIMER_COLUMNS: ColumnMap<Omit<Timer, 'running'>> = {
   remainingSeconds: ['remaining_seconds', readUnsignedInteger],
   durationSeconds: ['duration_seconds', readUnsignedInteger],
   maxDurationSeconds: ['max_duration_seconds', createNullableReader(readUnsignedInteger)],
+  soakStartedAt: ['soak_started_at', createNullableReader(readTimestamp)],
   reminderEnabled: ['reminder_enabled', readBoolean],
   reminderId: ['reminder_id', readNullableText],
 };

@@ -1,4 +1,4 @@
-import type { Case } from '@/stains/interfaces/case.interface';
+import type { Case, CaseSummary } from '@/stains/interfaces/case.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { findStartedStepId } from './case-log.rule';
 import { findCurrentStep } from './current-step.rule';
@@ -12,6 +12,28 @@ export function findLaterSoak(stainCase: Case, storedTimer: Timer | null): Timer
   }
   const laterSteps = guide?.steps.slice(currentStepIndex + 1) ?? [];
   return laterSteps.some(step => step.id === storedTimer.stepId) ? storedTimer : null;
+}
+
+/** Returns storedTimer if it is a soak that was left or skipped, and its rinse is the current step. */
+export function findUnrinsedSoak(stainCase: Case, storedTimer: Timer | null): Timer | null {
+  if (!storedTimer?.soakStartedAt || findCurrentStep(stainCase)?.kind !== 'rinse') {
+    return null;
+  }
+  const previousStepId = stainCase.guide?.steps[stainCase.currentStepIndex - 1]?.id;
+  const isLastStep = [previousStepId, findStartedStepId(stainCase)].includes(storedTimer.stepId);
+  return isLastStep ? storedTimer : null;
+}
+
+/** Returns the timestamp at which the soak of a case is overdue, or null if nothing is soaking. */
+export function findSoakDeadline({ timer, unrinsedSoak }: CaseSummary): number | null {
+  const soak = unrinsedSoak ?? timer;
+  return soak?.soakStartedAt && soak.maxDurationSeconds
+    ? Date.parse(soak.soakStartedAt) + soak.maxDurationSeconds * 1000
+    : null;
+}
+
+export function hasActiveTimer(summary: CaseSummary): boolean {
+  return summary.timer?.running || findSoakDeadline(summary) !== null;
 }
 
 /**

@@ -3,7 +3,7 @@ import type { ItemCode, TreatedProduct } from '@/stains/interfaces/codes.interfa
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import type { MaterialChoice, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { isLaundered } from './fabric.rule';
-import { estimateMinutes } from './guide-steps.rule';
+import { canExceedEstimate, estimateMinutes } from './guide-steps.rule';
 import { findFabricName, formatItemLabel, isFibreInName } from './item-label.rule';
 import { EMPTY_CARE_LABEL, getDraftItem } from './triage-draft.rule';
 import type { FabricSwitch } from './triage-form.rule';
@@ -14,8 +14,14 @@ export function formatDuration(t: TFunction, minutes: number): string {
     : t('time.minutes', { minutes: Math.ceil(minutes) });
 }
 
-export function formatEstimate(t: TFunction, guide: Guide): string {
-  return t('time.about', { duration: formatDuration(t, estimateMinutes(guide.steps)) });
+/** wording applies to a guide that can take longer than its estimate. */
+export function formatEstimate(
+  t: TFunction,
+  { steps }: Guide,
+  wording: 'from' | 'firstTry' = 'from'
+): string {
+  const duration = formatDuration(t, estimateMinutes(steps));
+  return t(`time.${canExceedEstimate(steps) ? wording : 'about'}`, { duration });
 }
 
 /** Among the other tiles, 'blend' and 'unknown' are worded as answers to the question. */

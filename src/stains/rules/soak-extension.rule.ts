@@ -1,5 +1,5 @@
 import type { Timer } from '@/stains/interfaces/timer.interface';
-import { getElapsedSeconds, isTimerIdle } from './timer.rule';
+import { getElapsedSeconds, getSoakSeconds, isTimerIdle } from './timer.rule';
 
 const SECONDS_PER_MINUTE = 60;
 const SHORT_EXTENSION_SECONDS = 15 * 60;
@@ -11,13 +11,20 @@ function getExtensionOffsetSeconds(timer: Timer, now: Date): number {
   return Math.max(timer.durationSeconds, elapsedMinutes * SECONDS_PER_MINUTE);
 }
 
+/** Returns the soaking time that the countdown did not measure, rounded down to whole minutes. */
+function getUncountedSeconds(timer: Timer, now: Date): number {
+  const seconds = getSoakSeconds(timer, now) - getElapsedSeconds(timer, now);
+  return seconds - (seconds % SECONDS_PER_MINUTE);
+}
+
 /** Returns the time that one extension adds. Null unless a started soak is below its maximum. */
 export function findExtensionSeconds(timer: Timer, now: Date): number | null {
   const { maxDurationSeconds } = timer;
   if (maxDurationSeconds === null || isTimerIdle(timer)) {
     return null;
   }
-  const availableSeconds = maxDurationSeconds - getExtensionOffsetSeconds(timer, now);
+  const availableSeconds =
+    maxDurationSeconds - getUncountedSeconds(timer, now) - getExtensionOffsetSeconds(timer, now);
   const incrementSeconds =
     maxDurationSeconds > LONG_EXTENSION_SECONDS ? LONG_EXTENSION_SECONDS : SHORT_EXTENSION_SECONDS;
   return availableSeconds > 0 ? Math.min(incrementSeconds, availableSeconds) : null;
@@ -36,7 +43,7 @@ export function extendCountdown(timer: Timer, durationSeconds: number, now: Date
   if (
     timer.maxDurationSeconds === null ||
     isTimerIdle(timer) ||
-    durationSeconds > timer.maxDurationSeconds ||
+    durationSeconds > timer.maxDurationSeconds - getUncountedSeconds(timer, now) ||
     durationSeconds <= getExtensionOffsetSeconds(timer, now)
   ) {
     return timer;

@@ -2,7 +2,7 @@ import type { Timer, TimerStatus } from '@/stains/interfaces/timer.interface';
 
 // Each function that changes a timer returns the same object when the change does not apply.
 
-/** A soak that was started by mistake can always be reset within this time. */
+/** A soak that was started by mistake is cancelled by a reset within this time. */
 const MIN_RESET_WINDOW_SECONDS = 60;
 
 function getEndTime(remainingSeconds: number, now: Date): Date {
@@ -26,6 +26,7 @@ export function buildIdleTimer(
     remainingSeconds: durationSeconds,
     durationSeconds,
     maxDurationSeconds,
+    soakStartedAt: null,
     running: false,
     reminderEnabled: false,
     reminderId: null,
@@ -45,16 +46,20 @@ export function isCountingDown(timer: Timer, now: Date): boolean {
   return timer.running && getRemainingSeconds(timer, now) > 0;
 }
 
-/** True before the first start and after a reset. */
+/** True before the first start and after a reset, unless a soak continues. */
 export function isTimerIdle(timer: Timer): boolean {
-  return !timer.running && timer.remainingSeconds === timer.durationSeconds;
+  return (
+    !timer.running &&
+    timer.soakStartedAt === null &&
+    timer.remainingSeconds === timer.durationSeconds
+  );
 }
 
 export function getTimerStatus(timer: Timer | null, now: Date): TimerStatus {
   if (timer === null || isTimerIdle(timer)) {
     return 'idle';
   }
-  if (getRemainingSeconds(timer, now) === 0) {
+  if (getRemainingSeconds(timer, now) === 0 || getOverdueSeconds(timer, now) !== null) {
     return 'ready';
   }
   return timer.running ? 'running' : 'paused';
@@ -67,14 +72,27 @@ export function getElapsedSeconds(timer: Timer, now: Date): number {
   return timer.durationSeconds - getRemainingSeconds(timer, now) + secondsSinceEnd;
 }
 
+/** Includes pauses and the time before a reset, because the item stays in the solution. */
+export function getSoakSeconds(timer: Timer, now: Date): number {
+  const soakMs = timer.soakStartedAt === null ? 0 : now.getTime() - Date.parse(timer.soakStartedAt);
+  return Math.max(getElapsedSeconds(timer, now), Math.floor(soakMs / 1000));
+}
+
+function getSecondsUntilMaximum(timer: Timer, now: Date): number {
+  return (timer.maxDurationSeconds ?? Infinity) - getSoakSeconds(timer, now);
+}
+
 /**
  * Returns null until a soak has lasted its maximum. From then on returns the time since endsAt,
- * which is the end that the user was shown and reminded of.
+ * which is the end that the user was shown, or since the maximum if timer is paused.
  */
 export function getOverdueSeconds(timer: Timer, now: Date): number | null {
-  const elapsedSeconds = getElapsedSeconds(timer, now);
-  const isOverdue = timer.maxDurationSeconds !== null && elapsedSeconds >= timer.maxDurationSeconds;
-  return isOverdue ? elapsedSeconds - timer.durationSeconds : null;
+  const secondsUntilMaximum = getSecondsUntilMaximum(timer, now);
+  if (secondsUntilMaximum > 0) {
+    return null;
+  }
+  const secondsSinceEnd = getElapsedSeconds(timer, now) - timer.durationSeconds;
+  return Math.max(0, timer.running ? secondsSinceEnd : -secondsUntilMaximum);
 }
 
 /** False for a soak that another whole countdown would take past its maximum. */
@@ -82,15 +100,24 @@ export function canResetTimer(timer: Timer, now: Date): boolean {
   const spareSeconds = (timer.maxDurationSeconds ?? Infinity) - timer.durationSeconds;
   return (
     !isTimerIdle(timer) &&
-    getElapsedSeconds(timer, now) < Math.max(spareSeconds, MIN_RESET_WINDOW_SECONDS)
+    getSoakSeconds(timer, now) < Math.max(spareSeconds, MIN_RESET_WINDOW_SECONDS)
   );
 }
 
+/** Shortens the countdown of a resumed soak so that it ends by the maximum. */
 export function startCountdown(timer: Timer, now: Date): Timer {
-  if (timer.running) {
+  const remainingSeconds = Math.min(timer.remainingSeconds, getSecondsUntilMaximum(timer, now));
+  if (timer.running || remainingSeconds <= 0) {
     return timer;
   }
-  return { ...timer, running: true, endsAt: getEndTime(timer.remainingSeconds, now).toISOString() };
+  const isSoak = timer.maxDurationSeconds !== null;
+  return {
+    ...timer,
+    running: true,
+    remainingSeconds,
+    endsAt: getEndTime(remainingSeconds, now).toISOString(),
+    soakStartedAt: timer.soakStartedAt ?? (isSoak ? now.toISOString() : null),
+  };
 }
 
 export function pauseCountdown(timer: Timer, now: Date): Timer {
@@ -99,11 +126,16 @@ export function pauseCountdown(timer: Timer, now: Date): Timer {
 
 /** Returns an idle timer that keeps reminderEnabled. */
 export function clearCountdown(timer: Timer): Timer {
-  return stopCountdown(timer, timer.durationSeconds);
+  return { ...stopCountdown(timer, timer.durationSeconds), soakStartedAt: null };
 }
 
 export function resetCountdown(timer: Timer, now: Date): Timer {
-  return canResetTimer(timer, now) ? clearCountdown(timer) : timer;
+  if (!canResetTimer(timer, now)) {
+    return timer;
+  }
+  return getSoakSeconds(timer, now) < MIN_RESET_WINDOW_SECONDS
+    ? clearCountdown(timer)
+    : stopCountdown(timer, timer.durationSeconds);
 }
 
 export function setReminderEnabled(timer: Timer, reminderEnabled: boolean): Timer {

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { ScreenState } from './screen-state';
 import { SEARCH_QUERIES } from './search-queries';
 
@@ -35,6 +36,18 @@ export const HOME_STATES: ScreenState[] = [
     query: 'sample=6',
     reachState: app => app.page.clock.fastForward('30:00'),
     expectedText: 'timer.ready',
+  },
+  {
+    name: 'home-paused-soak-overdue',
+    query: 'sample=1&tap=sample-0',
+    async reachState(app) {
+      await app.startSoak();
+      await app.pressButton('timer.pause');
+      await app.pressButton('common.back');
+      await app.page.clock.fastForward('09:00:00');
+      await expect(app.getVisibleText('timer.overdue')).toBeInViewport({ ratio: 1 });
+    },
+    expectedText: 'timer.overdue',
   },
   { name: 'home-database-error', query: 'fault=database', expectedText: 'common.retry' },
   {

@@ -111,8 +111,9 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
         state: 'in_progress',
         outcome: null,
         currentStepIndex: 1,
-        stepCount: 9,
+        stepCount: 6,
         timer: buildTimer(),
+        unrinsedSoak: null,
         isStopUndone: false,
       },
     ]);
@@ -217,6 +218,17 @@ export function defineCaseTests(createRepositories: () => Promise<Repositories>)
 
       expect(await listCaseIds()).toHaveLength(5);
     });
+  });
+
+  test('deleteCases links the next case to the last remaining predecessor', async () => {
+    await cases.insertCase(buildCase({ id: 'first' }));
+    await cases.insertCase(buildCase({ id: 'second', previousCaseId: 'first' }));
+    await cases.insertCase(buildCase({ id: 'third', previousCaseId: 'second' }));
+    await cases.insertCase(buildCase({ id: 'fourth', previousCaseId: 'third' }));
+
+    await cases.deleteCases(['third', 'second']);
+
+    expect(await cases.findNextCaseId('first')).toBe('fourth');
   });
 
   describe('with one stored case', () => {

@@ -14,6 +14,7 @@ import {
 const STORED_TIMER = buildTimer({
   durationSeconds: 600,
   maxDurationSeconds: 1800,
+  soakStartedAt: '2027-01-01T09:00:00.000Z',
   reminderEnabled: true,
   reminderId: 'reminder',
 });

@@ -8,23 +8,23 @@ import { isCountingDown } from '@/stains/rules/timer.rule';
 /** Below one second, so that timer drift never makes a countdown skip a digit. */
 const COUNTDOWN_POLL_DELAY_MS = 250;
 
-/** A soak continues after its countdown, and becomes overdue at its maximum. */
-const ENDED_SOAK_POLL_DELAY_MS = 1000;
+/** A soak continues after its countdown and during a pause, and becomes overdue at its maximum. */
+const SOAK_POLL_DELAY_MS = 1000;
 
 /** Returns null when nothing that is derived from timer changes with time. */
 function getPollDelayMs(timer: Timer | null, now: Date): number | null {
-  if (!timer?.running) {
+  if (!timer?.running && !timer?.soakStartedAt) {
     return null;
   }
   if (isCountingDown(timer, now)) {
     return COUNTDOWN_POLL_DELAY_MS;
   }
-  return timer.maxDurationSeconds === null ? null : ENDED_SOAK_POLL_DELAY_MS;
+  return timer.maxDurationSeconds === null ? null : SOAK_POLL_DELAY_MS;
 }
 
 /**
- * Polls the clock while timer runs and the calling page is focused. Re-renders the calling
- * component only when selectValue returns a different value.
+ * Polls the clock while timer runs or soaks and the calling page is focused. Re-renders the
+ * calling component only when selectValue returns a different value.
  */
 export function useClockValue<Value extends string | number | boolean | null>(
   timer: Timer | null,

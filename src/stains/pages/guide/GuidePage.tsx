@@ -14,6 +14,7 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { findCurrentTimer, findLaterSoak } from '@/stains/rules/case-timer.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { hasGuideBegun } from '@/stains/rules/guide-notices.rule';
+import { countPlannedSteps } from '@/stains/rules/guide-steps.rule';
 import { GetReadyView } from './ui/GetReadyView';
 import { GuideMenu } from './ui/GuideMenu';
 import { OutcomeView } from './ui/OutcomeView';
@@ -35,7 +36,7 @@ export function GuidePage({ stainCase, stain, guide, timer, onStop }: GuidePageP
   const [isGettingReady, setIsGettingReady] = useState(() => !hasGuideBegun(stainCase));
   const { currentStepIndex } = stainCase;
   const step = findCurrentStep(stainCase);
-  const stepCount = guide.steps.length;
+  const stepCount = countPlannedSteps(guide.steps, currentStepIndex);
   const progressLabel = step
     ? t('guide.progress', { stepNumber: currentStepIndex + 1, stepCount })
     : t('guide.allStepsDone');

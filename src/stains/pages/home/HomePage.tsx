@@ -17,7 +17,7 @@ import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
 import { FavouritesLink } from './ui/FavouritesLink';
 import { HomeHero } from './ui/HomeHero';
-import { LatestCases } from './ui/LatestCases';
+import { HomeSections } from './ui/HomeSections';
 
 const COMMON_STAIN_COUNT = 5;
 
@@ -56,8 +56,9 @@ export function HomePage() {
         <StainSearchField search={search} />
         {search.results === null ? (
           <>
-            <CommonStains stainCount={COMMON_STAIN_COUNT} onSelect={openEntry} />
-            <LatestCases />
+            <HomeSections
+              commonStains={<CommonStains stainCount={COMMON_STAIN_COUNT} onSelect={openEntry} />}
+            />
             <FavouritesLink />
           </>
         ) : (

@@ -61,6 +61,7 @@ export const VERSION_2_SCHEMA = [
   'CREATE INDEX cases_with_away_reminder ON cases (id) WHERE away_reminder_at IS NOT NULL',
   'ALTER TABLE timers ADD COLUMN duration_seconds INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE timers ADD COLUMN max_duration_seconds INTEGER',
+  'ALTER TABLE timers ADD COLUMN soak_started_at TEXT',
   "ALTER TABLE favourites ADD COLUMN draft_json TEXT NOT NULL DEFAULT ''",
   `CREATE TABLE preferences (
     name TEXT PRIMARY KEY NOT NULL,

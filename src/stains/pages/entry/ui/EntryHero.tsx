@@ -12,6 +12,7 @@ import type {
   TriageDraft,
   TriageResult,
 } from '@/stains/interfaces/triage.interface';
+import { countPlannedSteps } from '@/stains/rules/guide-steps.rule';
 import { formatEstimate } from '@/stains/rules/labels.rule';
 import { getStopTopic } from '@/stains/rules/stop-advice.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
@@ -35,8 +36,8 @@ export function EntryHero({ stain, previewDraft, chosenMaterial, result }: Entry
   const subtitle =
     result.kind === 'guide'
       ? joinLabels([
-          t('entry.stepCount', { count: result.guide.steps.length }),
-          formatEstimate(t, result.guide),
+          t('entry.stepCount', { count: countPlannedSteps(result.guide.steps) }),
+          formatEstimate(t, result.guide, 'firstTry'),
         ])
       : t(`stop.titles.${getStopTopic(stain, result.reason, previewDraft)}`);
   const choiceLabels = [

@@ -4,7 +4,7 @@ import { ErrorNotice, Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { CareLabelHint } from '@/stains/components/CareLabelHint';
-import { StepRow } from '@/stains/components/StepRow';
+import { RemainingSteps } from '@/stains/components/RemainingSteps';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useStopText } from '@/stains/hooks/content/useStopText';
 import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
@@ -56,9 +56,7 @@ export function GuidePreview({ stain, previewDraft, result }: GuidePreviewProps)
       <Notice tone="info" icon="information-circle-outline" text={t('entry.previewHint')} />
       <WarningNotices warnings={warnings} />
       <Panel className="py-1">
-        {guide.steps.map((step, index) => (
-          <StepRow key={step.id} step={step} index={index} status="upcoming" />
-        ))}
+        <RemainingSteps steps={guide.steps} />
       </Panel>
       <CareLabelHint guide={guide} fabric={answers} />
       <ActionButton

@@ -7,8 +7,8 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { PastSteps } from '@/stains/components/PastSteps';
+import { RemainingSteps } from '@/stains/components/RemainingSteps';
 import { Sheet } from '@/stains/components/Sheet';
-import { StepRow } from '@/stains/components/StepRow';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
@@ -23,19 +23,11 @@ interface GuideListsProps {
 }
 
 function StepList({ stainCase, guide }: GuideListsProps) {
-  const { currentStepIndex } = stainCase;
   return (
     <>
       <View className="-mx-4">
         <PastSteps stainCase={stainCase} guide={guide} />
-        {guide.steps.slice(currentStepIndex).map((step, offset) => (
-          <StepRow
-            key={step.id}
-            step={step}
-            index={currentStepIndex + offset}
-            status={offset === 0 ? 'current' : 'upcoming'}
-          />
-        ))}
+        <RemainingSteps steps={guide.steps} currentStepIndex={stainCase.currentStepIndex} />
       </View>
       <WarningNotices warnings={listCaseWarnings(stainCase)} />
     </>

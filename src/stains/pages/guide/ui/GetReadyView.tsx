@@ -12,14 +12,13 @@ import { WarningNotices } from '@/stains/components/WarningNotices';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
-import { estimateMinutes, listRequiredSteps } from '@/stains/rules/guide-steps.rule';
+import { canExceedEstimate, estimateMinutes } from '@/stains/rules/guide-steps.rule';
 import { formatDuration } from '@/stains/rules/labels.rule';
 import { FitReasons } from './FitReasons';
 import { SuppliesChecklist } from './SuppliesChecklist';
 
 function formatTotalTime(t: TFunction, { steps }: Guide): string {
-  const hasOptionalSteps = listRequiredSteps(steps).length < steps.length;
-  const total = t(hasOptionalSteps ? 'plan.totalIfFirstWorks' : 'plan.total', {
+  const total = t(canExceedEstimate(steps) ? 'plan.totalIfFirstWorks' : 'plan.total', {
     duration: formatDuration(t, estimateMinutes(steps)),
   });
   if (steps.some(({ technique }) => technique === 'machine_wash' || technique === 'hand_wash')) {

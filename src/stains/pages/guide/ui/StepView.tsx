@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { TextButton } from '@/components/common/TextButton';
@@ -11,13 +12,14 @@ import { StepAmounts } from '@/stains/components/StepAmounts';
 import { StepLines } from '@/stains/components/StepLines';
 import { StepWarnings } from '@/stains/components/StepWarnings';
 import { useClockValue } from '@/stains/hooks/device/useClockValue';
+import { useTimerStatus } from '@/stains/hooks/timers/useTimerStatus';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
-import { getOverdueSeconds, isTimerIdle } from '@/stains/rules/timer.rule';
+import { getOverdueSeconds } from '@/stains/rules/timer.rule';
 import { LaterSoakNotice } from './LaterSoakNotice';
 import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
@@ -43,6 +45,7 @@ export function StepView({
   toolbar,
   onStop,
 }: StepViewProps) {
+  const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
@@ -52,8 +55,9 @@ export function StepView({
     timer,
     now => timer !== null && getOverdueSeconds(timer, now) !== null
   );
-  // Once the product is on the fabric, the stop conditions precede the skip and so stay in view.
-  const isStarted = timer !== null && !isTimerIdle(timer);
+  const hasTimerEnded = useTimerStatus(timer) === 'ready';
+  // The text of a plain water soak also says what to do after it.
+  const isSoakCheck = hasTimerEnded && step.maxTimerSeconds !== null && step.cleaningAgent !== null;
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step.id]);
@@ -74,13 +78,12 @@ export function StepView({
             <IllustrationPanel {...illustration} technique="rinse" height={200} />
           ) : (
             <View testID="step-instructions" className="gap-2.5">
-              <StepAmounts amounts={step.amounts} />
-              <StepLines text={step.text[language]} />
+              {!isSoakCheck && <StepAmounts amounts={step.amounts} />}
+              <StepLines text={isSoakCheck ? t('timer.soakCheck') : step.text[language]} />
               <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
             </View>
           )}
           <View key={step.id} className="-my-2">
-            {!isStarted && <SkipProductButton stainCase={stainCase} />}
             {step.stopConditions.map(({ id, text, reason }) => (
               <TextButton
                 key={id}
@@ -90,7 +93,7 @@ export function StepView({
                 onPress={() => onStop(reason, id)}
               />
             ))}
-            {isStarted && !isOverdue && <SkipProductButton stainCase={stainCase} />}
+            {!isOverdue && <SkipProductButton stainCase={stainCase} />}
           </View>
         </View>
       </ScreenScroll>

@@ -11,6 +11,7 @@ import { UnreadableCaseRow } from '@/stains/components/UnreadableCaseRow';
 import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
+import { hasActiveTimer } from '@/stains/rules/case-timer.rule';
 
 export function LatestCases() {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export function LatestCases() {
               key={summary.id}
               summary={summary}
               dayLabel={formatDay(new Date(summary.createdAt), 'shortDay')}
-              routeName={summary.timer?.running ? 'CaseFlow' : 'CaseDetail'}
+              routeName={hasActiveTimer(summary) ? 'CaseFlow' : 'CaseDetail'}
             />
           )
         )}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
+import { hasActiveTimer } from '@/stains/rules/case-timer.rule';
+import { LatestCases } from './LatestCases';
+
+/** In the compact layout an active timer precedes commonStains, so that it needs no scrolling. */
+export function HomeSections({ commonStains }: { commonStains: ReactNode }) {
+  const isCompact = useCompactLayout();
+  const { data: summaries = [] } = useLatestCases();
+  const showsCasesFirst =
+    isCompact &&
+    summaries.some(summary => summary.state !== 'unreadable' && hasActiveTimer(summary));
+  return (
+    <>
+      {!showsCasesFirst && commonStains}
+      <LatestCases />
+      {showsCasesFirst && commonStains}
+    </>
+  );
+}
