@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ProductPack } from '@/stains/components/ProductPack';
@@ -23,13 +24,14 @@ interface ProductLinkProps {
 function ProductLink({ agent, label, hint }: ProductLinkProps) {
   const { pack } = useContent().products[agent];
   const openProduct = useOpenProduct();
+  const isCompact = useCompactLayout();
   return (
     <AppPressable
       role="button"
       onPress={() => openProduct(agent)}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
-      <ProductPack pack={pack} size={40} />
+      {!isCompact && <ProductPack pack={pack} size={40} />}
       <View className="flex-1">
         <AppText weight="medium">{label}</AppText>
         {hint !== undefined && (
