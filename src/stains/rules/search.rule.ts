@@ -33,7 +33,7 @@ import { addProduct, addStain, createVocabulary, type Vocabulary } from './searc
 import { isHazard } from './stain.rule';
 
 /** Entries indexed per task. A batch fits in one frame without a JIT. */
-const INDEX_BATCH_SIZE = 20;
+const INDEX_BATCH_SIZE = 10;
 /** Symptom patterns compiled per task. */
 const PATTERN_BATCH_SIZE = 5;
 /** A query that is too long to search is still read for an exposure, up to this length. */
