@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { getCellStyle } from './CardGrid';
 import { Icon } from './Icon';
 import { InfoRow } from './InfoRow';
 
 interface RadioCardProps {
   layout: 'tile' | 'row';
+  /** The column count of the CardGrid that contains a 'tile'. */
+  columnCount?: number;
   illustration: ReactNode;
   label: string;
   hint?: string;
@@ -16,13 +19,14 @@ interface RadioCardProps {
 
 export function RadioCard({
   layout,
+  columnCount = 1,
   illustration,
   label,
   hint,
   selected,
   onPress,
 }: RadioCardProps) {
-  const layoutClasses = layout === 'tile' ? 'grow items-center px-0.5 py-2.5' : 'p-2.5';
+  const layoutClasses = layout === 'tile' ? 'items-center px-0.5 py-2.5' : 'p-2.5';
   const stateClasses = selected ? 'border-primary bg-accent-fill' : 'border-border bg-surface';
   return (
     <AppPressable
@@ -32,6 +36,7 @@ export function RadioCard({
       aria-checked={selected}
       onPress={onPress}
       className={`rounded-card border-[1.5px] active:opacity-70 ${layoutClasses} ${stateClasses}`}
+      style={layout === 'tile' ? getCellStyle(columnCount) : undefined}
     >
       {layout === 'row' ? (
         <InfoRow leading={illustration} title={label} subtitle={hint} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTileWidth } from '../hooks/useTileWidth';
+import { useColumnCount } from '../hooks/useColumnCount';
+import { CardGrid } from './CardGrid';
 import { RadioCard } from './RadioCard';
 
 interface RadioGridOption<Value> {
@@ -32,13 +33,14 @@ export function RadioGrid<Value extends string>({
   const tileOptions = options.filter(option => !option.spansRow);
   const rowOptions = options.filter(option => option.spansRow);
   const labels = tileOptions.map(option => option.label);
-  const width = useTileWidth(labels, maxColumnCount);
+  const columnCount = useColumnCount(labels, maxColumnCount);
 
   function renderCard(option: RadioGridOption<Value>) {
     return (
       <RadioCard
         key={option.value}
         layout={option.spansRow ? 'row' : 'tile'}
+        columnCount={columnCount}
         illustration={option.illustration}
         label={option.label}
         hint={option.hint}
@@ -50,13 +52,7 @@ export function RadioGrid<Value extends string>({
 
   return (
     <View role="radiogroup" aria-label={label} className="gap-2">
-      <View className="-m-1 flex-row flex-wrap">
-        {tileOptions.map(option => (
-          <View key={option.value} className="p-1" style={{ width }}>
-            {renderCard(option)}
-          </View>
-        ))}
-      </View>
+      <CardGrid columnCount={columnCount}>{tileOptions.map(renderCard)}</CardGrid>
       {rowOptions.map(renderCard)}
     </View>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { usePalette } from '../hooks/usePalette';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 const THUMB_TRAVEL = 20;
 
 function SwitchTrackComponent({ value }: { value: boolean }) {
+  const colors = usePalette();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -15,9 +17,7 @@ function SwitchTrackComponent({ value }: { value: boolean }) {
     <View
       className={`w-[50px] items-start rounded-full p-0.5 ${value ? 'bg-lime-dark' : 'bg-outline'}`}
     >
-      <Animated.View style={thumbStyle}>
-        <View className="h-[26px] w-[26px] rounded-full bg-on-header" />
-      </Animated.View>
+      <Animated.View style={[styles.thumb, { backgroundColor: colors['on-header'] }, thumbStyle]} />
     </View>
   );
 }
@@ -49,3 +49,5 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
     </AppPressable>
   );
 }
+
+const styles = StyleSheet.create({ thumb: { width: 26, height: 26, borderRadius: 13 } });

@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { getColumnCount } from '@/helpers/column-count.helper';
+import { useColumnCount } from './useColumnCount';
 
 export type TileWidth = `${number}%`;
 
@@ -9,14 +8,7 @@ export function useTileWidth(
   maxColumnCount: number,
   tileMargin?: number
 ): TileWidth {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const columnCount = getColumnCount({
-    labels,
-    maxColumnCount,
-    windowWidth,
-    fontScale,
-    tileMargin,
-  });
+  const columnCount = useColumnCount(labels, maxColumnCount, tileMargin);
   // A row totals at most 99.99%, so that floating-point error cannot wrap its last tile.
   return `${Math.floor(9999 / columnCount) / 100}%`;
 }

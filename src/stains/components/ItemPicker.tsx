@@ -1,9 +1,9 @@
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { CardGrid } from '@/components/common/CardGrid';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { RadioCard } from '@/components/common/RadioCard';
-import { useTileWidth, type TileWidth } from '@/components/hooks/useTileWidth';
+import { useColumnCount } from '@/components/hooks/useColumnCount';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import { isLaundered } from '@/stains/rules/fabric.rule';
 import { ItemList } from './ItemList';
@@ -33,26 +33,23 @@ const MAX_COLUMN_COUNT = 3;
 interface ItemTileProps<Value> {
   value: Value;
   label: string;
-  width: TileWidth;
+  columnCount: number;
   selected: boolean;
   onSelect: (value: Value) => void;
 }
 
 function ItemTileComponent<Value extends CommonItem | ItemGroup>({
   value,
-  width,
   onSelect,
   ...cardProps
 }: ItemTileProps<Value>) {
   return (
-    <View className="p-1" style={{ width }}>
-      <RadioCard
-        {...cardProps}
-        layout="tile"
-        illustration={<Icon name={TILE_ICONS[value]} color="foreground" size={24} />}
-        onPress={() => onSelect(value)}
-      />
-    </View>
+    <RadioCard
+      {...cardProps}
+      layout="tile"
+      illustration={<Icon name={TILE_ICONS[value]} color="foreground" size={24} />}
+      onPress={() => onSelect(value)}
+    />
   );
 }
 
@@ -74,7 +71,7 @@ export function ItemPicker({ value, onChange, isLaundryOnly = false }: ItemPicke
   const [sheet, setSheet] = useState({ group: 'other' as ItemGroup, isOpen: false });
   const openSheet = useCallback((group: ItemGroup) => setSheet({ group, isOpen: true }), []);
   const closeSheet = () => setSheet({ ...sheet, isOpen: false });
-  const width = useTileWidth(
+  const columnCount = useColumnCount(
     [
       ...COMMON_ITEMS.map(item => t(`items.${item}`)),
       ...ITEM_GROUPS.map(group => t(`triage.itemGroups.${group}`)),
@@ -95,17 +92,13 @@ export function ItemPicker({ value, onChange, isLaundryOnly = false }: ItemPicke
 
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('triage.itemQuestion')}
-        className="-m-1 flex-row flex-wrap"
-      >
+      <CardGrid role="radiogroup" aria-label={t('triage.itemQuestion')} columnCount={columnCount}>
         {COMMON_ITEMS.filter(isOffered).map(item => (
           <ItemTile
             key={item}
             value={item}
             label={t(`items.${item}`)}
-            width={width}
+            columnCount={columnCount}
             selected={item === selectedItem}
             onSelect={onChange}
           />
@@ -115,12 +108,12 @@ export function ItemPicker({ value, onChange, isLaundryOnly = false }: ItemPicke
             key={group}
             value={group}
             label={t(`triage.itemGroups.${group}`)}
-            width={width}
+            columnCount={columnCount}
             selected={group === selectedGroup}
             onSelect={openSheet}
           />
         ))}
-      </View>
+      </CardGrid>
       {selectedGroup && (
         <ItemList items={[selectedItem]} value={value} onChange={() => openSheet(selectedGroup)} />
       )}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Activity, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
@@ -93,21 +93,26 @@ export function MaterialPicker({ item, value, onChange, onReadLabel }: MaterialP
   // Sized for every tile, so that the columns stay when the item changes.
   const allLabels = MATERIAL_CHOICES.map(material => t(getMaterialTileKey(material)));
   const width = useTileWidth(allLabels, MAX_COLUMN_COUNT, TILE_MARGIN);
+  const visibleTiles = listMaterialTiles(item ?? 'washable', value);
+  // Most items share the initial tiles, so those are hidden instead of unmounted.
+  const [initialTiles] = useState(visibleTiles);
+  const mountedTiles = [...new Set([...visibleTiles, ...initialTiles])];
   return (
     <View
       role="radiogroup"
       aria-label={t('triage.materialQuestion')}
       className="-mx-1 -mb-2 flex-row flex-wrap"
     >
-      {listMaterialTiles(item ?? 'washable', value).map(material => (
-        <MaterialTile
-          key={material}
-          material={material}
-          label={t(getMaterialTileKey(material))}
-          width={width}
-          selected={material === value}
-          onSelect={onChange}
-        />
+      {mountedTiles.map(material => (
+        <Activity key={material} mode={visibleTiles.includes(material) ? 'visible' : 'hidden'}>
+          <MaterialTile
+            material={material}
+            label={t(getMaterialTileKey(material))}
+            width={width}
+            selected={material === value}
+            onSelect={onChange}
+          />
+        </Activity>
       ))}
       {onReadLabel && <ReadLabelTile width={width} onPress={onReadLabel} />}
     </View>
