@@ -81,6 +81,7 @@ test('drops the second tap of a double tap on the answer that moves to its posit
 
 test.each([
   ['radio', 'Drink'],
+  ['radio', 'Sofa, car seat'],
   ['radio', 'Cotton'],
   ['radio', 'White'],
   ['radio', 'Old'],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, type ComponentProps } from 'react';
 import { Keyboard } from 'react-native';
 import { StainSearchField } from '@/stains/components/StainSearchField';
 import { TopSearchResults } from '@/stains/components/TopSearchResults';
@@ -28,16 +28,22 @@ function leaveSearch(item: ItemCode | null, material: MaterialChoice | null) {
   }
 }
 
-export function CauseFields({ stain }: { stain: StainEntry | null }) {
-  const navigation = useNavigation();
-  const search = useStainSearch();
-  const { hasQuery, namedStains, item, material } = search;
-  const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
+/** Subscribes to the item and fabric here, so that answering them does not render the cause grid. */
+function DraftSearchResults(props: Omit<ComponentProps<typeof TopSearchResults>, 'choices'>) {
+  const { item, material } = props.search;
   const draft = useDraftValue(answers => ({ item: answers.item, material: answers.material }));
   const choices = useMemo(
     () => ({ item: item ?? draft.item, material: material ?? draft.material }),
     [item, material, draft]
   );
+  return <TopSearchResults {...props} choices={choices} />;
+}
+
+export function CauseFields({ stain }: { stain: StainEntry | null }) {
+  const navigation = useNavigation();
+  const search = useStainSearch();
+  const { hasQuery, namedStains, item, material } = search;
+  const isUnknownRowInResults = search.results?.length === 0 && !search.isQueryTooLong;
 
   useEffect(() => {
     if (hasQuery) {
@@ -72,9 +78,8 @@ export function CauseFields({ stain }: { stain: StainEntry | null }) {
       {search.results === null ? (
         <CausePicker value={stain?.cause ?? null} onChange={selectCause} />
       ) : (
-        <TopSearchResults
+        <DraftSearchResults
           search={search}
-          choices={choices}
           onSelect={selectResult}
           onSelectUnknown={openStainObservations}
         />
