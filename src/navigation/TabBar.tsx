@@ -68,7 +68,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         role="button"
         aria-label={t('common.newStain')}
         onPress={() => openTriage()}
-        className="absolute -top-6 h-16 w-16 items-center justify-center self-center rounded-full bg-primary shadow-lg active:opacity-80"
+        className="absolute -top-6 h-16 w-16 items-center justify-center self-center rounded-full border-4 border-surface bg-primary shadow-lg active:opacity-80"
       >
         <Icon name="add" color="on-primary" size={32} />
       </AppPressable>

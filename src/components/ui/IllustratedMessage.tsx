@@ -18,7 +18,7 @@ export function IllustratedMessage({
   children,
 }: IllustratedMessageProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-6">
+    <View className={`grow items-center justify-center gap-2 ${illustration ? 'px-4 py-6' : ''}`}>
       {illustration}
       <AppText role="heading" size="section" weight="semibold" className="mt-3 text-center">
         {title}

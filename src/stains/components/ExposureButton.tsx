@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
@@ -30,21 +30,22 @@ function ExposureScreen({ onConfirm, onClose }: ExposureScreenProps) {
         <ExposureFirstAid />
       </ScreenScroll>
       <ActionFooter>
-        <ActionButton
-          variant="danger"
-          size="small"
-          label={t('exposure.confirm')}
-          onPress={onConfirm}
-        />
-        {/* On a small screen it would hide the first aid, and Close does the same. */}
-        {!isCompact && (
+        <View className={isCompact ? 'flex-row gap-2' : 'gap-2'}>
+          <ActionButton
+            variant="danger"
+            size="small"
+            label={t(isCompact ? 'exposure.shortConfirm' : 'exposure.confirm')}
+            className="grow"
+            onPress={onConfirm}
+          />
           <ActionButton
             variant="outline"
             size="small"
-            label={t('exposure.dismiss')}
+            label={t(isCompact ? 'exposure.shortDismiss' : 'exposure.dismiss')}
+            className="grow"
             onPress={onClose}
           />
-        )}
+        </View>
       </ActionFooter>
     </Screen>
   );

@@ -22,7 +22,7 @@ export function ExposureFirstAid() {
       <View className="rounded-card bg-danger p-4">
         <AppText
           role="heading"
-          size={isCompact ? 'toolbar' : 'lead'}
+          size={isCompact ? 'instruction' : 'lead'}
           weight="bold"
           color="on-primary"
         >

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
-import { useServices } from '@/stains/providers/ServicesProvider';
+import { useSystemSettings } from '@/stains/hooks/device/useSystemSettings';
 
 /** trailing is shown beside the button. */
 export function LateReminderNotice({ trailing }: { trailing?: ReactNode }) {
   const { t } = useTranslation();
-  const { systemSettings, logger } = useServices();
+  const { openAlarmSettings } = useSystemSettings();
   return (
     <Notice tone="info" icon="time-outline" text={t('reminder.mayBeLate')}>
       <View className="flex-row items-center">
@@ -17,11 +17,7 @@ export function LateReminderNotice({ trailing }: { trailing?: ReactNode }) {
           size="small"
           label={t('reminder.allowAlarms')}
           className="flex-1"
-          onPress={() =>
-            systemSettings
-              .openAlarmSettings()
-              .catch(error => logger.logError('openAlarmSettings', error))
-          }
+          onPress={openAlarmSettings}
         />
         {trailing}
       </View>

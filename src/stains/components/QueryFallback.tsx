@@ -4,8 +4,14 @@ import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '@/components/hooks/usePalette';
 import { StorageErrorMessage } from './StorageErrorMessage';
 
+interface QueryFallbackProps {
+  isError: boolean;
+  /** False where an illustration would push the recovery buttons out of view. */
+  isIllustrated?: boolean;
+}
+
 /** Shown in place of stored data that is still loading or could not be read. */
-export function QueryFallback({ isError }: { isError: boolean }) {
+export function QueryFallback({ isError, isIllustrated = true }: QueryFallbackProps) {
   const { t } = useTranslation();
   const colors = usePalette();
   // A refetch clears isError. The message stays mounted, so that it can report a repeated failure.
@@ -14,7 +20,7 @@ export function QueryFallback({ isError }: { isError: boolean }) {
     setHasFailed(true);
   }
   if (hasFailed) {
-    return <StorageErrorMessage isRefetching={!isError} />;
+    return <StorageErrorMessage isRefetching={!isError} isIllustrated={isIllustrated} />;
   }
   return (
     <View className="grow justify-center py-6">

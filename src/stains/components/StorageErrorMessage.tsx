@@ -3,14 +3,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconDisc } from '@/components/common/IconDisc';
+import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { useResetDatabase } from '@/stains/hooks/cases/useResetDatabase';
 import { QUERY_KEYS } from '@/stains/hooks/query-keys';
 import { ConfirmSheet } from './ConfirmSheet';
 import { RetryReadButton } from './RetryReadButton';
 
-export function StorageErrorMessage({ isRefetching }: { isRefetching: boolean }) {
+interface StorageErrorMessageProps {
+  isRefetching: boolean;
+  isIllustrated: boolean;
+}
+
+export function StorageErrorMessage({ isRefetching, isIllustrated }: StorageErrorMessageProps) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const queryClient = useQueryClient();
   const resetMutation = useResetDatabase();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -23,7 +30,9 @@ export function StorageErrorMessage({ isRefetching }: { isRefetching: boolean })
 
   return (
     <IllustratedMessage
-      illustration={<IconDisc icon="file-tray-outline" tone="danger" />}
+      illustration={
+        isIllustrated && !isCompact && <IconDisc icon="file-tray-outline" tone="danger" />
+      }
       title={t('errors.storageTitle')}
       text={t('errors.storageText')}
     >

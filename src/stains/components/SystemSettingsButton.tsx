@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { useServices } from '@/stains/providers/ServicesProvider';
+import { useSystemSettings } from '@/stains/hooks/device/useSystemSettings';
 
 export function SystemSettingsButton() {
   const { t } = useTranslation();
-  const { systemSettings, logger } = useServices();
+  const { openAppSettings } = useSystemSettings();
   return (
     <ActionButton
       variant="outline"
       size="small"
       label={t('common.openSettings')}
-      onPress={() =>
-        systemSettings.openAppSettings().catch(error => logger.logError('openAppSettings', error))
-      }
+      onPress={openAppSettings}
     />
   );
 }

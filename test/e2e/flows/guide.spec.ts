@@ -38,7 +38,7 @@ test('the note about denied notifications is in view', async ({ app }) => {
 
   await app.toggleSwitch('reminder.toggle');
 
-  await expect(app.getVisibleText('reminder.denied')).toBeInViewport({ ratio: 1 });
+  await expect(app.getVisibleText('reminder.shortDenied')).toBeInViewport({ ratio: 1 });
 });
 
 test('a step opens at its top after the previous one was scrolled', async ({ app }) => {

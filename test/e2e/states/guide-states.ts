@@ -227,13 +227,15 @@ const TIMER_STATES: ScreenState[] = [
     query: `${RUNNING_TIMER_QUERY}&deny=notifications`,
     isMainFlow: true,
     reachState: app => app.toggleSwitch('reminder.toggle'),
-    expectedText: 'reminder.denied',
+    getExpectedElement: app =>
+      app.getVisibleText('reminder.denied').or(app.getVisibleText('reminder.shortDenied')),
   },
   {
     name: 'guide-reminder-may-be-late',
     query: `${RUNNING_TIMER_QUERY}&deny=alarms`,
     reachState: app => app.toggleSwitch('reminder.toggle'),
-    expectedText: 'reminder.allowAlarms',
+    getExpectedElement: app =>
+      app.getVisibleText('reminder.mayBeLate').or(app.getVisibleText('reminder.shortMayBeLate')),
   },
 ];
 

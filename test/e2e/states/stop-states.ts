@@ -4,7 +4,11 @@ import type { ScreenState } from './screen-state';
 
 async function confirmExposure(app: PreviewDriver) {
   await app.pressButton('exposure.question');
-  await app.pressButton('exposure.confirm');
+  await app.pressControl(
+    app
+      .getControl('button', 'exposure.confirm')
+      .or(app.getControl('button', 'exposure.shortConfirm'))
+  );
 }
 
 export const STOP_STATES: ScreenState[] = [

@@ -31,6 +31,8 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
   const advice = useMemo(() => getOutcomeAdvice(content, stainCase), [content, stainCase]);
   const { next, agentsToBuy, residueRemoval } = advice;
+  const residueAdvice =
+    residueRemoval === 'wash' && next === 'next_attempt' ? 'washBeforeNextAttempt' : residueRemoval;
   const heatAdvice = wasDriedWithHeat(stainCase) ? 'afterDryer' : getItemGroup(stainCase.item);
 
   return (
@@ -45,11 +47,11 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         hero={<ResultHero outcome={outcome} next={next} fabric={stainCase} blot={stain.blot} />}
       >
         <WarningNotices warnings={advice.warnings} />
-        {residueRemoval !== null && (
+        {residueAdvice !== null && (
           <Notice
             tone="info"
             icon="water-outline"
-            text={t(`result.residueRemoval.${residueRemoval}`)}
+            text={t(`result.residueRemoval.${residueAdvice}`)}
           />
         )}
         {agentsToBuy.length > 0 && <ProductsToBuy agents={agentsToBuy} />}

@@ -3,7 +3,7 @@ import { COLORS } from '../../swatch/colors';
 import { drawCircles, drawDrops, drawEllipse, drawRect, drawSparkles } from '../../swatch/paths';
 import { CLOTH_PAD, PRESSING_TRANSFORM } from '../cloth-pad';
 import { renderGlove } from '../hands';
-import { drawArrow, renderArrows, renderBubbles } from '../marks';
+import { drawArrow, renderArrows } from '../marks';
 import { Patch, renderPatch } from '../Patch';
 import type { Scene } from '../scene.interface';
 
@@ -49,14 +49,10 @@ const DAMP_CLOTH = (
       fill={COLORS.waterVeil}
     />
     {renderGlove(PRESSING_TRANSFORM)}
-    {renderBubbles(
-      [88, 88, 5.5],
-      [77, 85, 3],
-      [152, 91, 5],
-      [162, 90, 2.8],
-      [84, 46, 4],
-      [95, 34, 2.6]
-    )}
+    <Path
+      d={drawDrops([78, 82, 4], [161, 86, 4], [82, 52, 5], [94, 36, 3.2])}
+      fill={COLORS.water}
+    />
     {renderArrows(drawArrow([56, 40], [56, 70]), drawArrow([194, 58], [194, 86]))}
   </G>
 );

@@ -21,7 +21,7 @@ export function LatestCases() {
   const { data: summaries, isError } = useLatestCases();
 
   if (summaries === undefined) {
-    return <QueryFallback isError={isError} />;
+    return <QueryFallback isError={isError} isIllustrated={false} />;
   }
   if (summaries.length === 0) {
     // The compact layout needs the space to show the safety line without scrolling.
