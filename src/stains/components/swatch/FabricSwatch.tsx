@@ -36,13 +36,8 @@ function FabricSwatchComponent({
   const edgePath = isPinked ? PINKED_EDGE_PATH : SQUARE_PATH;
   return (
     <View aria-hidden className={isPinked ? '' : 'overflow-hidden rounded-field'}>
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 100 100"
-        style={isPinked ? undefined : { backgroundColor: fabric.color }}
-      >
-        {isPinked && <Path d={edgePath} fill={fabric.color} />}
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path d={edgePath} fill={fabric.color} />
         <Path
           d={fabric.weavePath}
           transform={isPinked ? PINKED_WEAVE_TRANSFORM : undefined}
