@@ -86,7 +86,7 @@ export function formatGuideText(format: TextFormat, sharedGuide: SharedGuide): s
   );
   const paragraphs = [
     [title, t('share.fittedTo', { answers: answerLabels.join(', ') })],
-    [t('share.firstAction', { text: guide.immediateAction[language] })],
+    [t('share.immediateAction', { text: guide.immediateAction[language] })],
     listSharedWarnings(sharedGuide).map(code =>
       t('share.warning', { text: t(`warnings.${code}`) })
     ),

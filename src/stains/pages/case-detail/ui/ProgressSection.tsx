@@ -8,18 +8,20 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { listCompletedSteps } from '@/stains/rules/case-log.rule';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
+import { countPlannedSteps } from '@/stains/rules/guide-steps.rule';
 
 export function ProgressSection({ stainCase, guide }: { stainCase: Case; guide: Guide }) {
   const { t } = useTranslation();
   const currentStep = findCurrentStep(stainCase);
   const completedCount = listCompletedSteps(stainCase).length;
+  const plannedCount = countPlannedSteps(guide.steps, stainCase.currentStepIndex);
   return (
     <>
       <SectionHeading
         title={t('caseDetail.stepsDone')}
         trailing={
           <AppText size="secondary" weight="semibold" color="accent">
-            {t('caseDetail.stepCount', { done: completedCount, total: guide.steps.length })}
+            {t('caseDetail.stepCount', { done: completedCount, total: plannedCount })}
           </AppText>
         }
       />

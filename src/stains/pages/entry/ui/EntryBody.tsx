@@ -18,8 +18,8 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { listLinkedStains } from '@/stains/rules/entry-links.rule';
 import { getFirstAid, isHazard, UNKNOWN_STAIN_ID } from '@/stains/rules/stain.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
-import { FirstActionCard } from './FirstActionCard';
 import { GuidePreview } from './GuidePreview';
+import { ImmediateActionCard } from './ImmediateActionCard';
 import { ItemControl } from './ItemControl';
 import { PreviewControls } from './PreviewControls';
 
@@ -56,7 +56,7 @@ function EntryBodyComponent({
   return (
     <>
       {isHazard(stain) && <ExposureNotice />}
-      <FirstActionCard firstAid={firstAid} fabric={fabric} blot={stain.blot} />
+      <ImmediateActionCard firstAid={firstAid} fabric={fabric} stain={stain} />
       <AppText>{firstAid.advice[language]}</AppText>
       {listLinkedStains(content, firstAid).map(linkedStain => (
         <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />

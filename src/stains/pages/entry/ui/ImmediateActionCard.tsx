@@ -7,29 +7,34 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { IllustrationPanel } from '@/stains/components/illustration/IllustrationPanel';
-import type { Blot, FirstAid } from '@/stains/interfaces/stain.interface';
+import type { FirstAid, StainEntry } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
+import { isHazard } from '@/stains/rules/stain.rule';
 
-interface FirstActionCardProps {
+interface ImmediateActionCardProps {
   firstAid: FirstAid;
   fabric: FabricAnswers;
-  blot: Blot;
+  stain: StainEntry;
 }
 
-export function FirstActionCard({ firstAid, fabric, blot }: FirstActionCardProps) {
+export function ImmediateActionCard({ firstAid, fabric, stain }: ImmediateActionCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useCompactLayout();
+  // On a small screen the illustration would push the action for a hazard out of view.
+  const isIllustrated = !(isCompact && isHazard(stain));
   return (
     <Panel className="p-2">
-      <IllustrationPanel
-        technique={firstAid.technique}
-        item={fabric.item}
-        material={fabric.material}
-        color={fabric.color}
-        blot={blot}
-        height={isCompact ? 80 : 132}
-      />
+      {isIllustrated && (
+        <IllustrationPanel
+          technique={firstAid.technique}
+          item={fabric.item}
+          material={fabric.material}
+          color={fabric.color}
+          blot={stain.blot}
+          height={isCompact ? 80 : 132}
+        />
+      )}
       <View className="gap-2 px-2 pb-2 pt-3">
         <Overline color="accent" text={t('entry.overline')} />
         <AppText size="lead" weight="bold">
