@@ -48,6 +48,24 @@ test('stays on the step when the timer ends', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent(/Time’s up/);
 });
 
+test('names no next step when the timer of a spot test ends', async () => {
+  const services = await launchOnStep({ kind: 'spot_test', cleaningAgent: 'vinegar' });
+  await pressButton(START_TIMER_PATTERN);
+
+  await advanceClock(services, 3600);
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('Time’s up');
+});
+
+test('names the next step when the timer ends', async () => {
+  const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'laundry_detergent' });
+  await pressButton(START_TIMER_PATTERN);
+
+  await advanceClock(services, 3600);
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/Next: rinse/);
+});
+
 test('shows when a running timer will end', async () => {
   await launchOnRunningTimer();
 

@@ -16,19 +16,29 @@ interface StepMediaProps {
   illustration: StepIllustration;
   /** Null when the step is not timed. */
   timer: Timer | null;
+  /** Shown once timer has ended. */
+  nextStepTitle?: string;
 }
 
-/** Takes the height that the rest of the step leaves: the illustration, or the started timer. */
-export function StepMedia({ illustration, timer }: StepMediaProps) {
+/**
+ * Takes the height that the rest of the step leaves: the illustration, or the started timer.
+ * Needs a key per step, because it is not measured again once it has collapsed.
+ */
+export function StepMedia({ illustration, timer, nextStepTitle }: StepMediaProps) {
   const status = useTimerStatus(timer);
   const illustrationHeights = useCompactLayout()
     ? COMPACT_ILLUSTRATION_HEIGHTS
     : ILLUSTRATION_HEIGHTS;
   const [height, setHeight] = useState(COUNTDOWN_HEIGHTS.minHeight);
   if (timer !== null && status === 'ready') {
-    return <TimerEndPanel timer={timer} />;
+    return <TimerEndPanel timer={timer} nextStepTitle={nextStepTitle} />;
   }
   const isStarted = timer !== null && status !== 'idle';
+  const fitsIllustration = Math.round(height) >= ILLUSTRATION_HEIGHTS.minHeight;
+  const isEmptyGap = !isStarted && !fitsIllustration && height > 0;
+  if (isEmptyGap) {
+    return null;
+  }
   return (
     <View
       testID="step-picture"
@@ -39,7 +49,7 @@ export function StepMedia({ illustration, timer }: StepMediaProps) {
       {/* Absolute, so that the content does not add to the height. */}
       <View className={`absolute inset-0 ${isStarted ? '' : 'overflow-hidden'}`}>
         {isStarted && <Countdown timer={timer} illustration={illustration} height={height} />}
-        {!isStarted && Math.round(height) >= ILLUSTRATION_HEIGHTS.minHeight && (
+        {!isStarted && fitsIllustration && (
           <IllustrationPanel {...illustration} height={ILLUSTRATION_HEIGHTS.maxHeight} />
         )}
       </View>

@@ -58,6 +58,11 @@ export function StepView({
   const hasTimerEnded = useTimerStatus(timer) === 'ready';
   // The text of a plain water soak also says what to do after it.
   const isSoakCheck = hasTimerEnded && step.maxTimerSeconds !== null && step.cleaningAgent !== null;
+  // After a question, the answer decides which step follows.
+  const isQuestion = step.kind === 'spot_test' || step.kind === 'check';
+  const nextStep = isQuestion
+    ? undefined
+    : stainCase.guide?.steps.at(stainCase.currentStepIndex + 1);
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step.id]);
@@ -72,7 +77,12 @@ export function StepView({
           <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
             {step.title[language]}
           </AppText>
-          <StepMedia illustration={illustration} timer={timer} />
+          <StepMedia
+            key={`media-${step.id}`}
+            illustration={illustration}
+            timer={timer}
+            nextStepTitle={nextStep?.title[language]}
+          />
           {isOverdue ? (
             // The dose and the lines would invite a second soak.
             <IllustrationPanel {...illustration} technique="rinse" height={200} />
