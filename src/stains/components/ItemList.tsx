@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RadioCard } from '@/components/common/RadioCard';
 import { ITEM_CODES, type ItemCode } from '@/stains/interfaces/codes.interface';
+import { ClothesSwatch } from './ClothesSwatch';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 interface ItemListProps {
@@ -20,7 +21,7 @@ export function ItemList({ items = ITEM_CODES, value, onChange }: ItemListProps)
         <RadioCard
           key={item}
           layout="row"
-          illustration={<FabricSwatch item={item} />}
+          illustration={item === 'washable' ? <ClothesSwatch /> : <FabricSwatch item={item} />}
           label={t(`items.${item}`)}
           hint={t(`itemExamples.${item}`)}
           selected={item === (value ?? 'washable')}

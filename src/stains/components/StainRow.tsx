@@ -13,6 +13,7 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { formatEstimate } from '@/stains/rules/labels.rule';
 import { buildPreviewDraft, evaluatePreview } from '@/stains/rules/preview.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
+import { StopKindPill } from './StopKindPill';
 import { FabricSwatch } from './swatch/FabricSwatch';
 
 const SUBTITLE_ALIAS_COUNT = 2;
@@ -52,8 +53,7 @@ function StainRowComponent({
 
   function renderBadge() {
     if (stain.stopCause) {
-      const tone = stain.stopKind === 'hazard' ? 'danger' : 'warning';
-      return <StatusPill tone={tone} label={t(`library.stopKinds.${stain.stopKind}`)} />;
+      return <StopKindPill stain={stain} />;
     }
     if (preview.kind === 'stop') {
       return (

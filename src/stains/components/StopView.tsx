@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useStopText } from '@/stains/hooks/content/useStopText';
+import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -25,6 +26,7 @@ import { ExposureButton } from './ExposureButton';
 import { ExposureFirstAid } from './ExposureFirstAid';
 import { ExposureNotice } from './ExposureNotice';
 import { FailedTestNotice } from './FailedTestNotice';
+import { StainRow } from './StainRow';
 import { StopActionCard } from './StopActionCard';
 import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
@@ -43,13 +45,14 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
   const { t } = useTranslation();
   const language = useLanguage();
   const { givenAnswers } = stainCase;
+  const openEntry = useOpenEntry(givenAnswers);
   const firstAid = getFirstAid(useContent(), stain, stainCase.item);
   const exposureStatus = getExposureStatus(stainCase, stain, reason);
   const isExposed = exposureStatus === 'confirmed';
   // A final case keeps its reason when an exposure is confirmed later.
   const stopReason = stainCase.stopReason ?? reason;
   const action = getStopAction(stainCase, stain, stopReason);
-  const { title, explanation } = useStopText(stain, stopReason, givenAnswers);
+  const { title, explanation, linkedStains } = useStopText(stain, stopReason, givenAnswers);
   const heading = isExposed ? t('stop.titles.human_exposure') : title;
   useAnnouncement(heading);
 
@@ -79,6 +82,14 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         {notice}
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
+        {linkedStains.map(linkedStain => (
+          <StainRow
+            key={linkedStain.id}
+            stain={linkedStain}
+            choices={givenAnswers}
+            onPress={openEntry}
+          />
+        ))}
         <WarningNotices warnings={listIgnitionWarnings(stainCase)} />
         {!isExposed && isAwaitingTreatment(stainCase) && (
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />

@@ -24,6 +24,14 @@ test.each<[Partial<TriageDraft>, string]>([
   expect(screen.getByText(expectedTitle)).toBeVisible();
 });
 
+test('opens the entry that the explanation quotes', async () => {
+  await launchOnCase(await createServicesWithCase({ stainId: 'general_unknown_chemical' }));
+
+  await pressButton('Mercury');
+
+  expect(screen.getByText(/Mercury gives off invisible poisonous vapour/)).toBeVisible();
+});
+
 test('sends no carpet to a dry cleaner', async () => {
   await launchOnCase(await createServicesWithCase({ item: 'carpet', dryCleanOnly: true }));
 

@@ -36,6 +36,14 @@ describe('the Library', () => {
     expect(screen.getByText(getStain(content, 'washed_tissue').advice.en)).toBeVisible();
   });
 
+  test('collapses the expanded section on "Show fewer"', async () => {
+    await pressButton('All products');
+
+    await pressButton('Show fewer');
+
+    expect(screen.queryByText('Glycerin')).toBeNull();
+  });
+
   test('opens a product from the expanded section', async () => {
     await pressButton('All products');
 

@@ -134,7 +134,7 @@ describe('a database that cannot be opened', () => {
   test('reports a retry that fails again', async () => {
     await pressButton('Try again');
 
-    expect(screen.getByText('Attempt 2 failed too.')).toBeVisible();
+    expect(screen.getByText('Still not working after 2 tries.')).toBeVisible();
   });
 
   test('reports a failed reset', async () => {

@@ -55,7 +55,15 @@ describe('when the first write fails', () => {
     await pressButton('Try saving again');
     await pressButton('Try saving again');
 
-    expect(screen.getByText(/^Attempt 3 failed too/)).toBeVisible();
+    expect(screen.getByText(/^Still not working after 3 tries/)).toBeVisible();
+  });
+
+  test('replaces the first error when a retry fails', async () => {
+    failNextInsert(await submitWithFailingWrite());
+
+    await pressButton('Try saving again');
+
+    expect(screen.queryByText(/^This case could not be saved/)).toBeNull();
   });
 
   test('continues to the stored case on a retry', async () => {
@@ -73,7 +81,7 @@ test('reports a retry that fails to store a stop', async () => {
 
   await pressButton('Try saving again');
 
-  expect(screen.getByText(/^Attempt 2 failed too/)).toBeVisible();
+  expect(screen.getByText(/^Still not working after 2 tries/)).toBeVisible();
 });
 
 describe('when History is full', () => {

@@ -4,6 +4,7 @@ import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { listQuotedStains } from '@/stains/rules/entry-links.rule';
 import { findStopExplanation, getItemGroup, getStopTopic } from '@/stains/rules/stop-advice.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 
@@ -12,16 +13,19 @@ export function useStopText(
   stain: StainEntry,
   reason: StopReason,
   draft: TriageDraft
-): { title: string; explanation: string } {
+): { title: string; explanation: string; linkedStains: StainEntry[] } {
   const { t } = useTranslation();
   const language = useLanguage();
+  const content = useContent();
   const { item } = getDraftFabric(draft);
   const topic = getStopTopic(stain, reason, draft);
   const referral = topic === 'user_stop' || topic === 'human_exposure' ? topic : 'default';
+  const ownExplanation = findStopExplanation(content, stain, topic, item);
   return {
     title: t(`stop.titles.${topic}`),
     explanation:
-      findStopExplanation(useContent(), stain, topic, item)?.[language] ??
+      ownExplanation?.[language] ??
       `${t(`stop.reasons.${topic}`)} ${t(`stop.referrals.${referral}.${getItemGroup(item)}`)}`,
+    linkedStains: ownExplanation ? listQuotedStains(content, ownExplanation.en) : [],
   };
 }

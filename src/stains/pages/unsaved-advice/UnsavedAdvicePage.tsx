@@ -61,6 +61,7 @@ export function UnsavedAdvicePage({ navigation, route }: RootPageProps<'UnsavedA
   // The user may have deleted cases in History since the draft was refused.
   const isBelowLimit = caseCount !== undefined && caseCount < MAX_CASE_COUNT;
   const status = failure === 'limit_reached' && isBelowLimit ? 'below_limit' : failure;
+  const isRepeatedFailure = isError && status === 'write_failed';
   const viewProps = {
     stainCase,
     stain: getStain(content, stainCase.stainId),
@@ -74,7 +75,7 @@ export function UnsavedAdvicePage({ navigation, route }: RootPageProps<'UnsavedA
             onPress={() => setExposure(false)}
           />
         )}
-        <SaveStatusNotice status={status} />
+        {!isRepeatedFailure && <SaveStatusNotice status={status} />}
       </>
     ),
   };

@@ -5,6 +5,7 @@ import { Overline } from '@/components/common/Overline';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { StopKindPill } from '@/stains/components/StopKindPill';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type {
@@ -48,12 +49,13 @@ export function EntryHero({ stain, previewDraft, chosenMaterial, result }: Entry
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-1">
-        <Overline
-          color="lime"
-          text={
-            stain.stopCause ? t(`library.stopKinds.${stain.stopKind}`) : t(`causes.${stain.cause}`)
-          }
-        />
+        {stain.stopCause ? (
+          <View className="flex-row">
+            <StopKindPill stain={stain} />
+          </View>
+        ) : (
+          <Overline color="lime" text={t(`causes.${stain.cause}`)} />
+        )}
         <AppText
           role="heading"
           size={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}

@@ -4,8 +4,8 @@ import { Icon } from '@/components/common/Icon';
 import { SwipeToRemoveRow } from '@/components/ui/SwipeToRemoveRow';
 import { joinLabels, lowercaseFirst, uppercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { AlertTile } from '@/stains/components/AlertTile';
 import { DraftSwatch } from '@/stains/components/DraftSwatch';
-import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -26,13 +26,17 @@ export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
   const openTab = useOpenTab();
   const content = useContent();
   const stain = draft.stainId === null ? null : findStain(content, draft.stainId);
-  const removeProps = { removeLabel: t('favourites.swipeAction'), onRemove };
+  const sharedProps = {
+    trailing: <Icon name="star" color="star" />,
+    removeLabel: t('favourites.swipeAction'),
+    onRemove,
+  };
 
   if (stain === null || stain.stopCause) {
     return (
       <SwipeToRemoveRow
-        {...removeProps}
-        leading={<FabricSwatch material="unknown" />}
+        {...sharedProps}
+        leading={<AlertTile />}
         title={t('favourites.unavailableTitle')}
         subtitle={t('favourites.unavailableText')}
         onPress={() => openTab('Library')}
@@ -49,11 +53,10 @@ export function FavouriteRow({ draft, onRemove }: FavouriteRowProps) {
   ];
   return (
     <SwipeToRemoveRow
-      {...removeProps}
+      {...sharedProps}
       leading={<DraftSwatch draft={previewDraft} stain={stain} />}
       title={stain.titles[language]}
       subtitle={uppercaseFirst(joinLabels(labels.map(lowercaseFirst)))}
-      trailing={<Icon name="star" color="star" />}
       onPress={() => navigation.navigate('Entry', { stainId: stain.id, prefill: draft })}
     />
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -16,6 +17,7 @@ interface TileSectionProps {
 }
 
 export function TileSection({ title, expandLabel, tiles }: TileSectionProps) {
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -29,7 +31,7 @@ export function TileSection({ title, expandLabel, tiles }: TileSectionProps) {
           className="min-h-12 flex-row items-center justify-center gap-1.5 border-t border-border active:opacity-60"
         >
           <AppText size="secondary" weight="semibold" color="accent" className="shrink">
-            {expandLabel}
+            {isExpanded ? t('library.showFewer') : expandLabel}
           </AppText>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="accent" size={16} />
         </AppPressable>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
@@ -10,12 +10,16 @@ import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 
+/** Above this, the longest word of a product name needs the width of the button. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 function MissingProductRow({ agent, onRestore }: { agent: CleaningAgent; onRestore: () => void }) {
   const { t } = useTranslation();
+  const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   const product = t(`agents.${agent}`);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border py-1">
-      <AppText weight="medium" className="max-w-full py-2">
+      <AppText weight="medium" className={`py-2 ${isSingleRow ? 'flex-1' : 'max-w-full'}`}>
         {product}
       </AppText>
       <AppPressable
