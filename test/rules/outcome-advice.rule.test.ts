@@ -1,7 +1,7 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import { canStartNextAttempt, getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildCase, buildCaseAtStep } from '../support/case-builders';
+import { buildCase, buildCaseAtStep, buildStep, buildStoredGuide } from '../support/case-builders';
 import { answerCurrentStep } from '../support/case-events';
 
 const AFTER_BLEACH: Partial<Case> = { treatedWith: 'bleach', treatedProducts: ['bleach'] };
@@ -75,4 +75,10 @@ test('keeps only the dryer warning', () => {
   const advice = getAdvice({ outcome: 'removed', warnings: ['rinse_first', 'dryer_ignition'] });
 
   expect(advice.warnings).toEqual(['dryer_ignition']);
+});
+
+test('advises a professional for a furnishing whose guide ended without a stage', () => {
+  const guide = buildStoredGuide({ steps: [buildStep('dry', { section: 'closing' })] });
+
+  expect(getAdvice({ outcome: 'unchanged', item: 'upholstery', guide }).next).toBe('professional');
 });

@@ -64,6 +64,13 @@ function findResidueRemoval(stainCase: Case): OutcomeAdvice['residueRemoval'] {
   return isRinsable(stainCase.item) ? 'wash' : 'professional';
 }
 
+/** True when a check ruled out every stage on a furnishing, as it does for a seat belt. */
+function isUntreatableFurnishing({ item, guide }: Case): boolean {
+  return (
+    isFurnishing(item) && guide !== null && guide.steps.every(step => step.section !== 'stage')
+  );
+}
+
 function getNextAction(
   content: Content,
   stainCase: Case
@@ -75,7 +82,12 @@ function getNextAction(
   // Database version 1 did not name the agent of a failed test, so no attempt could exclude it.
   const hasUnnamedFailure = findFailedTest(stainCase)?.agent === null;
   const isEntryRemoved = findStain(content, stainCase.stainId) === null;
-  if (hasUnnamedFailure || isEntryRemoved || findResidueRemoval(stainCase) === 'professional') {
+  if (
+    hasUnnamedFailure ||
+    isEntryRemoved ||
+    isUntreatableFurnishing(stainCase) ||
+    findResidueRemoval(stainCase) === 'professional'
+  ) {
     return { next: 'professional', agentsToBuy: [] };
   }
   const agentsToBuy = listStageAgents(findNextGuide(content, stainCase, [])).filter(agent =>
