@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { LANGUAGES } from '@/interfaces/locale.interface';
 import { test } from '../support/fixtures';
+import type { PreviewDriver } from '../support/preview-driver';
 
 for (const locale of LANGUAGES) {
   test.describe(`browser language ${locale}`, () => {
@@ -47,16 +48,33 @@ test('submitting Triage too early scrolls to the missing answer', async ({ app }
   await expect(app.getVisibleText('triage.missing.material')).toBeInViewport();
 });
 
-test('the result of the care label is in view on returning to Triage', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.openApp();
-  await app.pressButton('common.newStain');
-  await app.pressButton('triage.readLabel');
-  await app.toggleCheckbox('careLabel.fibres.viscose');
+test.describe('on returning from the care label to Triage', () => {
+  // Without the scroll animation, no assertion can see an intermediate offset.
+  test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
-  await app.pressButton('careLabel.apply');
+  async function applyCareLabel(app: PreviewDriver): Promise<void> {
+    await app.pressButton('triage.readLabel');
+    await app.toggleCheckbox('careLabel.fibres.viscose');
+    await app.pressButton('careLabel.apply');
+  }
 
-  await expect(app.getControl('button', 'careLabel.edit')).toBeInViewport();
+  test('the result of the label is in view', async ({ app }) => {
+    await app.openApp();
+    await app.fillTriage({ stainId: 'coffee' });
+
+    await applyCareLabel(app);
+
+    await expect(app.getControl('button', 'careLabel.edit')).toBeInViewport();
+  });
+
+  test('a missing cause is in view', async ({ app }) => {
+    await app.openApp();
+    await app.pressButton('common.newStain');
+
+    await applyCareLabel(app);
+
+    await expect(app.getVisibleText('triage.causeQuestion')).toBeInViewport();
+  });
 });
 
 test('a double tap on "Next step" advances one step', async ({ app, page }) => {
