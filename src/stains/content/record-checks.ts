@@ -73,6 +73,7 @@ export const checkStopCondition = createObjectCheck<StopConditionRecord>({
 
 export const checkSupply = createObjectCheck<SupplyRecord>({
   ...localTextChecks,
+  qualifier: allowUndefined(checkLocalText),
   agent: allowUndefined(checkAgent),
 });
 

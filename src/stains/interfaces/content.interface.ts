@@ -59,6 +59,8 @@ export interface StopConditionRecord {
 }
 
 export interface SupplyRecord extends LocalText {
+  /** The strength, the required type or the product not to confuse it with. Shown with the name. */
+  qualifier?: LocalText;
   /** The agent that "I don't have it" excludes. Absent for a tool. */
   agent?: CleaningAgent;
 }

@@ -61,6 +61,8 @@ export interface Step {
 
 export interface Supply extends LocalText {
   id: string;
+  /** As in SupplyRecord. An older stored guide has it inside the name. */
+  qualifier?: LocalText;
   /** True when only a stage that a check step can skip uses it. */
   optional: boolean;
   /** Null for a tool. */

@@ -124,6 +124,7 @@ const checkSupply = createObjectCheck<Supply>({
   id: checkText,
   en: checkText,
   ru: checkText,
+  qualifier: allowUndefined(checkLocalText),
   optional: checkBoolean,
   agent: allowNull(checkAgent),
 });

@@ -85,8 +85,8 @@ function buildSupplies(content: Content, steps: Step[]): Supply[] {
   const requiredSteps = listRequiredSteps(steps);
   const requiredIds = collectSupplyIds(content, requiredSteps);
   return [...collectSupplyIds(content, [...requiredSteps, ...steps])].map(id => {
-    const { en, ru, agent = null } = content.supplies[id];
-    return { id, en, ru, agent, optional: !requiredIds.has(id) };
+    const { agent = null, ...texts } = content.supplies[id];
+    return { id, ...texts, agent, optional: !requiredIds.has(id) };
   });
 }
 
