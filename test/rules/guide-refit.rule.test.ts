@@ -172,6 +172,20 @@ describe('a confirmed check with a branch', () => {
   test('does not count as the stain being gone', () => {
     expect(confirmBranch(['warm_wash'])).not.toContain('warm_wash');
   });
+
+  test('still rinses out an earlier product', () => {
+    const stainCase = startCase(getBundledContent(), ['yes'], {
+      item: 'upholstery',
+      treatedWith: 'commercial_remover',
+      treatedProducts: ['commercial_remover'],
+    });
+
+    expect(listRemainingStepIds(stainCase)).toEqual([
+      'blot_rinse_earlier_product_seat',
+      'wipe_restraint',
+      'air_dry_restraint',
+    ]);
+  });
 });
 
 describe('on a carpet', () => {

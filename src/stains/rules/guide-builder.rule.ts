@@ -62,7 +62,7 @@ function chooseRemainingSteps(context: GuideContext): StepChoice[] {
   const isClosing =
     confirmedCheckId !== null || keptChoices.some(({ section }) => section === 'closing');
   const choices = [...keptChoices, ...choosePendingRinse(context)];
-  if (!isClosing && keptSteps.every(({ section }) => section === 'opening')) {
+  if (keptSteps.every(({ section }) => section === 'opening')) {
     choices.push(...chooseOpening(context, choices));
   }
   if (!isClosing) {

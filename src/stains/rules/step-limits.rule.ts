@@ -2,7 +2,7 @@ import type { AgentRating } from '@/stains/interfaces/agent.interface';
 import type { ItemCode, Technique } from '@/stains/interfaces/codes.interface';
 import type { Content, StepRecord } from '@/stains/interfaces/content.interface';
 import type { FabricAnswers, TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { getAgentRating, usesAnyAgent } from './agent.rule';
+import { getAgentRating, isLiquidAgent, usesAnyAgent } from './agent.rule';
 import { getHandlingMaterial, hasProteinFibre, isLaundered } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
 
@@ -16,6 +16,14 @@ export function isWetTechnique(technique: Technique): boolean {
   return (
     SATURATING_TECHNIQUES.includes(technique) || technique === 'sponge' || technique === 'mist'
   );
+}
+
+/** True for a step that wets the fabric, with water or with a liquid agent. */
+export function usesLiquid({
+  technique,
+  cleaningAgent,
+}: Pick<StepRecord, 'technique' | 'cleaningAgent'>): boolean {
+  return isWetTechnique(technique) || isLiquidAgent(cleaningAgent);
 }
 
 function matchesStepLimits(

@@ -1,7 +1,7 @@
 import type { AgentProfile, AgentRating, AgentTableRow } from '@/stains/interfaces/agent.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 
-// docs/safety-rules.md gives the reasons for these values.
+// docs/agents.md gives the reasons for these values.
 
 const Y = 'allowed';
 const T = 'spot_test';

@@ -87,17 +87,25 @@ function chooseAvailableStep(
   };
 }
 
-export function chooseOpening(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
-  const { content, variant, answers } = context;
+/** A confirmed check ends the opening, but never omits the rinse of an earlier product. */
+function listOpeningAlternatives({
+  content,
+  variant,
+  answers,
+  progress,
+}: GuideContext): string[][] {
   const { rinseOnly, itemChecks, removerRinse } = content.sharedSteps;
   const needsRemoverRinse = answers.treatedWith === 'commercial_remover';
+  const rinseLists = needsRemoverRinse ? [removerRinse] : [];
+  if (progress.confirmedCheckId !== null) {
+    return rinseLists;
+  }
   const needsItemChecks = variant !== rinseOnly && (needsRemoverRinse || !variant.usesNoLiquid);
-  const lists = [
-    ...(needsItemChecks ? itemChecks : []),
-    ...(needsRemoverRinse ? [removerRinse] : []),
-    ...variant.opening,
-  ];
-  return lists
+  return [...(needsItemChecks ? itemChecks : []), ...rinseLists, ...variant.opening];
+}
+
+export function chooseOpening(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
+  return listOpeningAlternatives(context)
     .map<StepChoice>(stepIds => ({
       section: 'opening',
       stageId: null,

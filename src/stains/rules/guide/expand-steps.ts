@@ -7,7 +7,7 @@ import {
   isLiquidAgent,
   isMildestDetergent,
 } from '../agent.rule';
-import { chooseStepId, getStepRating, isWetTechnique } from '../step-limits.rule';
+import { chooseStepId, getStepRating, usesLiquid } from '../step-limits.rule';
 import type { GuideContext, StepChoice } from './guide-context.interface';
 import { getNextStepId, getRecordId } from './step-ids';
 
@@ -61,7 +61,10 @@ function findAgentTestId(
 }
 
 /** A test of any water-based solution also counts as a test of water. */
-function isWaterTest({ kind, cleaningAgent }: Pick<Step, 'kind' | 'cleaningAgent'>): boolean {
+export function isWaterTest({
+  kind,
+  cleaningAgent,
+}: Pick<Step, 'kind' | 'cleaningAgent'>): boolean {
   const isWaterBased =
     cleaningAgent === null || (isLiquidAgent(cleaningAgent) && !isFlammableSolvent(cleaningAgent));
   return kind === 'spot_test' && isWaterBased;
@@ -73,8 +76,6 @@ function needsWaterTest(
   earlierSteps: Step[]
 ): boolean {
   const { failedAgent } = progress;
-  // Every liquid agent is rinsed out with water.
-  const usesWater = isWetTechnique(record.technique) || isLiquidAgent(record.cleaningAgent);
   // When the mildest detergent fails its test, the water in it may be the cause.
   const isWaterTestRequired =
     getAgentRating('water', answers) === 'spot_test' ||
@@ -82,7 +83,8 @@ function needsWaterTest(
   const isTested = earlierSteps.some(
     step => isWaterTest(step) && (failedAgent === null || step.cleaningAgent !== failedAgent)
   );
-  return usesWater && isWaterTestRequired && !isTested && !record.urgent;
+  // Every liquid agent is rinsed out with water.
+  return usesLiquid(record) && isWaterTestRequired && !isTested && !record.urgent;
 }
 
 function listTestIds(context: GuideContext, record: StepRecord, earlierSteps: Step[]): string[] {

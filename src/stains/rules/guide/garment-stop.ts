@@ -1,18 +1,13 @@
 import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
-import { isLiquidAgent } from '../agent.rule';
 import { getHandlingMaterial } from '../fabric.rule';
-import { isWetTechnique } from '../step-limits.rule';
+import { usesLiquid } from '../step-limits.rule';
+import { isWaterTest } from './expand-steps';
 import type { GuideContext } from './guide-context.interface';
 import { getRecordId } from './step-ids';
 
 /** Clothes of these handling materials are often tailored or labelled "do not wash". */
 const GARMENT_STOP_MATERIALS: MaterialCode[] = ['wool', 'silk', 'blend', 'unknown'];
-
-function usesLiquid({ kind, technique, cleaningAgent }: Step): boolean {
-  const isWaterTest = kind === 'spot_test' && cleaningAgent === null;
-  return isWaterTest || isWetTechnique(technique) || isLiquidAgent(cleaningAgent);
-}
 
 export function hasNoWaterStop({ stopConditions }: Step): boolean {
   return stopConditions.some(({ reason }) => reason === 'dry_clean_only');
@@ -31,7 +26,7 @@ export function addGarmentStops(
   if (!needsStops || steps.some(hasNoWaterStop)) {
     return steps;
   }
-  const liquidFlags = steps.map(usesLiquid);
+  const liquidFlags = steps.map(step => usesLiquid(step) || isWaterTest(step));
   const targetIndex = steps.findIndex(
     (step, index) =>
       index >= progress.keptSteps.length &&
