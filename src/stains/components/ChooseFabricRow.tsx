@@ -8,10 +8,13 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { hasLoggedStep, needsTriage } from '@/stains/rules/case-log.rule';
 import { isWeakenedByUnknownFabric } from '@/stains/rules/guide-fit.rule';
 import { getCaseAnswers } from '@/stains/rules/guide-refit.rule';
-import { buildCorrectionOrigin } from '@/stains/rules/next-attempt.rule';
+import { buildCorrectionOrigin, buildNextAttemptOrigin } from '@/stains/rules/next-attempt.rule';
 import { expandQuestion, setScrollTarget } from '@/stains/store/triage-draft.store';
 
-/** Renders nothing unless a known fabric could still give stainCase a stronger guide. */
+/**
+ * Renders nothing unless a known fabric could give a stronger guide: to stainCase before its first
+ * step, or to the next attempt once it is completed.
+ */
 export function ChooseFabricRow({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
   const content = useContent();
@@ -20,12 +23,16 @@ export function ChooseFabricRow({ stainCase }: { stainCase: Case }) {
     () => isWeakenedByUnknownFabric(content, getCaseAnswers(stainCase)),
     [content, stainCase]
   );
-  if (!isWeakened || hasLoggedStep(stainCase) || needsTriage(stainCase)) {
+  const isCompleted = stainCase.state === 'completed';
+  const isInProgress = hasLoggedStep(stainCase) && !isCompleted;
+  if (!isWeakened || isInProgress || needsTriage(stainCase)) {
     return null;
   }
 
   function openFabricQuestion() {
-    openTriage(buildCorrectionOrigin(stainCase));
+    openTriage(
+      isCompleted ? buildNextAttemptOrigin(stainCase, false) : buildCorrectionOrigin(stainCase)
+    );
     expandQuestion('material');
     setScrollTarget('material');
   }

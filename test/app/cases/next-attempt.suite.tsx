@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { launchOnStep, relaunchOnCaseDetail } from '../../support/advice-driver';
 import { findSubmittedCase, launchOnCase, launchOnGuide } from '../../support/app-cases';
-import { finishGuide, launchApp, pressButton } from '../../support/app-driver';
+import { finishGuide, launchApp, pressButton, pressControl } from '../../support/app-driver';
 import { CASE_ID } from '../../support/case-builders';
 
 async function startNextAttempt() {
@@ -49,6 +49,20 @@ test('offers an attempt without the product that failed its test', async () => {
 
   const { steps } = (await findSubmittedCase(services))!.guide!;
   expect(steps.map(step => step.cleaningAgent)).not.toContain('oxygen_bleach');
+});
+
+test('choosing the fabric after the mild guide starts a linked attempt', async () => {
+  const services = await launchOnGuide({ material: 'unknown' });
+  await finishGuide('Improved');
+
+  await pressButton(/Choose the fabric/);
+  await pressControl('radio', 'Polyester');
+  await pressButton('Show first action');
+
+  expect(await findSubmittedCase(services)).toMatchObject({
+    previousCaseId: CASE_ID,
+    material: 'polyester',
+  });
 });
 
 describe('after the rinse-only guide', () => {

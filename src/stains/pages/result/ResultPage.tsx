@@ -5,9 +5,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { CaseHeader } from '@/stains/components/CaseHeader';
+import { ChooseFabricRow } from '@/stains/components/ChooseFabricRow';
 import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { FailedTestNotice } from '@/stains/components/FailedTestNotice';
 import { WarningNotices } from '@/stains/components/WarningNotices';
+import { useNextCaseId } from '@/stains/hooks/cases/useNextCaseId';
 import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -29,6 +31,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
   const { t } = useTranslation();
   const content = useContent();
   const openCaseDetail = useOpenCasePage('CaseDetail', stainCase.id);
+  const { data: nextCaseId } = useNextCaseId(stainCase.id);
   const advice = useMemo(() => getOutcomeAdvice(content, stainCase), [content, stainCase]);
   const { next, agentsToBuy, residueRemoval } = advice;
   const residueAdvice =
@@ -55,6 +58,9 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           />
         )}
         {agentsToBuy.length > 0 && <ProductsToBuy agents={agentsToBuy} />}
+        {next === 'next_attempt' && nextCaseId === null && (
+          <ChooseFabricRow stainCase={stainCase} />
+        )}
         {next !== 'none' && (
           <Notice
             tone="warning"
