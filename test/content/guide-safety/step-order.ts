@@ -7,7 +7,9 @@ import { listOrderViolations, listScenarioViolations, type Scenario } from '../s
 import { appliesAgent, appliesLiquidAgent, findUnrinsedAgent } from '../support/step-properties';
 import { scenarios, triageScenarios } from './enumeration';
 
-const PROTEIN_TREATMENT_IDS = ['blood', 'protein', 'protein_fat', 'body_soil', 'tannin_dairy'];
+const PURE_PROTEIN_TREATMENT_IDS = ['blood', 'protein', 'body_soil'];
+const MIXED_PROTEIN_TREATMENT_IDS = ['protein_fat', 'tannin_dairy'];
+const PROTEIN_TREATMENT_IDS = [...PURE_PROTEIN_TREATMENT_IDS, ...MIXED_PROTEIN_TREATMENT_IDS];
 const WARM_AFTER_ENZYME_TREATMENT_IDS = ['sweat', 'plant_green', 'grass_and_mud'];
 const PROTEIN_SETTING_AGENTS: CleaningAgent[] = [
   ...ACIDS,
@@ -128,9 +130,19 @@ describe('step order', () => {
   });
 
   test('protein is not heated until a check is confirmed', () => {
-    const unconfirmed = listUnconfirmedScenarios(PROTEIN_TREATMENT_IDS);
+    const unconfirmed = listUnconfirmedScenarios(PURE_PROTEIN_TREATMENT_IDS);
 
     expect(listOrderViolations(unconfirmed, step => step.usesHeat)).toEqual([]);
+  });
+
+  test('protein with fat or tannin is heated only after a cool wash', () => {
+    const violations = listOrderViolations(
+      listUnconfirmedScenarios(MIXED_PROTEIN_TREATMENT_IDS),
+      (step, earlierSteps) =>
+        step.usesHeat && !earlierSteps.some(({ kind, usesHeat }) => kind === 'wash' && !usesHeat)
+    );
+
+    expect(violations).toEqual([]);
   });
 
   test('sweat and grass are heated only after enzymes', () => {
