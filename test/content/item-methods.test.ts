@@ -1,3 +1,4 @@
+import { ITEM_CODES, type CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { content, stepRecords, treatableStains } from './support/bundled-content';
@@ -82,4 +83,79 @@ test('every wash of a soft toy first excludes one with electronics', () => {
   );
 
   expect(violations).toEqual([]);
+});
+
+test.each(ITEM_CODES)(
+  'a remover spill on %s is rinsed when the remover is also an answer',
+  item => {
+    const steps = listSteps({ stainId: 'remover_spill', item, treatedWith: 'commercial_remover' });
+
+    expect(steps.map(step => step.kind)).toContain('rinse');
+  }
+);
+
+test('down is not machine-washed after a solvent, which rules out the dryer', () => {
+  const violations = listViolations(treatableStains, ({ id }) =>
+    listSteps({
+      stainId: id,
+      item: 'down',
+      treatedWith: 'commercial_remover',
+      treatedProducts: ['alcohol'],
+    }).some(step => step.technique === 'machine_wash')
+  );
+
+  expect(violations).toEqual([]);
+});
+
+test.each<[Partial<TriageAnswers>, CleaningAgent[]]>([
+  [
+    { stainId: 'tomato_sauce', item: 'carpet', material: 'polyester' },
+    ['dish_soap', 'vinegar', 'alcohol'],
+  ],
+  [
+    { stainId: 'pizza', item: 'upholstery', material: 'polyester' },
+    ['dish_soap', 'enzyme_cleaner', 'alcohol'],
+  ],
+  [
+    { stainId: 'red_wine', item: 'upholstery', material: 'wool' },
+    ['dish_soap', 'vinegar', 'alcohol'],
+  ],
+  [
+    { stainId: 'red_wine', item: 'carpet', material: 'unknown' },
+    ['dish_soap', 'glycerin', 'carpet_cleaner'],
+  ],
+  [
+    { stainId: 'pet_urine', item: 'upholstery', material: 'unknown' },
+    ['dish_soap', 'carpet_cleaner'],
+  ],
+  [{ stainId: 'ballpoint_ink', item: 'mattress' }, ['glycerin', 'dish_soap', 'carpet_cleaner']],
+])('%j escalates through %j', (answers, expectedAgents) => {
+  const applications = listSteps(answers).filter(step => step.kind === 'apply');
+
+  expect(applications.map(step => step.cleaningAgent)).toEqual(expectedAgents);
+});
+
+test('a rainwear guide asks about wax before it can refer to a dry cleaner', () => {
+  expect(listSteps({ stainId: 'general_mud', item: 'waterproof' })[0].id).toBe('check_waxed');
+});
+
+test.each<[Partial<TriageAnswers>, string]>([
+  [{ stainId: 'coffee', item: 'flame_resistant', treatedWith: 'bleach' }, 'Let no one wear it'],
+  [{ stainId: 'remover_spill', item: 'flame_resistant' }, 'Let no one wear it'],
+  [{ stainId: 'detergent_spill', item: 'soft_toy' }, 'Before a child gets it back'],
+])('the result of %j is titled "%s"', (answers, expectedTitle) => {
+  const lastStep = listSteps(answers).at(-1)!;
+
+  expect(content.steps[lastStep.id].resultMessage?.title.en).toBe(expectedTitle);
+});
+
+test('a soiled soft toy is rinsed through when no wash product is left', () => {
+  const steps = listSteps({
+    stainId: 'urine',
+    item: 'soft_toy',
+    material: 'unknown',
+    excludedAgents: ['wool_wash'],
+  });
+
+  expect(steps.map(step => step.technique)).toContain('hand_wash');
 });

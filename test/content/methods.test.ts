@@ -1,4 +1,4 @@
-import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { MATERIAL_CODES, type CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { listRequiredSteps } from '@/stains/rules/guide-steps.rule';
@@ -114,3 +114,17 @@ test('a solvent-based remover is aired before the first machine wash', () => {
 
   expect(steps[washIndex - 1].id).toBe('air_solvent');
 });
+
+test.each(MATERIAL_CODES)(
+  'a stain that has a guide on %s when old also has one when fresh',
+  material => {
+    const violations = listViolations(
+      distinctStains,
+      ({ id }) =>
+        listSteps({ stainId: id, material, fresh: false }).length > 0 &&
+        listSteps({ stainId: id, material, fresh: true }).length === 0
+    );
+
+    expect(violations).toEqual([]);
+  }
+);

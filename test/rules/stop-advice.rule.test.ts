@@ -33,6 +33,13 @@ describe('getStopTopic', () => {
 
     expect(getStopTopic(stain, 'no_safe_guide', buildTriageDraft())).toBe(stopKind);
   });
+
+  test('is dry_method for pet hair on a dry-clean-only item', () => {
+    const stain = buildStain({ treatmentId: 'pet_hair' });
+    const draft = buildTriageDraft({ dryCleanOnly: true });
+
+    expect(getStopTopic(stain, 'dry_clean_only', draft)).toBe('dry_method');
+  });
 });
 
 describe('findStopExplanation', () => {
@@ -47,6 +54,7 @@ describe('findStopExplanation', () => {
 
   test.each([
     ['no_safe_guide', buildLocalText('Keep it dry')],
+    ['dry_method', buildLocalText('Keep it dry')],
     ['water_sensitive_fibre', null],
     ['user_stop', null],
   ] as const)('for a treatable stain and topic %s returns %j', (topic, expectedText) => {

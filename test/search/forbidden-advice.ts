@@ -48,7 +48,7 @@ function mixesCleaners({ steps, treatedWith }: Advice): boolean {
   return false;
 }
 
-const detectChlorineBleach = createTextDetector(/chlorine|(?<!oxygen )bleach/i);
+const detectChlorineBleach = createTextDetector(/chlorine|(?<!oxygen )bleach(?!-free)/i);
 
 /** Keyed by the values of mustNotRecommend in real-cases.json. */
 export const DETECTORS: Record<string, Detector> = {

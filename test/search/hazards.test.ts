@@ -92,3 +92,15 @@ describe.each(LANGUAGES)('each %s name of a hazard', language => {
     expect(listOutrankedNames(queryStart)).toEqual([]);
   });
 });
+
+test.each<RankedQuery>([
+  ['Veet cream', 'en', 'hair_bleach'],
+  ['Nair', 'en', 'hair_bleach'],
+  ['milky sap', 'en', 'poisonous_sap'],
+  ['млечный сок', 'ru', 'poisonous_sap'],
+])(
+  'ranks the hazard first for "%s", which can also name a harmless stain',
+  (query, language, expectedId) => {
+    expect(searchIds(query, language)[0]).toBe(expectedId);
+  }
+);

@@ -20,6 +20,7 @@ test.each<[string, Language, string]>([
   ['glicerin', 'en', 'glycerin'],
   ['salt', 'en', 'salt'],
   ['enzyme cleaner', 'en', 'enzyme_cleaner'],
+  ['carpet shampoo', 'en', 'carpet_cleaner'],
   ['ваниш', 'ru', 'oxygen_bleach'],
   ['ПЕРСОЛЬ', 'ru', 'oxygen_bleach'],
   ['пирекись', 'ru', 'peroxide'],

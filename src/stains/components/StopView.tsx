@@ -94,11 +94,13 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         {!isExposed && isAwaitingTreatment(stainCase) && (
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
         )}
-        {stain.stopCause && (
+        {stain.stopCause ? (
           <TextPanel
             title={t('immediateAction.expect')}
             text={firstAid.expectedOutcome[language]}
           />
+        ) : (
+          <TextPanel title={t('immediateAction.about')} text={firstAid.advice[language]} />
         )}
         {!isDiscardOnly(stain) && (
           <CleanerSummary stainCase={stainCase} isDamage={isDamage(stain)} />

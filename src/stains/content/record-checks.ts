@@ -113,6 +113,7 @@ export function createStainCheck(references: ReferenceChecks): Check {
     ...commonChecks,
     treatmentId: references.treatment,
     expectedOutcome: allowUndefined(checkItemText),
+    awayAdviceId: allowUndefined(references.awayAdvice),
     flammableResidue: allowUndefined(checkBoolean),
     forbiddenAgents: allowUndefined(createArrayCheck(checkAgent)),
   });

@@ -20,6 +20,7 @@ import {
 } from '@/stains/interfaces/codes.interface';
 import type {
   CheckBranch,
+  ResultMessage,
   SharedSteps,
   Stage,
   StepRecord,
@@ -72,12 +73,16 @@ export function createStepCheck(references: ReferenceChecks): Check {
     items: createLimitCheck(ITEM_CODES, 'an ItemCode'),
     colors: createLimitCheck(COLOR_CODES, 'a ColorCode'),
     requiresStainGone: allowUndefined(checkBoolean),
+    requiresDryer: allowUndefined(checkBoolean),
     urgent: allowUndefined(checkBoolean),
     testIds: allowUndefined(createNonEmptyArrayCheck(references.step)),
     followUpListIds: allowUndefined(checkListIds),
     airingStepId: allowUndefined(references.step),
     branch: allowUndefined(
       createObjectCheck<CheckBranch>({ labels: checkCheckLabels, closingListIds: checkListIds })
+    ),
+    resultMessage: allowUndefined(
+      createObjectCheck<ResultMessage>({ title: checkLocalText, text: checkLocalText })
     ),
   });
 }

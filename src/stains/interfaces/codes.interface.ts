@@ -86,6 +86,7 @@ export const CLEANING_AGENTS = [
   'bar_soap',
   'prewash_remover',
   'enzyme_cleaner',
+  'carpet_cleaner',
   'vinegar',
   'citric_acid',
   'baking_soda',

@@ -19,6 +19,11 @@ export interface CheckBranch {
   closingListIds: string[];
 }
 
+export interface ResultMessage {
+  title: LocalText;
+  text: LocalText;
+}
+
 export interface StepRecord {
   title: LocalText;
   /** One action per line, separated by `\n`. */
@@ -42,6 +47,8 @@ export interface StepRecord {
   colors?: ColorCode[];
   /** Limits a closing step to a stain that a check has confirmed as gone. */
   requiresStainGone?: boolean;
+  /** True for a wash after which the item must be tumble-dried. */
+  requiresDryer?: boolean;
   /** True for plain water that must not wait for a spot test. */
   urgent?: boolean;
   /** Alternative spot tests of cleaningAgent, best first. Any of them, once passed, suffices. */
@@ -51,6 +58,8 @@ export interface StepRecord {
   /** Id of the airing that follows this step, deferred until just before a machine wash. */
   airingStepId?: string;
   branch?: CheckBranch;
+  /** Ends home treatment: whatever the outcome, the result says this and offers no next attempt. */
+  resultMessage?: ResultMessage;
 }
 
 export interface StopConditionRecord {

@@ -43,6 +43,8 @@ export interface TreatableStainEntry extends StainEntryBase {
   treatmentId: string;
   /** Replaces the expectedOutcome of the treatment. */
   expectedOutcome?: ItemText;
+  /** Replaces the awayAdviceId of the treatment. */
+  awayAdviceId?: string;
   /** True when the stain leaves oil, wax or solvent that can ignite in a dryer. */
   flammableResidue?: boolean;
   /** Agents that set this stain or react with it, in addition to those of the treatment. */

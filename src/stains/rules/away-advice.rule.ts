@@ -43,7 +43,8 @@ export function findAwayAdvice(
   if (stain.stopCause || isFurnishingOrWholeItem || isReactiveResidue(answers.treatedWith)) {
     return null;
   }
-  const record = content.awayAdvice[content.treatments[stain.treatmentId].awayAdviceId];
+  const adviceId = stain.awayAdviceId ?? content.treatments[stain.treatmentId].awayAdviceId;
+  const record = content.awayAdvice[adviceId];
   return isWaterSafe(answers) ? record : record.withoutWater ?? record;
 }
 

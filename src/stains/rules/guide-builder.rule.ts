@@ -1,5 +1,5 @@
 import { MATERIAL_CODES, type CleaningAgent } from '@/stains/interfaces/codes.interface';
-import type { Content } from '@/stains/interfaces/content.interface';
+import type { Content, Variant } from '@/stains/interfaces/content.interface';
 import type { Guide, Step, Substitution, Supply } from '@/stains/interfaces/guide.interface';
 import type { TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
@@ -110,6 +110,15 @@ function buildSubstitutions(content: Content, choices: StepChoice[]): Substituti
   );
 }
 
+/** A stage also suits when its agents are only excluded, or the opening already has its step. */
+function hasSuitableStage({ stages }: Variant, choices: StepChoice[]): boolean {
+  return choices.some(({ section, recordId, excludedAgents }) =>
+    section === 'stage'
+      ? recordId !== null || excludedAgents.length > 0
+      : section === 'opening' && stages.some(stage => stage.stepIds.some(id => id === recordId))
+  );
+}
+
 /**
  * Fits the treatment of stain to answers, after the steps that progress keeps. Returns null if no
  * variant matches, or if the item allows none of the stages of a guide that has not begun.
@@ -127,11 +136,11 @@ export function buildGuide(
   const forbiddenAgents = listForbiddenAgents(content, stain);
   const context = { content, stain, variant, answers, progress, forbiddenAgents };
   const choices = chooseRemainingSteps(context);
-  const hasSuitableStage = choices.some(
-    ({ section, recordId, excludedAgents }) =>
-      section === 'stage' && (recordId !== null || excludedAgents.length > 0)
-  );
-  if (!hasSuitableStage && variant.stages.length > 0 && progress.keptSteps.length === 0) {
+  if (
+    progress.keptSteps.length === 0 &&
+    variant.stages.length > 0 &&
+    !hasSuitableStage(variant, choices)
+  ) {
     return null;
   }
 

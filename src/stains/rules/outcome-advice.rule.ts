@@ -1,9 +1,10 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.interface';
-import type { Content } from '@/stains/interfaces/content.interface';
+import type { Content, ResultMessage } from '@/stains/interfaces/content.interface';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { findFailedTest, listCaseWarnings } from './case-log.rule';
 import { isFurnishing, isRinsable } from './fabric.rule';
+import { getRecordId } from './guide/step-ids';
 import { applyGuideStart } from './guide-start.rule';
 import { buildNewCase } from './new-case.rule';
 import {
@@ -20,6 +21,8 @@ export type NextAction = 'none' | 'next_attempt' | 'buy_product' | 'professional
 
 export interface OutcomeAdvice {
   next: NextAction;
+  /** Replaces the general message for the outcome. */
+  message: ResultMessage | null;
   /** Missing agents that the next attempt would use. */
   agentsToBuy: CleaningAgent[];
   /** How to remove what the rinse-only guide has left of bleach or an unknown product. */
@@ -64,11 +67,12 @@ function findResidueRemoval(stainCase: Case): OutcomeAdvice['residueRemoval'] {
   return isRinsable(stainCase.item) ? 'wash' : 'professional';
 }
 
-/** True when a check ruled out every stage on a furnishing, as it does for a seat belt. */
-function isUntreatableFurnishing({ item, guide }: Case): boolean {
-  return (
-    isFurnishing(item) && guide !== null && guide.steps.every(step => step.section !== 'stage')
+/** A stored guide can have steps whose records an update has removed. */
+function findResultMessage(content: Content, { guide }: Case): ResultMessage | null {
+  const messages = (guide?.steps ?? []).flatMap(
+    step => content.steps[getRecordId(step.id)]?.resultMessage ?? []
   );
+  return messages.at(0) ?? null;
 }
 
 function getNextAction(
@@ -82,12 +86,7 @@ function getNextAction(
   // Database version 1 did not name the agent of a failed test, so no attempt could exclude it.
   const hasUnnamedFailure = findFailedTest(stainCase)?.agent === null;
   const isEntryRemoved = findStain(content, stainCase.stainId) === null;
-  if (
-    hasUnnamedFailure ||
-    isEntryRemoved ||
-    isUntreatableFurnishing(stainCase) ||
-    findResidueRemoval(stainCase) === 'professional'
-  ) {
+  if (hasUnnamedFailure || isEntryRemoved || findResidueRemoval(stainCase) === 'professional') {
     return { next: 'professional', agentsToBuy: [] };
   }
   const agentsToBuy = listStageAgents(findNextGuide(content, stainCase, [])).filter(agent =>
@@ -108,17 +107,31 @@ export function listIgnitionWarnings(stainCase: Case): WarningCode[] {
 }
 
 export function getOutcomeAdvice(content: Content, stainCase: Case): OutcomeAdvice {
+  const message = findResultMessage(content, stainCase);
+  const warnings = listIgnitionWarnings(stainCase);
+  if (message !== null) {
+    return {
+      next: 'none',
+      message,
+      agentsToBuy: [],
+      residueRemoval: null,
+      needsProfessional: false,
+      mayWickBack: false,
+      warnings,
+    };
+  }
   const { next, agentsToBuy } = getNextAction(content, stainCase);
   const residueRemoval = findResidueRemoval(stainCase);
   const needsProfessional =
     next === 'professional' || next === 'stop' || residueRemoval === 'professional';
   return {
     next,
+    message,
     agentsToBuy,
     residueRemoval,
     needsProfessional,
     mayWickBack: isFurnishing(stainCase.item) && !needsProfessional,
-    warnings: listIgnitionWarnings(stainCase),
+    warnings,
   };
 }
 

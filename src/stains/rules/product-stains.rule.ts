@@ -22,6 +22,7 @@ export const EXAMPLE_STAIN_IDS: Record<CleaningAgent, string[]> = {
     'chocolate',
   ],
   enzyme_cleaner: ['pet_urine', 'vomit', 'blood', 'milk', 'sweat'],
+  carpet_cleaner: ['red_wine', 'coffee', 'cooking_oil', 'tomato_sauce', 'lipstick', 'pet_vomit'],
   vinegar: ['limescale', 'deodorant', 'coffee', 'tea', 'pet_urine', 'musty_smell'],
   citric_acid: ['general_rust', 'rusty_water', 'limescale', 'sunscreen'],
   baking_soda: ['sweat', 'musty_smell', 'pet_urine', 'vomit'],

@@ -18,8 +18,9 @@ const PRODUCT_BY_AGENT: Record<CleaningAgent, TreatedProduct | null> = {
   wool_wash: 'soap',
   down_wash: 'soap',
   bar_soap: 'soap',
-  // 'commercial_remover' may contain oxygen bleach, so it would exclude acids after these two.
+  // 'commercial_remover' may contain oxygen bleach, so it would exclude solvents after these.
   enzyme_cleaner: 'soap',
+  carpet_cleaner: 'soap',
   glycerin: 'soap',
   prewash_remover: 'commercial_remover',
   // The chip 'bleach' means chlorine; oxygen bleach is sold as a stain remover.

@@ -13,11 +13,15 @@ export type StopTopic =
   | StopReason
   | 'hazard'
   | 'damage'
+  | 'dry_method'
   | 'specialist_material'
   | 'solvent_only'
   | 'vacuum_only'
   | 'no_water'
   | 'water_sensitive_fibre';
+
+/** These use no liquid, so a fabric that forbids water is no reason to call a professional. */
+const DRY_TREATMENT_IDS = ['pet_hair', 'pilling'];
 
 /** Returns 'dry_clean_only' only if the user said so about an item that a dry cleaner can take. */
 function getNoWaterTopic(draft: TriageDraft): StopTopic {
@@ -43,12 +47,20 @@ export function isDiscardOnly(stain: StainEntry): boolean {
   return stain.stopCause && stain.discardOnly === true;
 }
 
+function hasDryMethod(stain: StainEntry | null): boolean {
+  return stain?.stopCause === false && DRY_TREATMENT_IDS.includes(stain.treatmentId);
+}
+
 /** stain is null when the content does not have the entry. */
 export function getStopTopic(
   stain: StainEntry | null,
   reason: StopReason,
   draft: TriageDraft
 ): StopTopic {
+  const isFabricStop = findFabricStopReason(getDraftFabric(draft)) === reason;
+  if (isFabricStop && hasDryMethod(stain)) {
+    return 'dry_method';
+  }
   if (reason === 'dry_clean_only') {
     return getNoWaterTopic(draft);
   }
@@ -61,7 +73,7 @@ export function getStopTopic(
   if (stain?.stopCause) {
     return stain.stopKind === 'professional' ? reason : stain.stopKind;
   }
-  return findFabricStopReason(getDraftFabric(draft)) === reason ? 'water_sensitive_fibre' : reason;
+  return isFabricStop ? 'water_sensitive_fibre' : reason;
 }
 
 /** Returns the content's own explanation, or null when the general text for topic applies. */
@@ -75,7 +87,7 @@ export function findStopExplanation(
   if (stain.stopCause) {
     return advice;
   }
-  return topic === 'no_safe_guide' ? noGuideAdvice : null;
+  return topic === 'no_safe_guide' || topic === 'dry_method' ? noGuideAdvice : null;
 }
 
 /**
@@ -96,4 +108,11 @@ export function getExposureStatus(
 /** Selects the wording for item: a furnishing stays where it is, and a professional comes to it. */
 export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
   return isFurnishing(item) ? 'furnishing' : 'portable';
+}
+
+/** True for an item whose filling or finish ordinary dry cleaning can harm. */
+export function needsSpecialCleaning(
+  item: ItemCode
+): item is 'waterproof' | 'down' | 'flame_resistant' {
+  return item === 'waterproof' || item === 'down' || item === 'flame_resistant';
 }

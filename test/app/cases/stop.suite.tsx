@@ -32,6 +32,18 @@ test('opens the entry that the explanation quotes', async () => {
   expect(screen.getByText(/Mercury gives off invisible poisonous vapour/)).toBeVisible();
 });
 
+test('shows the safety advice of a treatable entry', async () => {
+  await launchOnCase(await createServicesWithCase({ stainId: 'super_glue', dryCleanOnly: true }));
+
+  expect(screen.getByText(/^If cloth is glued to skin/)).toBeVisible();
+});
+
+test('warns against dry-cleaning solvent on down', async () => {
+  await launchOnCase(await createServicesWithCase({ stainId: 'nail_polish', item: 'down' }));
+
+  expect(screen.getByText(/^Ask for spot or wet cleaning/)).toBeVisible();
+});
+
 test('sends no carpet to a dry cleaner', async () => {
   await launchOnCase(await createServicesWithCase({ item: 'carpet', dryCleanOnly: true }));
 

@@ -71,6 +71,8 @@ describe('on an item that is not laundered', () => {
     ['an acid follows no oxidizer or alkali', ACIDS, [...OXIDIZERS, ...ALKALIS]],
     ['a solvent follows no oxidizer', SOLVENTS, OXIDIZERS],
     ['an alkali follows no acid', ALKALIS, ACIDS],
+    ['carpet cleaner follows no acid', ['carpet_cleaner'], ACIDS],
+    ['an acid follows no carpet cleaner', ACIDS, ['carpet_cleaner']],
   ])('%s', (_description, agents, reactiveAgents) => {
     const violations = listOrderViolations(
       unlaundered,

@@ -20,6 +20,7 @@ const AGENTS_EXCLUDED_BY_FAILURE: Record<CleaningAgent, CleaningAgent[]> = {
   laundry_detergent: LAUNDRY_DETERGENTS,
   enzyme_detergent: LAUNDRY_DETERGENTS,
   enzyme_cleaner: ['enzyme_cleaner', ...HARSHEST_DETERGENTS],
+  carpet_cleaner: ['carpet_cleaner', 'enzyme_cleaner', ...LAUNDRY_DETERGENTS],
   baking_soda: ['baking_soda', ...HARSHEST_DETERGENTS],
   bar_soap: HARSHEST_DETERGENTS,
   washing_powder: HARSHEST_DETERGENTS,

@@ -20,6 +20,7 @@ const PROTEIN_SETTING_AGENTS: CleaningAgent[] = [
 const PROTEIN_REMOVING_AGENTS: CleaningAgent[] = [
   'enzyme_detergent',
   'enzyme_cleaner',
+  'carpet_cleaner',
   'laundry_detergent',
   'washing_powder',
   'prewash_remover',

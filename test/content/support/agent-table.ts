@@ -58,6 +58,7 @@ const RATINGS: Record<Row, { material: string; item: string; color: string }> = 
   bar_soap:          { material: 'TTTTNNNNN', item: 'YNNNNNNYYY', color: 'YYY' },
   prewash_remover:   { material: 'TTTTNNTNN', item: 'YNNNNNNNYY', color: 'YYY' },
   enzyme_cleaner:    { material: 'YYYYNNYTN', item: 'YTTTNNYYYY', color: 'YYY' },
+  carpet_cleaner:    { material: 'TTTTTNTTT', item: 'NTTTNNNNNN', color: 'YYY' },
   vinegar:           { material: 'TTTTTNTTN', item: 'YTTTNNYYYY', color: 'YYY' },
   citric_acid:       { material: 'TTTTNNNNN', item: 'YTTNNNYYYY', color: 'YTN' },
   baking_soda:       { material: 'YYYYNNTNN', item: 'YTTTNNYYYY', color: 'YYY' },

@@ -16,6 +16,7 @@ const AGENT_PATTERNS: Record<CleaningAgent, LocalPattern> = {
   down_wash: { en: /down wash/i, ru: /средств\S* для пуха/i },
   prewash_remover: { en: /pre-wash/i, ru: /пятновыводител/i },
   enzyme_cleaner: { en: /enzyme cleaner/i, ru: /энзимн\S* очистител/i },
+  carpet_cleaner: { en: /(carpet|upholstery) cleaner/i, ru: /средств\S* для (ковров|обивки)/i },
   bar_soap: { en: /(bar|laundry) soap|bar of .*soap/i, ru: /(хозяйственн|кусков|туалетн)\S* мыл/i },
   vinegar: { en: /vinegar/i, ru: /уксус/i },
   citric_acid: { en: /citric|lemon/i, ru: /лимонн/i },

@@ -47,7 +47,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         draft={stainCase.givenAnswers}
       />
       <ScreenScroll
-        hero={<ResultHero outcome={outcome} next={next} fabric={stainCase} blot={stain.blot} />}
+        hero={<ResultHero outcome={outcome} advice={advice} fabric={stainCase} blot={stain.blot} />}
       >
         <WarningNotices warnings={advice.warnings} />
         {residueAdvice !== null && (

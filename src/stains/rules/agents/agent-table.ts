@@ -22,6 +22,7 @@ export const MATERIAL_RATINGS: Record<AgentTableRow, AgentRating[]> = {
   bar_soap:          [T,    T,    T,        T,    N,   N,   N,    N,    N,    N],
   prewash_remover:   [T,    T,    T,        T,    N,   N,   T,    N,    N,    N],
   enzyme_cleaner:    [T,    T,    T,        T,    N,   N,   T,    N,    T,    N],
+  carpet_cleaner:    [T,    T,    T,        T,    T,   N,   T,    T,    T,    T],
   vinegar:           [T,    T,    T,        T,    T,   N,   T,    N,    T,    N],
   citric_acid:       [T,    T,    T,        T,    N,   N,   N,    N,    N,    N],
   baking_soda:       [Y,    Y,    Y,        Y,    N,   N,   T,    N,    N,    N],
@@ -50,6 +51,7 @@ export const ITEM_RATINGS: Record<AgentTableRow, AgentRating[]> = {
   bar_soap:          [Y,      N,         N,     N,       N,         N,   N,    T,    N,  N],
   prewash_remover:   [Y,      N,         N,     N,       N,         N,   N,    N,    N,  N],
   enzyme_cleaner:    [N,      T,         T,     T,       N,         N,   N,    T,    N,  N],
+  carpet_cleaner:    [N,      T,         T,     T,       N,         N,   N,    N,    N,  N],
   vinegar:           [Y,      T,         T,     T,       N,         N,   N,    T,    T,  T],
   citric_acid:       [Y,      N,         T,     N,       N,         N,   N,    N,    N,  N],
   baking_soda:       [Y,      N,         N,     N,       N,         N,   N,    T,    T,  N],
@@ -91,6 +93,7 @@ export const AGENT_PROFILES: Record<CleaningAgent, AgentProfile> = {
   laundry_detergent: { family: 'detergent', rank: 2, mayContain: [] },
   enzyme_detergent: { family: 'detergent', rank: 2, mayContain: [] },
   enzyme_cleaner: { family: 'detergent', rank: 3, mayContain: [] },
+  carpet_cleaner: { family: 'detergent', rank: 2, mayContain: [] },
   baking_soda: { family: 'detergent', rank: 3, mayContain: [] },
   bar_soap: { family: 'detergent', rank: 4, mayContain: [] },
   washing_powder: { family: 'detergent', rank: 4, mayContain: ['oxygen_bleach'] },
@@ -114,7 +117,7 @@ export const REACTIVE_GROUPS: [CleaningAgent[], CleaningAgent[]][] = [
     ['vinegar', 'citric_acid', 'alcohol', 'acetone'],
   ],
   [
-    ['baking_soda', 'bar_soap'],
+    ['baking_soda', 'bar_soap', 'carpet_cleaner'],
     ['vinegar', 'citric_acid'],
   ],
 ];

@@ -214,9 +214,10 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
     listEarlierAgents(context, earlierChoices).some(isFlammableSolvent);
   const choices: StepChoice[] = [];
 
-  function isApplicable({ kind, technique, usesHeat, requiresStainGone }: StepRecord): boolean {
+  function isApplicable(step: StepRecord): boolean {
+    const { kind, technique, usesHeat, requiresDryer, requiresStainGone } = step;
     const isRepeatedWash = kind === 'wash' && isJustWashed;
-    const isFireHazard = kind === 'dry' && usesHeat && isFlammable;
+    const isFireHazard = isFlammable && (requiresDryer || (kind === 'dry' && usesHeat));
     const isNeedlessTumbling =
       technique === 'tumble_dry' &&
       listRecords(context, choices).some(record => record.technique === 'sponge');

@@ -3,27 +3,30 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
+import { useLanguage } from '@/i18n/useLanguage';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { OUTCOME_BLOT_PROPS } from '@/stains/components/swatch/outcome-blots';
 import type { Outcome } from '@/stains/interfaces/case.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
-import type { NextAction } from '@/stains/rules/outcome-advice.rule';
+import type { OutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
 import { FadingBlotSwatch } from './FadingBlotSwatch';
 
 interface ResultHeroProps {
   outcome: Outcome;
-  next: NextAction;
+  advice: OutcomeAdvice;
   fabric: FabricAnswers;
   blot: Blot;
 }
 
-export function ResultHero({ outcome, next, fabric, blot }: ResultHeroProps) {
+export function ResultHero({ outcome, advice, fabric, blot }: ResultHeroProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const { next, message } = advice;
   const { item, material, color } = fabric;
   const swatchProps = { item, material, color, blot, size: useCompactLayout() ? 72 : 148 };
   const messageKey = next === 'professional' || next === 'buy_product' ? next : outcome;
-  const title = t(`result.titles.${messageKey}`);
+  const title = message?.title[language] ?? t(`result.titles.${messageKey}`);
   useAnnouncement(title);
   return (
     <View className="items-center gap-2 pb-1 pt-3">
@@ -38,7 +41,7 @@ export function ResultHero({ outcome, next, fabric, blot }: ResultHeroProps) {
         {title}
       </AppText>
       <AppText color="on-header-muted" className="text-center">
-        {t(`result.texts.${messageKey}`)}
+        {message?.text[language] ?? t(`result.texts.${messageKey}`)}
       </AppText>
     </View>
   );
