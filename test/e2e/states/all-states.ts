@@ -1,7 +1,11 @@
 import { ATTACHMENT_STATES } from './attachment-states';
 import { AWAY_STATES } from './away-states';
 import { FAVOURITE_STATES } from './favourite-states';
-import { GUIDE_STATES } from './guide-states';
+import { GET_READY_STATES } from './guide/get-ready-states';
+import { RESUME_STATES } from './guide/resume-states';
+import { SHEET_STATES } from './guide/sheet-states';
+import { STEP_STATES } from './guide/step-states';
+import { TIMER_STATES } from './guide/timer-states';
 import { HISTORY_STATES } from './history-states';
 import { HOME_STATES } from './home-states';
 import { LIBRARY_STATES } from './library-states';
@@ -15,7 +19,11 @@ export const ALL_STATES = [
   ...HOME_STATES,
   ...TRIAGE_STATES,
   ...AWAY_STATES,
-  ...GUIDE_STATES,
+  ...GET_READY_STATES,
+  ...STEP_STATES,
+  ...TIMER_STATES,
+  ...SHEET_STATES,
+  ...RESUME_STATES,
   ...RESULT_STATES,
   ...STOP_STATES,
   ...LIBRARY_STATES,
