@@ -76,6 +76,7 @@ export function AwayAdviceRow({ stain, draft, caseId, onCaseCreate }: AwayAdvice
       >
         {!isCompact && (
           <IllustrationPanel
+            isAwayFromHome
             technique={advice.technique}
             item={item}
             material={material}

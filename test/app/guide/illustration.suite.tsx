@@ -5,6 +5,7 @@ import {
   TechniqueIllustration,
   type TechniqueIllustrationProps,
 } from '@/stains/components/illustration/TechniqueIllustration';
+import { COLORS } from '@/stains/components/swatch/colors';
 import { getFabric } from '@/stains/components/swatch/fabrics';
 import { FabricSwatch } from '@/stains/components/swatch/FabricSwatch';
 import { FIGURES } from '@/stains/components/swatch/figures';
@@ -16,11 +17,15 @@ import {
   type Technique,
 } from '@/stains/interfaces/codes.interface';
 import type { Blot } from '@/stains/interfaces/stain.interface';
+import { content } from '../../content/support/bundled-content';
+import { createServicesWithCase, launchOnCase } from '../../support/app-cases';
+import { pressButton } from '../../support/app-driver';
 
 const BLOT: Blot = { color: '#8E1F3F', shape: 'spill' };
 const DRYING_TECHNIQUES: Technique[] = ['air_dry', 'dry_flat', 'fan_dry', 'tumble_dry'];
 const WETTING_TECHNIQUES: Technique[] = ['rinse', 'soak', 'hand_wash', 'machine_wash'];
 const MAX_PATH_COUNT = 20;
+const GLOVE_PROPS = { fill: COLORS.yellow, stroke: COLORS.yellowDark };
 
 function renderIllustration(props: Partial<TechniqueIllustrationProps>) {
   render(
@@ -36,7 +41,7 @@ function renderIllustration(props: Partial<TechniqueIllustrationProps>) {
   );
 }
 
-function hasShape(props: { d?: string; fill?: string }): boolean {
+function hasShape(props: { d?: string; fill?: string; stroke?: string }): boolean {
   return screen.UNSAFE_queryAllByProps(props).length > 0;
 }
 
@@ -90,6 +95,28 @@ describe('TechniqueIllustration', () => {
       includeHiddenElements: true,
     });
     expect(isHiddenFromAccessibility(illustration)).toBe(true);
+  });
+});
+
+describe('rubber gloves', () => {
+  const awayTechniques = Object.values(content.awayAdvice)
+    .flatMap(advice => [advice, advice.withoutWater ?? advice])
+    .map(advice => advice.technique);
+
+  it('are drawn for sponging at home', () => {
+    renderIllustration({ technique: 'sponge' });
+    expect(hasShape(GLOVE_PROPS)).toBe(true);
+  });
+
+  it.each([...new Set(awayTechniques)])('are not drawn for %s away from home', technique => {
+    renderIllustration({ technique, isAwayFromHome: true });
+    expect(hasShape(GLOVE_PROPS)).toBe(false);
+  });
+
+  it('are not drawn in the sheet "Not at home?"', async () => {
+    await launchOnCase(await createServicesWithCase());
+    await pressButton(/Not at home/);
+    expect(hasShape(GLOVE_PROPS)).toBe(false);
   });
 });
 

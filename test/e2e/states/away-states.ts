@@ -19,6 +19,14 @@ export const AWAY_STATES: ScreenState[] = [
     expectedText: 'away.remind',
   },
   {
+    name: 'away-soiled-item',
+    async reachState(app) {
+      await app.submitTriage({ stainId: 'vomit', material: 'cotton' });
+      await app.pressRow('away.question');
+    },
+    expectedText: 'away.remind',
+  },
+  {
     name: 'away-from-entry',
     async reachState(app) {
       await app.selectSearchResult('coffee');

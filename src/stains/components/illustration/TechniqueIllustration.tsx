@@ -10,7 +10,7 @@ import type { Blot } from '@/stains/interfaces/stain.interface';
 import { getFabric } from '../swatch/fabrics';
 import { getFigureName } from '../swatch/figures';
 import { getDrawnTechnique } from './drawn-technique';
-import { SCENES } from './scenes';
+import { AWAY_SCENES, SCENES } from './scenes';
 import { SceneView } from './SceneView';
 
 export interface TechniqueIllustrationProps {
@@ -24,6 +24,8 @@ export interface TechniqueIllustrationProps {
   height: number;
   /** Set on the navy header, which is dark in both themes. */
   isOnHeader?: boolean;
+  /** Selects AWAY_SCENES. */
+  isAwayFromHome?: boolean;
 }
 
 function TechniqueIllustrationComponent({
@@ -34,8 +36,10 @@ function TechniqueIllustrationComponent({
   blot,
   height,
   isOnHeader = false,
+  isAwayFromHome = false,
 }: TechniqueIllustrationProps) {
   const palette = usePalette();
+  const scenes = isAwayFromHome ? AWAY_SCENES : SCENES;
   const subject = {
     figureName: getFigureName(item, material),
     fabric: getFabric(item, material, color),
@@ -44,7 +48,7 @@ function TechniqueIllustrationComponent({
   return (
     <SceneView
       key={technique}
-      scene={SCENES[getDrawnTechnique(technique, item, material)]}
+      scene={scenes[getDrawnTechnique(technique, item, material)]}
       subject={subject}
       height={height}
       markerColor={isOnHeader ? palette.lime : palette.accent}

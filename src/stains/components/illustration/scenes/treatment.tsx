@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
 import { drawCircles, drawDrops, drawEllipse, drawRect, drawSparkles } from '../../swatch/paths';
@@ -41,21 +42,25 @@ export const APPLY_SCENE: Scene = {
   renderForeground: () => BOTTLE,
 };
 
-const DAMP_CLOTH = (
-  <G transform="translate(0 8)">
-    {CLOTH_PAD}
-    <Path
-      d="M88 81Q90 73 100 76Q108 70 118 77Q132 72 138 80Q148 78 150 86L120 93Q113 95 108 92Z"
-      fill={COLORS.waterVeil}
-    />
-    {renderGlove(PRESSING_TRANSFORM)}
-    <Path
-      d={drawDrops([78, 82, 4], [161, 86, 4], [82, 52, 5], [94, 36, 3.2])}
-      fill={COLORS.water}
-    />
-    {renderArrows(drawArrow([56, 40], [56, 70]), drawArrow([194, 58], [194, 86]))}
-  </G>
-);
+export function renderDampCloth(hand: ReactNode) {
+  return (
+    <G transform="translate(0 8)">
+      {CLOTH_PAD}
+      <Path
+        d="M88 81Q90 73 100 76Q108 70 118 77Q132 72 138 80Q148 78 150 86L120 93Q113 95 108 92Z"
+        fill={COLORS.waterVeil}
+      />
+      {hand}
+      <Path
+        d={drawDrops([78, 82, 4], [161, 86, 4], [82, 52, 5], [94, 36, 3.2])}
+        fill={COLORS.water}
+      />
+      {renderArrows(drawArrow([56, 40], [56, 70]), drawArrow([194, 58], [194, 86]))}
+    </G>
+  );
+}
+
+const DAMP_CLOTH = renderDampCloth(renderGlove(PRESSING_TRANSFORM));
 
 export const SPONGE_SCENE: Scene = {
   startOffset: [0, -12],
