@@ -51,10 +51,11 @@ function createCaseRepository(
 
   return {
     findCase: async caseId => cases.get(caseId) ?? null,
-    listCaseSummaries: async ({ state, limit, offset }) =>
+    listCaseSummaries: async ({ state, requiresStartedSoak, limit, offset }) =>
       listOldestFirst()
         .reverse()
         .filter(stainCase => state === null || stainCase.state === state)
+        .filter(({ id }) => !requiresStartedSoak || timers.get(id)?.soakStartedAt)
         .slice(offset, offset + limit)
         .map(stainCase => summarizeCase(stainCase, timers.get(stainCase.id) ?? null)),
     findNextCaseId: async caseId =>

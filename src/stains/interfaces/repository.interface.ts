@@ -8,6 +8,8 @@ import type { Timer } from './timer.interface';
 export interface CaseQuery {
   /** Null matches every state. */
   state: CaseState | null;
+  /** True selects only the cases whose stored timer has soakStartedAt. */
+  requiresStartedSoak?: boolean;
   limit: number;
   offset: number;
 }

@@ -28,10 +28,14 @@ export function createCaseRepository(connection: SqlConnection, logger: Logger):
       return rows.length === 0 ? null : readCase(rows[0]);
     },
 
-    async listCaseSummaries({ state, limit, offset }) {
+    async listCaseSummaries({ state, requiresStartedSoak, limit, offset }) {
+      const conditions = [
+        ...(state === null ? [] : ['state = ?']),
+        ...(requiresStartedSoak ? ['soak_started_at IS NOT NULL'] : []),
+      ];
       const { rows } = await connection.execute({
         sql: `SELECT * FROM cases LEFT JOIN timers ON timers.case_id = cases.id
-          ${state === null ? '' : 'WHERE state = ?'}
+          ${conditions.length === 0 ? '' : `WHERE ${conditions.join(' AND ')}`}
           ORDER BY created_at DESC, cases.rowid DESC
           LIMIT ${INTEGER_PLACEHOLDER} OFFSET ${INTEGER_PLACEHOLDER}`,
         parameters: state === null ? [limit, offset] : [state, limit, offset],

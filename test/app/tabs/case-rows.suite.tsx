@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getMsUntilMidnight } from '@/helpers/date.helper';
+import { createCase } from '@/stains/actions/create-case.action';
 import { getBundledContent } from '../../../dev/bundled-content';
 import { seedSampleData } from '../../../dev/sample-data';
 import { launchOnStep } from '../../support/advice-driver';
@@ -11,6 +12,7 @@ import {
   pressButton,
   setAppState,
 } from '../../support/app-driver';
+import { buildNewCaseInput, buildTriageDraft } from '../../support/case-builders';
 import { createTestServices, type TestServices } from '../../support/test-services';
 
 /** The newest sample case is red wine with a running timer. */
@@ -101,6 +103,52 @@ describe('a running case', () => {
     await pressButton('Back');
 
     expect(getCountdownText()).not.toBe(initialText);
+  });
+});
+
+describe('Home, with four cases newer than a soak', () => {
+  async function relaunchWithNewerCases(services: TestServices): Promise<void> {
+    screen.unmount();
+    for (const stainId of ['tea', 'blood', 'grass', 'butter']) {
+      const input = buildNewCaseInput({ id: stainId, draft: buildTriageDraft({ stainId }) });
+      await createCase(services, getBundledContent(), input);
+    }
+    await launchApp(services);
+  }
+
+  function getCaseRows() {
+    return screen.getAllByRole('button', { name: /Cotton\s·/ });
+  }
+
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await launchOnStep({ kind: 'apply', cleaningAgent: 'oxygen_bleach' });
+    await pressButton(START_TIMER_PATTERN);
+  });
+
+  test('lists the soak above the three latest cases', async () => {
+    await relaunchWithNewerCases(services);
+
+    expect(getCaseRows()).toHaveLength(4);
+    expect(getCaseRows()[0]).toHaveTextContent(/^Coffee/);
+  });
+
+  test('says to rinse once the soak is overdue', async () => {
+    await relaunchWithNewerCases(services);
+
+    await advanceClock(services, 9 * 3600);
+
+    expect(screen.getByRole('button', { name: /rinse it now/ })).toBeVisible();
+  });
+
+  test('omits the soak once it is rinsed', async () => {
+    await pressButton('Next step');
+    await pressButton('Next step');
+
+    await relaunchWithNewerCases(services);
+
+    expect(getCaseRows()).toHaveLength(3);
   });
 });
 

@@ -49,6 +49,18 @@ export const HOME_STATES: ScreenState[] = [
     },
     expectedText: 'timer.overdue',
   },
+  {
+    name: 'home-older-soak-overdue',
+    // The three timers are newer cases than sample-0.
+    query: 'sample=1&timers=3&tap=sample-0',
+    async reachState(app) {
+      await app.startSoak();
+      await app.pressButton('common.back');
+      await app.page.clock.fastForward('09:00:00');
+      await expect(app.getVisibleText('timer.overdue')).toBeInViewport({ ratio: 1 });
+    },
+    expectedText: 'timer.overdue',
+  },
   { name: 'home-database-error', query: 'fault=database', expectedText: 'common.retry' },
   {
     name: 'home-search-results',

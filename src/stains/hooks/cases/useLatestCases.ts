@@ -1,25 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { CaseListItem } from '@/stains/interfaces/repository.interface';
+import { MAX_CASE_COUNT } from '@/constants/limits';
+import type { CaseListItem, CaseRepository } from '@/stains/interfaces/repository.interface';
 import { useServices } from '@/stains/providers/ServicesProvider';
-import { findSoakDeadline } from '@/stains/rules/case-timer.rule';
+import { listHomeCases } from '@/stains/rules/home-cases.rule';
 import { QUERY_KEYS } from '../query-keys';
 
 const LATEST_CASE_COUNT = 3;
 
-function sortSoaksFirst(summaries: CaseListItem[]): CaseListItem[] {
-  const getDeadline = (summary: CaseListItem) =>
-    (summary.state === 'unreadable' ? null : findSoakDeadline(summary)) ?? Number.MAX_SAFE_INTEGER;
-  return [...summaries].sort((first, second) => getDeadline(first) - getDeadline(second));
+async function readHomeCases(cases: CaseRepository): Promise<CaseListItem[]> {
+  const [latestCases, startedSoakCases] = await Promise.all([
+    cases.listCaseSummaries({ state: null, limit: LATEST_CASE_COUNT, offset: 0 }),
+    cases.listCaseSummaries({
+      state: 'in_progress',
+      requiresStartedSoak: true,
+      limit: MAX_CASE_COUNT,
+      offset: 0,
+    }),
+  ]);
+  return listHomeCases(latestCases, startedSoakCases);
 }
 
+/** Reads the LATEST_CASE_COUNT newest cases, and every older one that is still soaking. */
 export function useLatestCases() {
   const { cases } = useServices().repositories;
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: QUERY_KEYS.latestCases,
-    queryFn: () => cases.listCaseSummaries({ state: null, limit: LATEST_CASE_COUNT, offset: 0 }),
-    select: sortSoaksFirst,
+    queryFn: () => readHomeCases(cases),
     // While Home is not focused, a write must not wait for this list.
     subscribed: isFocused,
   });
