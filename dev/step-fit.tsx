@@ -32,11 +32,15 @@ const scenarios = listStepScenarios(content, stain.id, services.clock.getNow());
 const freeHeights: Record<string, number> = {};
 const Stack = createNativeStackNavigator();
 
-/** Returns the distance in dp from the last line or the warning to the footer. Negative if hidden. */
+/**
+ * Returns the distance in dp to the footer from "Skip this product" or, without it, from the last
+ * line or the warning. Negative if hidden.
+ */
 function measureFreeHeight(): number {
-  const getBounds = (testId: string) =>
-    document.querySelector(`[data-testid=${testId}]`)!.getBoundingClientRect();
-  return Math.round(getBounds('step-footer').top - getBounds('step-instructions').bottom);
+  const findBounds = (testId: string) =>
+    document.querySelector(`[data-testid=${testId}]`)?.getBoundingClientRect();
+  const { bottom } = findBounds('skip-product') ?? findBounds('step-instructions')!;
+  return Math.round(findBounds('step-footer')!.top - bottom);
 }
 
 function StepFitPage() {

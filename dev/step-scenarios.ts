@@ -4,6 +4,8 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Timer } from '@/stains/interfaces/timer.interface';
 import { buildLogEntry } from '@/stains/rules/case-log.rule';
 import { findCurrentTimer } from '@/stains/rules/case-timer.rule';
+import { appendLogEntry } from '@/stains/rules/case-transition.rule';
+import { findCurrentStep } from '@/stains/rules/current-step.rule';
 import { buildStep } from '@/stains/rules/guide/expand-steps';
 import { applyGuideStart } from '@/stains/rules/guide-start.rule';
 import { buildNewCase, FIRST_ATTEMPT } from '@/stains/rules/new-case.rule';
@@ -55,6 +57,11 @@ function buildCaseAtRecord(content: Content, startedCase: Case, recordId: string
   };
 }
 
+/** Starting a timer logs this entry, after which a spot test cannot be skipped. */
+function logStepStart(stainCase: Case, now: Date): Case {
+  return appendLogEntry(stainCase, buildLogEntry('step_started', findCurrentStep(stainCase), now));
+}
+
 /** Returns one scenario for each step record, and a second one for a record with a timer. */
 export function listStepScenarios(content: Content, stainId: string, now: Date): StepScenario[] {
   const newCase = buildNewCase(
@@ -77,7 +84,11 @@ export function listStepScenarios(content: Content, stainId: string, now: Date):
       ? [idleScenario]
       : [
           idleScenario,
-          { name: `${recordId} running`, stainCase, timer: startCountdown(timer, now) },
+          {
+            name: `${recordId} running`,
+            stainCase: logStepStart(stainCase, now),
+            timer: startCountdown(timer, now),
+          },
         ];
   });
 }

@@ -3,12 +3,12 @@ import { TechniqueIllustration, type TechniqueIllustrationProps } from './Techni
 
 /**
  * A TechniqueIllustration on its panel. height is the panel's preferred height: in a column of
- * bounded height, the panel shrinks to 64 dp before its siblings overflow.
+ * bounded height, the panel shrinks to 40 dp before its siblings overflow.
  */
 export function IllustrationPanel(props: Omit<TechniqueIllustrationProps, 'isOnHeader'>) {
   return (
     <View
-      className="min-h-[64px] shrink items-center overflow-hidden rounded-card bg-illustration-fill py-1"
+      className="min-h-[40px] shrink items-center overflow-hidden rounded-card bg-illustration-fill py-1"
       style={{ height: props.height }}
     >
       <TechniqueIllustration {...props} />

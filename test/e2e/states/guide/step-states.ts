@@ -1,9 +1,16 @@
+import type { Locator } from '@playwright/test';
+import { getBundledContent } from '../../../../dev/bundled-content';
 import type { PreviewDriver } from '../../support/preview-driver';
 import type { ScreenState } from '../screen-state';
 import { RUNNING_TIMER_QUERY, WINE_ON_WHITE_COTTON } from './guide-inputs';
 
 function advanceToSpotTest(app: PreviewDriver): Promise<void> {
   return app.advanceUntilButton('guide.answers.failed', 'no');
+}
+
+function getBleachTestHeading(app: PreviewDriver): Locator {
+  const name = getBundledContent().steps.test_oxygen_bleach.title[app.language];
+  return app.page.getByRole('heading', { name });
 }
 
 export const STEP_STATES: ScreenState[] = [
@@ -22,13 +29,19 @@ export const STEP_STATES: ScreenState[] = [
     expectedText: 'guide.skipProduct',
   },
   {
-    name: 'guide-longest-step',
+    name: 'guide-stop-and-skip',
     isMainFlow: true,
     async reachState(app) {
       await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
       await advanceToSpotTest(app);
     },
     expectedText: 'guide.answers.passed',
+  },
+  {
+    name: 'guide-longest-step',
+    query: RUNNING_TIMER_QUERY,
+    reachState: app => app.advanceUntilVisible(getBleachTestHeading(app), 'no'),
+    getExpectedElement: getBleachTestHeading,
   },
   {
     name: 'guide-spot-test',

@@ -7,9 +7,10 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { Countdown, type StepIllustration } from './Countdown';
 import { TimerEndPanel } from './TimerEndPanel';
 
-const ILLUSTRATION_HEIGHTS = { minHeight: 64, maxHeight: 200 };
+const ILLUSTRATION_HEIGHTS = { minHeight: 40, maxHeight: 200 };
 /** In the compact layout, a long step has no illustration. */
 const COMPACT_ILLUSTRATION_HEIGHTS = { ...ILLUSTRATION_HEIGHTS, minHeight: 0 };
+const MIN_COMPACT_ILLUSTRATION_HEIGHT = 64;
 const COUNTDOWN_HEIGHTS = { minHeight: 80, maxHeight: 248 };
 
 interface StepMediaProps {
@@ -26,15 +27,14 @@ interface StepMediaProps {
  */
 export function StepMedia({ illustration, timer, nextStepTitle }: StepMediaProps) {
   const status = useTimerStatus(timer);
-  const illustrationHeights = useCompactLayout()
-    ? COMPACT_ILLUSTRATION_HEIGHTS
-    : ILLUSTRATION_HEIGHTS;
+  const isCompact = useCompactLayout();
+  const illustrationHeights = isCompact ? COMPACT_ILLUSTRATION_HEIGHTS : ILLUSTRATION_HEIGHTS;
   const [height, setHeight] = useState(COUNTDOWN_HEIGHTS.minHeight);
   if (timer !== null && status === 'ready') {
     return <TimerEndPanel timer={timer} nextStepTitle={nextStepTitle} />;
   }
   const isStarted = timer !== null && status !== 'idle';
-  const fitsIllustration = Math.round(height) >= ILLUSTRATION_HEIGHTS.minHeight;
+  const fitsIllustration = !isCompact || Math.round(height) >= MIN_COMPACT_ILLUSTRATION_HEIGHT;
   const isEmptyGap = !isStarted && !fitsIllustration && height > 0;
   if (isEmptyGap) {
     return null;

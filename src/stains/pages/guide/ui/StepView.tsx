@@ -2,7 +2,6 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { TextButton } from '@/components/common/TextButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -21,9 +20,9 @@ import type { Timer } from '@/stains/interfaces/timer.interface';
 import { isAfterFailedTest, listStepWarnings } from '@/stains/rules/guide-notices.rule';
 import { getOverdueSeconds } from '@/stains/rules/timer.rule';
 import { LaterSoakNotice } from './LaterSoakNotice';
-import { SkipProductButton } from './SkipProductButton';
 import { StepFooter } from './StepFooter';
 import { StepMedia } from './StepMedia';
+import { StopAndSkipButtons } from './StopAndSkipButtons';
 
 interface StepViewProps {
   stainCase: Case;
@@ -71,7 +70,7 @@ export function StepView({
     <>
       <ScreenScroll ref={scrollRef}>
         <View className="-my-4">{toolbar}</View>
-        <View className="grow gap-2.5">
+        <View className="grow gap-2">
           {laterSoak !== null && <LaterSoakNotice timer={laterSoak} />}
           {isAfterFailedTest(stainCase) && <AlternativeNotice stainCase={stainCase} />}
           <AppText role="heading" size={isCompact ? 'instruction' : 'title'} weight="bold">
@@ -87,24 +86,19 @@ export function StepView({
             // The dose and the lines would invite a second soak.
             <IllustrationPanel {...illustration} technique="rinse" height={200} />
           ) : (
-            <View testID="step-instructions" className="gap-2.5">
+            <View testID="step-instructions" className="gap-2">
               {!isSoakCheck && <StepAmounts amounts={step.amounts} />}
               <StepLines text={isSoakCheck ? t('timer.soakCheck') : step.text[language]} />
               <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
             </View>
           )}
-          <View key={step.id} className="-my-2">
-            {step.stopConditions.map(({ id, text, reason }) => (
-              <TextButton
-                key={id}
-                icon="hand-left-outline"
-                color="danger"
-                label={text[language]}
-                onPress={() => onStop(reason, id)}
-              />
-            ))}
-            {!isOverdue && <SkipProductButton stainCase={stainCase} />}
-          </View>
+          <StopAndSkipButtons
+            key={step.id}
+            stainCase={stainCase}
+            step={step}
+            isOverdue={isOverdue}
+            onStop={onStop}
+          />
         </View>
       </ScreenScroll>
       <View testID="step-footer">
