@@ -4,6 +4,7 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getFirstAid, getStain } from '@/stains/rules/stain.rule';
+import { formatSupplyLabel } from '@/stains/rules/supply-label.rule';
 import { EMPTY_DRAFT, getDraftAnswers } from '@/stains/rules/triage-draft.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { getBundledContent } from '../dev/bundled-content';
@@ -63,7 +64,9 @@ function formatAdvice(content: Content, answers: TriageAnswers, language: Langua
   return [
     ...firstAidLines,
     `Warnings: ${result.warnings.join(', ')}`,
-    `Supplies: ${result.guide.supplies.map(supply => supply[language]).join(' | ')}`,
+    `Supplies: ${result.guide.supplies
+      .map(supply => formatSupplyLabel(supply, language))
+      .join(' | ')}`,
     ...result.guide.steps.flatMap((step, index) => formatStep(step, index, language)),
   ];
 }

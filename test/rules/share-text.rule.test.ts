@@ -1,21 +1,25 @@
 import { i18n } from '@/i18n/i18n';
-import type { Step, UnitSystem } from '@/stains/interfaces/guide.interface';
+import type { Guide, Step, Supply, UnitSystem } from '@/stains/interfaces/guide.interface';
 import { formatGuideText } from '@/stains/rules/share-text.rule';
 import { buildStep, buildStoredGuide } from '../support/case-builders';
 import { buildLocalText } from '../support/content-builders';
 
-function formatSteps(steps: Step[], unitSystem: UnitSystem = 'metric'): string {
+function formatGuide(guide: Partial<Guide>, unitSystem: UnitSystem = 'metric'): string {
   return formatGuideText(
     { t: i18n.getFixedT('en'), language: 'en', unitSystem },
     {
       title: 'Coffee',
       answerLabels: ['cotton'],
       item: 'washable',
-      guide: buildStoredGuide({ steps }),
+      guide: buildStoredGuide(guide),
       branches: {},
       warnings: [],
     }
   );
+}
+
+function formatSteps(steps: Step[], unitSystem?: UnitSystem): string {
+  return formatGuide({ steps }, unitSystem);
 }
 
 test.each([
@@ -55,4 +59,16 @@ test.each([
 
 test('warns of a dryer fire when a step uses a solvent', () => {
   expect(formatSteps([buildStep('apply', { cleaningAgent: 'alcohol' })])).toMatch(/in a dryer/);
+});
+
+test('gives the qualifier of a supply after its name', () => {
+  const vinegar: Supply = {
+    ...buildLocalText('Vinegar'),
+    id: 'vinegar',
+    qualifier: buildLocalText('Not essence'),
+    agent: 'vinegar',
+    optional: false,
+  };
+
+  expect(formatGuide({ supplies: [vinegar] })).toContain('• Vinegar (not essence)\n');
 });

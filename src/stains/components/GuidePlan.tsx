@@ -11,6 +11,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { Guide } from '@/stains/interfaces/guide.interface';
 import { buildPlan, type MinuteRange, type PlanStage } from '@/stains/rules/guide-plan.rule';
 import { formatDuration } from '@/stains/rules/labels.rule';
+import { getProductId } from '@/stains/rules/product-agents.rule';
 
 function formatRange(t: TFunction, { minimum, maximum }: MinuteRange): string {
   const to = formatDuration(t, maximum);
@@ -28,7 +29,7 @@ function PlanRow({ stage, stageNumber }: { stage: PlanStage; stageNumber: number
   const title = joinPhrases(mainSteps.map(step => step.title[language]));
   const productNames = mainSteps
     .flatMap(step => step.cleaningAgent ?? [])
-    .map(agent => t(`agents.${agent}`))
+    .map(agent => t(`agents.${getProductId(agent)}`))
     .filter(name => !title.toLowerCase().includes(name.toLowerCase()));
   const details = hasSpotTest ? [...productNames, t('plan.testFirst')] : productNames;
   return (

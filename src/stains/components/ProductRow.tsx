@@ -5,7 +5,7 @@ import { joinLabels } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
 import type { Product } from '@/stains/interfaces/product.interface';
-import { isCleaningAgent } from '@/stains/rules/product.rule';
+import { isCleaningProduct } from '@/stains/rules/product.rule';
 import { ProductPack } from './ProductPack';
 
 function ProductRowComponent({ product, caseId }: { product: Product; caseId?: string }) {
@@ -17,7 +17,7 @@ function ProductRowComponent({ product, caseId }: { product: Product; caseId?: s
       leading={<ProductPack pack={product.pack} />}
       title={product.titles[language]}
       subtitle={
-        isCleaningAgent(product.id)
+        isCleaningProduct(product.id)
           ? joinLabels([t('product.kind'), ...product.aliases[language].slice(0, 1)])
           : t('product.whyUnused')
       }

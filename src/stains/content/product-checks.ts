@@ -6,13 +6,14 @@ import {
   type Check,
 } from '@/helpers/value-checks.helper';
 import {
+  CLEANING_PRODUCT_IDS,
   PACK_SHAPES,
   PRODUCT_IDS,
   type Pack,
   type Product,
   type ProductId,
 } from '@/stains/interfaces/product.interface';
-import { checkAgent, checkAliases, checkHexColor, checkLocalText } from './record-checks';
+import { checkAliases, checkHexColor, checkLocalText } from './record-checks';
 
 const productFieldChecks = {
   titles: checkLocalText,
@@ -29,7 +30,9 @@ const productFieldChecks = {
   }),
   cautions: createNonEmptyArrayCheck(checkLocalText),
   substituteAdvice: checkLocalText,
-  substituteIds: createArrayCheck(checkAgent),
+  substituteIds: createArrayCheck(
+    createMemberCheck(CLEANING_PRODUCT_IDS, 'a CleaningAgent with a product page')
+  ),
 };
 
 function createProductCheck(id: ProductId): Check {

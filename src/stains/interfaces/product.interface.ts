@@ -1,10 +1,14 @@
 import type { Language, LocalText } from '@/interfaces/locale.interface';
-import { CLEANING_AGENTS, type CleaningAgent } from './codes.interface';
+import { CLEANING_AGENTS } from './codes.interface';
 
 /** Household remedies that no guide uses. Their pages say why. */
 export const UNUSED_PRODUCT_IDS = ['chlorine_bleach', 'ammonia', 'salt'] as const;
 
-export const PRODUCT_IDS = [...CLEANING_AGENTS, ...UNUSED_PRODUCT_IDS] as const;
+/** The products that guides use. dry_baking_soda is a second agent of the product baking_soda. */
+export const CLEANING_PRODUCT_IDS = CLEANING_AGENTS.filter(agent => agent !== 'dry_baking_soda');
+export type CleaningProductId = (typeof CLEANING_PRODUCT_IDS)[number];
+
+export const PRODUCT_IDS = [...CLEANING_PRODUCT_IDS, ...UNUSED_PRODUCT_IDS] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export const MARKETS = ['us', 'uk', 'russia'] as const;
@@ -32,5 +36,5 @@ export interface Product {
   /** For an agent, how to handle it. For any other product, why no guide uses it. */
   cautions: LocalText[];
   substituteAdvice: LocalText;
-  substituteIds: CleaningAgent[];
+  substituteIds: CleaningProductId[];
 }

@@ -4,6 +4,8 @@ import type { Content } from '@/stains/interfaces/content.interface';
 import type { Substitution, Supply } from '@/stains/interfaces/guide.interface';
 import { isLiquidAgent, listAgentsExcludedByFailure } from './agent.rule';
 import { listFailedAgents, listSkippedAgents } from './case-log.rule';
+import { setAgentMissing } from './preferences.rule';
+import { listProductIds } from './product-agents.rule';
 import { applyMissingAgents } from './product-exclusion.rule';
 
 export interface ChecklistItem extends Supply {
@@ -30,7 +32,7 @@ function listRestorableAgents(stainCase: Case, agents: CleaningAgent[]): Cleanin
 
 /** Returns the products that the guide would use if the user had them, best first. */
 export function listMissingProducts(stainCase: Case): CleaningAgent[] {
-  return listRestorableAgents(stainCase, stainCase.missingAgents);
+  return listProductIds(listRestorableAgents(stainCase, stainCase.missingAgents));
 }
 
 /** Returns the products that the guide would use if they had not been skipped. */
@@ -63,7 +65,8 @@ export function listSubstituteChain(
   stainCase: Case,
   agent: CleaningAgent
 ): CleaningAgent[] {
-  const refittedCase = applyMissingAgents(content, stainCase, [...stainCase.missingAgents, agent]);
+  const missingAgents = setAgentMissing(stainCase.missingAgents, agent, true);
+  const refittedCase = applyMissingAgents(content, stainCase, missingAgents);
   const substitute = findSubstitute(refittedCase, agent);
   return substitute === null
     ? []

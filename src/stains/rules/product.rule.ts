@@ -1,13 +1,18 @@
 import type { Language } from '@/interfaces/locale.interface';
 import {
-  CLEANING_AGENTS,
   ITEM_CODES,
   MATERIAL_CODES,
   type CleaningAgent,
   type ItemCode,
   type MaterialCode,
 } from '@/stains/interfaces/codes.interface';
-import { MARKETS, type Market, type ProductId } from '@/stains/interfaces/product.interface';
+import {
+  CLEANING_PRODUCT_IDS,
+  MARKETS,
+  type CleaningProductId,
+  type Market,
+  type ProductId,
+} from '@/stains/interfaces/product.interface';
 import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 import { areAgentsReactive, getAgentRating, isLiquidAgent } from './agent.rule';
 
@@ -39,8 +44,8 @@ export interface AgentLimits {
   reactiveProductIds: ProductId[];
 }
 
-export function isCleaningAgent(productId: ProductId): productId is CleaningAgent {
-  return CLEANING_AGENTS.some(agent => agent === productId);
+export function isCleaningProduct(productId: ProductId): productId is CleaningProductId {
+  return CLEANING_PRODUCT_IDS.some(id => id === productId);
 }
 
 /** Returns MARKETS with the one of countryCode first, or else the one of language. */
@@ -51,8 +56,8 @@ export function sortMarkets(countryCode: string | null, language: Language): Mar
 
 /** After chlorine bleach or ammonia, a guide allows only water. */
 function listReactiveProductIds(agent: CleaningAgent): ProductId[] {
-  const reactiveAgents = CLEANING_AGENTS.filter(other => areAgentsReactive(agent, other));
-  return isLiquidAgent(agent) ? ['chlorine_bleach', 'ammonia', ...reactiveAgents] : reactiveAgents;
+  const reactiveIds = CLEANING_PRODUCT_IDS.filter(other => areAgentsReactive(agent, other));
+  return isLiquidAgent(agent) ? ['chlorine_bleach', 'ammonia', ...reactiveIds] : reactiveIds;
 }
 
 /** Varies one answer at a time, starting from a fabric on which agent is not forbidden. */

@@ -4,6 +4,7 @@ import type { ItemCode, WarningCode } from '@/stains/interfaces/codes.interface'
 import type { Guide, Step, UnitSystem } from '@/stains/interfaces/guide.interface';
 import { isFlammableSolvent, isMildestDetergent } from './agent.rule';
 import { addIgnitionWarning } from './fabric.rule';
+import { formatSupplyLabel } from './supply-label.rule';
 
 interface TextFormat {
   t: TFunction;
@@ -82,7 +83,9 @@ export function formatGuideText(format: TextFormat, sharedGuide: SharedGuide): s
   const { t, language } = format;
   const { title, answerLabels, guide } = sharedGuide;
   const supplyLines = guide.supplies.map(supply =>
-    t(supply.optional ? 'share.optionalSupply' : 'share.supply', { name: supply[language] })
+    t(supply.optional ? 'share.optionalSupply' : 'share.supply', {
+      name: formatSupplyLabel(supply, language),
+    })
   );
   const paragraphs = [
     [title, t('share.fittedTo', { answers: answerLabels.join(', ') })],

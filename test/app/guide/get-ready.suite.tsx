@@ -84,10 +84,30 @@ describe('the supplies', () => {
     expect(screen.getByText(/^That change could not be saved/)).toBeVisible();
   });
 
+  test('show the qualifier of a product with its name', async () => {
+    await launchOnGetReady();
+
+    expect(getControl('button', /^Oxygen bleach/)).toHaveTextContent(/not chlorine$/);
+  });
+
+  test('show the qualifier of a tool with its name', async () => {
+    await launchOnGetReady();
+
+    expect(getControl('checkbox', /^A plastic basin/)).toHaveTextContent(/Not one used for food$/);
+  });
+
+  test('follow the plan when they are optional', async () => {
+    await launchOnGetReady();
+
+    const texts = screen.getAllByText(/^(For laundry, bleach-free|The plan|A plastic basin)$/);
+
+    expect(texts[1]).toHaveTextContent('The plan');
+  });
+
   test('open the page of a product', async () => {
     await launchOnGetReady();
 
-    await pressButton(/^Oxygen bleach powder/);
+    await pressButton(/^Oxygen bleach/);
 
     expect(screen.getByRole('heading', { name: 'Oxygen bleach' })).toBeVisible();
   });
@@ -141,7 +161,7 @@ describe('"I don’t have it"', () => {
   test('offers a later substitute in one tap', async () => {
     await pressButton('Wool wash');
 
-    expect(getControl('button', /^Wool wash for/)).toHaveTextContent(/Instead of liquid detergent/);
+    expect(getControl('button', /^Wool wash/)).toHaveTextContent(/Instead of liquid detergent/);
   });
 
   test('is remembered in the next case', async () => {

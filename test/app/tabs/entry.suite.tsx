@@ -79,19 +79,19 @@ describe('the entry of a common stain on Home', () => {
   });
 
   test('opens the product page of a supply', async () => {
-    await pressButton(/^Oxygen bleach powder/);
+    await pressButton(/“oxi” powder/);
 
     expect(screen.getByText(content.products.oxygen_bleach.summary.en)).toBeVisible();
   });
 
   test('shows a product that was switched off as missing instead of as a supply', async () => {
-    await pressButton(/^Oxygen bleach powder/);
+    await pressButton(/“oxi” powder/);
     await pressControl('switch', 'I have this at home');
 
     await pressButton('Back');
 
     expect(screen.getByText('You don’t have')).toBeVisible();
-    expect(screen.queryByText(/^Oxygen bleach powder/)).toBeNull();
+    expect(screen.queryByText(/“oxi” powder/)).toBeNull();
   });
 });
 

@@ -14,7 +14,7 @@ import { ProductPack } from '@/stains/components/ProductPack';
 import { ProductRow } from '@/stains/components/ProductRow';
 import { SafetyPanel } from '@/stains/components/SafetyPanel';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { isCleaningAgent } from '@/stains/rules/product.rule';
+import { isCleaningProduct } from '@/stains/rules/product.rule';
 import { AvailabilitySwitch } from './ui/AvailabilitySwitch';
 import { LimitsPanel } from './ui/LimitsPanel';
 import { PackagingPanel } from './ui/PackagingPanel';
@@ -27,7 +27,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
   const { products } = useContent();
   const { productId, caseId } = route.params;
   const product = products[productId];
-  const isAgent = isCleaningAgent(productId);
+  const isAgent = isCleaningProduct(productId);
 
   return (
     <Screen>

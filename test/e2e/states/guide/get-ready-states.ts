@@ -31,6 +31,11 @@ export const GET_READY_STATES: ScreenState[] = [
     expectedText: 'plan.reasons.white',
   },
   {
+    name: 'guide-optional-supplies',
+    reachState: openGetReady,
+    getExpectedElement: app => app.getControl('checkbox', 'agents.alcohol'),
+  },
+  {
     name: 'guide-get-ready-warnings',
     reachState: app =>
       openGetReady(app, { stainId: 'cooking_oil', material: 'polyester', treatedWith: 'salt' }),

@@ -7,13 +7,15 @@ import { IconTile } from '@/components/common/IconTile';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { joinLabels, lowercaseFirst } from '@/helpers/text.helper';
+import { insertNoBreakSpaces, joinLabels, lowercaseFirst } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ProductPack } from '@/stains/components/ProductPack';
 import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { Guide, Supply } from '@/stains/interfaces/guide.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
+import { getProductId } from '@/stains/rules/product-agents.rule';
+import { formatSupplyLabel } from '@/stains/rules/supply-label.rule';
 
 interface ProductLinkProps {
   agent: CleaningAgent;
@@ -22,13 +24,14 @@ interface ProductLinkProps {
 }
 
 function ProductLink({ agent, label, hint }: ProductLinkProps) {
-  const { pack } = useContent().products[agent];
+  const productId = getProductId(agent);
+  const { pack } = useContent().products[productId];
   const openProduct = useOpenProduct();
   const isCompact = useCompactLayout();
   return (
     <AppPressable
       role="button"
-      onPress={() => openProduct(agent)}
+      onPress={() => openProduct(productId)}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
       {!isCompact && <ProductPack pack={pack} size={40} />}
@@ -36,7 +39,7 @@ function ProductLink({ agent, label, hint }: ProductLinkProps) {
         <AppText weight="medium">{label}</AppText>
         {hint !== undefined && (
           <AppText size="secondary" color="muted">
-            {hint}
+            {insertNoBreakSpaces(hint)}
           </AppText>
         )}
       </View>
@@ -48,13 +51,20 @@ function ProductLink({ agent, label, hint }: ProductLinkProps) {
 /** Shows a link for each product, then the tools in one row. */
 function SupplyGroup({ supplies }: { supplies: Supply[] }) {
   const language = useLanguage();
-  const toolNames = supplies.filter(({ agent }) => agent === null).map(tool => tool[language]);
+  const toolNames = supplies
+    .filter(({ agent }) => agent === null)
+    .map(tool => formatSupplyLabel(tool, language));
   return (
     <>
       {supplies.map(
         supply =>
           supply.agent !== null && (
-            <ProductLink key={supply.id} agent={supply.agent} label={supply[language]} />
+            <ProductLink
+              key={supply.id}
+              agent={supply.agent}
+              label={supply[language]}
+              hint={supply.qualifier?.[language]}
+            />
           )
       )}
       {toolNames.length > 0 && (
@@ -74,11 +84,12 @@ export function SupplyList({ guide: { supplies, substitutions } }: { guide: Guid
   const language = useLanguage();
   const { products } = useContent();
   const optionalSupplies = supplies.filter(supply => supply.optional);
+  const getTitle = (agent: CleaningAgent) => products[getProductId(agent)].titles[language];
 
   function formatSubstitute(substitute: CleaningAgent | null): string {
     return substitute === null
       ? t('entry.noSubstitute')
-      : t('entry.substitute', { product: lowercaseFirst(products[substitute].titles[language]) });
+      : t('entry.substitute', { product: lowercaseFirst(getTitle(substitute)) });
   }
 
   return (
@@ -97,7 +108,7 @@ export function SupplyList({ guide: { supplies, substitutions } }: { guide: Guid
             <ProductLink
               key={excludedAgent}
               agent={excludedAgent}
-              label={products[excludedAgent].titles[language]}
+              label={getTitle(excludedAgent)}
               hint={formatSubstitute(substitute)}
             />
           ))}

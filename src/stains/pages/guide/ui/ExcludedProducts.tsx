@@ -5,17 +5,13 @@ import { Chip } from '@/components/common/Chip';
 import { Notice } from '@/components/common/Notice';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
-import { lowercaseFirst } from '@/helpers/text.helper';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useUndoSkip } from '@/stains/hooks/cases/useUndoSkip';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import { listFailedAgents } from '@/stains/rules/case-log.rule';
-import {
-  findProductToBuy,
-  listMissingProducts,
-  listSkippedProducts,
-} from '@/stains/rules/guide-supplies.rule';
+import { listMissingProducts, listSkippedProducts } from '@/stains/rules/guide-supplies.rule';
+import { getProductId } from '@/stains/rules/product-agents.rule';
 
 interface RestorePanelProps {
   exclusion: 'missing' | 'skipped';
@@ -37,7 +33,7 @@ function RestorePanel({ exclusion, agents, onRestore }: RestorePanelProps) {
             key={agent}
             role="button"
             icon="add"
-            label={t(`agents.${agent}`)}
+            label={t(`agents.${getProductId(agent)}`)}
             selected={false}
             onPress={() => onRestore(agent)}
           />
@@ -60,19 +56,8 @@ interface ExcludedProductsProps {
 export function ExcludedProducts({ stainCase, onRestore }: ExcludedProductsProps) {
   const { t } = useTranslation();
   const undoMutation = useUndoSkip();
-  const productToBuy = findProductToBuy(stainCase);
   return (
     <>
-      {productToBuy !== null && (
-        <Notice
-          tone="info"
-          icon="cart-outline"
-          title={t('supplies.noProductTitle')}
-          text={t('supplies.noProductText', {
-            product: lowercaseFirst(t(`agents.${productToBuy}`)),
-          })}
-        />
-      )}
       <RestorePanel
         exclusion="missing"
         agents={listMissingProducts(stainCase)}

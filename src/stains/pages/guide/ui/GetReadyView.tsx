@@ -52,8 +52,7 @@ export function GetReadyView({ stainCase, guide, menu, onStart }: GetReadyViewPr
         </View>
         <WarningNotices warnings={listCaseWarnings(stainCase)} />
         <ChooseFabricRow stainCase={stainCase} />
-        <SuppliesChecklist stainCase={stainCase} />
-        <GuidePlan guide={guide} />
+        <SuppliesChecklist stainCase={stainCase} plan={<GuidePlan guide={guide} />} />
         <FitReasons stainCase={stainCase} />
       </ScreenScroll>
       <ActionFooter>

@@ -6,6 +6,7 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { listSubstituteChain } from '@/stains/rules/guide-supplies.rule';
+import { getProductId } from '@/stains/rules/product-agents.rule';
 
 interface SubstituteChoicesProps {
   stainCase: Case;
@@ -31,7 +32,7 @@ export function SubstituteChoices({ stainCase, agent, onChoose }: SubstituteChoi
           <Chip
             key={substitute}
             role="button"
-            label={t(`agents.${substitute}`)}
+            label={t(`agents.${getProductId(substitute)}`)}
             selected={false}
             onPress={() => onChoose([agent, ...substitutes.slice(0, index)])}
           />

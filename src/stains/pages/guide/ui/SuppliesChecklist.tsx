@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Overline } from '@/components/common/Overline';
@@ -12,19 +12,29 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { listChecklistItems, type ChecklistItem } from '@/stains/rules/guide-supplies.rule';
 import { needsGuideRestart } from '@/stains/rules/resume.rule';
 import { ExcludedProducts } from './ExcludedProducts';
+import { NoProductNotice } from './NoProductNotice';
 import { SubstituteChoices } from './SubstituteChoices';
 import { SupplyRow } from './SupplyRow';
 
-export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
+interface SuppliesChecklistProps {
+  stainCase: Case;
+  /** Shown above the optional supplies, which can fill a screen. */
+  plan?: ReactNode;
+}
+
+export function SuppliesChecklist({ stainCase, plan }: SuppliesChecklistProps) {
   const { t } = useTranslation();
   const { mutate, isError } = useSetProductMissing();
   // The row that replaces this agent lists the further substitutes.
   const [lastMissingAgent, setLastMissingAgent] = useState<CleaningAgent | null>(null);
   // The agents that the latest tap marked as missing.
   const [undoableAgents, setUndoableAgents] = useState<CleaningAgent[]>([]);
+  // Selects the group below which Undo or an error appears.
+  const [wasRequiredItemChanged, setWasRequiredItemChanged] = useState(false);
   const canRefit = !needsGuideRestart(useContent(), stainCase);
   const caseId = stainCase.id;
   const items = listChecklistItems(stainCase);
+  const requiredItems = items.filter(item => !item.optional);
   const optionalItems = items.filter(item => item.optional);
   const substituteItem = items.find(item => item.replacedAgents.includes(undoableAgents[0]));
   const isUndoable = stainCase.missingAgents.includes(undoableAgents[0]);
@@ -39,6 +49,12 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
   function markMissing(agent: CleaningAgent) {
     setMissing([agent], true);
     setLastMissingAgent(agent);
+    setWasRequiredItemChanged(requiredItems.some(item => item.agent === agent));
+  }
+
+  function restoreProduct(agent: CleaningAgent) {
+    setMissing([agent], false);
+    setWasRequiredItemChanged(false);
   }
 
   function renderItem(item: ChecklistItem) {
@@ -65,23 +81,22 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
     );
   }
 
-  return (
-    <>
-      {isError && <SaveErrorNotice />}
-      {items.length > 0 && (
+  function renderGroup(title: string, groupItems: ChecklistItem[]) {
+    return (
+      groupItems.length > 0 && (
         <Panel className="px-4 pb-2 pt-4">
           <View className="pb-1">
-            <Overline text={t('guide.supplies')} />
+            <Overline text={title} />
           </View>
-          {items.filter(item => !item.optional).map(renderItem)}
-          {optionalItems.length > 0 && (
-            <View className="mt-2 border-t border-border pb-1 pt-4">
-              <Overline text={t('guide.optionalSupplies')} />
-            </View>
-          )}
-          {optionalItems.map(renderItem)}
+          {groupItems.map(renderItem)}
         </Panel>
-      )}
+      )
+    );
+  }
+
+  const feedback = (
+    <>
+      {isError && <SaveErrorNotice />}
       {isUndoable && substituteItem === undefined && (
         <Snackbar
           text={t('supplies.markedMissing')}
@@ -89,7 +104,18 @@ export function SuppliesChecklist({ stainCase }: { stainCase: Case }) {
           onActionPress={undoMissing}
         />
       )}
-      <ExcludedProducts stainCase={stainCase} onRestore={agent => setMissing([agent], false)} />
+    </>
+  );
+
+  return (
+    <>
+      {renderGroup(t('guide.supplies'), requiredItems)}
+      {wasRequiredItemChanged && feedback}
+      <NoProductNotice stainCase={stainCase} />
+      {plan}
+      {renderGroup(t('guide.optionalSupplies'), optionalItems)}
+      {!wasRequiredItemChanged && feedback}
+      <ExcludedProducts stainCase={stainCase} onRestore={restoreProduct} />
     </>
   );
 }

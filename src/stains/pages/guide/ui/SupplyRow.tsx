@@ -2,47 +2,44 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
-import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { Icon } from '@/components/common/Icon';
 import { TextButton } from '@/components/common/TextButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
-import { NO_BREAK_SPACE } from '@/helpers/text.helper';
+import { insertNoBreakSpaces, NO_BREAK_SPACE } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { useSetSupplyChecked } from '@/stains/hooks/cases/useSetSupplyChecked';
 import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
 import type { ChecklistItem } from '@/stains/rules/guide-supplies.rule';
+import { getProductId } from '@/stains/rules/product-agents.rule';
 
-interface ProductLinkProps {
-  caseId: string;
-  item: ChecklistItem;
-  agent: CleaningAgent;
-}
-
-function ProductLink({ caseId, item, agent }: ProductLinkProps) {
+function SupplyLabel({ item }: { item: ChecklistItem }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openProduct = useOpenProduct(caseId);
-  const replacedAgent = item.replacedAgents.at(0);
+  const replacedProductId = item.replacedAgents.map(getProductId).at(0);
   return (
-    <AppPressable
-      role="button"
-      accessibilityHint={t('supplies.aboutProduct')}
-      onPress={() => openProduct(agent)}
-      className="min-h-12 shrink justify-center py-1.5 active:opacity-60"
-    >
-      <AppText>
+    <View className="shrink">
+      <AppText weight="medium">
         {item[language]}
-        {NO_BREAK_SPACE}
-        <Icon name="information-circle-outline" color="accent" size={16} />
+        {item.agent !== null && (
+          <>
+            {NO_BREAK_SPACE}
+            <Icon name="information-circle-outline" color="accent" size={16} />
+          </>
+        )}
       </AppText>
-      {replacedAgent !== undefined && (
-        <AppText size="secondary" color="muted">
-          {t('supplies.insteadOf', { product: t(`supplies.replacedAgents.${replacedAgent}`) })}
+      {item.qualifier !== undefined && (
+        <AppText size="label" color="muted">
+          {insertNoBreakSpaces(item.qualifier[language])}
         </AppText>
       )}
-    </AppPressable>
+      {replacedProductId !== undefined && (
+        <AppText size="label" weight="medium" color="info">
+          {t('supplies.insteadOf', { product: t(`supplies.replacedAgents.${replacedProductId}`) })}
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -65,35 +62,53 @@ export function SupplyRow({
   onUndo,
 }: SupplyRowProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const isCompact = useCompactLayout();
+  const openProduct = useOpenProduct(caseId);
   const { mutate, isError } = useSetSupplyChecked();
   const { agent } = item;
   const toggleChecked = () => mutate({ caseId, supplyId: item.id, isChecked: !isChecked });
+  const checkboxIcon = (
+    <Icon
+      name={isChecked ? 'checkbox' : 'square-outline'}
+      color={isChecked ? 'accent' : 'muted'}
+      size={24}
+    />
+  );
 
   return (
     <>
       {agent === null ? (
-        <CheckboxRow label={item[language]} checked={isChecked} onPress={toggleChecked} />
+        <AppPressable
+          role="checkbox"
+          aria-checked={isChecked}
+          onPress={toggleChecked}
+          className="min-h-12 flex-row items-center gap-3 py-1.5 active:opacity-70"
+        >
+          {checkboxIcon}
+          <SupplyLabel item={item} />
+        </AppPressable>
       ) : (
         <View className="flex-row">
           <AppPressable
             role="checkbox"
-            aria-label={t(`agents.${agent}`)}
+            aria-label={t(`agents.${getProductId(agent)}`)}
             aria-checked={isChecked}
             onPress={toggleChecked}
             className={`-ml-3 w-12 items-center justify-center active:opacity-70 ${
               isCompact ? 'h-12' : ''
             }`}
           >
-            <Icon
-              name={isChecked ? 'checkbox' : 'square-outline'}
-              color={isChecked ? 'accent' : 'muted'}
-              size={24}
-            />
+            {checkboxIcon}
           </AppPressable>
           <View className={isCompact ? 'flex-1' : 'flex-1 flex-row justify-between gap-3'}>
-            <ProductLink caseId={caseId} item={item} agent={agent} />
+            <AppPressable
+              role="button"
+              accessibilityHint={t('supplies.aboutProduct')}
+              onPress={() => openProduct(getProductId(agent))}
+              className="min-h-12 shrink justify-center py-1.5 active:opacity-60"
+            >
+              <SupplyLabel item={item} />
+            </AppPressable>
             <View className={isCompact ? 'flex-row flex-wrap gap-x-6' : 'justify-center'}>
               {canRefit && !isChecked && (
                 <TextButton label={t('supplies.markMissing')} onPress={() => onMissing(agent)} />

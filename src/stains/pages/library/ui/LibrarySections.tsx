@@ -11,8 +11,11 @@ import { CommonStains } from '@/stains/components/CommonStains';
 import { ProductPack } from '@/stains/components/ProductPack';
 import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import { useOpenProduct } from '@/stains/hooks/navigation/useOpenProduct';
-import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.interface';
-import { UNUSED_PRODUCT_IDS, type ProductId } from '@/stains/interfaces/product.interface';
+import {
+  CLEANING_PRODUCT_IDS,
+  UNUSED_PRODUCT_IDS,
+  type ProductId,
+} from '@/stains/interfaces/product.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { getStain } from '@/stains/rules/stain.rule';
 import { TileSection } from './TileSection';
@@ -31,7 +34,7 @@ export const LAUNDRY_PROBLEMS = [
   { id: 'washed_nappy', icon: 'happy-outline' },
 ] as const;
 
-const COMMON_AGENTS: CleaningAgent[] = [
+const COMMON_PRODUCT_IDS: ProductId[] = [
   'dish_soap',
   'laundry_detergent',
   'oxygen_bleach',
@@ -39,7 +42,7 @@ const COMMON_AGENTS: CleaningAgent[] = [
   'peroxide',
   'baking_soda',
 ];
-const SORTED_AGENTS = [...new Set([...COMMON_AGENTS, ...CLEANING_AGENTS])];
+const SORTED_PRODUCT_IDS = [...new Set([...COMMON_PRODUCT_IDS, ...CLEANING_PRODUCT_IDS])];
 
 function LibrarySectionsComponent() {
   const { t } = useTranslation();
@@ -77,7 +80,7 @@ function LibrarySectionsComponent() {
       <TileSection
         title={t('library.products')}
         expandLabel={t('library.allProducts')}
-        tiles={SORTED_AGENTS.map(buildProductTile)}
+        tiles={SORTED_PRODUCT_IDS.map(buildProductTile)}
       />
       <Panel className="gap-3 p-4">
         <Overline color="danger" text={t('library.unusedProducts')} />

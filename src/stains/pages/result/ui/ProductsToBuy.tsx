@@ -11,6 +11,7 @@ import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { listProductIds } from '@/stains/rules/product-agents.rule';
 
 export function ProductsToBuy({ agents }: { agents: CleaningAgent[] }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function ProductsToBuy({ agents }: { agents: CleaningAgent[] }) {
       <AppText size="secondary" color="muted">
         {t('result.buyText')}
       </AppText>
-      {agents.map(agent => (
+      {listProductIds(agents).map(agent => (
         <View key={agent} className="-mr-3 flex-row items-center">
           <View className="flex-1">
             <CheckboxRow

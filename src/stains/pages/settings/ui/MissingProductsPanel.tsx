@@ -9,6 +9,7 @@ import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { listProductIds } from '@/stains/rules/product-agents.rule';
 
 /** Above this, the longest word of a product name needs the width of the button. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
@@ -57,7 +58,7 @@ export function MissingProductsPanel() {
       />
       {hasMissingAgents && (
         <View>
-          {missingAgents.map(agent => (
+          {listProductIds(missingAgents).map(agent => (
             <MissingProductRow
               key={agent}
               agent={agent}
