@@ -157,7 +157,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/components/common/App{Pressable,Text,TextInput}.tsx'],
+      files: ['src/components/common/{AppPressable,AppText,AppTextInput,RadioTile}.tsx'],
       rules: { 'no-restricted-imports': ['error', { patterns: [NATIVE_IMPORT_RESTRICTION] }] },
     },
     {

@@ -4,7 +4,7 @@ import typeScale from '@/constants/type-scale.json';
 const LETTER_WIDTH_EM = 0.63;
 /** Both screen gutters, less the negative margins of the grid. */
 const GRID_MARGIN = 24;
-const CARD_TILE_MARGIN = 16;
+const DEFAULT_TILE_MARGIN = 16;
 
 interface ColumnCountOptions {
   labels: string[];
@@ -21,7 +21,7 @@ export function getColumnCount({
   maxColumnCount,
   windowWidth,
   fontScale,
-  tileMargin = CARD_TILE_MARGIN,
+  tileMargin = DEFAULT_TILE_MARGIN,
 }: ColumnCountOptions): number {
   const wordLengths = labels.flatMap(label => label.split(' ')).map(word => word.length);
   const fontSize = typeScale.label.fontSize * Math.min(fontScale, typeScale.label.maxScale);

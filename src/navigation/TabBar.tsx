@@ -41,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         onPress={() => selectTab(routeName)}
         className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
       >
-        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} maxScale={1.3} />
         <AppText
           size="tab"
           weight={isSelected ? 'semibold' : 'regular'}
@@ -70,7 +70,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         onPress={() => openTriage()}
         className="absolute -top-6 h-16 w-16 items-center justify-center self-center rounded-full border-4 border-surface bg-primary shadow-lg active:opacity-80"
       >
-        <Icon name="add" color="on-primary" size={32} />
+        <Icon name="add" color="on-primary" size={32} maxScale={1.3} />
       </AppPressable>
     </View>
   );

@@ -2,6 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/AppTextInput';
+import { Icon } from '@/components/common/Icon';
+import { StepMarker } from '@/components/common/StepMarker';
 
 function setFontScale(fontScale: number) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
@@ -41,4 +43,23 @@ test.each([
   render(element);
 
   expect(screen.root).toHaveProp('allowFontScaling', false);
+});
+
+test.each([
+  { fontScale: 1.25, expectedSize: 25 },
+  { fontScale: 2, expectedSize: 30 },
+])('an icon of size 20 is $expectedSize at fontScale=$fontScale', ({ fontScale, expectedSize }) => {
+  setFontScale(fontScale);
+
+  render(<Icon name="star" size={20} />);
+
+  expect(screen.root).toHaveStyle({ fontSize: expectedSize });
+});
+
+test('a step number and its circle grow with the font scale', () => {
+  setFontScale(2);
+
+  render(<StepMarker stepNumber={1} status="current" />);
+
+  expect(screen.root).toHaveStyle({ fontSize: 24, width: 42 });
 });

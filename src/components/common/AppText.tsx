@@ -24,6 +24,9 @@ const COLOR_CLASSES = {
   'on-header-muted': 'text-on-header-muted',
 };
 
+/** Separates nested texts, which share one native view. */
+export const LINE_BREAK = '\n';
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface AppTextProps extends Omit<TextProps, 'onPress'> {
@@ -32,23 +35,27 @@ interface AppTextProps extends Omit<TextProps, 'onPress'> {
   color?: TextColor;
 }
 
-function AppTextComponent({
+/** Returns the props of a Text. RadioTile uses it directly, which saves a component per label. */
+export function useTextProps({
   size = 'body',
   weight = 'regular',
   color = 'foreground',
   className = '',
   style,
   ...textProps
-}: AppTextProps) {
+}: AppTextProps): TextProps {
   const metrics = useTextMetrics(size);
-  return (
-    <Text
-      allowFontScaling={false}
-      className={`${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
-      style={[metrics, style]}
-      {...textProps}
-    />
-  );
+  return {
+    allowFontScaling: false,
+    className: `${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`,
+    style: [metrics, style],
+    ...textProps,
+  };
+}
+
+function AppTextComponent(props: AppTextProps) {
+  const textProps = useTextProps(props);
+  return <Text {...textProps} />;
 }
 
 export const AppText = memo(AppTextComponent);

@@ -1,7 +1,27 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { usePalette } from '../hooks/usePalette';
 import { Chip } from './Chip';
-import { Icon } from './Icon';
+
+/** Fades the chips into the page, which shows that they continue beyond the right edge. */
+function EdgeFade() {
+  const { background } = usePalette();
+  const gradientId = useId();
+  return (
+    <View aria-hidden className="pointer-events-none absolute bottom-0 right-0 top-0 w-8">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={1} stopColor={background} stopOpacity={0.9} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
 
 interface FilterBarProps<Option> {
   label: string;
@@ -27,7 +47,7 @@ export function FilterBar<Option extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 py-3 pl-4"
+        contentContainerClassName="gap-2 py-3 pl-4 pr-8"
       >
         {leading}
         <View role="radiogroup" aria-label={label} className="flex-row gap-2">
@@ -42,10 +62,7 @@ export function FilterBar<Option extends string>({
           ))}
         </View>
       </ScrollView>
-      {/* Indicates overflow even when a chip ends exactly at the edge of the screen. */}
-      <View className="justify-center pr-0.5">
-        <Icon name="chevron-forward" color="outline" size={16} />
-      </View>
+      <EdgeFade />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function IconButton({ icon, label, onPress, variant = 'header' }: IconBut
       onPress={onPress}
       className={`items-center justify-center active:opacity-60 ${classes}`}
     >
-      <Icon name={icon} color={color} size={24} />
+      <Icon name={icon} color={color} size={24} maxScale={1.3} />
     </AppPressable>
   );
 }

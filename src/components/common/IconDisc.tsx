@@ -12,7 +12,7 @@ export function IconDisc({ icon, tone }: IconDiscProps) {
     <View
       className={`h-20 w-20 items-center justify-center rounded-full ${TONE_FILL_CLASSES[tone]}`}
     >
-      <Icon name={icon} color={tone} size={40} />
+      <Icon name={icon} color={tone} size={40} maxScale={1} />
     </View>
   );
 }

@@ -1,42 +1,38 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { usePalette, type ColorName } from '../hooks/usePalette';
+import { getGlyphBoxStyle } from './glyph-box';
 import type { IconName } from './Icon';
 
 /** Alpha channel of the tile, appended to the icon's #RRGGBB colour. */
 const FILL_ALPHA_HEX = '1F';
-const TILE_SIZE = 40;
+const CORNER_RADIUS = 12;
 
 interface IconTileProps {
   icon: IconName;
   color?: ColorName;
+  size?: number;
+  /** Limits how far the tile grows with the system font scale. */
+  maxScale?: number;
 }
 
-function IconTileComponent({ icon, color = 'accent' }: IconTileProps) {
+function IconTileComponent({ icon, color = 'accent', size = 40, maxScale = 1.3 }: IconTileProps) {
   const colors = usePalette();
+  const scale = useFontScale(maxScale);
   return (
     <Ionicons
       aria-hidden
       name={icon}
-      size={22}
+      size={22 * scale}
       color={colors[color]}
-      style={[styles.tile, { backgroundColor: `${colors[color]}${FILL_ALPHA_HEX}` }]}
+      style={[
+        getGlyphBoxStyle(size * scale, CORNER_RADIUS),
+        { backgroundColor: `${colors[color]}${FILL_ALPHA_HEX}` },
+      ]}
     />
   );
 }
 
 /** Decorative, as Icon is. The glyph's own text box is the tile. */
 export const IconTile = memo(IconTileComponent);
-
-const styles = StyleSheet.create({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    lineHeight: TILE_SIZE,
-    flexShrink: 0,
-    textAlign: 'center',
-    borderRadius: 12,
-    overflow: 'hidden',
-  },
-});

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
-import { getCellStyle } from './CardGrid';
-import { Icon } from './Icon';
+import { CheckBadge } from './CheckBadge';
 import { InfoRow } from './InfoRow';
 
+export function getRadioCardClasses(selected: boolean): string {
+  const stateClasses = selected ? 'border-primary bg-accent-fill' : 'border-border bg-surface';
+  return `rounded-card border-[1.5px] active:opacity-70 ${stateClasses}`;
+}
+
 interface RadioCardProps {
-  layout: 'tile' | 'row';
-  /** The column count of the CardGrid that contains a 'tile'. */
-  columnCount?: number;
   illustration: ReactNode;
   label: string;
   hint?: string;
@@ -17,17 +16,7 @@ interface RadioCardProps {
   onPress: () => void;
 }
 
-export function RadioCard({
-  layout,
-  columnCount = 1,
-  illustration,
-  label,
-  hint,
-  selected,
-  onPress,
-}: RadioCardProps) {
-  const layoutClasses = layout === 'tile' ? 'items-center px-0.5 py-2.5' : 'p-2.5';
-  const stateClasses = selected ? 'border-primary bg-accent-fill' : 'border-border bg-surface';
+export function RadioCard({ illustration, label, hint, selected, onPress }: RadioCardProps) {
   return (
     <AppPressable
       role="radio"
@@ -35,29 +24,10 @@ export function RadioCard({
       accessibilityHint={hint}
       aria-checked={selected}
       onPress={onPress}
-      className={`rounded-card border-[1.5px] active:opacity-70 ${layoutClasses} ${stateClasses}`}
-      style={layout === 'tile' ? getCellStyle(columnCount) : undefined}
+      className={`w-full p-2.5 ${getRadioCardClasses(selected)}`}
     >
-      {layout === 'row' ? (
-        <InfoRow leading={illustration} title={label} subtitle={hint} />
-      ) : (
-        <>
-          {illustration}
-          <AppText size="label" weight="semibold" className="mt-1.5 text-center">
-            {label}
-          </AppText>
-          {hint !== undefined && (
-            <AppText size="caption" color="muted" className="text-center">
-              {hint}
-            </AppText>
-          )}
-        </>
-      )}
-      {selected && (
-        <View className="absolute -right-1 -top-1 h-[22px] w-[22px] items-center justify-center rounded-full bg-primary">
-          <Icon name="checkmark" color="on-primary" size={15} />
-        </View>
-      )}
+      <InfoRow leading={illustration} title={label} subtitle={hint} />
+      {selected && <CheckBadge />}
     </AppPressable>
   );
 }

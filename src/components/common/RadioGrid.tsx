@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColumnCount } from '../hooks/useColumnCount';
-import { CardGrid } from './CardGrid';
 import { RadioCard } from './RadioCard';
+import { getCellStyle, RadioTile } from './RadioTile';
+
+/** The gap between tiles, plus the horizontal borders and padding of a RadioTile. */
+const TILE_MARGIN = 21;
 
 interface RadioGridOption<Value> {
   value: Value;
@@ -33,27 +36,31 @@ export function RadioGrid<Value extends string>({
   const tileOptions = options.filter(option => !option.spansRow);
   const rowOptions = options.filter(option => option.spansRow);
   const labels = tileOptions.map(option => option.label);
-  const columnCount = useColumnCount(labels, maxColumnCount);
-
-  function renderCard(option: RadioGridOption<Value>) {
-    return (
-      <RadioCard
-        key={option.value}
-        layout={option.spansRow ? 'row' : 'tile'}
-        columnCount={columnCount}
-        illustration={option.illustration}
-        label={option.label}
-        hint={option.hint}
-        selected={option.value === value}
-        onPress={() => onChange(option.value)}
-      />
-    );
-  }
+  const columnCount = useColumnCount(labels, maxColumnCount, TILE_MARGIN);
+  const emptyCellCount = Math.ceil(labels.length / columnCount) * columnCount - labels.length;
 
   return (
-    <View role="radiogroup" aria-label={label} className="gap-2">
-      <CardGrid columnCount={columnCount}>{tileOptions.map(renderCard)}</CardGrid>
-      {rowOptions.map(renderCard)}
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {tileOptions.map(option => (
+        <RadioTile
+          key={option.value}
+          {...option}
+          columnCount={columnCount}
+          selected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
+      {Array.from({ length: emptyCellCount }, (_, index) => (
+        <View key={index} style={getCellStyle(columnCount)} />
+      ))}
+      {rowOptions.map(option => (
+        <RadioCard
+          key={option.value}
+          {...option}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

@@ -22,7 +22,6 @@ export function RadioList<Value extends string>({
       {options.map(option => (
         <RadioCard
           key={option.value}
-          layout="row"
           illustration={<IconTile icon={option.icon} color="info" />}
           label={option.label}
           hint={option.hint}

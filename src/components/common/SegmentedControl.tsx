@@ -23,14 +23,14 @@ export function SegmentedControl<Value>({
     >
       {options.map(option => {
         const isSelected = option.value === value;
-        const stateClasses = isSelected ? 'border-outline bg-surface' : 'border-transparent';
+        const stateClasses = isSelected ? 'border-primary bg-accent-fill' : 'border-transparent';
         return (
           <AppPressable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-[38%] max-w-full grow justify-center rounded-field border px-3 py-1 active:opacity-70 ${stateClasses}`}
+            className={`min-h-12 min-w-[38%] max-w-full grow justify-center rounded-field border-[1.5px] px-3 py-1 active:opacity-70 ${stateClasses}`}
           >
             <AppText
               size="secondary"

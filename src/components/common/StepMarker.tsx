@@ -1,32 +1,39 @@
 import { View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
+import { getGlyphBoxStyle } from './glyph-box';
 import { Icon } from './Icon';
 
-const STATUS_CLASSES = {
-  done: 'bg-lime',
-  current: 'bg-primary',
-  upcoming: 'bg-muted-fill',
-};
+const DIAMETER = 28;
+const MAX_SCALE = 1.5;
 
 interface StepMarkerProps {
   stepNumber: number;
-  status: keyof typeof STATUS_CLASSES;
+  status: 'done' | 'current' | 'upcoming';
 }
 
-/** The circle has a fixed size, so the number uses the one text size that does not scale. */
 export function StepMarker({ stepNumber, status }: StepMarkerProps) {
+  const diameter = DIAMETER * useFontScale(MAX_SCALE);
+  if (status === 'done') {
+    return (
+      <View
+        className="items-center justify-center rounded-full bg-lime"
+        style={{ width: diameter, height: diameter }}
+      >
+        <Icon name="checkmark" color="header" size={17} maxScale={MAX_SCALE} />
+      </View>
+    );
+  }
   return (
-    <View
+    <AppText
       aria-hidden
-      className={`h-7 w-7 items-center justify-center rounded-full ${STATUS_CLASSES[status]}`}
+      size="caption"
+      weight="bold"
+      color={status === 'current' ? 'on-primary' : 'muted'}
+      className={status === 'current' ? 'bg-primary' : 'bg-muted-fill'}
+      style={getGlyphBoxStyle(diameter)}
     >
-      {status === 'done' ? (
-        <Icon name="checkmark" color="header" size={17} />
-      ) : (
-        <AppText size="tab" weight="bold" color={status === 'current' ? 'on-primary' : 'muted'}>
-          {stepNumber}
-        </AppText>
-      )}
-    </View>
+      {stepNumber}
+    </AppText>
   );
 }

@@ -25,7 +25,7 @@ function SwitchTrackComponent({ value }: { value: boolean }) {
 const SwitchTrack = memo(SwitchTrackComponent);
 
 interface SwitchRowProps {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -41,7 +41,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
-      <Icon name={icon} />
+      {icon && <Icon name={icon} />}
       <AppText weight="medium" className="flex-1">
         {label}
       </AppText>

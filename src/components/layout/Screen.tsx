@@ -1,14 +1,16 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { usePalette } from '../hooks/usePalette';
 
 /**
  * Under edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
  * The header is a child of this view, so keyboardVerticalOffset is 0.
  */
 export function Screen({ children }: PropsWithChildren) {
+  const { background } = usePalette();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.root}>
-      <View className="flex-1 bg-background">{children}</View>
+    <KeyboardAvoidingView behavior="padding" style={[styles.root, { backgroundColor: background }]}>
+      {children}
     </KeyboardAvoidingView>
   );
 }

@@ -23,16 +23,16 @@ export function ScreenScroll({ ref, hero, onScroll, children }: ScreenScrollProp
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       className="flex-1"
-      contentContainerClassName="grow"
+      contentContainerClassName="grow gap-3 p-4"
     >
       {hero && (
-        <View className="rounded-b-sheet bg-header px-4 pb-5">
+        <View className="-mx-4 -mt-4 mb-1 rounded-b-sheet bg-header px-4 pb-5">
           {/* Fills the gap that the iOS overscroll opens between the header and the hero. */}
           <View className="absolute -top-[599px] left-0 right-0 h-[600px] bg-header" />
           {hero}
         </View>
       )}
-      <View className="grow gap-3 p-4">{children}</View>
+      {children}
     </ScrollView>
   );
 }

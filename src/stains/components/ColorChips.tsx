@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Chip } from '@/components/common/Chip';
+import { useFontScale } from '@/components/hooks/useFontScale';
 import { usePalette } from '@/components/hooks/usePalette';
 import { COLOR_CODES, type ColorCode } from '@/stains/interfaces/codes.interface';
 import { COLORS } from './swatch/colors';
@@ -20,8 +21,9 @@ const COLORED_SECTORS = [
 
 function ColorDotComponent({ color }: { color: ColorCode }) {
   const { outline } = usePalette();
+  const size = 18 * useFontScale(1.5);
   return (
-    <Svg aria-hidden width={18} height={18} viewBox="0 0 18 18">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 18 18">
       <Circle cx={9} cy={9} r={8.5} fill={DOT_FILLS[color]} stroke={outline} />
       {color === 'colored' &&
         COLORED_SECTORS.map(({ path, fill }) => <Path key={fill} d={path} fill={fill} />)}

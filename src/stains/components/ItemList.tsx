@@ -20,7 +20,6 @@ export function ItemList({ items = ITEM_CODES, value, onChange }: ItemListProps)
       {items.map(item => (
         <RadioCard
           key={item}
-          layout="row"
           illustration={item === 'washable' ? <ClothesSwatch /> : <FabricSwatch item={item} />}
           label={t(`items.${item}`)}
           hint={t(`itemExamples.${item}`)}

@@ -1,9 +1,10 @@
-import { Activity, memo, useState } from 'react';
+import { Activity, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { CheckBadge } from '@/components/common/CheckBadge';
+import { IconTile } from '@/components/common/IconTile';
 import { useTileWidth, type TileWidth } from '@/components/hooks/useTileWidth';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import { MATERIAL_CHOICES, type MaterialChoice } from '@/stains/interfaces/triage.interface';
@@ -34,17 +35,13 @@ function MaterialTileComponent({ material, label, width, selected, onSelect }: M
       style={{ width }}
     >
       {material === 'unknown' ? (
-        <View className="h-12 w-12 items-center justify-center rounded-field bg-muted-fill">
-          <Icon name="help" />
-        </View>
+        <IconTile icon="help" color="muted" size={48} maxScale={1} />
       ) : (
         <FabricSwatch material={material} />
       )}
       {selected && (
         <View className="absolute top-0 h-14 w-14 rounded-card border-2 border-primary">
-          <View className="absolute -right-2 -top-1 h-5 w-5 items-center justify-center rounded-full bg-primary">
-            <Icon name="checkmark" color="on-primary" size={14} />
-          </View>
+          <CheckBadge />
         </View>
       )}
       <AppText size="label" weight="medium" className="text-center">
@@ -66,9 +63,7 @@ function ReadLabelTileComponent({ width, onPress }: { width: TileWidth; onPress:
       className={TILE_CLASSES}
       style={{ width }}
     >
-      <View className="h-12 w-12 items-center justify-center rounded-field bg-accent-fill">
-        <Icon name="pricetag-outline" color="accent" />
-      </View>
+      <IconTile icon="pricetag-outline" size={48} maxScale={1} />
       <AppText size="label" weight="semibold" color="accent" className="text-center">
         {t('triage.readLabel')}
       </AppText>
@@ -81,6 +76,8 @@ const ReadLabelTile = memo(ReadLabelTileComponent);
 export interface MaterialPickerProps {
   /** Selects the tiles. Null is 'washable'. */
   item?: ItemCode | null;
+  /** Hides the tiles of 'washable', which most items share, instead of unmounting them. */
+  canItemChange?: boolean;
   value: MaterialChoice | null;
   /** Also called for the tile that is already selected. */
   onChange: (material: MaterialChoice) => void;
@@ -88,15 +85,20 @@ export interface MaterialPickerProps {
   onReadLabel?: () => void;
 }
 
-export function MaterialPicker({ item, value, onChange, onReadLabel }: MaterialPickerProps) {
+export function MaterialPicker({
+  item,
+  canItemChange = false,
+  value,
+  onChange,
+  onReadLabel,
+}: MaterialPickerProps) {
   const { t } = useTranslation();
   // Sized for every tile, so that the columns stay when the item changes.
   const allLabels = MATERIAL_CHOICES.map(material => t(getMaterialTileKey(material)));
   const width = useTileWidth(allLabels, MAX_COLUMN_COUNT, TILE_MARGIN);
   const visibleTiles = listMaterialTiles(item ?? 'washable', value);
-  // Most items share the initial tiles, so those are hidden instead of unmounted.
-  const [initialTiles] = useState(visibleTiles);
-  const mountedTiles = [...new Set([...visibleTiles, ...initialTiles])];
+  const retainedTiles = canItemChange ? listMaterialTiles('washable', null) : [];
+  const mountedTiles = [...new Set([...visibleTiles, ...retainedTiles])];
   return (
     <View
       role="radiogroup"

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MaterialPicker, type MaterialPickerProps } from './MaterialPicker';
 import { Sheet, type SheetControlProps } from './Sheet';
 
-interface MaterialSheetProps extends SheetControlProps, Omit<MaterialPickerProps, 'onReadLabel'> {
+interface MaterialSheetProps
+  extends SheetControlProps,
+    Pick<MaterialPickerProps, 'item' | 'value' | 'onChange'> {
   footer?: ReactNode;
 }
 

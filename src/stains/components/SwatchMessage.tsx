@@ -18,7 +18,7 @@ export function SwatchMessage({ icon, iconColor = 'header', ...messageProps }: S
   const swatchSize = useCompactLayout() ? 64 : 124;
   const illustration = (
     <SwatchPair size={swatchSize}>
-      <Icon name={icon} color={iconColor} size={swatchSize * 0.4} />
+      <Icon name={icon} color={iconColor} size={swatchSize * 0.4} maxScale={1} />
     </SwatchPair>
   );
   return <IllustratedMessage illustration={illustration} {...messageProps} />;

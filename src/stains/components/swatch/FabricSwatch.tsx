@@ -1,17 +1,28 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorCode, ItemCode } from '@/stains/interfaces/codes.interface';
 import { BlotLayer, type BlotProps } from './BlotLayer';
 import { COLORS } from './colors';
-import { getFabric } from './fabrics';
+import { getBackdrop, getFabric } from './fabrics';
 import { FigureLayer } from './FigureLayer';
 import { FIGURES } from './figures';
 import { getCenteringTransform } from './paths';
-import { PINKED_EDGE_PATH, PINKED_WEAVE_TRANSFORM, type SwatchMaterial } from './weaves';
+import {
+  PINKED_EDGE_PATH,
+  PINKED_WEAVE_TRANSFORM,
+  ROUNDED_EDGE_PATH,
+  ROUNDED_WEAVE_TRANSFORM,
+  type SwatchMaterial,
+} from './weaves';
 
-const SQUARE_PATH = 'M0 0H100V100H0Z';
+const EDGES = {
+  rounded: { path: ROUNDED_EDGE_PATH, weaveTransform: ROUNDED_WEAVE_TRANSFORM },
+  pinked: { path: PINKED_EDGE_PATH, weaveTransform: PINKED_WEAVE_TRANSFORM },
+};
 const FIGURE_PLACEMENT = getCenteringTransform(50, 50, 0.86);
+/** Below this size the threads of a figure are too thin to see. */
+const MIN_FIGURE_WEAVE_SIZE = 40;
 
 interface FabricSwatchProps extends Partial<BlotProps> {
   material?: SwatchMaterial;
@@ -19,7 +30,7 @@ interface FabricSwatchProps extends Partial<BlotProps> {
   item?: ItemCode;
   color?: ColorCode | null;
   size?: number;
-  edge?: 'rounded' | 'pinked';
+  edge?: keyof typeof EDGES;
 }
 
 function FabricSwatchComponent({
@@ -32,39 +43,38 @@ function FabricSwatchComponent({
   ...blotProps
 }: FabricSwatchProps) {
   const fabric = getFabric(item, material, color);
-  const isPinked = edge === 'pinked';
-  const edgePath = isPinked ? PINKED_EDGE_PATH : SQUARE_PATH;
+  const surface = item === 'washable' ? fabric : getBackdrop(fabric);
   return (
-    <View aria-hidden className={isPinked ? '' : 'overflow-hidden rounded-field'}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Path d={edgePath} fill={fabric.color} />
-        <Path
-          d={fabric.weavePath}
-          transform={isPinked ? PINKED_WEAVE_TRANSFORM : undefined}
-          fill="none"
-          stroke={fabric.threadColor}
-          strokeWidth={fabric.threadWidth}
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.swatch}>
+      <Path
+        d={EDGES[edge].path}
+        fill={surface.color}
+        stroke={COLORS.swatchOutline}
+        strokeWidth={100 / size}
+      />
+      <Path
+        d={surface.weavePath}
+        transform={EDGES[edge].weaveTransform}
+        fill="none"
+        stroke={surface.threadColor}
+        strokeWidth={surface.threadWidth}
+      />
+      {item === 'washable' ? (
+        blot && <BlotLayer blot={blot} isOnDarkFabric={fabric.isDark} {...blotProps} />
+      ) : (
+        <FigureLayer
+          figure={FIGURES[item]}
+          fabric={fabric}
+          transform={FIGURE_PLACEMENT}
+          hasWeave={size >= MIN_FIGURE_WEAVE_SIZE}
+          blot={blot}
+          {...blotProps}
         />
-        {item === 'washable' ? (
-          blot && <BlotLayer blot={blot} isOnDarkFabric={fabric.isDark} {...blotProps} />
-        ) : (
-          <>
-            <Path d={edgePath} fill={COLORS.paper} fillOpacity={0.72} />
-            <FigureLayer
-              figure={FIGURES[item]}
-              fabric={fabric}
-              transform={FIGURE_PLACEMENT}
-              blot={blot}
-              {...blotProps}
-            />
-          </>
-        )}
-      </Svg>
-      {color === 'white' && !isPinked && (
-        <View className="absolute inset-0 rounded-field border border-border" />
       )}
-    </View>
+    </Svg>
   );
 }
 
 export const FabricSwatch = memo(FabricSwatchComponent);
+
+const styles = StyleSheet.create({ swatch: { flexShrink: 0 } });

@@ -8,6 +8,7 @@ interface FigureLayerProps extends Partial<BlotProps> {
   figure: Figure;
   fabric: Fabric;
   transform: string;
+  hasWeave?: boolean;
 }
 
 /** A whole item in its fabric, for a 100 × 100 viewBox. */
@@ -15,6 +16,7 @@ export function FigureLayer({
   figure,
   fabric,
   transform,
+  hasWeave = true,
   blot,
   blotOpacity,
   blotScale = 1,
@@ -22,18 +24,22 @@ export function FigureLayer({
   const clipId = useId();
   return (
     <G transform={transform} fill="none" strokeWidth={1.25} strokeLinejoin="round">
-      <Defs>
-        <ClipPath id={clipId}>
-          <Path d={figure.outlinePath} />
-        </ClipPath>
-      </Defs>
       <Path d={figure.outlinePath} fill={fabric.color} />
-      <Path
-        d={fabric.weavePath}
-        stroke={fabric.threadColor}
-        strokeWidth={fabric.threadWidth * 0.6}
-        clipPath={`url(#${clipId})`}
-      />
+      {hasWeave && (
+        <>
+          <Defs>
+            <ClipPath id={clipId}>
+              <Path d={figure.outlinePath} />
+            </ClipPath>
+          </Defs>
+          <Path
+            d={fabric.weavePath}
+            stroke={fabric.threadColor}
+            strokeWidth={fabric.threadWidth * 0.6}
+            clipPath={`url(#${clipId})`}
+          />
+        </>
+      )}
       <Path d={figure.shadePath} fill={fabric.shadeColor} />
       <Path d={figure.outlinePath + figure.shadePath + figure.seamPath} stroke={fabric.edgeColor} />
       {figure.trims.map(({ path, color }) => (

@@ -24,5 +24,6 @@ export const COLORS = {
   skin: '#EDBC98',
   skinDark: '#CB9069',
   wood: '#C08F5A',
+  swatchOutline: '#8B9DB580',
   shadow: '#04102018',
 } as const;

@@ -50,3 +50,12 @@ export function getFabric(
     isDark,
   };
 }
+
+/** Returns a paler copy of weave, for the background of a whole item. */
+export function getBackdrop(weave: Weave): Weave {
+  return {
+    ...weave,
+    color: mixColors(weave.color, COLORS.paper, 0.72),
+    threadColor: mixColors(weave.threadColor, COLORS.paper, 0.72),
+  };
+}

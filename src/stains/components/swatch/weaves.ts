@@ -1,5 +1,6 @@
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
+import { drawRect } from './paths';
 
 /** All paths are drawn in a 100 × 100 viewBox. */
 const EXTENT = 100;
@@ -239,3 +240,8 @@ export const PINKED_EDGE_PATH = [
 
 /** Fits the weave inside the teeth of PINKED_EDGE_PATH. */
 export const PINKED_WEAVE_TRANSFORM = 'translate(4 4) scale(0.92)';
+
+export const ROUNDED_EDGE_PATH = drawRect(1.5, 1.5, 97, 97, 22);
+
+/** Fits the weave inside the corners of ROUNDED_EDGE_PATH. */
+export const ROUNDED_WEAVE_TRANSFORM = 'translate(8 8) scale(0.84)';

@@ -22,6 +22,7 @@ import { CauseSection } from './ui/CauseSection';
 import { ConditionSection } from './ui/ConditionSection';
 import { DraftSummary } from './ui/DraftSummary';
 import { FabricDetails } from './ui/FabricDetails';
+import { FabricSection } from './ui/FabricSection';
 import { ItemSection } from './ui/ItemSection';
 import { QuestionAnchor } from './ui/QuestionAnchor';
 
@@ -64,8 +65,9 @@ export function TriagePage() {
           <CauseSection />
         </QuestionAnchor>
         <DeferredContent isDeferred={startsWithCauseGrid}>
+          <ItemSection />
           <QuestionAnchor question="material" onScrollRequest={scrollToChild}>
-            <ItemSection />
+            <FabricSection />
             <FabricDetails />
           </QuestionAnchor>
           <QuestionAnchor question="treated" onScrollRequest={scrollToChild}>

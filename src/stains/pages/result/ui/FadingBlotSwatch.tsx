@@ -31,14 +31,14 @@ export function FadingBlotSwatch({ blot, ...swatchProps }: FadingBlotSwatchProps
         <FabricSwatch edge="pinked" {...swatchProps} />
         <View className="absolute inset-0 items-center justify-center">
           <View className="h-12 w-12 items-center justify-center rounded-full bg-header">
-            <Icon name="checkmark" color="lime" size={30} />
+            <Icon name="checkmark" color="lime" size={30} maxScale={1} />
           </View>
         </View>
         <View className="absolute -right-9 top-0">
-          <Icon name="sparkles" color="lime" size={30} />
+          <Icon name="sparkles" color="lime" size={30} maxScale={1} />
         </View>
         <View className="absolute -left-7 bottom-2">
-          <Icon name="sparkles" color="lime" size={20} />
+          <Icon name="sparkles" color="lime" size={20} maxScale={1} />
         </View>
       </Animated.View>
     </View>

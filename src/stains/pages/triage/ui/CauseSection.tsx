@@ -6,6 +6,7 @@ import { getGeneralStainId, getStain } from '@/stains/rules/stain.rule';
 import { useDraftValue, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { AnswerRow } from './AnswerRow';
 import { CauseFields } from './CauseFields';
+import { MissingAnswerNotice } from './MissingAnswerNotice';
 import { QuestionHeading } from './QuestionHeading';
 import { SpecificStainChips } from './SpecificStainChips';
 
@@ -21,7 +22,8 @@ export function CauseSection() {
   if (stain === null || !isCollapsed) {
     return (
       <>
-        <QuestionHeading question="cause" title={t('triage.causeQuestion')} />
+        <QuestionHeading stepNumber={1} title={t('triage.causeQuestion')} />
+        <MissingAnswerNotice question="cause" />
         <CauseFields stain={stain} />
       </>
     );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -11,6 +12,7 @@ import { isLaundered } from '@/stains/rules/fabric.rule';
 import { getDraftItem } from '@/stains/rules/triage-draft.rule';
 import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
 import { DraftSwitch } from './DraftSwitch';
+import { MissingAnswerNotice } from './MissingAnswerNotice';
 import { QuestionHeading } from './QuestionHeading';
 
 function isItemLaundered(draft: TriageDraft): boolean {
@@ -24,7 +26,7 @@ function AgeFields() {
   return (
     <>
       <QuestionHeading
-        question="treated"
+        stepNumber={3}
         title={t(hasAge ? 'triage.conditionQuestion' : 'triage.wholeItemConditionQuestion')}
       />
       {hasAge && <AgeControl fresh={isFresh} onChange={fresh => updateDraft({ fresh })} />}
@@ -38,16 +40,30 @@ function HeatSwitch() {
   return (
     <DraftSwitch
       field="heatExposed"
-      icon="thermometer-outline"
       label={t(isWashable ? 'triage.heatSwitch' : 'triage.unwashableHeatSwitch')}
     />
   );
 }
 
-function ProductChips() {
+function ProductChipsComponent() {
+  const { t } = useTranslation();
+  const products = useDraftValue(draft => draft.treatedProducts);
+  return (
+    <MultiChipGroup
+      label={t('triage.treatedSwitch')}
+      options={TREATED_PRODUCTS}
+      getOptionLabel={product => t(`treated.${product}`)}
+      value={products}
+      onChange={treatedProducts => updateDraft({ treatedProducts })}
+    />
+  );
+}
+
+const ProductChips = memo(ProductChipsComponent);
+
+function ProductFields() {
   const { t } = useTranslation();
   const isTreated = useDraftValue(draft => draft.treated);
-  const products = useDraftValue(draft => draft.treatedProducts);
   const isWashable = useDraftValue(isItemLaundered);
   if (!isTreated) {
     return null;
@@ -57,13 +73,8 @@ function ProductChips() {
   return (
     <View className="gap-2.5 pb-3">
       <AppText size="secondary">{question}</AppText>
-      <MultiChipGroup
-        label={question}
-        options={TREATED_PRODUCTS}
-        getOptionLabel={product => t(`treated.${product}`)}
-        value={products}
-        onChange={treatedProducts => updateDraft({ treatedProducts })}
-      />
+      <MissingAnswerNotice question="treated" />
+      <ProductChips />
       <AppText size="label" color="muted">
         {hints.join(' ')}
       </AppText>
@@ -77,8 +88,8 @@ export function ConditionSection() {
     <>
       <AgeFields />
       <Panel className="px-4 py-1">
-        <DraftSwitch field="treated" icon="beaker-outline" label={t('triage.treatedSwitch')} />
-        <ProductChips />
+        <DraftSwitch field="treated" label={t('triage.treatedSwitch')} />
+        <ProductFields />
         <HeatSwitch />
       </Panel>
     </>

@@ -1,15 +1,13 @@
 import { memo } from 'react';
-import type { IconName } from '@/components/common/Icon';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { setScrollTarget, updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
 
 interface DraftSwitchProps {
   field: 'dryCleanOnly' | 'delicate' | 'treated' | 'heatExposed';
-  icon: IconName;
   label: string;
 }
 
-function DraftSwitchComponent({ field, ...rowProps }: DraftSwitchProps) {
+function DraftSwitchComponent({ field, label }: DraftSwitchProps) {
   const isOn = useDraftValue(draft => draft[field]);
 
   function handleChange(value: boolean) {
@@ -20,7 +18,7 @@ function DraftSwitchComponent({ field, ...rowProps }: DraftSwitchProps) {
     }
   }
 
-  return <SwitchRow {...rowProps} value={isOn} onChange={handleChange} />;
+  return <SwitchRow label={label} value={isOn} onChange={handleChange} />;
 }
 
 export const DraftSwitch = memo(DraftSwitchComponent);

@@ -1,19 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { IconName } from '@/components/common/Icon';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
 import { ColorChips } from '@/stains/components/ColorChips';
 import { getSwitchLabel } from '@/stains/rules/labels.rule';
 import { getDraftItem } from '@/stains/rules/triage-draft.rule';
-import { listFabricSwitches, type FabricSwitch } from '@/stains/rules/triage-form.rule';
+import { listFabricSwitches } from '@/stains/rules/triage-form.rule';
 import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
 import { DraftSwitch } from './DraftSwitch';
-
-const SWITCH_ICONS: Record<FabricSwitch, IconName> = {
-  dryCleanOnly: 'ban-outline',
-  delicate: 'flower-outline',
-};
 
 function ColorField() {
   const selectedColor = useDraftValue(draft => draft.color);
@@ -30,12 +23,7 @@ function FabricSwitches() {
   return (
     <Panel className="px-4 py-1">
       {fields.map(field => (
-        <DraftSwitch
-          key={field}
-          field={field}
-          icon={SWITCH_ICONS[field]}
-          label={getSwitchLabel(t, field, item)}
-        />
+        <DraftSwitch key={field} field={field} label={getSwitchLabel(t, field, item)} />
       ))}
     </Panel>
   );
@@ -46,10 +34,8 @@ export function FabricDetails() {
   const { t } = useTranslation();
   return (
     <>
-      <View className="gap-2">
-        <Overline text={t('triage.color')} />
-        <ColorField />
-      </View>
+      <Overline text={t('triage.color')} />
+      <ColorField />
       <FabricSwitches />
     </>
   );

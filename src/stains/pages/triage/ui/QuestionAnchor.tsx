@@ -25,7 +25,7 @@ export function QuestionAnchor({ question, onScrollRequest, children }: Question
   );
 
   // The padding is the gap below the header after a scroll. The margin offsets it in the layout.
-  const marginClass = question === 'cause' ? '-mt-3' : '-mt-1';
+  const marginClass = question === 'cause' ? '-mt-4' : '-mt-2';
   return (
     <View className={`gap-3 pt-2 ${marginClass}`} ref={viewRef} collapsable={false}>
       {children}
