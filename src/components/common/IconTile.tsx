@@ -13,13 +13,12 @@ interface IconTileProps {
   icon: IconName;
   color?: ColorName;
   size?: number;
-  /** Limits how far the tile grows with the system font scale. */
-  maxScale?: number;
 }
 
-function IconTileComponent({ icon, color = 'accent', size = 40, maxScale = 1.3 }: IconTileProps) {
+function IconTileComponent({ icon, color = 'accent', size = 40 }: IconTileProps) {
   const colors = usePalette();
-  const scale = useFontScale(maxScale);
+  // Only the glyph grows, so that the text beside the tile keeps its width.
+  const scale = useFontScale(1.3);
   return (
     <Ionicons
       aria-hidden
@@ -27,7 +26,7 @@ function IconTileComponent({ icon, color = 'accent', size = 40, maxScale = 1.3 }
       size={22 * scale}
       color={colors[color]}
       style={[
-        getGlyphBoxStyle(size * scale, CORNER_RADIUS),
+        getGlyphBoxStyle(size, CORNER_RADIUS),
         { backgroundColor: `${colors[color]}${FILL_ALPHA_HEX}` },
       ]}
     />

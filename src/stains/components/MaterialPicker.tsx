@@ -35,7 +35,7 @@ function MaterialTileComponent({ material, label, width, selected, onSelect }: M
       style={{ width }}
     >
       {material === 'unknown' ? (
-        <IconTile icon="help" color="muted" size={48} maxScale={1} />
+        <IconTile icon="help" color="muted" size={48} />
       ) : (
         <FabricSwatch material={material} />
       )}
@@ -63,7 +63,7 @@ function ReadLabelTileComponent({ width, onPress }: { width: TileWidth; onPress:
       className={TILE_CLASSES}
       style={{ width }}
     >
-      <IconTile icon="pricetag-outline" size={48} maxScale={1} />
+      <IconTile icon="pricetag-outline" size={48} />
       <AppText size="label" weight="semibold" color="accent" className="text-center">
         {t('triage.readLabel')}
       </AppText>
