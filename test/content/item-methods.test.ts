@@ -159,3 +159,16 @@ test('a soiled soft toy is rinsed through when no wash product is left', () => {
 
   expect(steps.map(step => step.technique)).toContain('hand_wash');
 });
+
+test.each<[Partial<TriageAnswers>, boolean]>([
+  [{ stainId: 'permanent_marker', item: 'mattress' }, false],
+  [{ stainId: 'permanent_marker', item: 'carpet', material: 'unknown' }, false],
+  [{ stainId: 'permanent_marker', item: 'carpet', material: 'polyester' }, true],
+  [{ stainId: 'permanent_marker', item: 'mattress', treatedWith: 'bleach' }, true],
+  [{ stainId: 'acrylic_paint', item: 'mattress' }, true],
+  [{ stainId: 'acrylic_paint', item: 'mattress', fresh: false }, false],
+  [{ stainId: 'india_ink', item: 'upholstery', heatExposed: true }, false],
+  [{ stainId: 'india_ink', fresh: false }, true],
+])('%j has a guide: %s', (answers, expected) => {
+  expect(listSteps(answers).length > 0).toBe(expected);
+});

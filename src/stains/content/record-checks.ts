@@ -26,6 +26,7 @@ import type {
 } from '@/stains/interfaces/content.interface';
 import {
   BLOT_SHAPES,
+  FURNISHING_REQUIREMENTS,
   STOP_KINDS,
   type Blot,
   type ItemText,
@@ -116,6 +117,9 @@ export function createStainCheck(references: ReferenceChecks): Check {
     awayAdviceId: allowUndefined(references.awayAdvice),
     flammableResidue: allowUndefined(checkBoolean),
     forbiddenAgents: allowUndefined(createArrayCheck(checkAgent)),
+    furnishingRequirements: allowUndefined(
+      createArrayCheck(createMemberCheck(FURNISHING_REQUIREMENTS, 'a FurnishingRequirement'))
+    ),
   });
   const checkStopEntry = createObjectCheck<StopStainEntry>({
     ...commonChecks,

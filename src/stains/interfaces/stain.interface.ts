@@ -18,6 +18,10 @@ export interface Blot {
 export const STOP_KINDS = ['hazard', 'damage', 'professional'] as const;
 type StopKind = (typeof STOP_KINDS)[number];
 
+/** fresh: the stain is neither old nor heat-exposed. alcohol: the item allows rubbing alcohol. */
+export const FURNISHING_REQUIREMENTS = ['fresh', 'alcohol'] as const;
+type FurnishingRequirement = (typeof FURNISHING_REQUIREMENTS)[number];
+
 export interface ItemText extends LocalText {
   /** Replaces the text for upholstery, a carpet or a mattress. */
   furnishing?: LocalText;
@@ -49,6 +53,8 @@ export interface TreatableStainEntry extends StainEntryBase {
   flammableResidue?: boolean;
   /** Agents that set this stain or react with it, in addition to those of the treatment. */
   forbiddenAgents?: CleaningAgent[];
+  /** On a furnishing, the treatment has no effect on this stain unless one of these is met. */
+  furnishingRequirements?: FurnishingRequirement[];
 }
 
 export interface StopStainEntry extends StainEntryBase {

@@ -2,8 +2,8 @@ import type { StopReason, WarningCode } from '@/stains/interfaces/codes.interfac
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.interface';
-import { isFlammableSolvent } from './agent.rule';
-import { addIgnitionWarning, findFabricStopReason } from './fabric.rule';
+import { getAgentRating, isFlammableSolvent } from './agent.rule';
+import { addIgnitionWarning, findFabricStopReason, isFurnishing } from './fabric.rule';
 import { buildGuide } from './guide-builder.rule';
 import { getImmediateAction, getStain } from './stain.rule';
 import { isReactiveResidue, listTriedAgents } from './treated-products.rule';
@@ -16,15 +16,36 @@ export function listResidueWarnings(stain: StainEntry, answers: TriageAnswers): 
   return isFlammable ? addIgnitionWarning([], answers.item) : [];
 }
 
+function needsRinseFirst({ treatedWith }: TriageAnswers): boolean {
+  return isReactiveResidue(treatedWith) || treatedWith === 'commercial_remover';
+}
+
 function listWarnings(stain: TreatableStainEntry, answers: TriageAnswers): WarningCode[] {
   const warnings: WarningCode[] = [];
   if (answers.heatExposed) {
     warnings.push('no_heat_drying');
   }
-  if (isReactiveResidue(answers.treatedWith) || answers.treatedWith === 'commercial_remover') {
+  if (needsRinseFirst(answers)) {
     warnings.push('rinse_first');
   }
   return [...warnings, ...listResidueWarnings(stain, answers)];
+}
+
+/** An earlier product always gets a guide, because it must be rinsed out. */
+function isGuideIneffective(stain: TreatableStainEntry, answers: TriageAnswers): boolean {
+  const { furnishingRequirements } = stain;
+  if (
+    furnishingRequirements === undefined ||
+    !isFurnishing(answers.item) ||
+    needsRinseFirst(answers)
+  ) {
+    return false;
+  }
+  const isMet = {
+    fresh: answers.fresh && !answers.heatExposed,
+    alcohol: getAgentRating('alcohol', answers) !== 'forbidden',
+  };
+  return !furnishingRequirements.some(requirement => isMet[requirement]);
 }
 
 /**
@@ -47,7 +68,7 @@ export function evaluateTriage(content: Content, answers: TriageAnswers): Triage
     return buildStop(fabricStopReason);
   }
   const guide = buildGuide(content, stain, answers);
-  if (guide === null) {
+  if (guide === null || isGuideIneffective(stain, answers)) {
     return buildStop('no_safe_guide');
   }
   return { kind: 'guide', guide, warnings: listWarnings(stain, answers) };
