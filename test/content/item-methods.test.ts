@@ -135,6 +135,23 @@ test.each<[Partial<TriageAnswers>, CleaningAgent[]]>([
   expect(applications.map(step => step.cleaningAgent)).toEqual(expectedAgents);
 });
 
+test('a flame-resistant guide asks about bleach and peroxide first', () => {
+  expect(listSteps({ stainId: 'blood', item: 'flame_resistant' })[0].id).toBe('check_flame_finish');
+});
+
+test('no step says to buy a product, because it may be one that failed its test', () => {
+  expect(listViolations(stepRecords, ({ text }) => /\bbuy\b/i.test(text.en))).toEqual([]);
+});
+
+test('every absorbent warns against wet fabric', () => {
+  const violations = listViolations(
+    stepRecords.filter(step => step.cleaningAgent === 'absorbent'),
+    step => !step.warningIds.includes('dry_fabric_only')
+  );
+
+  expect(violations).toEqual([]);
+});
+
 test('a rainwear guide asks about wax before it can refer to a dry cleaner', () => {
   expect(listSteps({ stainId: 'general_mud', item: 'waterproof' })[0].id).toBe('check_waxed');
 });

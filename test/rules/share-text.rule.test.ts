@@ -4,7 +4,11 @@ import { formatGuideText } from '@/stains/rules/share-text.rule';
 import { buildStep, buildStoredGuide } from '../support/case-builders';
 import { buildLocalText } from '../support/content-builders';
 
-function formatGuide(guide: Partial<Guide>, unitSystem: UnitSystem = 'metric'): string {
+function formatGuide(
+  guide: Partial<Guide>,
+  unitSystem: UnitSystem = 'metric',
+  branches: Record<string, Step[]> = {}
+): string {
   return formatGuideText(
     { t: i18n.getFixedT('en'), language: 'en', unitSystem },
     {
@@ -12,7 +16,7 @@ function formatGuide(guide: Partial<Guide>, unitSystem: UnitSystem = 'metric'): 
       answerLabels: ['cotton'],
       item: 'washable',
       guide: buildStoredGuide(guide),
-      branches: {},
+      branches,
       warnings: [],
     }
   );
@@ -43,10 +47,26 @@ test('puts a warning before the instruction', () => {
   expect(formatSteps([step])).toContain('1. Title\nWarning: Wear gloves.\nText');
 });
 
-test('says which step follows a check when the stain is gone', () => {
-  const steps = [buildStep('check'), buildStep('apply'), buildStep('dry', { section: 'closing' })];
+describe('after a check', () => {
+  const drying = buildStep('dry', { id: 'dry', section: 'closing' });
+  const steps = [
+    buildStep('check', { id: 'check' }),
+    buildStep('apply', { id: 'vinegar' }),
+    buildStep('check', { id: 'check.2' }),
+    buildStep('apply', { id: 'bleach' }),
+    buildStep('check', { id: 'check.3' }),
+    drying,
+  ];
+  const branches = { check: [drying], 'check.2': [drying], 'check.3': [drying] };
+  const text = formatGuide({ steps }, 'metric', branches);
 
-  expect(formatSteps(steps)).toContain('If the stain is gone, go to step 3.');
+  test('equal branches are printed once', () => {
+    expect(text.match(/^\d\.1\. /gm)).toEqual(['1.1. ']);
+  });
+
+  test('only an answer that omits steps refers to the branch', () => {
+    expect(text.match(/skip to step 1\.1/g)).toHaveLength(2);
+  });
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type { TreatedCode, TreatedProduct } from '@/stains/interfaces/codes.interface';
 import { getHighestRiskCode, isToxicMixture } from '@/stains/rules/treated-products.rule';
+import { buildStain, buildStopStain } from '../support/content-builders';
 
 test.each<[TreatedProduct[], TreatedCode | null]>([
   [[], null],
@@ -24,5 +25,12 @@ test.each<[TreatedProduct[], boolean]>([
   [['bleach', 'water'], false],
   [['salt', 'vinegar'], false],
 ])('isToxicMixture for %j is %s', (products, expected) => {
-  expect(isToxicMixture(products)).toBe(expected);
+  expect(isToxicMixture(buildStain(), products)).toBe(expected);
+});
+
+test.each([
+  ['urine', buildStain({ treatmentId: 'urine' })],
+  ['a hazard', buildStopStain({ stopKind: 'hazard' })],
+])('bleach alone on %s is a toxic mixture', (_description, stain) => {
+  expect(isToxicMixture(stain, ['bleach'])).toBe(true);
 });

@@ -43,7 +43,7 @@ export function ImmediateActionView({
   const isCompact = useCompactLayout();
   const { item, material, color, givenAnswers } = stainCase;
   const firstAid = getFirstAid(useContent(), stain, item);
-  const isToxic = isToxicMixture(stainCase.treatedProducts);
+  const isToxic = isToxicMixture(stain, stainCase.treatedProducts);
   const action = isToxic ? t('immediateAction.ventilate') : firstAid.immediateAction[language];
 
   const hero = (

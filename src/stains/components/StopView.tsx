@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/common/IconTile';
+import { Notice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextPanel } from '@/components/common/TextPanel';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
@@ -15,7 +16,7 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { getStopAction } from '@/stains/rules/stop-action.rule';
+import { getStopAction, mayBeWetSeat } from '@/stains/rules/stop-action.rule';
 import { getExposureStatus, isDamage, isDiscardOnly } from '@/stains/rules/stop-advice.rule';
 import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
@@ -69,7 +70,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         {exposureStatus === 'possible' && <ExposureNotice />}
         <SectionHeading leading={<IconTile icon="hand-left" color="danger" />} title={heading} />
         {isExposed && <ExposureFirstAid />}
-        {isToxicMixture(stainCase.treatedProducts) && <ToxicMixtureNotice />}
+        {isToxicMixture(stain, stainCase.treatedProducts) && <ToxicMixtureNotice />}
         {action !== null && (
           <StopActionCard
             stainCase={stainCase}
@@ -80,6 +81,9 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
           />
         )}
         {notice}
+        {mayBeWetSeat(stainCase) && (
+          <Notice tone="warning" icon="car-outline" text={t('stop.wetSeat')} />
+        )}
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
         {linkedStains.map(linkedStain => (

@@ -163,7 +163,7 @@ export function buildGuide(
   };
 }
 
-/** Returns the steps that follow the answer 'yes', by the id of each check that has a branch. */
+/** Returns the steps that follow the answer 'yes', by the id of each check. */
 export function buildBranches(
   content: Content,
   stain: TreatableStainEntry,
@@ -171,7 +171,7 @@ export function buildBranches(
   { steps }: Guide
 ): Record<string, Step[]> {
   const branches = steps
-    .filter(step => step.checkLabels !== null)
+    .filter(step => step.kind === 'check')
     .map(check => {
       const keptSteps = steps.slice(0, steps.indexOf(check) + 1);
       const progress = { ...NO_PROGRESS, keptSteps, confirmedCheckId: check.id };

@@ -4,6 +4,7 @@ import type { ItemCode, WarningCode } from '@/stains/interfaces/codes.interface'
 import type { Guide, Step, UnitSystem } from '@/stains/interfaces/guide.interface';
 import { isFlammableSolvent, isMildestDetergent } from './agent.rule';
 import { addIgnitionWarning } from './fabric.rule';
+import { getRecordId } from './guide/step-ids';
 import { formatSupplyLabel } from './supply-label.rule';
 
 interface TextFormat {
@@ -36,44 +37,73 @@ function formatTestFailure(t: TFunction, { cleaningAgent }: Step): string {
   return t(`share.testFailed.${isMildestDetergent(cleaningAgent) ? 'mildest' : 'other'}`);
 }
 
+function serializeRecordIds(steps: Step[]): string {
+  return steps.map(step => getRecordId(step.id)).join();
+}
+
+/**
+ * Checks with equal branches share the one of the first. Returns the number of that check, or null
+ * if step is not a check or its branch equals the remaining steps.
+ */
+function findBranchNumber({ guide: { steps }, branches }: SharedGuide, step: Step): number | null {
+  if (step.kind !== 'check') {
+    return null;
+  }
+  const recordIds = serializeRecordIds(branches[step.id]);
+  if (recordIds === serializeRecordIds(steps.slice(steps.indexOf(step) + 1))) {
+    return null;
+  }
+  const firstIndex = steps.findIndex(
+    ({ id, kind }) => kind === 'check' && serializeRecordIds(branches[id]) === recordIds
+  );
+  return firstIndex + 1;
+}
+
 /** Returns the text for each answer of step that changes the next step. */
-function listAnswerLines({ t, language }: TextFormat, step: Step, steps: Step[]): string[] {
+function listAnswerLines(
+  { t, language }: TextFormat,
+  sharedGuide: SharedGuide,
+  step: Step
+): string[] {
   if (step.requiresSpotTest) {
     return [formatTestFailure(t, step)];
   }
-  if (step.checkLabels !== null) {
-    const answer = step.checkLabels.yes[language];
-    return [t('share.goToBranch', { answer, stepNumber: steps.indexOf(step) + 1 })];
+  const stepNumber = findBranchNumber(sharedGuide, step);
+  if (stepNumber === null) {
+    return [];
   }
-  const closingIndex = steps.findIndex(({ section }) => section === 'closing');
-  const skipsSteps = closingIndex > steps.indexOf(step) + 1;
-  return step.kind === 'check' && skipsSteps
-    ? [t('share.stainGone', { stepNumber: closingIndex + 1 })]
-    : [];
+  return step.checkLabels === null
+    ? [t('share.stainGone', { stepNumber })]
+    : [t('share.goToBranch', { answer: step.checkLabels.yes[language], stepNumber })];
 }
 
-function listStepLines(format: TextFormat, step: Step, steps: Step[], numberPrefix = ''): string[] {
+function listStepParagraphs(
+  format: TextFormat,
+  sharedGuide: SharedGuide,
+  steps: Step[],
+  numberPrefix = ''
+): string[][] {
   const { t, language, unitSystem } = format;
-  return [
-    `${numberPrefix}${steps.indexOf(step) + 1}. ${step.title[language]}`,
+  return steps.map((step, index) => [
+    `${numberPrefix}${index + 1}. ${step.title[language]}`,
     ...step.warnings.map(warning => t('share.warning', { text: warning[language] })),
     ...step.amounts.map(amount => `• ${amount.label[language]}: ${amount[unitSystem][language]}`),
     step.text[language],
-    ...listAnswerLines(format, step, steps),
+    ...listAnswerLines(format, sharedGuide, step),
     ...step.stopConditions.map(condition => `${condition.text[language]}.`),
-  ];
+  ]);
 }
 
 /** Numbers the branch of step 3 as 3.1, 3.2 and so on. */
-function listBranchParagraphs(format: TextFormat, { guide, branches }: SharedGuide): string[][] {
-  return guide.steps.flatMap(({ id, checkLabels }, index) => {
-    if (checkLabels === null) {
+function listBranchParagraphs(format: TextFormat, sharedGuide: SharedGuide): string[][] {
+  return sharedGuide.guide.steps.flatMap((step, index) => {
+    const stepNumber = index + 1;
+    if (findBranchNumber(sharedGuide, step) !== stepNumber) {
       return [];
     }
-    const stepNumber = index + 1;
     return [
-      [format.t('share.branch', { answer: checkLabels.yes[format.language], stepNumber })],
-      ...branches[id].map(step => listStepLines(format, step, branches[id], `${stepNumber}.`)),
+      [format.t('share.branch')],
+      ...listStepParagraphs(format, sharedGuide, sharedGuide.branches[step.id], `${stepNumber}.`),
     ];
   });
 }
@@ -94,7 +124,7 @@ export function formatGuideText(format: TextFormat, sharedGuide: SharedGuide): s
       t('share.warning', { text: t(`warnings.${code}`) })
     ),
     supplyLines.length > 0 ? [t('share.supplies'), ...supplyLines] : [],
-    ...guide.steps.map(step => listStepLines(format, step, guide.steps)),
+    ...listStepParagraphs(format, sharedGuide, guide.steps),
     ...listBranchParagraphs(format, sharedGuide),
     [t('share.disclaimer')],
   ];

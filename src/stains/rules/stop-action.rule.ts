@@ -113,3 +113,8 @@ export function getStopAction(
   }
   return mayBeWet(stainCase) ? 'blot_dry' : 'immediate_action';
 }
+
+/** A stop omits the drying step, which warns about the airbag of a wet car seat. */
+export function mayBeWetSeat(stainCase: Case): boolean {
+  return stainCase.item === 'upholstery' && mayBeWet(stainCase);
+}

@@ -4,6 +4,7 @@ import {
   type TreatedCode,
   type TreatedProduct,
 } from '@/stains/interfaces/codes.interface';
+import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 
 const TREATED_CODE_BY_PRODUCT: Record<TreatedProduct, TreatedCode> = {
@@ -39,6 +40,9 @@ const BLEACH_REACTANTS: TreatedProduct[] = [
   'unknown',
 ];
 
+/** These stains hold ammonia, acid or peroxide. */
+const BLEACH_REACTIVE_TREATMENT_IDS = ['urine', 'body_soil', 'hair_dye', 'remover_spill'];
+
 /** Returns the code with the highest risk among products, or null if products is empty. */
 export function getHighestRiskCode(products: TreatedProduct[]): TreatedCode | null {
   const codes = products.map(product => TREATED_CODE_BY_PRODUCT[product]);
@@ -50,10 +54,18 @@ export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
   return treatedWith === 'bleach' || treatedWith === 'unknown';
 }
 
-/** True when products holds chlorine bleach and a product that can release a toxic gas from it. */
-export function isToxicMixture(products: TreatedProduct[]): boolean {
+/** A chemical spill is never identified well enough to rule out a reaction. */
+function reactsWithBleach(stain: StainEntry): boolean {
+  return stain.stopCause
+    ? stain.stopKind === 'hazard'
+    : BLEACH_REACTIVE_TREATMENT_IDS.includes(stain.treatmentId);
+}
+
+/** True when products holds chlorine bleach, and stain or another product can release a gas from it. */
+export function isToxicMixture(stain: StainEntry, products: TreatedProduct[]): boolean {
   return (
-    products.includes('bleach') && products.some(product => BLEACH_REACTANTS.includes(product))
+    products.includes('bleach') &&
+    (reactsWithBleach(stain) || products.some(product => BLEACH_REACTANTS.includes(product)))
   );
 }
 

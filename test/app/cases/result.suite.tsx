@@ -52,7 +52,7 @@ test('tells the owner of a carpet to check for a mark that comes back', async ()
 });
 
 test.each([
-  ['washable', /^Once it is dry, wash it as usual/],
+  ['washable', /^Once it is dry and has no smell, wash it as usual/],
   ['mattress', /^Blotting cannot remove all of the earlier product/],
 ] as const)('after the rinse-only guide on %s, says %s', async (item, expectedText) => {
   await launchOnGuide({ item, treated: true, treatedProducts: ['bleach'] });

@@ -44,6 +44,14 @@ test('warns against dry-cleaning solvent on down', async () => {
   expect(screen.getByText(/^Ask for spot or wet cleaning/)).toBeVisible();
 });
 
+test('warns about the airbag after a stop on wet upholstery', async () => {
+  await launchOnStep({ kind: 'apply' }, { item: 'upholstery' });
+
+  await stopGuide();
+
+  expect(screen.getByText(/^A wet car seat/)).toBeVisible();
+});
+
 test('sends no carpet to a dry cleaner', async () => {
   await launchOnCase(await createServicesWithCase({ item: 'carpet', dryCleanOnly: true }));
 

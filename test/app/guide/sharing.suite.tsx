@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from '@/stains/actions/save-note.action';
 import { setUnitSystem } from '@/stains/actions/set-unit-system.action';
+import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { getSharedText, launchOnStep, shareSummary, stopGuide } from '../../support/advice-driver';
 import {
   createServicesWithCase,
@@ -80,9 +81,24 @@ describe('from the guide menu', () => {
     await shareGuide();
 
     expect(getSharedText(services)).toMatch(
-      /Only if you answered “Yes, or not sure” at step (\d+):\n\n\1\.1\. /
+      /If “Yes, or not sure”, skip to step 1\.1.*\n1\.2\. Wash it straight away/s
     );
   });
+
+  test.each<[Partial<TriageDraft>, string]>([
+    [{ stainId: 'ballpoint_ink' }, 'Air out the solvent'],
+    [{ stainId: 'urine', material: 'denim' }, 'Wash it on its own'],
+  ])(
+    'for %j, a stain that is gone at the first check leads to "%s"',
+    async (answers, expectedTitle) => {
+      const services = await launchOnGuide(answers);
+
+      await shareGuide();
+
+      const [, stepNumber] = getSharedText(services).match(/is gone, skip to step (\d+\.1)/)!;
+      expect(getSharedText(services)).toContain(`\n${stepNumber}. ${expectedTitle}\n`);
+    }
+  );
 
   test('reports a share sheet that does not open', async () => {
     const { fakes } = await launchOnGuide();

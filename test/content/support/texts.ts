@@ -57,7 +57,9 @@ export const furnishingTexts = [...actionTexts, ...explanationTexts].map(({ id, 
 /** The texts that tell the user what to do or to fetch. */
 export const instructions = [
   ...immediateActions,
-  ...listTableTexts('supplies', content.supplies),
+  ...Object.entries(content.supplies).flatMap(([id, supply]) =>
+    listFieldTexts(`supplies[${id}]`, { name: supply, qualifier: supply.qualifier })
+  ),
   ...stepRecords.flatMap(({ id, title, text }) => listFieldTexts(`steps[${id}]`, { title, text })),
   ...Object.entries(content.awayAdvice).flatMap(([id, { text, withoutWater }]) =>
     listFieldTexts(`awayAdvice[${id}]`, { text, withoutWater: withoutWater?.text })
