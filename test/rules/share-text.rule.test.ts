@@ -90,5 +90,5 @@ test('gives the qualifier of a supply after its name', () => {
     optional: false,
   };
 
-  expect(formatGuide({ supplies: [vinegar] })).toContain('• Vinegar (not essence)\n');
+  expect(formatGuide({ supplies: [vinegar], steps: [] })).toContain('• Vinegar (not essence)\n');
 });
