@@ -14,11 +14,8 @@ const HERMESC_PATHS: Partial<Record<typeof process.platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/**
- * The flags of the Gradle build. -w hides a warning for every global that the runtime defines.
- * -output-source-map moves the debug information out of the bytecode; ios/.xcode.env enables it too.
- */
-const HERMESC_FLAGS = ['-w', '-O', '-emit-binary', '-output-source-map'];
+/** -w hides a warning for every global that the runtime defines. */
+const HERMESC_FLAGS = ['-w', '-O', '-emit-binary'];
 
 /** Writes the source map and the assets beside bundlePath. */
 export function buildBundle(platform: string, bundlePath: string): void {
@@ -57,12 +54,26 @@ export function checkBytecodeSize(bytecodePath: string): void {
   );
 }
 
-/** Returns the path of the bytecode file. */
+/**
+ * Compiles as Gradle and Xcode do, and returns the path of the bytecode file.
+ * -output-source-map moves the debug information out of the bytecode.
+ */
 export function compileBytecode(bundlePath: string): string {
-  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(hermescPath, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
+  runHermesc(['-output-source-map', '-out', bytecodePath, bundlePath]);
   return bytecodePath;
+}
+
+/** Returns the path of a bytecode file that is not shipped. Version 1.0.0 was measured in this form. */
+export function compileBytecodeWithDebugInfo(bundlePath: string): string {
+  const bytecodePath = `${bundlePath}.debug.hbc`;
+  runHermesc(['-out', bytecodePath, bundlePath]);
+  return bytecodePath;
+}
+
+function runHermesc(args: string[]): void {
+  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
+  execFileSync(hermescPath, [...HERMESC_FLAGS, ...args]);
 }
 
 function formatMegabytes(byteCount: number): string {
