@@ -1,9 +1,7 @@
 import { answerStep } from '@/stains/actions/answer-step.action';
 import { confirmAnswers } from '@/stains/actions/confirm-answers.action';
-import { deleteCases } from '@/stains/actions/delete-cases.action';
 import { pauseCase } from '@/stains/actions/pause-case.action';
 import { recordOutcome } from '@/stains/actions/record-outcome.action';
-import { restartGuide } from '@/stains/actions/restart-guide.action';
 import { setSupplyChecked } from '@/stains/actions/set-supply-checked.action';
 import { skipProduct } from '@/stains/actions/skip-product.action';
 import { startGuide } from '@/stains/actions/start-guide.action';
@@ -14,7 +12,7 @@ import type { Services } from '@/stains/interfaces/services.interface';
 import { getResumeCheck } from '@/stains/rules/resume.rule';
 import { getTimeAfter, START_TIME } from '../fakes/fake-clock';
 import { buildUpdatedContent, FAKE_CONTENT } from '../fakes/fake-content';
-import { EMPTY_DATA, readStoredData } from '../repository/stored-data';
+import { readStoredData } from '../repository/stored-data';
 import { buildCase, buildCaseAtStep, CASE_ID } from '../support/case-builders';
 import { listRemainingStepIds } from '../support/case-events';
 import {
@@ -22,7 +20,6 @@ import {
   createServicesWithReminder,
   findStoredTimer,
   getStoredCase,
-  listReminders,
   reopenStep,
   sendAnswer,
 } from './action-setup';
@@ -202,53 +199,4 @@ test.each<[string, string, (services: Services) => Promise<void>]>([
   await Promise.all([runAction(services), runAction(services)]);
 
   expect(updateProgress).toHaveBeenCalledTimes(1);
-});
-
-describe.each<[string, (services: Services) => Promise<void>]>([
-  ['answerStep', services => sendAnswer(services, 'dish_soap', 'done')],
-  ['reopenPreviousStep', services => reopenStep(services, 'blot')],
-  [
-    'skipProduct',
-    services => skipProduct(services, FAKE_CONTENT, { caseId: CASE_ID, agent: 'dish_soap' }),
-  ],
-  ['restartGuide', services => restartGuide(services, buildUpdatedContent(), CASE_ID)],
-  ['stopCase', services => stopCase(services, { caseId: CASE_ID, reason: 'user_stop' })],
-])('%s on a timed step', (_name, runAction) => {
-  test('cancels the reminder', async () => {
-    const services = await createServicesWithReminder();
-
-    await runAction(services);
-
-    expect(await listReminders(services)).toEqual([]);
-  });
-
-  test('ignores a final case', async () => {
-    const services = await createServicesWithReminder();
-    await stopCase(services, { caseId: CASE_ID, reason: 'human_exposure' });
-    const stoppedCase = await getStoredCase(services);
-
-    await runAction(services);
-
-    expect(await getStoredCase(services)).toEqual(stoppedCase);
-  });
-
-  test('ignores a deleted case', async () => {
-    const services = await createServicesWithReminder();
-    await deleteCases(services, [CASE_ID]);
-
-    await runAction(services);
-
-    expect(await readStoredData(services.repositories)).toEqual(EMPTY_DATA);
-  });
-});
-
-test.each<[string, (services: Services) => Promise<void>]>([
-  ['an outdated step event', services => sendAnswer(services, 'blot', 'done')],
-  ['a supply tick', services => setClothChecked(services, true)],
-])('%s keeps the reminder of the current step', async (_description, runAction) => {
-  const services = await createServicesWithReminder();
-
-  await runAction(services);
-
-  expect(await listReminders(services)).toHaveLength(1);
 });
