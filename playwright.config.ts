@@ -12,6 +12,8 @@ const DISABLED_CHROMIUM_FEATURES = [
   // The address bar's popups start a renderer for each test, which adds a third to its CPU time.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // Starts a second renderer for each test, which no page uses.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, which prevents dropped input and background requests.
   'AimEnabled',
   'MediaRouter',
@@ -34,8 +36,14 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${BUILD_SERVER_PORT}`,
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+      args: [
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+        // A page closes before the optimized code saves the time that compiling it takes.
+        '--js-flags=--disable-optimizing-compilers',
+      ],
     },
+    // Otherwise `vite preview` compresses the bundle again for each test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en',

@@ -51,6 +51,8 @@ for (const { name, options, fontScale, states } of CONFIGURATIONS) {
         await expectedElement.waitFor();
 
         const { violations } = await new AxeBuilder({ page })
+          // Runs every rule, but builds no report for the elements that pass.
+          .options({ resultTypes: ['violations'] })
           .withTags(WCAG_TAGS)
           .setLegacyMode()
           .analyze();
