@@ -3,7 +3,7 @@ import { answerStep } from '@/stains/actions/answer-step.action';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { findCurrentStep } from '@/stains/rules/current-step.rule';
-import { getBundledContent } from '../../dev/bundled-content';
+import { content } from '../content/support/bundled-content';
 import { createServicesWithGuide, findStoredCase, launchOnCase } from './app-cases';
 import { launchApp, pressButton } from './app-driver';
 import { CASE_ID, getAdvancingAnswer } from './case-builders';
@@ -17,7 +17,7 @@ async function advanceStoredCase(services: TestServices, isTargetStep: (step: St
   }
   if (!isTargetStep(step)) {
     const event = { caseId: CASE_ID, stepId: step.id, answer: getAdvancingAnswer(step) };
-    await answerStep(services, getBundledContent(), event);
+    await answerStep(services, content, event);
     await advanceStoredCase(services, isTargetStep);
   }
 }

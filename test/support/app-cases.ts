@@ -3,7 +3,7 @@ import { startGuide } from '@/stains/actions/start-guide.action';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { Services } from '@/stains/interfaces/services.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
-import { getBundledContent } from '../../dev/bundled-content';
+import { content } from '../content/support/bundled-content';
 import { advanceUntilButton, pressAndDismissSheet, launchApp, pressButton } from './app-driver';
 import { buildNewCaseInput, buildTriageDraft, CASE_ID } from './case-builders';
 import { createTestServices, type TestServices } from './test-services';
@@ -15,11 +15,7 @@ export async function createServicesWithCase(
   answers: Partial<TriageDraft> = {}
 ): Promise<TestServices> {
   const services = createTestServices();
-  await createCase(
-    services,
-    getBundledContent(),
-    buildNewCaseInput({ draft: buildTriageDraft(answers) })
-  );
+  await createCase(services, content, buildNewCaseInput({ draft: buildTriageDraft(answers) }));
   return services;
 }
 
@@ -27,7 +23,7 @@ export async function createServicesWithGuide(
   answers?: Partial<TriageDraft>
 ): Promise<TestServices> {
   const services = await createServicesWithCase(answers);
-  await startGuide(services, getBundledContent(), CASE_ID);
+  await startGuide(services, content, CASE_ID);
   return services;
 }
 

@@ -1,19 +1,20 @@
 const { default: DefaultSequencer } = require('@jest/test-sequencer');
 
 /**
- * Workers that load the app at the same time each transform all of it. So one worker fills the
- * transform cache while the others run the logic tests. Within a project, the slowest start first.
+ * The long files start first, so that the short ones keep every worker busy until the end. Workers
+ * that load the app at the same time each transform all of it, so one app file fills the transform
+ * cache while the other workers run the long logic files.
  */
-const PRIORITY_RULES = [
-  ({ path }) => /acceptance.index\.test/.test(path),
-  ({ path }) => /guide-safety\.test|test.faults./.test(path),
-  ({ context }) => context.config.displayName.name === 'logic',
-  ({ path }) => path.endsWith('index.test.ts'),
-  () => true,
+const PRIORITY_PATTERNS = [
+  /app.guide.index\.test/,
+  /guide-safety\.test|failure-at-each-call\.test/,
+  /test.faults./,
+  /[\\/]index\.test/,
+  /./,
 ];
 
 function getPriority(test) {
-  return PRIORITY_RULES.findIndex(isMatch => isMatch(test));
+  return PRIORITY_PATTERNS.findIndex(pattern => pattern.test(test.path));
 }
 
 module.exports = class extends DefaultSequencer {

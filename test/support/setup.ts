@@ -1,7 +1,10 @@
 import { setUpTests } from 'react-native-reanimated';
 
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
+
+// React calls this for each component, and the preset's jest.fn would record every call.
+performance.now = Date.now;
 
 setUpTests();
 jest.mock(

@@ -4,7 +4,10 @@ import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 
 export type TestServices = FakeServices;
 
+// Validated once instead of at each launch.
+const contentResult = loadContent();
+
 /** The bundled content on a fake device. The fakes' test controls are under `fakes`. */
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
-  return createFakeServices({ loadContent, ...overrides });
+  return createFakeServices({ loadContent: () => contentResult, ...overrides });
 }

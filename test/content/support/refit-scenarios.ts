@@ -111,7 +111,7 @@ function listBranches(stainCase: Case, step: Step, earlierSteps: Step[]): Branch
 
 /** Follows the guide of scenario through the case rules, and branches off at every step. */
 export function listRefitScenarios(scenario: Scenario): Scenario[] {
-  const { stain, answers, steps } = scenario;
+  const { stain, answers, guideKey, variantId, warnings, steps } = scenario;
   const scenarios: Scenario[] = [];
   let stainCase = applyGuideStart(
     content,
@@ -124,14 +124,18 @@ export function listRefitScenarios(scenario: Scenario): Scenario[] {
       const { resultCase, isStepPerformed, description, ...events } = branch;
       const performedSteps = steps.slice(0, isStepPerformed ? index + 1 : index);
       scenarios.push({
-        ...scenario,
+        stain,
+        answers,
+        guideKey,
+        variantId,
+        warnings,
         steps: performedSteps.concat(
           resultCase.guide?.steps.slice(resultCase.currentStepIndex) ?? []
         ),
         refit: {
-          ...events,
           description: `${description} at ${step.id}`,
           index: performedSteps.length,
+          ...events,
         },
       });
     }
