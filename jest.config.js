@@ -12,6 +12,8 @@ const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Math', 'Number', 'Obj
 
 module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
+  // Jest waits 500 ms for a worker to exit, and freeing the heap of a long file takes longer.
+  workerIdleMemoryLimit: '300MB',
   testSequencer: '<rootDir>/test/support/sequencer.js',
   // Only ends a test that hangs. With an empty cache, the first test of a file waits for Babel.
   testTimeout: 300_000,
