@@ -26,3 +26,7 @@ test.each(['nail_polish', 'varnish', 'contact_glue', 'spray_paint'])(
 test.each(['matcha', 'iron_supplement', 'rusty_water'])('%s gets water at once', stainId => {
   expect(getAwayText(stainId)).toContain('Cold water helps');
 });
+
+test('an item with concentrated detergent on it is taken off', () => {
+  expect(getAwayText('detergent_spill')).toMatch(/^Do not keep wearing it/);
+});

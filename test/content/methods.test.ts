@@ -128,3 +128,26 @@ test.each(MATERIAL_CODES)(
     expect(violations).toEqual([]);
   }
 );
+
+test.each(['detergent_streaks', 'shampoo', 'bubble_mixture'])('%s gets no more detergent', stainId => {
+  expect(listAppliedAgents(listSteps({ stainId }))).toEqual(['vinegar']);
+});
+
+test.each(['dye_run_load', 'greying', 'yellowing', 'musty_smell'])(
+  '%s excludes children’s sleepwear before oxygen bleach',
+  stainId => {
+    const bleachTest = listSteps({ stainId }).find(step => step.cleaningAgent === 'oxygen_bleach');
+
+    expect(bleachTest?.warnings[0].en).toContain('children’s sleepwear');
+  }
+);
+
+test.each<[Partial<TriageAnswers>, CleaningAgent]>([
+  [{ stainId: 'nail_polish' }, 'acetone'],
+  [{ stainId: 'ballpoint_ink', item: 'upholstery' }, 'alcohol'],
+  [{ stainId: 'pet_urine', item: 'carpet' }, 'enzyme_cleaner'],
+])('a second attempt at %j still uses %s', (answers, agent) => {
+  const steps = listSteps({ ...answers, fresh: false, previousAgents: [agent, 'dish_soap'] });
+
+  expect(listAppliedAgents(steps)).toContain(agent);
+});

@@ -95,11 +95,17 @@ describe.each(LANGUAGES)('each %s name of a hazard', language => {
 
 test.each<RankedQuery>([
   ['Veet cream', 'en', 'hair_bleach'],
+  ['clog remover', 'en', 'drain_cleaner'],
+  ['tiki torch oil', 'en', 'kerosene'],
+  ['mould spray', 'en', 'bleach_spill'],
+  ['ant spray', 'en', 'pesticide'],
+  ['осветляющая пудра', 'ru', 'hair_bleach'],
+  ['средство от клопов', 'ru', 'pesticide'],
   ['Nair', 'en', 'hair_bleach'],
   ['milky sap', 'en', 'poisonous_sap'],
   ['млечный сок', 'ru', 'poisonous_sap'],
 ])(
-  'ranks the hazard first for "%s", which can also name a harmless stain',
+  'ranks the hazard first for "%s", whose words also name a harmless stain',
   (query, language, expectedId) => {
     expect(searchIds(query, language)[0]).toBe(expectedId);
   }

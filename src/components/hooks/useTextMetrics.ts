@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import typeScale from '@/constants/type-scale.json';
+import { useFontScale } from './useFontScale';
 
 export type TextSize = keyof typeof typeScale;
 
@@ -12,7 +12,7 @@ const LINE_HEIGHT_EPSILON = 0.01;
  */
 export function useTextMetrics(size: TextSize) {
   const { fontSize, lineHeight, maxScale } = typeScale[size];
-  const scale = Math.min(useWindowDimensions().fontScale, maxScale);
+  const scale = useFontScale(maxScale);
   return {
     fontSize: fontSize * scale,
     lineHeight: Math.round(lineHeight * scale) - LINE_HEIGHT_EPSILON,

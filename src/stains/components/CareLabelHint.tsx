@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
-import type { Guide } from '@/stains/interfaces/guide.interface';
-import type { Composition } from '@/stains/rules/fabric.rule';
-import { isLimitedByUnknownFibres } from '@/stains/rules/guide-kind.rule';
+import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { useContent } from '@/stains/providers/ContentProvider';
+import { isWeakenedByUnknownFabric } from '@/stains/rules/guide-fit.rule';
 
-export function CareLabelHint({ guide, fabric }: { guide: Guide; fabric: Composition }) {
+export function CareLabelHint({ answers }: { answers: TriageAnswers }) {
   const { t } = useTranslation();
-  if (!isLimitedByUnknownFibres(guide, fabric)) {
+  const content = useContent();
+  if (!isWeakenedByUnknownFabric(content, answers)) {
     return null;
   }
   return <Notice tone="info" icon="pricetag-outline" text={t('careLabel.hint')} />;

@@ -11,7 +11,7 @@ import { useShareText } from '@/stains/hooks/device/useShareText';
 import { useTimeFormatter } from '@/stains/hooks/device/useTimeFormatter';
 import type { Case } from '@/stains/interfaces/case.interface';
 import { useRegionSettings } from '@/stains/providers/RegionProvider';
-import { getItemGroup, needsSpecialCleaning } from '@/stains/rules/stop-advice.rule';
+import { getItemGroup } from '@/stains/rules/stop-advice.rule';
 import { listSummaryRows, type SummaryRow } from '@/stains/rules/summary-labels.rule';
 
 function SummaryLine({ label, value }: SummaryRow) {
@@ -35,9 +35,8 @@ export function CleanerSummary({ stainCase, isDamage }: { stainCase: Case; isDam
   const formatTime = useTimeFormatter();
   const { countryCode } = useRegionSettings();
   const shareMutation = useShareText();
-  const { item } = stainCase;
   const createdAt = new Date(stainCase.createdAt);
-  const title = t(`summary.titles.${isDamage ? 'damage' : getItemGroup(item)}`);
+  const title = t(`summary.titles.${isDamage ? 'damage' : getItemGroup(stainCase.item)}`);
   const rows = [
     {
       label: t('summary.date'),
@@ -60,9 +59,6 @@ export function CleanerSummary({ stainCase, isDamage }: { stainCase: Case; isDam
       {rows.map(row => (
         <SummaryLine key={row.label} {...row} />
       ))}
-      {needsSpecialCleaning(item) && (
-        <AppText size="secondary">{t(`summary.itemNotes.${item}`)}</AppText>
-      )}
       <ActionButton
         variant="tonal"
         size="small"

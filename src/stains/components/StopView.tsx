@@ -27,6 +27,7 @@ import { ExposureButton } from './ExposureButton';
 import { ExposureFirstAid } from './ExposureFirstAid';
 import { ExposureNotice } from './ExposureNotice';
 import { FailedTestNotice } from './FailedTestNotice';
+import { ItemCautionNotice } from './ItemCautionNotice';
 import { StainRow } from './StainRow';
 import { StopActionCard } from './StopActionCard';
 import { ToxicMixtureNotice } from './ToxicMixtureNotice';
@@ -86,6 +87,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         )}
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
+        {!isDiscardOnly(stain) && <ItemCautionNotice item={stainCase.item} />}
         {linkedStains.map(linkedStain => (
           <StainRow
             key={linkedStain.id}

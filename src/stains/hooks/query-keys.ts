@@ -5,7 +5,7 @@ import type { CaseState } from '@/stains/interfaces/case.interface';
 export const QUERY_KEYS = {
   /** Prefix of every query that reads cases or timers. */
   cases: ['cases'],
-  latestCases: ['cases', 'latest'],
+  homeCases: ['cases', 'home'],
   runningTimers: ['cases', 'runningTimers'],
   caseCount: ['cases', 'count'],
   oldestFinalCaseIds: ['cases', 'oldestFinalIds'],

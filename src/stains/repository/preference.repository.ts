@@ -4,7 +4,6 @@ import type { SqlConnection, SqlRow, SqlStatement } from '@/interfaces/sql.inter
 import type { Preferences } from '@/stains/interfaces/preferences.interface';
 import type { PreferenceRepository } from '@/stains/interfaces/repository.interface';
 import { DEFAULT_PREFERENCES } from '@/stains/rules/preferences.rule';
-import { listAgentsOfSameProducts } from '@/stains/rules/product-agents.rule';
 import { buildProgressStatements } from './case-statements';
 import { checkAgents, checkUnitSystem } from './json-column-checks';
 import { createJsonReader, tryReadRow } from './sql-row';
@@ -38,8 +37,7 @@ export function createPreferenceRepository(
     async getPreferences() {
       const { rows } = await connection.execute({ sql: 'SELECT * FROM preferences' });
       return {
-        // An older row can hold one agent of a product without the other.
-        missingAgents: listAgentsOfSameProducts(readPreference(rows, 'missingAgents', checkAgents)),
+        missingAgents: readPreference(rows, 'missingAgents', checkAgents),
         unitSystem: readPreference(rows, 'unitSystem', checkUnitSystem),
       };
     },

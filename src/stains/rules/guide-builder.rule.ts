@@ -110,7 +110,10 @@ function buildSubstitutions(content: Content, choices: StepChoice[]): Substituti
   );
 }
 
-/** A stage also suits when its agents are only excluded, or the opening already has its step. */
+/**
+ * True when choices has a stage step, a stage that is omitted only for excludedAgents, or an
+ * opening step that a stage lists.
+ */
 function hasSuitableStage({ stages }: Variant, choices: StepChoice[]): boolean {
   return choices.some(({ section, recordId, excludedAgents }) =>
     section === 'stage'

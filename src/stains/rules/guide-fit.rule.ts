@@ -1,7 +1,6 @@
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { hasProteinFibre, isLaundered } from './fabric.rule';
-import { hasUnknownFibres } from './guide-kind.rule';
 import { isReactiveResidue } from './treated-products.rule';
 import { EMPTY_DRAFT, getDraftAnswers } from './triage-draft.rule';
 import { evaluateTriage } from './triage.rule';
@@ -23,6 +22,10 @@ export type FitReason =
 
 /** A fresh, untreated stain on coloured cotton clothes. */
 const BASELINE_ANSWERS: TriageAnswers = getDraftAnswers({ ...EMPTY_DRAFT, material: 'cotton' });
+
+function hasUnknownFibres({ material, fibres }: TriageAnswers): boolean {
+  return (material === 'blend' || material === 'unknown') && fibres.length === 0;
+}
 
 function getFabricReason(answers: TriageAnswers): FitReason {
   if (hasUnknownFibres(answers)) {

@@ -14,14 +14,14 @@ export function formatDuration(t: TFunction, minutes: number): string {
     : t('time.minutes', { minutes: Math.ceil(minutes) });
 }
 
-/** wording applies to a guide that can take longer than its estimate. */
+/** openEndedLabelKey applies to a guide that can take longer than its estimate. */
 export function formatEstimate(
   t: TFunction,
   { steps }: Guide,
-  wording: 'from' | 'firstTry' = 'from'
+  openEndedLabelKey: 'from' | 'firstTry' = 'from'
 ): string {
   const duration = formatDuration(t, estimateMinutes(steps));
-  return t(`time.${canExceedEstimate(steps) ? wording : 'about'}`, { duration });
+  return t(`time.${canExceedEstimate(steps) ? openEndedLabelKey : 'about'}`, { duration });
 }
 
 /** Among the other tiles, 'blend' and 'unknown' are worded as answers to the question. */

@@ -42,7 +42,7 @@ function serializeRecordIds(steps: Step[]): string {
 }
 
 /**
- * Checks with equal branches share the one of the first. Returns the number of that check, or null
+ * Returns the step number of the first check whose branch equals the branch of step, or null
  * if step is not a check or its branch equals the remaining steps.
  */
 function findBranchNumber({ guide: { steps }, branches }: SharedGuide, step: Step): number | null {

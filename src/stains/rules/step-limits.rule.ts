@@ -12,7 +12,7 @@ const DEFAULT_ITEMS: ItemCode[] = ['washable', 'flame_resistant'];
 const SATURATING_TECHNIQUES: Technique[] = ['rinse', 'soak', 'hand_wash', 'machine_wash'];
 
 /** True for a technique that puts water on the stain. */
-export function isWetTechnique(technique: Technique): boolean {
+function isWetTechnique(technique: Technique): boolean {
   return (
     SATURATING_TECHNIQUES.includes(technique) || technique === 'sponge' || technique === 'mist'
   );

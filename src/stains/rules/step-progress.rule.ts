@@ -35,7 +35,7 @@ const LOG_TYPE_BY_ANSWER: Record<StepAnswer, CaseLogType> = {
   failed: 'test_failed',
 };
 
-/** Plain water has no alternative, and an alternative has none of its own. */
+/** False for a test of plain water, and after an earlier failed test in this attempt. */
 function hasSafeAlternative(stainCase: Case, failedTest: Step): boolean {
   return failedTest.cleaningAgent !== null && findFailedTest(stainCase) === null;
 }

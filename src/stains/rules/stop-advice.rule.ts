@@ -110,9 +110,7 @@ export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
   return isFurnishing(item) ? 'furnishing' : 'portable';
 }
 
-/** True for an item whose filling or finish ordinary dry cleaning can harm. */
-export function needsSpecialCleaning(
-  item: ItemCode
-): item is 'waterproof' | 'down' | 'flame_resistant' {
-  return item === 'waterproof' || item === 'down' || item === 'flame_resistant';
+/** True for an item that ordinary dry cleaning can harm, or that residue makes unsafe to use. */
+export function hasItemCaution(item: ItemCode): item is 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
+  return ['waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
 }

@@ -97,10 +97,10 @@ export function getOverdueSeconds(timer: Timer, now: Date): number | null {
 
 /** False for a soak that another whole countdown would take past its maximum. */
 export function canResetTimer(timer: Timer, now: Date): boolean {
-  const spareSeconds = (timer.maxDurationSeconds ?? Infinity) - timer.durationSeconds;
+  const resetWindowSeconds = (timer.maxDurationSeconds ?? Infinity) - timer.durationSeconds;
   return (
     !isTimerIdle(timer) &&
-    getSoakSeconds(timer, now) < Math.max(spareSeconds, MIN_RESET_WINDOW_SECONDS)
+    getSoakSeconds(timer, now) < Math.max(resetWindowSeconds, MIN_RESET_WINDOW_SECONDS)
   );
 }
 

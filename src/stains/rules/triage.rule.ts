@@ -16,36 +16,32 @@ export function listResidueWarnings(stain: StainEntry, answers: TriageAnswers): 
   return isFlammable ? addIgnitionWarning([], answers.item) : [];
 }
 
-function needsRinseFirst({ treatedWith }: TriageAnswers): boolean {
-  return isReactiveResidue(treatedWith) || treatedWith === 'commercial_remover';
-}
-
 function listWarnings(stain: TreatableStainEntry, answers: TriageAnswers): WarningCode[] {
   const warnings: WarningCode[] = [];
   if (answers.heatExposed) {
     warnings.push('no_heat_drying');
   }
-  if (needsRinseFirst(answers)) {
+  if (isReactiveResidue(answers.treatedWith) || answers.treatedWith === 'commercial_remover') {
     warnings.push('rinse_first');
   }
   return [...warnings, ...listResidueWarnings(stain, answers)];
 }
 
-/** An earlier product always gets a guide, because it must be rinsed out. */
+/** The rinse-only guide is exempt, because it removes the earlier product and not the stain. */
 function isGuideIneffective(stain: TreatableStainEntry, answers: TriageAnswers): boolean {
   const { furnishingRequirements } = stain;
   if (
     furnishingRequirements === undefined ||
     !isFurnishing(answers.item) ||
-    needsRinseFirst(answers)
+    isReactiveResidue(answers.treatedWith)
   ) {
     return false;
   }
-  const isMet = {
+  const isMetByRequirement = {
     fresh: answers.fresh && !answers.heatExposed,
     alcohol: getAgentRating('alcohol', answers) !== 'forbidden',
   };
-  return !furnishingRequirements.some(requirement => isMet[requirement]);
+  return !furnishingRequirements.some(requirement => isMetByRequirement[requirement]);
 }
 
 /**

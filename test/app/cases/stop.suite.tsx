@@ -38,10 +38,14 @@ test('shows the safety advice of a treatable entry', async () => {
   expect(screen.getByText(/^If cloth is glued to skin/)).toBeVisible();
 });
 
-test('warns against dry-cleaning solvent on down', async () => {
-  await launchOnCase(await createServicesWithCase({ stainId: 'nail_polish', item: 'down' }));
+test.each<[Partial<TriageDraft>, RegExp]>([
+  [{ stainId: 'nail_polish', item: 'down' }, /ask for spot or wet cleaning/],
+  [{ stainId: 'bleach_spill', item: 'soft_toy' }, /^Keep it from children/],
+  [{ stainId: 'bleach_spill', item: 'flame_resistant' }, /replace it even if it looks fine/],
+])('a stop on %j cautions %s', async (answers, expectedPattern) => {
+  await launchOnCase(await createServicesWithCase(answers));
 
-  expect(screen.getByText(/^Ask for spot or wet cleaning/)).toBeVisible();
+  expect(screen.getByText(expectedPattern)).toBeVisible();
 });
 
 test('warns about the airbag after a stop on wet upholstery', async () => {

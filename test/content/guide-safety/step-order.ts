@@ -38,10 +38,10 @@ function findRequiredStage(step: Step, { stain, variantId }: Scenario): Stage | 
 }
 
 function isStageDone(stage: Stage, earlierSteps: Step[], { answers, refit }: Scenario): boolean {
-  const isAbandoned = ({ kind, cleaningAgent }: Step) =>
+  const isSkippedApplication = ({ kind, cleaningAgent }: Step) =>
     kind === 'apply' && cleaningAgent === refit?.skippedAgent;
   const completedSteps = earlierSteps.filter(
-    (step, index) => !(index + 1 === refit?.index && isAbandoned(step))
+    (step, index) => !(index + 1 === refit?.index && isSkippedApplication(step))
   );
   return (
     completedSteps.some(

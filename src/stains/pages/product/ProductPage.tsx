@@ -27,7 +27,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
   const { products } = useContent();
   const { productId, caseId } = route.params;
   const product = products[productId];
-  const isAgent = isCleaningProduct(productId);
+  const isUsedInGuides = isCleaningProduct(productId);
 
   return (
     <Screen>
@@ -42,7 +42,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
           </View>
         }
       >
-        {isAgent ? (
+        {isUsedInGuides ? (
           <>
             <AvailabilitySwitch agent={productId} caseId={caseId ?? null} />
             <PackagingPanel title={t('product.howToFind')} packaging={product.packaging} />
@@ -65,7 +65,7 @@ export function ProductPage({ route }: RootPageProps<'Product'>) {
           </>
         )}
         <TextPanel
-          title={t(isAgent ? 'product.substitutes' : 'product.alternatives')}
+          title={t(isUsedInGuides ? 'product.substitutes' : 'product.alternatives')}
           text={product.substituteAdvice[language]}
         />
         {product.substituteIds.map(id => (

@@ -8,6 +8,7 @@ import { CaseHeader } from '@/stains/components/CaseHeader';
 import { ChooseFabricRow } from '@/stains/components/ChooseFabricRow';
 import { CleanerSummary } from '@/stains/components/CleanerSummary';
 import { FailedTestNotice } from '@/stains/components/FailedTestNotice';
+import { ItemCautionNotice } from '@/stains/components/ItemCautionNotice';
 import { WarningNotices } from '@/stains/components/WarningNotices';
 import { useNextCaseId } from '@/stains/hooks/cases/useNextCaseId';
 import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
@@ -58,7 +59,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           />
         )}
         {agentsToBuy.length > 0 && <ProductsToBuy agents={agentsToBuy} />}
-        {next === 'next_attempt' && nextCaseId === null && (
+        {next !== 'none' && next !== 'stop' && nextCaseId === null && (
           <ChooseFabricRow stainCase={stainCase} />
         )}
         {next !== 'none' && (
@@ -72,6 +73,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           <Notice tone="info" icon="eye-outline" text={t('result.wickBack')} />
         )}
         <FailedTestNotice stainCase={stainCase} />
+        {advice.needsProfessional && <ItemCautionNotice item={stainCase.item} />}
         {advice.needsProfessional && <CleanerSummary stainCase={stainCase} />}
         <ListRow
           leading={<IconTile icon="camera-outline" />}

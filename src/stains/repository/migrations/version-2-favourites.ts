@@ -57,12 +57,12 @@ function buildGuideId(draft: TriageDraft): string {
 /** A row whose new id is taken, which needs an unknown variant, keeps its old id. */
 export function buildFavouriteConversions(rows: SqlRow[]): SqlStatement[] {
   const oldGuideIds = rows.map(row => String(row.guide_id));
-  const takenIds = new Set(oldGuideIds);
+  const usedGuideIds = new Set(oldGuideIds);
   return oldGuideIds.map(oldGuideId => {
     const draft = buildDraft(oldGuideId);
     const newGuideId = buildGuideId(draft);
-    const guideId = takenIds.has(newGuideId) ? oldGuideId : newGuideId;
-    takenIds.add(guideId);
+    const guideId = usedGuideIds.has(newGuideId) ? oldGuideId : newGuideId;
+    usedGuideIds.add(guideId);
     return {
       sql: 'UPDATE favourites SET guide_id = ?, draft_json = ? WHERE guide_id = ?',
       parameters: [guideId, JSON.stringify(draft), oldGuideId],

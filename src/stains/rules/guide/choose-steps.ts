@@ -218,11 +218,11 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
     const { kind, technique, usesHeat, requiresDryer, requiresStainGone } = step;
     const isRepeatedWash = kind === 'wash' && isJustWashed;
     const isFireHazard = isFlammable && (requiresDryer || (kind === 'dry' && usesHeat));
-    const isNeedlessTumbling =
+    const isRedundantTumbleDry =
       technique === 'tumble_dry' &&
       listRecords(context, choices).some(record => record.technique === 'sponge');
     return (
-      !isRepeatedWash && !isFireHazard && !isNeedlessTumbling && (isStainGone || !requiresStainGone)
+      !isRepeatedWash && !isFireHazard && !isRedundantTumbleDry && (isStainGone || !requiresStainGone)
     );
   }
 

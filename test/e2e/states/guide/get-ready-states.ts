@@ -44,7 +44,7 @@ export const GET_READY_STATES: ScreenState[] = [
   {
     name: 'guide-unknown-fabric',
     reachState: app => openGetReady(app, { stainId: 'red_wine', item: 'upholstery' }),
-    expectedText: 'guide.getReady',
+    expectedText: 'immediateAction.chooseFabric',
   },
   {
     name: 'guide-substitutes',

@@ -58,7 +58,7 @@ export function GuidePreview({ stain, previewDraft, result }: GuidePreviewProps)
       <Panel className="py-1">
         <RemainingSteps steps={guide.steps} />
       </Panel>
-      <CareLabelHint guide={guide} fabric={answers} />
+      <CareLabelHint answers={answers} />
       <ActionButton
         variant="outline"
         icon="share-outline"

@@ -24,7 +24,7 @@ export function TimerEndPanel({ timer, nextStepTitle }: TimerEndPanelProps) {
       ? null
       : t('timer.nextStep', { step: lowercaseFirst(nextStepTitle) });
   const tone = isOverdue ? 'danger' : 'accent';
-  // Not text, which changes each minute.
+  // text is not announced, because it changes each minute.
   useAnnouncement(t(isOverdue ? 'timer.rinseNow' : 'timer.ready'));
 
   return (

@@ -8,7 +8,7 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { CaseRow } from '@/stains/components/CaseRow';
 import { QueryFallback } from '@/stains/components/QueryFallback';
 import { UnreadableCaseRow } from '@/stains/components/UnreadableCaseRow';
-import { useLatestCases } from '@/stains/hooks/cases/useLatestCases';
+import { useHomeCases } from '@/stains/hooks/cases/useHomeCases';
 import { useDayFormatter } from '@/stains/hooks/device/useDayFormatter';
 import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 import { hasActiveTimer } from '@/stains/rules/case-timer.rule';
@@ -18,7 +18,7 @@ export function LatestCases() {
   const openTab = useOpenTab();
   const isCompact = useCompactLayout();
   const formatDay = useDayFormatter();
-  const { data: summaries, isError } = useLatestCases();
+  const { data: summaries, isError } = useHomeCases();
 
   if (summaries === undefined) {
     return <QueryFallback isError={isError} isIllustrated={false} />;

@@ -14,7 +14,7 @@ export function ResultFooter({ stainCase, advice }: { stainCase: Case; advice: O
   const navigation = useNavigation();
   const { data: nextCaseId } = useNextCaseId(stainCase.id);
   const { missingAgents } = usePreferences().data ?? stainCase;
-  // Only a case without nextCaseId has the current residue now.
+  // Once nextCaseId exists, the log of stainCase no longer describes what is on the fabric.
   const offersNextAttempt = nextCaseId === null && canStartNextAttempt(advice, missingAgents);
 
   return (

@@ -1,13 +1,9 @@
 import { LANGUAGES } from '@/interfaces/locale.interface';
 import { formatSupplyLabel } from '@/stains/rules/supply-label.rule';
-import { content } from '../content/support/bundled-content';
+import { content } from './support/bundled-content';
 
 /** At most two lines beside "I don't have it" at 390 dp. */
 const MAX_PRODUCT_NAME_LENGTH = 30;
-
-test('a supply without a qualifier has its name as the label', () => {
-  expect(formatSupplyLabel({ en: 'Gloves', ru: 'Перчатки' }, 'en')).toBe('Gloves');
-});
 
 test.each([
   ['dish_soap', /Clear.*not for dishwashers/, /бесцветное, не для посудомойки/],
@@ -30,11 +26,16 @@ test.each([
   expect(formatSupplyLabel(content.supplies[id], 'ru')).toMatch(russianPattern);
 });
 
-test.each(LANGUAGES)('each %s product name is short and holds no qualifier', language => {
-  const longNames = Object.values(content.supplies)
+describe.each(LANGUAGES)('%s product names', language => {
+  const names = Object.values(content.supplies)
     .filter(supply => supply.agent !== undefined)
-    .map(supply => supply[language])
-    .filter(name => name.length > MAX_PRODUCT_NAME_LENGTH || /[,(]/.test(name));
+    .map(supply => supply[language]);
 
-  expect(longNames).toEqual([]);
+  test('are short', () => {
+    expect(names.filter(name => name.length > MAX_PRODUCT_NAME_LENGTH)).toEqual([]);
+  });
+
+  test('hold no qualifier', () => {
+    expect(names.filter(name => /[,(]/.test(name))).toEqual([]);
+  });
 });

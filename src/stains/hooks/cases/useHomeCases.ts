@@ -22,11 +22,11 @@ async function readHomeCases(cases: CaseRepository): Promise<CaseListItem[]> {
 }
 
 /** Reads the LATEST_CASE_COUNT newest cases, and every older one that is still soaking. */
-export function useLatestCases() {
+export function useHomeCases() {
   const { cases } = useServices().repositories;
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: QUERY_KEYS.latestCases,
+    queryKey: QUERY_KEYS.homeCases,
     queryFn: () => readHomeCases(cases),
     // While Home is not focused, a write must not wait for this list.
     subscribed: isFocused,
