@@ -129,9 +129,12 @@ test.each(MATERIAL_CODES)(
   }
 );
 
-test.each(['detergent_streaks', 'shampoo', 'bubble_mixture'])('%s gets no more detergent', stainId => {
-  expect(listAppliedAgents(listSteps({ stainId }))).toEqual(['vinegar']);
-});
+test.each(['detergent_streaks', 'shampoo', 'bubble_mixture'])(
+  '%s gets no more detergent',
+  stainId => {
+    expect(listAppliedAgents(listSteps({ stainId }))).toEqual(['vinegar']);
+  }
+);
 
 test.each(['dye_run_load', 'greying', 'yellowing', 'musty_smell'])(
   '%s excludes children’s sleepwear before oxygen bleach',

@@ -42,7 +42,12 @@ function buildMethodCalls({
     findCase: () => cases.findCase(CASE_ID),
     async listCaseSummaries() {
       await cases.listCaseSummaries({ state: null, limit: 3, offset: 0 });
-      await cases.listCaseSummaries({ state: 'paused', limit: 3, offset: 0 });
+      await cases.listCaseSummaries({
+        state: 'paused',
+        requiresStartedSoak: true,
+        limit: 3,
+        offset: 0,
+      });
     },
     findNextCaseId: () => cases.findNextCaseId(CASE_ID),
     listAwayReminderCaseIds: () => cases.listAwayReminderCaseIds(),

@@ -9,5 +9,5 @@ export function ItemCautionNotice({ item }: { item: ItemCode }) {
   if (!hasItemCaution(item)) {
     return null;
   }
-  return <Notice tone="warning" text={t(`itemCautions.${item}`)} />;
+  return <Notice tone="warning" icon="alert-circle-outline" text={t(`itemCautions.${item}`)} />;
 }

@@ -111,6 +111,8 @@ export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
 }
 
 /** True for an item that ordinary dry cleaning can harm, or that residue makes unsafe to use. */
-export function hasItemCaution(item: ItemCode): item is 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
+export function hasItemCaution(
+  item: ItemCode
+): item is 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
   return ['waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
 }

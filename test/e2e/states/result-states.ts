@@ -1,3 +1,4 @@
+import { getBundledContent } from '../../../dev/bundled-content';
 import type { ScreenState } from './screen-state';
 
 export const RESULT_STATES: ScreenState[] = [
@@ -50,6 +51,31 @@ export const RESULT_STATES: ScreenState[] = [
       await app.finishGuide('unchanged');
     },
     expectedText: 'result.titles.professional',
+  },
+  {
+    name: 'result-unknown-fabric',
+    async reachState(app) {
+      await app.startGuide({ stainId: 'pet_urine', item: 'upholstery' });
+      await app.finishGuide('improved');
+    },
+    expectedText: 'immediateAction.chooseFabric',
+  },
+  {
+    name: 'result-retired-item',
+    async reachState(app) {
+      await app.startGuide({
+        stainId: 'coffee',
+        item: 'flame_resistant',
+        material: 'cotton',
+        treatedWith: 'bleach',
+      });
+      await app.finishGuide('removed');
+    },
+    getExpectedElement: app =>
+      app.page.getByText(
+        getBundledContent().steps.retire_flame_resistant.resultMessage!.title[app.language],
+        { exact: true }
+      ),
   },
   {
     name: 'result-products-to-buy',

@@ -34,6 +34,22 @@ export const STOP_STATES: ScreenState[] = [
     expectedText: 'stop.titles.delicate',
   },
   {
+    name: 'stop-dry-method',
+    reachState: app =>
+      app.submitTriage({
+        stainId: 'pet_hair',
+        material: 'wool',
+        switches: ['condition.dryCleanOnly'],
+      }),
+    expectedText: 'stop.titles.dry_method',
+  },
+  {
+    name: 'stop-item-caution',
+    reachState: app =>
+      app.submitTriage({ stainId: 'nail_polish', item: 'down', material: 'nylon' }),
+    expectedText: 'itemCautions.down',
+  },
+  {
     name: 'stop-mold',
     query: 'sample=6&tap=sample-2',
     isMainFlow: true,

@@ -8,6 +8,7 @@ import {
   buildCase,
   buildCaseAtStep,
   buildCaseSeries,
+  buildSoakTimer,
   buildTimer,
   buildTriageDraft,
   CASE_ID,
@@ -62,6 +63,13 @@ export function defineCaseListTests(createRepositories: () => Promise<Repositori
     await cases.insertCase(buildCase());
 
     expect(await listSummaries()).toMatchObject([{ stepCount: 0, timer: null }]);
+  });
+
+  test('listCaseSummaries with requiresStartedSoak omits a case without a started soak', async () => {
+    await cases.insertCase(buildCaseAtStep('vinegar'), { timer: buildSoakTimer() });
+    await cases.insertCase(buildCase({ id: 'other' }));
+
+    expect(await listCaseIds({ requiresStartedSoak: true })).toEqual([CASE_ID]);
   });
 
   test('listCaseSummaries omits the timer of a step that is not current', async () => {

@@ -222,7 +222,10 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
       technique === 'tumble_dry' &&
       listRecords(context, choices).some(record => record.technique === 'sponge');
     return (
-      !isRepeatedWash && !isFireHazard && !isRedundantTumbleDry && (isStainGone || !requiresStainGone)
+      !isRepeatedWash &&
+      !isFireHazard &&
+      !isRedundantTumbleDry &&
+      (isStainGone || !requiresStainGone)
     );
   }
 
