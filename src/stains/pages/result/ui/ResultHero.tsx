@@ -31,7 +31,7 @@ export function ResultHero({ outcome, advice, fabric, blot }: ResultHeroProps) {
   return (
     <View className="items-center gap-2 pb-1 pt-3">
       <View className="mb-3 -rotate-6">
-        {outcome === 'removed' ? (
+        {outcome === 'removed' && message === null ? (
           <FadingBlotSwatch {...swatchProps} />
         ) : (
           <FabricSwatch edge="pinked" {...swatchProps} {...OUTCOME_BLOT_PROPS[outcome]} />
