@@ -4,11 +4,36 @@ const { availableParallelism } = require('node:os');
 const LOGIC_TEST_PATTERN =
   '<rootDir>/test/(actions|content|faults|helpers|i18n|native|repository|rules|search)/';
 
-// Omits the NativeWind and Worklets plugins, which take most of Babel's time.
-const PLAIN_BABEL_OPTIONS = { configFile: false, presets: ['module:@react-native/babel-preset'] };
+// Excludes Gesture Handler, which needs the Worklets Babel plugin.
+const LIBRARY_PATTERN = 'node_modules/(?!react-native-gesture-handler/).+';
 
-// Reading a global is slow inside Jest's sandbox. These become local variables of each module.
-const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'Set'];
+/** Class fields are assigned instead of defined, as in React Native's Babel preset. */
+function createSwcTransformer(parser) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return ['@swc/jest', { jsc: { parser, transform } }];
+}
+
+const SWC_TYPESCRIPT = createSwcTransformer({ syntax: 'typescript' });
+const SWC_FLOW = createSwcTransformer({ syntax: 'flow', jsx: true, components: true, enums: true });
+
+const PROJECT_OPTIONS = {
+  roots: ['<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // Reading a global is slow inside Jest's sandbox. These become local variables of each module.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Uint8Array',
+  ],
+};
 
 module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
@@ -20,27 +45,26 @@ module.exports = {
   projects: [
     {
       // These layers do not import React Native, so they run in plain Node.
+      ...PROJECT_OPTIONS,
       displayName: 'logic',
-      roots: ['<rootDir>/test'],
       testMatch: [`${LOGIC_TEST_PATTERN}**/*.test.ts`],
-      sandboxInjectedGlobals,
+      transform: { '\\.ts$': SWC_TYPESCRIPT },
     },
     {
+      ...PROJECT_OPTIONS,
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: [LOGIC_TEST_PATTERN],
-      sandboxInjectedGlobals,
       clearMocks: true,
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+      // SWC is many times faster than Babel. The preset transforms the rest with babel.config.js.
       transform: {
-        'node_modules/(?!react-native-gesture-handler/).+\\.(js|tsx?)$': [
-          'babel-jest',
-          PLAIN_BABEL_OPTIONS,
-        ],
+        [`${LIBRARY_PATTERN}\\.js$`]: SWC_FLOW,
+        [`${LIBRARY_PATTERN}\\.tsx?$`]: SWC_TYPESCRIPT,
+        '\\.(suite|test)\\.tsx?$': SWC_TYPESCRIPT,
       },
       transformIgnorePatterns: [
         'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|nativewind|uuid)/)',
