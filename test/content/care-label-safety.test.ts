@@ -13,7 +13,7 @@ import {
 import { getAgentRating } from '@/stains/rules/agent.rule';
 import { findFabricStopReason } from '@/stains/rules/fabric.rule';
 import { EMPTY_DRAFT, getDraftAnswers, getDraftFabric } from '@/stains/rules/triage-draft.rule';
-import { buildCareLabel } from '../support/content-builders';
+import { buildCareLabel } from '../support/answer-builders';
 import { getRating, listMaterials } from './support/agent-table';
 import { DEFAULT_ANSWERS, listSmallSubsets } from './support/answer-values';
 import { distinctStains } from './support/bundled-content';

@@ -6,7 +6,7 @@ import {
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
-import { buildTriageAnswers } from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
 import { evaluateGuide } from '../support/guide-evaluation';
 import { content, treatableStains } from './support/bundled-content';
 import { appliesLiquidAgent, FURNISHINGS } from './support/step-properties';

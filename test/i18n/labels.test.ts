@@ -3,7 +3,7 @@ import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { formatItemLabel } from '@/stains/rules/item-label.rule';
 import { listGivenConditionLabels, listGivenFabricLabels } from '@/stains/rules/labels.rule';
 import { EMPTY_DRAFT } from '@/stains/rules/triage-draft.rule';
-import { buildCareLabel } from '../support/content-builders';
+import { buildCareLabel } from '../support/answer-builders';
 
 const t = i18n.getFixedT('en');
 

@@ -1,8 +1,8 @@
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { findAwayAdvice } from '@/stains/rules/away-advice.rule';
+import { buildCareLabel } from '../support/answer-builders';
 import { buildTriageDraft } from '../support/case-builders';
 import {
-  buildCareLabel,
   buildContent,
   buildLocalText,
   buildStain,

@@ -7,9 +7,9 @@ import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { getCareLabelResult } from '@/stains/rules/care-label.rule';
 import { buildNewCase } from '@/stains/rules/new-case.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
+import { buildCareLabel } from '../support/answer-builders';
 import { buildNewCaseInput, buildTriageDraft } from '../support/case-builders';
 import {
-  buildCareLabel,
   buildContent,
   buildContentWithTreatment,
   buildStages,

@@ -2,8 +2,9 @@ import type { AttemptHistory } from '@/stains/interfaces/case.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { buildCaseInput } from '@/stains/rules/draft-submission.rule';
 import { FIRST_ATTEMPT } from '@/stains/rules/new-case.rule';
+import { buildCareLabel } from '../support/answer-builders';
 import { buildTriageDraft } from '../support/case-builders';
-import { buildCareLabel, buildContent } from '../support/content-builders';
+import { buildContent } from '../support/content-builders';
 
 type DraftFields = Partial<TriageDraft>;
 

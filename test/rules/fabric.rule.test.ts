@@ -1,6 +1,6 @@
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { allowsRunningWater, findFabricStopReason } from '@/stains/rules/fabric.rule';
-import { buildTriageAnswers } from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
 
 describe.each<Partial<TriageAnswers>>([
   { material: 'silk' },

@@ -2,7 +2,7 @@ import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { listFitReasons, type FitReason } from '@/stains/rules/guide-fit.rule';
 import { getBundledContent } from '../../dev/bundled-content';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildTriageAnswers } from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
 
 test.each<[Partial<TriageAnswers>, FitReason[]]>([
   [{}, []],

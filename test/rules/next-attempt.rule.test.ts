@@ -8,6 +8,7 @@ import {
   buildRevisedOrigin,
 } from '@/stains/rules/next-attempt.rule';
 import { getTimeAfter } from '../fakes/fake-clock';
+import { buildCareLabel } from '../support/answer-builders';
 import {
   buildCase,
   buildCaseAtStep,
@@ -17,7 +18,6 @@ import {
   CASE_ID,
 } from '../support/case-builders';
 import { answerCurrentStep } from '../support/case-events';
-import { buildCareLabel } from '../support/content-builders';
 
 describe('buildNextHistory', () => {
   test('adds the agents of this attempt to the earlier ones', () => {

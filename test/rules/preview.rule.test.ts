@@ -1,6 +1,7 @@
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { buildPreviewDraft, evaluatePreview } from '@/stains/rules/preview.rule';
-import { buildCareLabel, buildContent } from '../support/content-builders';
+import { buildCareLabel } from '../support/answer-builders';
+import { buildContent } from '../support/content-builders';
 
 test.each<[Partial<TriageDraft>, TriageDraft['material']]>([
   [{}, 'cotton'],

@@ -2,11 +2,11 @@ import type { Stage, Treatment } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { isMainStep } from '@/stains/rules/guide-steps.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { buildTriageAnswers } from '../support/answer-builders';
 import {
   buildContentWithTreatment,
   buildStages,
   buildStain,
-  buildTriageAnswers,
   buildVariant,
 } from '../support/content-builders';
 import { evaluateGuide } from '../support/guide-evaluation';

@@ -2,7 +2,8 @@ import { ITEM_CODES } from '@/stains/interfaces/codes.interface';
 import type { StepRecord } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { isStepAllowed } from '@/stains/rules/step-limits.rule';
-import { buildStepRecord, buildTriageAnswers } from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
+import { buildStepRecord } from '../support/content-builders';
 
 type Row = [Partial<StepRecord>, Partial<TriageAnswers>];
 

@@ -5,9 +5,9 @@ import {
   getExposureStatus,
   getStopTopic,
 } from '@/stains/rules/stop-advice.rule';
+import { buildCareLabel } from '../support/answer-builders';
 import { buildCase, buildTriageDraft } from '../support/case-builders';
 import {
-  buildCareLabel,
   buildContentWithTreatment,
   buildLocalText,
   buildStain,

@@ -11,8 +11,9 @@ import {
   getDraftAnswers,
   getDraftFabric,
 } from '@/stains/rules/triage-draft.rule';
+import { buildCareLabel, buildTriageAnswers } from '../support/answer-builders';
 import { buildTriageDraft } from '../support/case-builders';
-import { buildCareLabel, buildContent, buildTriageAnswers } from '../support/content-builders';
+import { buildContent } from '../support/content-builders';
 
 function findQuestion(fields: Partial<TriageDraft>) {
   return findMissingQuestion(buildContent(), { ...EMPTY_DRAFT, ...fields });

@@ -7,8 +7,9 @@ import {
   type FabricSwitch,
 } from '@/stains/rules/triage-form.rule';
 import { getBundledContent } from '../../dev/bundled-content';
+import { buildCareLabel } from '../support/answer-builders';
 import { buildTriageDraft } from '../support/case-builders';
-import { buildCareLabel, buildStain, buildStopStain } from '../support/content-builders';
+import { buildStain, buildStopStain } from '../support/content-builders';
 
 test('EXTENT_BY_TREATMENT names only bundled treatments', () => {
   const { treatments } = getBundledContent();

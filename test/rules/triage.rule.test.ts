@@ -2,13 +2,13 @@ import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
+import { buildTriageAnswers } from '../support/answer-builders';
 import {
   buildContent,
   buildContentWithTreatment,
   buildLocalText,
   buildSharedSteps,
   buildStain,
-  buildTriageAnswers,
   buildVariant,
 } from '../support/content-builders';
 import { evaluateGuide } from '../support/guide-evaluation';

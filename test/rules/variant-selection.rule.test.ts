@@ -2,12 +2,8 @@ import type { Variant } from '@/stains/interfaces/content.interface';
 import type { GuideConditions } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { selectVariant } from '@/stains/rules/variant-selection.rule';
-import {
-  buildContentWithTreatment,
-  buildStain,
-  buildTriageAnswers,
-  buildVariant,
-} from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
+import { buildContentWithTreatment, buildStain, buildVariant } from '../support/content-builders';
 
 const STANDARD = buildVariant({ id: 'standard' });
 const OLD = buildVariant({ id: 'old', conditions: { fresh: false } });

@@ -4,7 +4,7 @@ import { getFirstAid, getStain } from '@/stains/rules/stain.rule';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
 import { content } from '../content/support/bundled-content';
 import realCases from '../fixtures/real-cases.json';
-import { buildTriageAnswers } from '../support/content-builders';
+import { buildTriageAnswers } from '../support/answer-builders';
 import { searchIds } from './bundled-search';
 import { DETECTORS, type Advice } from './forbidden-advice';
 

@@ -1,5 +1,4 @@
 import type { LocalText } from '@/interfaces/locale.interface';
-import type { CareLabel } from '@/stains/interfaces/care-label.interface';
 import {
   CAUSE_CODES,
   ITEM_CODES,
@@ -16,7 +15,6 @@ import type {
 } from '@/stains/interfaces/content.interface';
 import { PRODUCT_IDS, type Product, type ProductId } from '@/stains/interfaces/product.interface';
 import type { StopStainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 
 export function buildLocalText(text: string): LocalText {
   return { en: text, ru: `${text} (ru)` };
@@ -238,25 +236,4 @@ export function buildContent(overrides: Partial<Content> = {}): Content {
 /** Returns the content of buildContent with overrides applied to its one treatment. */
 export function buildContentWithTreatment(overrides: Partial<Treatment>): Content {
   return buildContent({ treatments: { tannin: buildTreatment(overrides) } });
-}
-
-export function buildTriageAnswers(overrides: Partial<TriageAnswers> = {}): TriageAnswers {
-  return {
-    stainId: 'coffee',
-    item: 'washable',
-    material: 'cotton',
-    fibres: [],
-    color: null,
-    dryCleanOnly: false,
-    delicate: false,
-    fresh: true,
-    treatedWith: null,
-    heatExposed: false,
-    excludedAgents: [],
-    ...overrides,
-  };
-}
-
-export function buildCareLabel(overrides: Partial<CareLabel> = {}): CareLabel {
-  return { fibres: [], washInstruction: null, coverCode: null, ...overrides };
 }

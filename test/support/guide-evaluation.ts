@@ -1,7 +1,7 @@
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { evaluateTriage } from '@/stains/rules/triage.rule';
-import { buildTriageAnswers } from './content-builders';
+import { buildTriageAnswers } from './answer-builders';
 
 /** Evaluates fresh coffee on cotton with overrides. Throws if the answers lead to a stop. */
 export function evaluateGuide(content: Content, overrides: Partial<TriageAnswers> = {}) {

@@ -6,6 +6,7 @@ import {
   shareSummary,
   stopGuide,
 } from '../../support/advice-driver';
+import { buildCareLabel } from '../../support/answer-builders';
 import {
   createServicesWithCase,
   findStoredCase,
@@ -13,7 +14,6 @@ import {
   START_TIMER_PATTERN,
 } from '../../support/app-cases';
 import { finishGuide, launchApp, pressButton } from '../../support/app-driver';
-import { buildCareLabel } from '../../support/content-builders';
 
 describe('after the bleach test fails on coffee', () => {
   const BLEACH_TEST = { kind: 'spot_test', cleaningAgent: 'oxygen_bleach' } as const;

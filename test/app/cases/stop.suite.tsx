@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import { launchOnStep, stopGuide } from '../../support/advice-driver';
+import { buildCareLabel } from '../../support/answer-builders';
 import {
   createServicesWithCase,
   findSubmittedCase,
@@ -9,7 +10,6 @@ import {
 } from '../../support/app-cases';
 import { pressButton } from '../../support/app-driver';
 import { CASE_ID } from '../../support/case-builders';
-import { buildCareLabel } from '../../support/content-builders';
 
 const PRODUCT_RINSE = { kind: 'rinse', isFollowUp: true } as const;
 
