@@ -28,5 +28,13 @@ test.each(['matcha', 'iron_supplement', 'rusty_water'])('%s gets water at once',
 });
 
 test('an item with concentrated detergent on it is taken off', () => {
-  expect(getAwayText('detergent_spill')).toMatch(/^Do not keep wearing it/);
+  expect(getAwayText('detergent_spill')).toMatch(/^Take it off/);
+});
+
+test('an item that gets no guide gets no water', () => {
+  const draft = buildTriageDraft({ item: 'waterproof', material: 'polyester' });
+
+  const advice = findAwayAdvice(content, getStain(content, 'rusty_water'), draft);
+
+  expect(advice).toBe(content.awayAdvice.cold_water.withoutWater);
 });

@@ -184,7 +184,9 @@ test.each<[Partial<TriageAnswers>, boolean]>([
   [{ stainId: 'permanent_marker', item: 'mattress', treatedWith: 'bleach' }, true],
   [{ stainId: 'acrylic_paint', item: 'mattress' }, true],
   [{ stainId: 'acrylic_paint', item: 'mattress', fresh: false }, false],
-  [{ stainId: 'india_ink', item: 'upholstery', heatExposed: true }, false],
+  [{ stainId: 'india_ink', item: 'upholstery', fresh: false }, false],
+  [{ stainId: 'acrylic_paint', item: 'mattress', heatExposed: true }, true],
+  [{ stainId: 'paint', item: 'carpet', heatExposed: true }, true],
   [{ stainId: 'india_ink', fresh: false }, true],
 ])('%j has a guide: %s', (answers, expected) => {
   expect(listSteps(answers).length > 0).toBe(expected);

@@ -187,3 +187,7 @@ test('Cyrillic letters occur in every Russian text and in no English text', () =
 
   expect(violations).toEqual([]);
 });
+
+test('no text has two consecutive spaces', () => {
+  expect(listViolations(allTexts, ({ text }) => / {2}/.test(text.en + text.ru))).toEqual([]);
+});

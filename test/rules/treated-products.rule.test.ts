@@ -34,3 +34,9 @@ test.each([
 ])('bleach alone on %s is a toxic mixture', (_description, stain) => {
   expect(isToxicMixture(stain, ['bleach'])).toBe(true);
 });
+
+test('the entry for mixed cleaners keeps its own first action', () => {
+  const stain = buildStopStain({ id: 'mixed_cleaners', stopKind: 'hazard' });
+
+  expect(isToxicMixture(stain, ['bleach', 'vinegar'])).toBe(false);
+});

@@ -18,7 +18,7 @@ export interface Blot {
 export const STOP_KINDS = ['hazard', 'damage', 'professional'] as const;
 type StopKind = (typeof STOP_KINDS)[number];
 
-/** fresh: the stain is neither old nor heat-exposed. alcohol: the item allows rubbing alcohol. */
+/** fresh: the stain is not old. alcohol: the item allows rubbing alcohol. */
 export const FURNISHING_REQUIREMENTS = ['fresh', 'alcohol'] as const;
 type FurnishingRequirement = (typeof FURNISHING_REQUIREMENTS)[number];
 

@@ -3,12 +3,7 @@ import type { MaterialCode } from '@/stains/interfaces/codes.interface';
 import type { AwayAdvice, Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
-import {
-  allowsRunningWater,
-  findFabricStopReason,
-  isFurnishing,
-  listLimitingMaterials,
-} from './fabric.rule';
+import { allowsRunningWater, isFurnishing, listLimitingMaterials } from './fabric.rule';
 import { isReactiveResidue } from './treated-products.rule';
 import { getDraftAnswers, isFabricUnanswered } from './triage-draft.rule';
 import { getStainExtent } from './triage-form.rule';
@@ -21,7 +16,6 @@ function isWaterSafe(fabric: FabricAnswers): boolean {
   return (
     allowsRunningWater(fabric) &&
     !fabric.delicate &&
-    findFabricStopReason(fabric) === null &&
     listLimitingMaterials(fabric).every(material => WATER_SAFE_MATERIALS.includes(material))
   );
 }
@@ -45,7 +39,8 @@ export function findAwayAdvice(
   }
   const adviceId = stain.awayAdviceId ?? content.treatments[stain.treatmentId].awayAdviceId;
   const record = content.awayAdvice[adviceId];
-  return isWaterSafe(answers) ? record : record.withoutWater ?? record;
+  const hasGuide = evaluateTriage(content, { ...answers, stainId: stain.id }).kind === 'guide';
+  return hasGuide && isWaterSafe(answers) ? record : record.withoutWater ?? record;
 }
 
 /** True when draft names no fabric, and naming one could change the advice. */

@@ -43,6 +43,9 @@ const BLEACH_REACTANTS: TreatedProduct[] = [
 /** These stains hold ammonia, acid or peroxide. */
 const BLEACH_REACTIVE_TREATMENT_IDS = ['urine', 'body_soil', 'hair_dye', 'remover_spill'];
 
+/** Its own first action is stronger than the notice of a toxic mixture: it says to leave at once. */
+const MIXED_CLEANERS_ID = 'mixed_cleaners';
+
 /** Returns the code with the highest risk among products, or null if products is empty. */
 export function getHighestRiskCode(products: TreatedProduct[]): TreatedCode | null {
   const codes = products.map(product => TREATED_CODE_BY_PRODUCT[product]);
@@ -64,6 +67,7 @@ function reactsWithBleach(stain: StainEntry): boolean {
 /** True when products holds chlorine bleach, and stain or another product can release a gas from it. */
 export function isToxicMixture(stain: StainEntry, products: TreatedProduct[]): boolean {
   return (
+    stain.id !== MIXED_CLEANERS_ID &&
     products.includes('bleach') &&
     (reactsWithBleach(stain) || products.some(product => BLEACH_REACTANTS.includes(product)))
   );

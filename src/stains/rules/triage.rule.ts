@@ -38,7 +38,7 @@ function isGuideIneffective(stain: TreatableStainEntry, answers: TriageAnswers):
     return false;
   }
   const isMetByRequirement = {
-    fresh: answers.fresh && !answers.heatExposed,
+    fresh: answers.fresh,
     alcohol: getAgentRating('alcohol', answers) !== 'forbidden',
   };
   return !furnishingRequirements.some(requirement => isMetByRequirement[requirement]);
