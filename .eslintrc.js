@@ -157,7 +157,9 @@ module.exports = {
       },
     },
     {
-      files: ['src/components/common/{AppPressable,AppText,AppTextInput,RadioTile}.tsx'],
+      files: [
+        'src/components/common/{AppPressable,AppText,AppTextInput,Overline,RadioTile,StepMarker}.tsx',
+      ],
       rules: { 'no-restricted-imports': ['error', { patterns: [NATIVE_IMPORT_RESTRICTION] }] },
     },
     {

@@ -35,7 +35,7 @@ interface AppTextProps extends Omit<TextProps, 'onPress'> {
   color?: TextColor;
 }
 
-/** Returns the props of a Text. RadioTile uses it directly, which saves a component per label. */
+/** Returns the props of a Text. Using it instead of AppText saves one render per text. */
 export function useTextProps({
   size = 'body',
   weight = 'regular',

@@ -1,4 +1,5 @@
-import { AppText, type TextColor } from './AppText';
+import { Text } from 'react-native';
+import { useTextProps, type TextColor } from './AppText';
 
 interface OverlineProps {
   text: string;
@@ -6,15 +7,12 @@ interface OverlineProps {
 }
 
 export function Overline({ text, color = 'muted' }: OverlineProps) {
-  return (
-    <AppText
-      role="heading"
-      size="caption"
-      weight="bold"
-      color={color}
-      className="uppercase tracking-[0.8px]"
-    >
-      {text}
-    </AppText>
-  );
+  const textProps = useTextProps({
+    role: 'heading',
+    size: 'caption',
+    weight: 'bold',
+    color,
+    className: 'uppercase tracking-[0.8px]',
+  });
+  return <Text {...textProps}>{text}</Text>;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Activity, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { RadioCard } from './RadioCard';
@@ -14,11 +14,15 @@ interface RadioGridOption<Value> {
   illustration: ReactNode;
   /** Shows the option as a full row below the tiles. */
   spansRow?: boolean;
+  /** Hides a tile but keeps it mounted, so that showing it again renders nothing. */
+  isHidden?: boolean;
 }
 
 interface RadioGridProps<Value> {
   label: string;
   maxColumnCount: number;
+  /** Overrides the estimate of getColumnCount, for labels whose width has been measured. */
+  letterWidthEm?: number;
   options: RadioGridOption<Value>[];
   value: Value | null;
   /** Also called for the option that is already selected. */
@@ -29,6 +33,7 @@ interface RadioGridProps<Value> {
 export function RadioGrid<Value extends string>({
   label,
   maxColumnCount,
+  letterWidthEm,
   options,
   value,
   onChange,
@@ -36,19 +41,26 @@ export function RadioGrid<Value extends string>({
   const tileOptions = options.filter(option => !option.spansRow);
   const rowOptions = options.filter(option => option.spansRow);
   const labels = tileOptions.map(option => option.label);
-  const columnCount = useColumnCount(labels, maxColumnCount, TILE_MARGIN);
-  const emptyCellCount = Math.ceil(labels.length / columnCount) * columnCount - labels.length;
+  const columnCount = useColumnCount({
+    labels,
+    maxColumnCount,
+    tileMargin: TILE_MARGIN,
+    letterWidthEm,
+  });
+  const tileCount = tileOptions.filter(option => !option.isHidden).length;
+  const emptyCellCount = Math.ceil(tileCount / columnCount) * columnCount - tileCount;
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-      {tileOptions.map(option => (
-        <RadioTile
-          key={option.value}
-          {...option}
-          columnCount={columnCount}
-          selected={option.value === value}
-          onSelect={onChange}
-        />
+      {tileOptions.map(({ isHidden, ...option }) => (
+        <Activity key={option.value} mode={isHidden ? 'hidden' : 'visible'}>
+          <RadioTile
+            {...option}
+            columnCount={columnCount}
+            selected={option.value === value}
+            onSelect={onChange}
+          />
+        </Activity>
       ))}
       {Array.from({ length: emptyCellCount }, (_, index) => (
         <View key={index} style={getCellStyle(columnCount)} />

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
-import { AppText } from './AppText';
+import { useTextProps } from './AppText';
 import { getGlyphBoxStyle } from './glyph-box';
 import { Icon } from './Icon';
 
@@ -14,6 +14,13 @@ interface StepMarkerProps {
 
 export function StepMarker({ stepNumber, status }: StepMarkerProps) {
   const diameter = DIAMETER * useFontScale(MAX_SCALE);
+  const numberProps = useTextProps({
+    size: 'caption',
+    weight: 'bold',
+    color: status === 'current' ? 'on-primary' : 'muted',
+    className: status === 'current' ? 'bg-primary' : 'bg-muted-fill',
+    style: getGlyphBoxStyle(diameter),
+  });
   if (status === 'done') {
     return (
       <View
@@ -25,15 +32,8 @@ export function StepMarker({ stepNumber, status }: StepMarkerProps) {
     );
   }
   return (
-    <AppText
-      aria-hidden
-      size="caption"
-      weight="bold"
-      color={status === 'current' ? 'on-primary' : 'muted'}
-      className={status === 'current' ? 'bg-primary' : 'bg-muted-fill'}
-      style={getGlyphBoxStyle(diameter)}
-    >
+    <Text aria-hidden {...numberProps}>
       {stepNumber}
-    </AppText>
+    </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useFontScale } from '../hooks/useFontScale';
@@ -29,7 +29,8 @@ const SwitchTrack = memo(SwitchTrackComponent);
 
 interface SwitchRowProps {
   icon?: IconName;
-  label: string;
+  /** An element must render a string, which is then the accessible name. Omit icon with it. */
+  label: string | ReactElement;
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -40,7 +41,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
   return (
     <AppPressable
       role="switch"
-      aria-label={label}
+      aria-label={typeof label === 'string' ? label : undefined}
       aria-checked={value}
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 py-2 active:opacity-70"

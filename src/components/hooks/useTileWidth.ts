@@ -8,7 +8,7 @@ export function useTileWidth(
   maxColumnCount: number,
   tileMargin?: number
 ): TileWidth {
-  const columnCount = useColumnCount(labels, maxColumnCount, tileMargin);
+  const columnCount = useColumnCount({ labels, maxColumnCount, tileMargin });
   // A row totals at most 99.99%, so that floating-point error cannot wrap its last tile.
   return `${Math.floor(9999 / columnCount) / 100}%`;
 }

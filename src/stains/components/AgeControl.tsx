@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 
@@ -6,7 +7,7 @@ interface AgeControlProps {
   onChange: (fresh: boolean) => void;
 }
 
-export function AgeControl({ fresh, onChange }: AgeControlProps) {
+function AgeControlComponent({ fresh, onChange }: AgeControlProps) {
   const { t } = useTranslation();
   const options = [
     { value: true, label: t('triage.freshOption') },
@@ -16,3 +17,5 @@ export function AgeControl({ fresh, onChange }: AgeControlProps) {
     <SegmentedControl label={t('triage.age')} options={options} value={fresh} onChange={onChange} />
   );
 }
+
+export const AgeControl = memo(AgeControlComponent);

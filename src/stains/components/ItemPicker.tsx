@@ -66,7 +66,11 @@ export function ItemPicker({ value, onChange, isLaundryOnly }: ItemPickerProps) 
   }
 
   const tiles = [
-    ...COMMON_ITEMS.filter(isOffered).map(item => ({ value: item, label: t(`items.${item}`) })),
+    ...COMMON_ITEMS.map(item => ({
+      value: item,
+      label: t(`items.${item}`),
+      isHidden: !isOffered(item),
+    })),
     ...ITEM_GROUPS.map(group => ({ value: group, label: t(`triage.itemGroups.${group}`) })),
   ];
 

@@ -16,7 +16,8 @@ import { getDraftFabric } from './triage-draft.rule';
  */
 export type StainExtent = 'spot' | 'whole_item' | 'load';
 
-export type FabricSwitch = 'dryCleanOnly' | 'delicate';
+export const FABRIC_SWITCHES = ['dryCleanOnly', 'delicate'] as const;
+export type FabricSwitch = (typeof FABRIC_SWITCHES)[number];
 
 /** Keyed by treatment id. Every other treatment is for a spot. */
 export const EXTENT_BY_TREATMENT: Record<string, StainExtent | undefined> = {
@@ -76,7 +77,7 @@ export function listFabricSwitches(draft: TriageDraft): FabricSwitch[] {
     dryCleanOnly: !fabric.dryCleanOnly,
     delicate: !fabric.delicate && canBeDelicate,
   };
-  return (['dryCleanOnly', 'delicate'] as const).filter(field => draft[field] || isOffered[field]);
+  return FABRIC_SWITCHES.filter(field => draft[field] || isOffered[field]);
 }
 
 /**

@@ -20,3 +20,21 @@ test('the longest item label is at least 6 dp from the edge of its tile', async 
 
   expect(labelBox!.x - tileBox!.x).toBeGreaterThanOrEqual(6);
 });
+
+for (const [locale, width] of [
+  ['en', 360],
+  ['ru', 390],
+] as const) {
+  test.describe(`locale=${locale} at ${width} dp`, () => {
+    test.use({ locale, viewport: { width, height: 800 } });
+
+    test('the cause grid has four columns', async ({ app }) => {
+      await app.pressButton('common.newStain');
+
+      const firstBox = await app.getControl('radio', 'causes.food').boundingBox();
+      const fourthBox = await app.getControl('radio', 'causes.protein').boundingBox();
+
+      expect(fourthBox!.y).toBe(firstBox!.y);
+    });
+  });
+}

@@ -57,7 +57,7 @@ export function BlotLayer({
   center = VIEW_BOX_CENTER,
   isOnDarkFabric,
 }: BlotLayerProps) {
-  const { bodyPath, corePath, dropletsPath } = SHAPES[blot.shape];
+  const { bodyPath, corePath = '', dropletsPath } = SHAPES[blot.shape];
   return (
     <G
       fill={blot.color}
@@ -80,8 +80,7 @@ export function BlotLayer({
         strokeWidth={6}
         strokeLinejoin="round"
       />
-      {corePath && <Path d={corePath} />}
-      <Path d={dropletsPath} />
+      <Path d={corePath + dropletsPath} />
     </G>
   );
 }

@@ -11,7 +11,6 @@ import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
 import { getGeneralStainId } from '@/stains/rules/stain.rule';
 import {
   answerQuestion,
-  expandQuestion,
   setPendingSearch,
   showStainChips,
   updateDraft,
@@ -19,13 +18,10 @@ import {
 } from '@/stains/store/triage-draft.store';
 import { CausePicker } from './CausePicker';
 
-/** Expands the item question, so that the user sees the item and fabric that the query named. */
+/** Applies the item and fabric that the query named. Step 2 shows both, even when collapsed. */
 function leaveSearch(item: ItemCode | null, material: MaterialChoice | null) {
   Keyboard.dismiss();
-  if (item !== null || material !== null) {
-    updateDraft({ ...(item && { item }), ...(material && { material }) });
-    expandQuestion('material');
-  }
+  updateDraft({ ...(item && { item }), ...(material && { material }) });
 }
 
 /** Subscribes to the item and fabric here, so that answering them does not render the cause grid. */

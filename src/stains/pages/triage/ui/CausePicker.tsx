@@ -21,6 +21,9 @@ const CAUSE_ICONS: Record<CauseCode, { icon: IconName; color: ColorName }> = {
   other: { icon: 'ellipsis-horizontal', color: 'muted' },
 };
 
+/** The widest labels, "Cosmetic" and its Russian translation, have 0.55 and 0.59 em per letter. */
+const LETTER_WIDTH_EM = 0.6;
+
 interface CausePickerProps {
   value: CauseCode | null;
   onChange: (cause: CauseCode) => void;
@@ -40,6 +43,7 @@ export function CausePicker({ value, onChange }: CausePickerProps) {
     <RadioGrid
       label={t('triage.causeQuestion')}
       maxColumnCount={4}
+      letterWidthEm={LETTER_WIDTH_EM}
       options={options}
       value={value}
       onChange={onChange}

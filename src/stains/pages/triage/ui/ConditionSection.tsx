@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import type { TFunction } from 'i18next';
+import { Activity } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -6,46 +7,43 @@ import { MultiChipGroup } from '@/components/common/ChipGroup';
 import { Panel } from '@/components/common/Panel';
 import { AgeControl } from '@/stains/components/AgeControl';
 import { useStainExtent } from '@/stains/hooks/triage/useStainExtent';
-import { TREATED_PRODUCTS } from '@/stains/interfaces/codes.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { TREATED_PRODUCTS, type ItemCode } from '@/stains/interfaces/codes.interface';
 import { isLaundered } from '@/stains/rules/fabric.rule';
-import { getDraftItem } from '@/stains/rules/triage-draft.rule';
 import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
+import { DraftItemText } from './DraftItemText';
 import { DraftSwitch } from './DraftSwitch';
 import { MissingAnswerNotice } from './MissingAnswerNotice';
 import { QuestionHeading } from './QuestionHeading';
+import { QuestionTitle } from './QuestionTitle';
 
-function isItemLaundered(draft: TriageDraft): boolean {
-  return isLaundered(getDraftItem(draft));
+function selectAge(fresh: boolean) {
+  updateDraft({ fresh });
 }
 
-function AgeFields() {
-  const { t } = useTranslation();
+function getHeatLabel(t: TFunction, item: ItemCode): string {
+  return t(isLaundered(item) ? 'triage.heatSwitch' : 'triage.unwashableHeatSwitch');
+}
+
+function getProductQuestion(t: TFunction, item: ItemCode): string {
+  return t(isLaundered(item) ? 'triage.treatedQuestion' : 'triage.unwashableTreatedQuestion');
+}
+
+function getProductHint(t: TFunction, item: ItemCode): string {
+  const hint = t('triage.treatedHint');
+  return isLaundered(item) ? `${hint} ${t('triage.washedHint')}` : hint;
+}
+
+function AgeField() {
   const isFresh = useDraftValue(draft => draft.fresh ?? true);
   const hasAge = useStainExtent() === 'spot';
   return (
-    <>
-      <QuestionHeading
-        stepNumber={3}
-        title={t(hasAge ? 'triage.conditionQuestion' : 'triage.wholeItemConditionQuestion')}
-      />
-      {hasAge && <AgeControl fresh={isFresh} onChange={fresh => updateDraft({ fresh })} />}
-    </>
+    <Activity mode={hasAge ? 'visible' : 'hidden'}>
+      <AgeControl fresh={isFresh} onChange={selectAge} />
+    </Activity>
   );
 }
 
-function HeatSwitch() {
-  const { t } = useTranslation();
-  const isWashable = useDraftValue(isItemLaundered);
-  return (
-    <DraftSwitch
-      field="heatExposed"
-      label={t(isWashable ? 'triage.heatSwitch' : 'triage.unwashableHeatSwitch')}
-    />
-  );
-}
-
-function ProductChipsComponent() {
+function ProductChips() {
   const { t } = useTranslation();
   const products = useDraftValue(draft => draft.treatedProducts);
   return (
@@ -59,24 +57,20 @@ function ProductChipsComponent() {
   );
 }
 
-const ProductChips = memo(ProductChipsComponent);
-
 function ProductFields() {
-  const { t } = useTranslation();
   const isTreated = useDraftValue(draft => draft.treated);
-  const isWashable = useDraftValue(isItemLaundered);
   if (!isTreated) {
     return null;
   }
-  const question = t(isWashable ? 'triage.treatedQuestion' : 'triage.unwashableTreatedQuestion');
-  const hints = [t('triage.treatedHint'), ...(isWashable ? [t('triage.washedHint')] : [])];
   return (
     <View className="gap-2.5 pb-3">
-      <AppText size="secondary">{question}</AppText>
+      <AppText size="secondary">
+        <DraftItemText getText={getProductQuestion} />
+      </AppText>
       <MissingAnswerNotice question="treated" />
       <ProductChips />
       <AppText size="label" color="muted">
-        {hints.join(' ')}
+        <DraftItemText getText={getProductHint} />
       </AppText>
     </View>
   );
@@ -86,11 +80,12 @@ export function ConditionSection() {
   const { t } = useTranslation();
   return (
     <>
-      <AgeFields />
+      <QuestionHeading stepNumber={3} title={<QuestionTitle question="condition" />} />
+      <AgeField />
       <Panel className="px-4 py-1">
         <DraftSwitch field="treated" label={t('triage.treatedSwitch')} />
         <ProductFields />
-        <HeatSwitch />
+        <DraftSwitch field="heatExposed" label={<DraftItemText getText={getHeatLabel} />} />
       </Panel>
     </>
   );

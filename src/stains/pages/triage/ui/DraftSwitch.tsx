@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { setScrollTarget, updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
 
 interface DraftSwitchProps {
   field: 'dryCleanOnly' | 'delicate' | 'treated' | 'heatExposed';
-  label: string;
+  label: string | ReactElement;
 }
 
 function DraftSwitchComponent({ field, label }: DraftSwitchProps) {

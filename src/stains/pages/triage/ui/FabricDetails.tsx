@@ -1,12 +1,19 @@
+import { Activity } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Overline } from '@/components/common/Overline';
 import { Panel } from '@/components/common/Panel';
 import { ColorChips } from '@/stains/components/ColorChips';
 import { getSwitchLabel } from '@/stains/rules/labels.rule';
-import { getDraftItem } from '@/stains/rules/triage-draft.rule';
-import { listFabricSwitches } from '@/stains/rules/triage-form.rule';
+import { FABRIC_SWITCHES, listFabricSwitches } from '@/stains/rules/triage-form.rule';
 import { updateDraft, useDraftValue } from '@/stains/store/triage-draft.store';
+import { DraftItemText } from './DraftItemText';
 import { DraftSwitch } from './DraftSwitch';
+
+/** Constant elements, so that a switch re-renders only when its value changes. */
+const SWITCH_LABELS = {
+  dryCleanOnly: <DraftItemText getText={(t, item) => getSwitchLabel(t, 'dryCleanOnly', item)} />,
+  delicate: <DraftItemText getText={(t, item) => getSwitchLabel(t, 'delicate', item)} />,
+};
 
 function ColorField() {
   const selectedColor = useDraftValue(draft => draft.color);
@@ -14,16 +21,16 @@ function ColorField() {
 }
 
 function FabricSwitches() {
-  const { t } = useTranslation();
-  const item = useDraftValue(getDraftItem);
   const fields = useDraftValue(listFabricSwitches);
   if (fields.length === 0) {
     return null;
   }
   return (
     <Panel className="px-4 py-1">
-      {fields.map(field => (
-        <DraftSwitch key={field} field={field} label={getSwitchLabel(t, field, item)} />
+      {FABRIC_SWITCHES.map(field => (
+        <Activity key={field} mode={fields.includes(field) ? 'visible' : 'hidden'}>
+          <DraftSwitch field={field} label={SWITCH_LABELS[field]} />
+        </Activity>
       ))}
     </Panel>
   );

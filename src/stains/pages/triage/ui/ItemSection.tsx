@@ -1,10 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ItemPicker } from '@/stains/components/ItemPicker';
 import { useStainExtent } from '@/stains/hooks/triage/useStainExtent';
 import type { ItemCode } from '@/stains/interfaces/codes.interface';
 import { getDraftItem } from '@/stains/rules/triage-draft.rule';
 import { updateDraft, useDraftValue, useTriageDraftStore } from '@/stains/store/triage-draft.store';
 import { QuestionHeading } from './QuestionHeading';
+import { QuestionTitle } from './QuestionTitle';
+
+/** A constant element, so that the heading does not re-render with the picker. */
+const TITLE = <QuestionTitle question="item" />;
 
 function selectItem(item: ItemCode) {
   updateDraft({ item });
@@ -12,7 +15,6 @@ function selectItem(item: ItemCode) {
 
 /** Renders nothing while step 2 is collapsed: the row of FabricSection also names the item. */
 export function ItemSection() {
-  const { t } = useTranslation();
   const extent = useStainExtent();
   const item = useDraftValue(getDraftItem);
   const isCollapsed = useTriageDraftStore(state => state.isCollapsed.material);
@@ -21,10 +23,7 @@ export function ItemSection() {
   }
   return (
     <>
-      <QuestionHeading
-        stepNumber={2}
-        title={t(extent === 'spot' ? 'triage.itemQuestion' : 'triage.wholeItemQuestion')}
-      />
+      <QuestionHeading stepNumber={2} title={TITLE} />
       <ItemPicker value={item} isLaundryOnly={extent === 'load'} onChange={selectItem} />
     </>
   );

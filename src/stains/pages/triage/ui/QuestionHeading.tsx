@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { StepMarker } from '@/components/common/StepMarker';
 
 interface QuestionHeadingProps {
   stepNumber: number;
-  title: string;
+  title: string | ReactElement;
 }
 
 function QuestionHeadingComponent({ stepNumber, title }: QuestionHeadingProps) {
