@@ -67,6 +67,8 @@ module.exports = {
   ignorePatterns: ['/android', '/ios', '/build', '/screenshots', '/test-results', '!.*.js'],
   settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
   rules: {
+    // A string outside Text is an error on a phone, but not in the preview or in Jest.
+    'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
     'import/no-duplicates': 'error',
     'import/order': [
       'error',

@@ -34,12 +34,15 @@ export function useStainSearch(): StainSearch {
   const [isIndexRequested, setIsIndexRequested] = useState(false);
   const clearQuery = useCallback(() => setQuery(''), []);
   const hasQuery = query.trim() !== '';
+  const needsIndex = isIndexRequested || hasQuery;
 
   const { data: index } = useQuery({
     queryKey: getSearchIndexKey(language),
     queryFn: () =>
       createSearchIndexInBatches(content.stains, language, Object.values(content.products)),
-    enabled: isIndexRequested || hasQuery,
+    enabled: needsIndex,
+    // Otherwise a hidden screen renders when the field of another one builds the index.
+    subscribed: needsIndex,
     gcTime: Infinity,
     throwOnError: true,
   });

@@ -32,7 +32,6 @@ function FibreFieldComponent({ value, onChange }: FieldProps<'fibres'>) {
   const { t } = useTranslation();
   return (
     <>
-      {' '}
       <View>
         <SectionHeading title={t('careLabel.fibreQuestion')} />
         <AppText size="secondary" color="muted">
