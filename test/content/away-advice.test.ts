@@ -38,3 +38,9 @@ test('an item that gets no guide gets no water', () => {
 
   expect(advice).toBe(content.awayAdvice.cold_water.withoutWater);
 });
+
+test('a stain remover on the item cannot wait', () => {
+  const draft = buildTriageDraft({ treated: true, treatedProducts: ['commercial_remover'] });
+
+  expect(findAwayAdvice(content, getStain(content, 'grass'), draft)).toBeNull();
+});

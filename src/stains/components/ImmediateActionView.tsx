@@ -8,19 +8,22 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
+import { listLinkedStains } from '@/stains/rules/entry-links.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { isToxicMixture } from '@/stains/rules/treated-products.rule';
+import { isReactiveResidue, isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
 import { CautionsPanel } from './CautionsPanel';
 import { ExposureButton } from './ExposureButton';
 import { TechniqueIllustration } from './illustration/TechniqueIllustration';
 import { SafetyPanel } from './SafetyPanel';
+import { StainRow } from './StainRow';
 import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
 
@@ -42,16 +45,21 @@ export function ImmediateActionView({
   const language = useLanguage();
   const isCompact = useCompactLayout();
   const { item, material, color, givenAnswers } = stainCase;
-  const firstAid = getFirstAid(useContent(), stain, item);
-  const isToxic = isToxicMixture(stain, stainCase.treatedProducts);
-  const action = isToxic ? t('immediateAction.ventilate') : firstAid.immediateAction[language];
+  const content = useContent();
+  const openEntry = useOpenEntry(givenAnswers);
+  const firstAid = getFirstAid(content, stain, item);
+  // The entry's own action can say to wait, which would leave the product in the fabric.
+  const hasReactiveResidue = isReactiveResidue(stainCase.treatedWith);
+  const action = hasReactiveResidue
+    ? t('immediateAction.ventilate')
+    : firstAid.immediateAction[language];
 
   const hero = (
     <View className="gap-2">
       <View className="items-center">
         <TechniqueIllustration
           isOnHeader
-          technique={isToxic ? 'ventilate' : firstAid.technique}
+          technique={hasReactiveResidue ? 'ventilate' : firstAid.technique}
           item={item}
           material={material}
           color={color}
@@ -75,7 +83,7 @@ export function ImmediateActionView({
         trailing={<ExposureButton onConfirm={onExposure} />}
       />
       <ScreenScroll hero={hero}>
-        {isToxic && <ToxicMixtureNotice />}
+        {isToxicMixture(stain, stainCase.treatedProducts) && <ToxicMixtureNotice />}
         {notice}
         <WarningNotices warnings={listCaseWarnings(stainCase)} />
         {isAwaitingTreatment(stainCase) && (
@@ -88,6 +96,14 @@ export function ImmediateActionView({
           cautions={firstAid.avoid}
         />
         <TextPanel title={t('immediateAction.about')} text={firstAid.advice[language]} />
+        {listLinkedStains(content, firstAid).map(linkedStain => (
+          <StainRow
+            key={linkedStain.id}
+            stain={linkedStain}
+            choices={givenAnswers}
+            onPress={openEntry}
+          />
+        ))}
         <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
       </ScreenScroll>
     </>

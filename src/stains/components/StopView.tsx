@@ -15,8 +15,12 @@ import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
-import { getFirstAid } from '@/stains/rules/stain.rule';
-import { getStopAction, mayBeWetSeat } from '@/stains/rules/stop-action.rule';
+import { getFirstAid, isHazard } from '@/stains/rules/stain.rule';
+import {
+  getStopAction,
+  leavesBleachingProduct,
+  mayBeWetSeat,
+} from '@/stains/rules/stop-action.rule';
 import { getExposureStatus, isDamage, isDiscardOnly } from '@/stains/rules/stop-advice.rule';
 import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
@@ -54,6 +58,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
   // A final case keeps its reason when an exposure is confirmed later.
   const stopReason = stainCase.stopReason ?? reason;
   const action = getStopAction(stainCase, stain, stopReason);
+  const hasBleachingProduct = leavesBleachingProduct(stainCase, stain, action);
   const { title, explanation, linkedStains } = useStopText(stain, stopReason, givenAnswers);
   const heading = isExposed ? t('stop.titles.human_exposure') : title;
   useAnnouncement(heading);
@@ -77,11 +82,16 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
             stainCase={stainCase}
             stain={stain}
             action={action}
-            overline={t(isExposed ? 'stop.itemAction' : 'immediateAction.overline')}
+            overline={t(
+              isExposed && !isHazard(stain) ? 'stop.itemAction' : 'immediateAction.overline'
+            )}
             isIllustrated={exposureStatus === 'none'}
           />
         )}
         {notice}
+        {hasBleachingProduct && (
+          <Notice tone="warning" icon="water-outline" text={t('stop.bleachingProduct')} />
+        )}
         {mayBeWetSeat(stainCase) && (
           <Notice tone="warning" icon="car-outline" text={t('stop.wetSeat')} />
         )}
@@ -97,7 +107,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
           />
         ))}
         <WarningNotices warnings={listIgnitionWarnings(stainCase)} />
-        {!isExposed && isAwaitingTreatment(stainCase) && (
+        {!isExposed && !hasBleachingProduct && isAwaitingTreatment(stainCase) && (
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
         )}
         {stain.stopCause ? (

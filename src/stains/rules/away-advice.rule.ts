@@ -4,7 +4,7 @@ import type { AwayAdvice, Content } from '@/stains/interfaces/content.interface'
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { allowsRunningWater, isFurnishing, listLimitingMaterials } from './fabric.rule';
-import { isReactiveResidue } from './treated-products.rule';
+import { needsRinseFirst } from './treated-products.rule';
 import { getDraftAnswers, isFabricUnanswered } from './triage-draft.rule';
 import { getStainExtent } from './triage-form.rule';
 import { evaluateTriage } from './triage.rule';
@@ -21,8 +21,8 @@ function isWaterSafe(fabric: FabricAnswers): boolean {
 }
 
 /**
- * Returns null for a furnishing or a laundry problem, and for what must not wait: a stop entry,
- * bleach or an unknown product. isWaterSafeConfirmed counts only while draft names no fabric.
+ * Returns null for a furnishing or a laundry problem, and for what must not wait: a stop entry or a
+ * product to rinse out. isWaterSafeConfirmed counts only while draft names no fabric.
  */
 export function findAwayAdvice(
   content: Content,
@@ -34,7 +34,7 @@ export function findAwayAdvice(
   const answers = getDraftAnswers(isAssumedCotton ? { ...draft, material: 'cotton' } : draft);
   const isFurnishingOrWholeItem =
     isFurnishing(answers.item) || getStainExtent(content, stain.id) !== 'spot';
-  if (stain.stopCause || isFurnishingOrWholeItem || isReactiveResidue(answers.treatedWith)) {
+  if (stain.stopCause || isFurnishingOrWholeItem || needsRinseFirst(answers.treatedWith)) {
     return null;
   }
   const adviceId = stain.awayAdviceId ?? content.treatments[stain.treatmentId].awayAdviceId;

@@ -1,5 +1,10 @@
 import type { Case, CaseLogEntry } from '@/stains/interfaces/case.interface';
-import type { CleaningAgent, StepKind, StopReason } from '@/stains/interfaces/codes.interface';
+import type {
+  CleaningAgent,
+  StepKind,
+  StopReason,
+  TreatedProduct,
+} from '@/stains/interfaces/codes.interface';
 import type { Step } from '@/stains/interfaces/guide.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { isDryPowder, isLiquidAgent } from './agent.rule';
@@ -24,6 +29,8 @@ export type StopAction =
   | 'immediate_action';
 
 const WET_STEP_KINDS: Array<StepKind | null> = ['spot_test', 'apply', 'rinse', 'wash'];
+
+const BLEACHING_PRODUCTS: TreatedProduct[] = ['bleach', 'peroxide', 'commercial_remover'];
 
 /** Returns the step that was open at the stop. It may be partly done. */
 function findInterruptedStep({ guide, currentStepIndex }: Case): Step | null {
@@ -117,4 +124,19 @@ export function getStopAction(
 /** A stop omits the drying step, which warns about the airbag of a wet car seat. */
 export function mayBeWetSeat(stainCase: Case): boolean {
   return stainCase.item === 'upholstery' && mayBeWet(stainCase);
+}
+
+/** True when the action of a stop leaves a product on the item that keeps bleaching it. */
+export function leavesBleachingProduct(
+  stainCase: Case,
+  stain: StainEntry,
+  action: StopAction | null
+): boolean {
+  if (stain.stopCause || action !== 'immediate_action') {
+    return false;
+  }
+  return (
+    stain.treatmentId === 'remover_spill' ||
+    stainCase.treatedProducts.some(product => BLEACHING_PRODUCTS.includes(product))
+  );
 }

@@ -20,8 +20,8 @@ export type StopTopic =
   | 'no_water'
   | 'water_sensitive_fibre';
 
-/** These use no liquid, so a fabric that forbids water is no reason to call a professional. */
-const DRY_TREATMENT_IDS = ['pet_hair', 'pilling'];
+/** The noGuideAdvice of these needs no liquid, so it also suits a fabric that forbids water. */
+const DRY_TREATMENT_IDS = ['pet_hair', 'pilling', 'washed_nappy', 'washed_tissue'];
 
 /** Returns 'dry_clean_only' only if the user said so about an item that a dry cleaner can take. */
 function getNoWaterTopic(draft: TriageDraft): StopTopic {

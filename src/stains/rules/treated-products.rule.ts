@@ -57,6 +57,11 @@ export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
   return treatedWith === 'bleach' || treatedWith === 'unknown';
 }
 
+/** True when the earlier product must be rinsed out before anything else is done. */
+export function needsRinseFirst(treatedWith: TreatedCode | null): boolean {
+  return isReactiveResidue(treatedWith) || treatedWith === 'commercial_remover';
+}
+
 /** A chemical spill is never identified well enough to rule out a reaction. */
 function reactsWithBleach(stain: StainEntry): boolean {
   return stain.stopCause

@@ -6,7 +6,7 @@ import { getAgentRating, isFlammableSolvent } from './agent.rule';
 import { addIgnitionWarning, findFabricStopReason, isFurnishing } from './fabric.rule';
 import { buildGuide } from './guide-builder.rule';
 import { getImmediateAction, getStain } from './stain.rule';
-import { isReactiveResidue, listTriedAgents } from './treated-products.rule';
+import { isReactiveResidue, listTriedAgents, needsRinseFirst } from './treated-products.rule';
 
 /** These apply to a stop too. listCaseWarnings adds the warning for a solvent of the guide. */
 export function listResidueWarnings(stain: StainEntry, answers: TriageAnswers): WarningCode[] {
@@ -21,7 +21,7 @@ function listWarnings(stain: TreatableStainEntry, answers: TriageAnswers): Warni
   if (answers.heatExposed) {
     warnings.push('no_heat_drying');
   }
-  if (isReactiveResidue(answers.treatedWith) || answers.treatedWith === 'commercial_remover') {
+  if (needsRinseFirst(answers.treatedWith)) {
     warnings.push('rinse_first');
   }
   return [...warnings, ...listResidueWarnings(stain, answers)];

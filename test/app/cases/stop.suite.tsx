@@ -48,6 +48,19 @@ test.each<[Partial<TriageDraft>, RegExp]>([
   expect(screen.getByText(expectedPattern)).toBeVisible();
 });
 
+test('says to remove bleach from a fabric that stops', async () => {
+  await launchOnCase(
+    await createServicesWithCase({
+      material: 'silk',
+      delicate: true,
+      treated: true,
+      treatedProducts: ['bleach'],
+    })
+  );
+
+  expect(screen.getByText(/^Bleach or stain remover keeps harming/)).toBeVisible();
+});
+
 test('warns about the airbag after a stop on wet upholstery', async () => {
   await launchOnStep({ kind: 'apply' }, { item: 'upholstery' });
 

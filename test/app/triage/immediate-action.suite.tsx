@@ -68,3 +68,16 @@ test('asks for fresh air and gloves after chlorine bleach with vinegar', async (
 
   expect(screen.getByText(/^Open a window/)).toBeVisible();
 });
+
+test('does not say to let mud dry when bleach is on it', async () => {
+  await launchOnCase(
+    await createServicesWithCase({
+      stainId: 'general_mud',
+      treated: true,
+      treatedProducts: ['bleach'],
+    })
+  );
+
+  expect(screen.getByText(/^Open a window/)).toBeVisible();
+  expect(screen.queryByText(/^Let it dry/)).toBeNull();
+});

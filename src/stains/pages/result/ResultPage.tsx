@@ -62,7 +62,8 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         {next !== 'none' && next !== 'stop' && nextCaseId === null && (
           <ChooseFabricRow stainCase={stainCase} />
         )}
-        {next !== 'none' && (
+        {/* The dryer warning is stricter: it also holds once the mark is gone. */}
+        {next !== 'none' && advice.warnings.length === 0 && (
           <Notice
             tone="warning"
             icon="thermometer-outline"

@@ -7,6 +7,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { AwayAdviceRow } from '@/stains/components/AwayAdviceRow';
 import { CautionsPanel } from '@/stains/components/CautionsPanel';
 import { ExposureNotice } from '@/stains/components/ExposureNotice';
+import { ItemCautionNotice } from '@/stains/components/ItemCautionNotice';
 import { SafetyPanel } from '@/stains/components/SafetyPanel';
 import { StainRow } from '@/stains/components/StainRow';
 import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
@@ -17,6 +18,7 @@ import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.inter
 import { useContent } from '@/stains/providers/ContentProvider';
 import { listLinkedStains } from '@/stains/rules/entry-links.rule';
 import { getFirstAid, isHazard, UNKNOWN_STAIN_ID } from '@/stains/rules/stain.rule';
+import { isDiscardOnly } from '@/stains/rules/stop-advice.rule';
 import { getDraftFabric } from '@/stains/rules/triage-draft.rule';
 import { GuidePreview } from './GuidePreview';
 import { ImmediateActionCard } from './ImmediateActionCard';
@@ -58,6 +60,7 @@ function EntryBodyComponent({
       {isHazard(stain) && <ExposureNotice />}
       <ImmediateActionCard firstAid={firstAid} fabric={fabric} stain={stain} />
       <AppText>{firstAid.advice[language]}</AppText>
+      {result.kind === 'stop' && !isDiscardOnly(stain) && <ItemCautionNotice item={fabric.item} />}
       {listLinkedStains(content, firstAid).map(linkedStain => (
         <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />
       ))}
