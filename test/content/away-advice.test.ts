@@ -44,3 +44,9 @@ test('a stain remover on the item cannot wait', () => {
 
   expect(findAwayAdvice(content, getStain(content, 'grass'), draft)).toBeNull();
 });
+
+test('an item that gets no guide is not kept wet', () => {
+  const draft = buildTriageDraft({ material: 'silk' });
+
+  expect(findAwayAdvice(content, getStain(content, 'dye_transfer'), draft)).toBeNull();
+});

@@ -16,7 +16,7 @@ import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listCaseWarnings } from '@/stains/rules/case-log.rule';
 import { listLinkedStains } from '@/stains/rules/entry-links.rule';
 import { getFirstAid } from '@/stains/rules/stain.rule';
-import { isReactiveResidue, isToxicMixture } from '@/stains/rules/treated-products.rule';
+import { findResidueAction, isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
 import { CautionsPanel } from './CautionsPanel';
@@ -48,18 +48,18 @@ export function ImmediateActionView({
   const content = useContent();
   const openEntry = useOpenEntry(givenAnswers);
   const firstAid = getFirstAid(content, stain, item);
-  // The entry's own action can say to wait, which would leave the product in the fabric.
-  const hasReactiveResidue = isReactiveResidue(stainCase.treatedWith);
-  const action = hasReactiveResidue
-    ? t('immediateAction.ventilate')
-    : firstAid.immediateAction[language];
+  const residueAction = findResidueAction(stain, stainCase.treatedWith);
+  const action =
+    residueAction === null
+      ? firstAid.immediateAction[language]
+      : t(`immediateAction.${residueAction}`);
 
   const hero = (
     <View className="gap-2">
       <View className="items-center">
         <TechniqueIllustration
           isOnHeader
-          technique={hasReactiveResidue ? 'ventilate' : firstAid.technique}
+          technique={residueAction ?? firstAid.technique}
           item={item}
           material={material}
           color={color}

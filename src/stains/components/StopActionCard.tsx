@@ -18,6 +18,8 @@ const TECHNIQUE_BY_ACTION: Record<Exclude<StopAction, 'immediate_action'>, Techn
   sponge_off: 'sponge',
   remove_powder: 'brush',
   blot_dry: 'blot',
+  sponge_out_product: 'sponge',
+  blot_up_product: 'blot',
 };
 
 interface StopActionCardProps {

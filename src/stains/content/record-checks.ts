@@ -93,6 +93,7 @@ const awayAdviceChecks = { text: checkLocalText, technique: checkTechnique };
 export const checkAwayAdvice = createObjectCheck<AwayAdviceRecord>({
   ...awayAdviceChecks,
   withoutWater: allowUndefined(createObjectCheck<AwayAdvice>(awayAdviceChecks)),
+  keepsWet: allowUndefined(checkBoolean),
 });
 
 export function createStainCheck(references: ReferenceChecks): Check {

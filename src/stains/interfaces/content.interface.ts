@@ -94,6 +94,8 @@ export interface AwayAdvice {
 export interface AwayAdviceRecord extends AwayAdvice {
   /** Replaces advice that uses water on a fabric that water can mark. */
   withoutWater?: AwayAdvice;
+  /** True when it says to keep the stain wet until its guide, so that it is omitted without one. */
+  keepsWet?: boolean;
 }
 
 export interface Stage {

@@ -40,6 +40,9 @@ export function findAwayAdvice(
   const adviceId = stain.awayAdviceId ?? content.treatments[stain.treatmentId].awayAdviceId;
   const record = content.awayAdvice[adviceId];
   const hasGuide = evaluateTriage(content, { ...answers, stainId: stain.id }).kind === 'guide';
+  if (!hasGuide && record.keepsWet) {
+    return null;
+  }
   return hasGuide && isWaterSafe(answers) ? record : record.withoutWater ?? record;
 }
 

@@ -70,3 +70,8 @@ export function getFirstAid(content: Content, stain: StainEntry, item: ItemCode)
 export function isHazard(stain: StainEntry): boolean {
   return stain.stopCause && stain.stopKind === 'hazard';
 }
+
+/** True when the first action of stain protects skin, so that no other action may replace it. */
+export function hasSkinSafetyAction({ immediateActionId }: StainEntry): boolean {
+  return immediateActionId === 'remove_concentrate' || immediateActionId === 'let_super_glue_set';
+}

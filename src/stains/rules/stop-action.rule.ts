@@ -14,18 +14,21 @@ import {
   isStepActivity,
   listUnrevertedEntries,
 } from './case-log.rule';
-import { allowsRunningWater } from './fabric.rule';
+import { allowsRunningWater, findFabricStopReason } from './fabric.rule';
 import { hasNoWaterStop } from './guide/garment-stop';
+import { hasSkinSafetyAction } from './stain.rule';
 
 /**
  * rinse_off uses running water, and sponge_off a damp cloth. immediate_action is the entry's own,
- * which is safe on any fabric.
+ * which is safe on any fabric. The two product actions remove what the user applied before the case.
  */
 export type StopAction =
   | 'rinse_off'
   | 'sponge_off'
   | 'remove_powder'
   | 'blot_dry'
+  | 'sponge_out_product'
+  | 'blot_up_product'
   | 'immediate_action';
 
 const WET_STEP_KINDS: Array<StepKind | null> = ['spot_test', 'apply', 'rinse', 'wash'];
@@ -94,6 +97,30 @@ export function hasFailedWaterTest(stainCase: Case): boolean {
   );
 }
 
+/** False for a stop entry other than mold, because its own first action takes precedence. */
+function hasBleachingProduct({ treatedProducts }: Case, stain: StainEntry): boolean {
+  if (stain.stopCause && stain.stopReason !== 'mold') {
+    return false;
+  }
+  const isRemoverSpill = !stain.stopCause && stain.treatmentId === 'remover_spill';
+  return isRemoverSpill || treatedProducts.some(product => BLEACHING_PRODUCTS.includes(product));
+}
+
+/** Returns the action for an item that no step has wetted. */
+function getUntreatedItemAction(
+  stainCase: Case,
+  stain: StainEntry,
+  reason: StopReason
+): StopAction {
+  if (!hasBleachingProduct(stainCase, stain) || hasSkinSafetyAction(stain)) {
+    return 'immediate_action';
+  }
+  const fabricStopReason = findFabricStopReason(stainCase);
+  const allowsWater =
+    reason !== 'dry_clean_only' && (fabricStopReason === null || fabricStopReason === 'delicate');
+  return allowsWater ? 'sponge_out_product' : 'blot_up_product';
+}
+
 /**
  * Returns the action that removes any product that may be on the item, by a method that suits it.
  * Returns null after an exposure, when the item can wait unless the stain itself is a danger.
@@ -118,25 +145,12 @@ export function getStopAction(
   if (agents.some(isDryPowder)) {
     return 'remove_powder';
   }
-  return mayBeWet(stainCase) ? 'blot_dry' : 'immediate_action';
+  return mayBeWet(stainCase) ? 'blot_dry' : getUntreatedItemAction(stainCase, stain, reason);
 }
 
 /** A stop omits the drying step, which warns about the airbag of a wet car seat. */
-export function mayBeWetSeat(stainCase: Case): boolean {
-  return stainCase.item === 'upholstery' && mayBeWet(stainCase);
-}
-
-/** True when the action of a stop leaves a product on the item that keeps bleaching it. */
-export function leavesBleachingProduct(
-  stainCase: Case,
-  stain: StainEntry,
-  action: StopAction | null
-): boolean {
-  if (stain.stopCause || action !== 'immediate_action') {
-    return false;
-  }
+export function mayBeWetSeat(stainCase: Case, action: StopAction | null): boolean {
   return (
-    stain.treatmentId === 'remover_spill' ||
-    stainCase.treatedProducts.some(product => BLEACHING_PRODUCTS.includes(product))
+    stainCase.item === 'upholstery' && (mayBeWet(stainCase) || action === 'sponge_out_product')
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
+import { hasSkinSafetyAction } from './stain.rule';
 
 const TREATED_CODE_BY_PRODUCT: Record<TreatedProduct, TreatedCode> = {
   water: 'water',
@@ -60,6 +61,20 @@ export function isReactiveResidue(treatedWith: TreatedCode | null): boolean {
 /** True when the earlier product must be rinsed out before anything else is done. */
 export function needsRinseFirst(treatedWith: TreatedCode | null): boolean {
   return isReactiveResidue(treatedWith) || treatedWith === 'commercial_remover';
+}
+
+/**
+ * Returns the action that replaces the first action of stain after an earlier product, or null. The
+ * entry's own action can say to wait, which would let that product dry in.
+ */
+export function findResidueAction(
+  stain: StainEntry,
+  treatedWith: TreatedCode | null
+): 'ventilate' | 'blot' | null {
+  if (!needsRinseFirst(treatedWith) || hasSkinSafetyAction(stain)) {
+    return null;
+  }
+  return isReactiveResidue(treatedWith) ? 'ventilate' : 'blot';
 }
 
 /** A chemical spill is never identified well enough to rule out a reaction. */

@@ -48,17 +48,17 @@ test.each<[Partial<TriageDraft>, RegExp]>([
   expect(screen.getByText(expectedPattern)).toBeVisible();
 });
 
-test('says to remove bleach from a fabric that stops', async () => {
+test.each<[Partial<TriageDraft>, RegExp]>([
+  [{ material: 'silk', delicate: true }, /sponge the product out/],
+  [{ stainId: 'general_mold' }, /sponge the product out/],
+  [{ item: 'carpet', material: 'jute' }, /blot up the product/],
+  [{ dryCleanOnly: true }, /blot up the product/],
+])('a stop on %j after bleach says to %s', async (answers, expectedPattern) => {
   await launchOnCase(
-    await createServicesWithCase({
-      material: 'silk',
-      delicate: true,
-      treated: true,
-      treatedProducts: ['bleach'],
-    })
+    await createServicesWithCase({ ...answers, treated: true, treatedProducts: ['bleach'] })
   );
 
-  expect(screen.getByText(/^Bleach or stain remover keeps harming/)).toBeVisible();
+  expect(screen.getByText(expectedPattern)).toBeVisible();
 });
 
 test('warns about the airbag after a stop on wet upholstery', async () => {

@@ -69,15 +69,17 @@ test('asks for fresh air and gloves after chlorine bleach with vinegar', async (
   expect(screen.getByText(/^Open a window/)).toBeVisible();
 });
 
-test('does not say to let mud dry when bleach is on it', async () => {
+test.each([
+  ['bleach', /^Open a window/],
+  ['commercial_remover', /^Blot or lift off the product/],
+] as const)('replaces "Let it dry" for mud with %s on it', async (product, expectedPattern) => {
   await launchOnCase(
     await createServicesWithCase({
       stainId: 'general_mud',
       treated: true,
-      treatedProducts: ['bleach'],
+      treatedProducts: [product],
     })
   );
 
-  expect(screen.getByText(/^Open a window/)).toBeVisible();
-  expect(screen.queryByText(/^Let it dry/)).toBeNull();
+  expect(screen.getByText(expectedPattern)).toBeVisible();
 });

@@ -62,12 +62,13 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         {next !== 'none' && next !== 'stop' && nextCaseId === null && (
           <ChooseFabricRow stainCase={stainCase} />
         )}
-        {/* The dryer warning is stricter: it also holds once the mark is gone. */}
-        {next !== 'none' && advice.warnings.length === 0 && (
+        {next !== 'none' && (
           <Notice
             tone="warning"
             icon="thermometer-outline"
-            text={t(`result.keepFromHeat.${heatAdvice}`)}
+            text={t(
+              `result.keepFromHeat.${advice.warnings.length > 0 ? 'afterDryerWarning' : heatAdvice}`
+            )}
           />
         )}
         {advice.mayWickBack && (
