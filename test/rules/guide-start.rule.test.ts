@@ -76,6 +76,14 @@ describe('applyGuideRestart', () => {
     expect(listCompletedSteps(stainCase)).toEqual([]);
   });
 
+  test('keeps the completed steps when the updated content stops the case', () => {
+    const stainCase = buildCaseAtStep('vinegar');
+
+    const stoppedCase = applyGuideRestart({ ...updatedContent, stains: [] }, stainCase, NOW);
+
+    expect(listCompletedSteps(stoppedCase)).toEqual(listCompletedSteps(stainCase));
+  });
+
   test('keeps a warning that the updated guide lacks', () => {
     const stainCase = buildCaseAtStep('vinegar', { warnings: ['dryer_ignition'] });
 

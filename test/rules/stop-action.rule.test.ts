@@ -119,3 +119,9 @@ describe('after an exposure', () => {
     expect(getStopAction(buildCase(), buildStopStain(), 'human_exposure')).toBe('immediate_action');
   });
 });
+
+test('says to dry a sofa that the previous attempt wetted', () => {
+  const stainCase = buildCase({ item: 'upholstery', previousAgents: ['dish_soap'] });
+
+  expect(getStopAction(stainCase, buildStain(), 'no_safe_guide')).toBe('blot_dry');
+});

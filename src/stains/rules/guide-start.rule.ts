@@ -47,6 +47,11 @@ export function applyGuideRestart(content: Content, stainCase: Case, now: Date):
     return stainCase;
   }
   const loggedCase = appendLogEntry(stainCase, buildLogEntry('guide_restarted', null, now));
+  const restartedCase = assignSelectedGuide(content, loggedCase, now);
+  if (restartedCase.stopReason !== null) {
+    // The outdated guide stays stored, so the log must still refer to its steps.
+    return applyStop(stainCase, restartedCase.stopReason, now);
+  }
   // A restart does not confirm the answers, so it must not suppress the 'stale_answers' check.
-  return { ...assignSelectedGuide(content, loggedCase, now), lastActiveAt: stainCase.lastActiveAt };
+  return { ...restartedCase, lastActiveAt: stainCase.lastActiveAt };
 }

@@ -14,7 +14,7 @@ import {
   isStepActivity,
   listUnrevertedEntries,
 } from './case-log.rule';
-import { allowsRunningWater, findFabricStopReason } from './fabric.rule';
+import { allowsRunningWater, findFabricStopReason, isLaundered } from './fabric.rule';
 import { hasNoWaterStop } from './guide/garment-stop';
 import { hasSkinSafetyAction } from './stain.rule';
 
@@ -82,12 +82,14 @@ function needsEarlierProductRinse(stainCase: Case): boolean {
   return findLastRinseIndex(stainCase) === -1 && !isLabelCheckPending;
 }
 
+/** Includes a previous attempt on an item that is not laundered, which takes a day to dry. */
 function mayBeWet(stainCase: Case): boolean {
   const stepKinds = [
     ...stainCase.log.filter(mayHaveTouchedFabric).map(entry => entry.stepKind),
     findInterruptedStep(stainCase)?.kind ?? null,
   ];
-  return stepKinds.some(kind => WET_STEP_KINDS.includes(kind));
+  const wasWetBefore = !isLaundered(stainCase.item) && stainCase.previousAgents.some(isLiquidAgent);
+  return wasWetBefore || stepKinds.some(kind => WET_STEP_KINDS.includes(kind));
 }
 
 export function hasFailedWaterTest(stainCase: Case): boolean {

@@ -62,6 +62,15 @@ function buildNextHistory(oldCase: Version1Case, history: History): History {
   };
 }
 
+/** Assumes that a timer without ends_at was paused at last_active_at. */
+function getTimerStartTime(row: SqlRow, durationSeconds: number): string {
+  const endMs =
+    row.ends_at === null
+      ? Date.parse(String(row.last_active_at)) + Number(row.remaining_seconds) * 1000
+      : Date.parse(String(row.ends_at));
+  return new Date(endMs - durationSeconds * 1000).toISOString();
+}
+
 /** rows are the cases in insertion order, each left-joined with its timer. Skips an invalid row. */
 export function buildCaseConversions(rows: SqlRow[], logger: Logger): SqlStatement[] {
   const historyByPreviousCaseId = new Map<string | null, History>([[null, EMPTY_HISTORY]]);
@@ -94,9 +103,14 @@ export function buildCaseConversions(rows: SqlRow[], logger: Logger): SqlStateme
     };
     const statements = [buildUpdateStatement('cases', caseRow, buildIdCondition(oldCase.id))];
     if (hasTimer) {
+      const soakStartedAt =
+        isTimerStarted && step.maxTimerSeconds !== null
+          ? getTimerStartTime(row, step.maxTimerSeconds)
+          : null;
       statements.push({
-        sql: 'UPDATE timers SET duration_seconds = ?, max_duration_seconds = ? WHERE case_id = ?',
-        parameters: [step.timerSeconds, step.maxTimerSeconds, oldCase.id],
+        sql: `UPDATE timers SET duration_seconds = ?, max_duration_seconds = ?, soak_started_at = ?
+          WHERE case_id = ?`,
+        parameters: [step.timerSeconds, step.maxTimerSeconds, soakStartedAt, oldCase.id],
       });
     }
     return statements;

@@ -24,12 +24,15 @@ const TECHNIQUE_BY_KIND: Record<StepKind, Technique> = {
   dry: 'air_dry',
 };
 
+const OTHER_SOAK_IDS = ['dish_soap_gentle_protein', 'enzyme_odour', 'enzyme_protein'];
+
 function startsStage({ kind }: Version1Step): boolean {
   return kind === 'spot_test' || kind === 'apply';
 }
 
 function isSoak({ id, kind, timerSeconds }: Version1Step): boolean {
-  return id.includes('soak') && kind !== 'spot_test' && timerSeconds !== null;
+  const hasSoakId = id.includes('soak') || OTHER_SOAK_IDS.includes(id);
+  return hasSoakId && kind !== 'spot_test' && timerSeconds !== null;
 }
 
 function getSection(steps: Version1Step[], index: number): GuideSection {

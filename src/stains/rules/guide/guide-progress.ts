@@ -28,7 +28,9 @@ function listFollowUps(steps: Step[], startIndex: number): Step[] {
 function countsAsStarted(stainCase: Case, step: Step): boolean {
   const isInterruptedSolvent =
     isFlammableSolvent(step.cleaningAgent) &&
-    stainCase.log.some(entry => isInterruption(entry) && entry.stepId === step.id);
+    listGuideEntries(stainCase.log).some(
+      entry => isInterruption(entry) && entry.stepId === step.id
+    );
   return isInterruptedSolvent || wasStepStarted(stainCase, step.id);
 }
 
