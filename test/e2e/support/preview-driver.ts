@@ -70,7 +70,8 @@ export class PreviewDriver {
 
   async openApp(query = ''): Promise<void> {
     await this.page.goto(`/app.html?${query}`);
-    await this.page.getByRole('heading').first().waitFor();
+    // Seeding 500 sample cases can exceed actionTimeout, so only the timeout of the test applies.
+    await this.page.getByRole('heading').first().waitFor({ timeout: 0 });
   }
 
   /** Skips the double-tap timeout on the page's fake clock, so that the next press is accepted. */
