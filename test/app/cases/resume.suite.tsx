@@ -104,7 +104,7 @@ describe('a guide that an app update changed', () => {
     await launchAfterUpdate({ item: 'upholstery' });
 
     expect(
-      screen.getByText(/^Use a damp cloth to sponge off any product you applied/)
+      screen.getByText(/^Use a damp cloth to sponge off any liquid product/)
     ).toBeVisible();
   });
 

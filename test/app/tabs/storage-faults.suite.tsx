@@ -125,7 +125,7 @@ describe('a database that cannot be opened', () => {
     await launchApp(services);
   });
 
-  test.each(['query cases.latest', 'mutation reconcileStorage'])('is logged by the %s', source => {
+  test.each(['query cases.home', 'mutation reconcileStorage'])('is logged by the %s', source => {
     expect(services.fakes.logger.entries).toContainEqual(
       expect.stringMatching(`${source}: DatabaseOpenError: .*user_version=1000`)
     );
