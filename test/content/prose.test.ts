@@ -164,13 +164,31 @@ test('no text says to take a furnishing off, wash it or take it to a dry cleaner
   ).toEqual([]);
 });
 
-test('away advice recommends no water for a fabric that water can mark', () => {
-  const dryAdvice = Object.entries(content.awayAdvice).map(([id, advice]) => ({
+describe('away advice for a fabric that water can mark', () => {
+  /** Drying paint, hair dye and spilled bleach do more harm than water. */
+  const URGENT_IDS = ['flush_now', 'rinse_spill'];
+  const texts = Object.entries(content.awayAdvice).map(([id, advice]) => ({
     id,
     text: (advice.withoutWater ?? advice).text,
   }));
 
-  expect(listViolations(dryAdvice, ({ text }) => affirmsPattern(text, WATER_PATTERN))).toEqual([]);
+  test('recommends no water unless the spill is urgent', () => {
+    const violations = listViolations(
+      texts.filter(({ id }) => !URGENT_IDS.includes(id)),
+      ({ text }) => affirmsPattern(text, WATER_PATTERN)
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test('limits the water for an urgent spill to a washable item', () => {
+    const violations = listViolations(
+      texts.filter(({ id }) => URGENT_IDS.includes(id)),
+      ({ text }) => !/\nWashable.*\?.*\nOtherwise use no water/.test(text.en)
+    );
+
+    expect(violations).toEqual([]);
+  });
 });
 
 test('a first action names no cleaning agent', () => {

@@ -125,3 +125,13 @@ test('says to dry a sofa that the previous attempt wetted', () => {
 
   expect(getStopAction(stainCase, buildStain(), 'no_safe_guide')).toBe('blot_dry');
 });
+
+test('removes a new bleaching product before drying what the previous attempt wetted', () => {
+  const stainCase = buildCase({
+    item: 'upholstery',
+    previousAgents: ['dish_soap'],
+    treatedProducts: ['peroxide'],
+  });
+
+  expect(getStopAction(stainCase, buildStain(), 'no_safe_guide')).toBe('sponge_out_product');
+});

@@ -16,7 +16,7 @@ import { useContent } from '@/stains/providers/ContentProvider';
 import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid, isHazard } from '@/stains/rules/stain.rule';
-import { getStopAction, mayBeWetSeat } from '@/stains/rules/stop-action.rule';
+import { getStopAction, hasBleachingProduct, mayBeWetSeat } from '@/stains/rules/stop-action.rule';
 import { getExposureStatus, isDamage, isDiscardOnly } from '@/stains/rules/stop-advice.rule';
 import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
@@ -54,7 +54,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
   // A final case keeps its reason when an exposure is confirmed later.
   const stopReason = stainCase.stopReason ?? reason;
   const action = getStopAction(stainCase, stain, stopReason);
-  const hasBleachingProduct = action === 'sponge_out_product' || action === 'blot_up_product';
+  const isStillBleaching = !isExposed && hasBleachingProduct(stainCase, stain);
   const { title, explanation, linkedStains } = useStopText(stain, stopReason, givenAnswers);
   const heading = isExposed ? t('stop.titles.human_exposure') : title;
   useAnnouncement(heading);
@@ -85,7 +85,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
           />
         )}
         {notice}
-        {hasBleachingProduct && (
+        {isStillBleaching && (
           <Notice tone="warning" icon="water-outline" text={t('stop.bleachingProduct')} />
         )}
         {mayBeWetSeat(stainCase, action) && (
@@ -103,7 +103,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
           />
         ))}
         <WarningNotices warnings={listIgnitionWarnings(stainCase)} />
-        {!isExposed && !hasBleachingProduct && isAwaitingTreatment(stainCase) && (
+        {!isExposed && !isStillBleaching && isAwaitingTreatment(stainCase) && (
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />
         )}
         {stain.stopCause ? (

@@ -92,7 +92,7 @@ export interface AwayAdvice {
 }
 
 export interface AwayAdviceRecord extends AwayAdvice {
-  /** Replaces advice that uses water on a fabric that water can mark. */
+  /** Replaces the advice on a fabric that water can mark. Only an urgent spill may still get water. */
   withoutWater?: AwayAdvice;
   /** True when it says to keep the stain wet until its guide, so that it is omitted without one. */
   keepsWet?: boolean;

@@ -82,14 +82,17 @@ function needsEarlierProductRinse(stainCase: Case): boolean {
   return findLastRinseIndex(stainCase) === -1 && !isLabelCheckPending;
 }
 
-/** Includes a previous attempt on an item that is not laundered, which takes a day to dry. */
 function mayBeWet(stainCase: Case): boolean {
   const stepKinds = [
     ...stainCase.log.filter(mayHaveTouchedFabric).map(entry => entry.stepKind),
     findInterruptedStep(stainCase)?.kind ?? null,
   ];
-  const wasWetBefore = !isLaundered(stainCase.item) && stainCase.previousAgents.some(isLiquidAgent);
-  return wasWetBefore || stepKinds.some(kind => WET_STEP_KINDS.includes(kind));
+  return stepKinds.some(kind => WET_STEP_KINDS.includes(kind));
+}
+
+/** An item that is not laundered takes a day to dry. */
+function mayBeWetFromPreviousAttempt({ item, previousAgents }: Case): boolean {
+  return !isLaundered(item) && previousAgents.some(isLiquidAgent);
 }
 
 export function hasFailedWaterTest(stainCase: Case): boolean {
@@ -99,28 +102,25 @@ export function hasFailedWaterTest(stainCase: Case): boolean {
   );
 }
 
-/** False for a stop entry other than mold, because its own first action takes precedence. */
-function hasBleachingProduct({ treatedProducts }: Case, stain: StainEntry): boolean {
-  if (stain.stopCause && stain.stopReason !== 'mold') {
+/**
+ * True when no step has removed a bleaching product that was on the item before the case. False for
+ * a stop entry other than mold, because its own advice takes precedence.
+ */
+export function hasBleachingProduct(stainCase: Case, stain: StainEntry): boolean {
+  if (mayBeWet(stainCase) || (stain.stopCause && stain.stopReason !== 'mold')) {
     return false;
   }
-  const isRemoverSpill = !stain.stopCause && stain.treatmentId === 'remover_spill';
-  return isRemoverSpill || treatedProducts.some(product => BLEACHING_PRODUCTS.includes(product));
+  return (
+    stain.id === 'remover_spill' ||
+    stainCase.treatedProducts.some(product => BLEACHING_PRODUCTS.includes(product))
+  );
 }
 
-/** Returns the action for an item that no step has wetted. */
-function getUntreatedItemAction(
-  stainCase: Case,
-  stain: StainEntry,
-  reason: StopReason
-): StopAction {
-  if (!hasBleachingProduct(stainCase, stain) || hasSkinSafetyAction(stain)) {
-    return 'immediate_action';
-  }
-  const fabricStopReason = findFabricStopReason(stainCase);
-  const allowsWater =
-    reason !== 'dry_clean_only' && (fabricStopReason === null || fabricStopReason === 'delicate');
-  return allowsWater ? 'sponge_out_product' : 'blot_up_product';
+/** A delicate fabric can be sponged, but one whose own dye has run cannot. */
+function allowsSponging(stainCase: Case, stain: StainEntry): boolean {
+  return (
+    stain.id !== 'self_bleeding' && findFabricStopReason({ ...stainCase, delicate: false }) === null
+  );
 }
 
 /**
@@ -147,12 +147,18 @@ export function getStopAction(
   if (agents.some(isDryPowder)) {
     return 'remove_powder';
   }
-  return mayBeWet(stainCase) ? 'blot_dry' : getUntreatedItemAction(stainCase, stain, reason);
+  if (hasBleachingProduct(stainCase, stain) && !hasSkinSafetyAction(stain)) {
+    return isWaterSafe && allowsSponging(stainCase, stain)
+      ? 'sponge_out_product'
+      : 'blot_up_product';
+  }
+  return mayBeWet(stainCase) || mayBeWetFromPreviousAttempt(stainCase)
+    ? 'blot_dry'
+    : 'immediate_action';
 }
 
 /** A stop omits the drying step, which warns about the airbag of a wet car seat. */
 export function mayBeWetSeat(stainCase: Case, action: StopAction | null): boolean {
-  return (
-    stainCase.item === 'upholstery' && (mayBeWet(stainCase) || action === 'sponge_out_product')
-  );
+  const isWet = mayBeWet(stainCase) || action === 'blot_dry' || action === 'sponge_out_product';
+  return stainCase.item === 'upholstery' && isWet;
 }

@@ -97,15 +97,13 @@ describe('a guide that an app update changed', () => {
   test('asks for a rinse', async () => {
     await launchAfterUpdate();
 
-    expect(screen.getByText(/^Rinse out any product you applied/)).toBeVisible();
+    expect(screen.getByText(/^Rinse out any liquid product/)).toBeVisible();
   });
 
   test('asks for a damp cloth on a sofa', async () => {
     await launchAfterUpdate({ item: 'upholstery' });
 
-    expect(
-      screen.getByText(/^Use a damp cloth to sponge off any liquid product/)
-    ).toBeVisible();
+    expect(screen.getByText(/^Use a damp cloth to sponge off any liquid product/)).toBeVisible();
   });
 
   test('restarts on the supplies and the plan', async () => {

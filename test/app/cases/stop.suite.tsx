@@ -52,6 +52,8 @@ test.each<[Partial<TriageDraft>, RegExp]>([
   [{ material: 'silk', delicate: true }, /sponge the product out/],
   [{ stainId: 'general_mold' }, /sponge the product out/],
   [{ item: 'carpet', material: 'jute' }, /blot up the product/],
+  [{ item: 'carpet', material: 'silk', delicate: true }, /blot up the product/],
+  [{ stainId: 'super_glue', dryCleanOnly: true }, /keeps harming it/],
   [{ dryCleanOnly: true }, /blot up the product/],
 ])('a stop on %j after bleach says to %s', async (answers, expectedPattern) => {
   await launchOnCase(
