@@ -1,6 +1,7 @@
 import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { getDrawnTechnique } from '@/stains/components/illustration/drawn-technique';
+import { IllustrationPanel } from '@/stains/components/illustration/IllustrationPanel';
 import {
   TechniqueIllustration,
   type TechniqueIllustrationProps,
@@ -103,8 +104,8 @@ describe('rubber gloves', () => {
     .flatMap(advice => [advice, advice.withoutWater ?? advice])
     .map(advice => advice.technique);
 
-  it('are drawn for sponging at home', () => {
-    renderIllustration({ technique: 'sponge' });
+  it.each(['blot', 'sponge'] as const)('are drawn for %s at home', technique => {
+    renderIllustration({ technique });
     expect(hasShape(GLOVE_PROPS)).toBe(true);
   });
 
@@ -116,7 +117,8 @@ describe('rubber gloves', () => {
   it('are not drawn in the sheet "Not at home?"', async () => {
     await launchOnCase(await createServicesWithCase());
     await pressButton(/Not at home/);
-    expect(hasShape(GLOVE_PROPS)).toBe(false);
+    const sheetIllustration = screen.UNSAFE_getByType(IllustrationPanel);
+    expect(sheetIllustration.findAllByProps(GLOVE_PROPS)).toHaveLength(0);
   });
 });
 

@@ -4,7 +4,13 @@ import { CLOTH_PAD, PRESSING_TRANSFORM } from '../cloth-pad';
 import { renderBaggedHand, renderHand } from '../hands';
 import { renderPatch } from '../Patch';
 import type { Scene } from '../scene.interface';
+import { BLOT_SCENE, renderStainedCloth } from './removal';
 import { renderDampCloth, SPONGE_SCENE } from './treatment';
+
+export const BARE_HAND_BLOT_SCENE: Scene = {
+  ...BLOT_SCENE,
+  renderForeground: ({ blot }) => renderStainedCloth(blot.color, renderHand(PRESSING_TRANSFORM)),
+};
 
 const DAMP_NAPKIN = renderDampCloth(renderHand(PRESSING_TRANSFORM));
 

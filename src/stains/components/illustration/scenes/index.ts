@@ -1,6 +1,6 @@
 import type { Technique } from '@/stains/interfaces/codes.interface';
 import type { Scene } from '../scene.interface';
-import { BAGGED_HAND_SCENE, BARE_HAND_SPONGE_SCENE } from './away';
+import { BAGGED_HAND_SCENE, BARE_HAND_BLOT_SCENE, BARE_HAND_SPONGE_SCENE } from './away';
 import { INSPECT_SCENE, READ_LABEL_SCENE, SPOT_TEST_SCENE } from './checking';
 import { AIR_DRY_SCENE, DRY_FLAT_SCENE, FAN_DRY_SCENE, TUMBLE_DRY_SCENE } from './drying';
 import { BRUSH_SCENE, SHAKE_SCENE, TAPE_SCENE, VACUUM_SCENE } from './particle-removal';
@@ -51,6 +51,7 @@ export const SCENES: Record<Technique, Scene> = {
 /** Replaces the scenes of away advice that show rubber gloves. */
 export const AWAY_SCENES: Record<Technique, Scene> = {
   ...SCENES,
+  blot: BARE_HAND_BLOT_SCENE,
   protect: BAGGED_HAND_SCENE,
   sponge: BARE_HAND_SPONGE_SCENE,
 };

@@ -1,29 +1,35 @@
+import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { COLORS } from '../../swatch/colors';
 import { drawCircles, drawEllipse, drawRect } from '../../swatch/paths';
 import { CLOTH_PAD, PRESSING_TRANSFORM } from '../cloth-pad';
-import { renderHand } from '../hands';
+import { renderGlove } from '../hands';
 import { drawArrow, renderArrows } from '../marks';
 import { Patch, renderPatch } from '../Patch';
 import type { Scene } from '../scene.interface';
 
 const PRESS_ARROWS = renderArrows(drawArrow([56, 46], [56, 76]), drawArrow([194, 66], [194, 94]));
 
-export const BLOT_SCENE: Scene = {
-  startOffset: [0, -10],
-  renderBackground: renderPatch,
-  renderForeground: ({ blot }) => (
+export function renderStainedCloth(stainColor: string, hand: ReactNode) {
+  return (
     <>
       {CLOTH_PAD}
       <Path
         d="M98 87Q99 79 106 80Q112 74 120 79Q133 77 136 89L120 93Q113 95 108 92Z"
-        fill={blot.color}
+        fill={stainColor}
         fillOpacity={0.55}
       />
-      {renderHand(PRESSING_TRANSFORM)}
+      {hand}
       {PRESS_ARROWS}
     </>
-  ),
+  );
+}
+
+/** The hand is gloved, because some of the texts that use this scene require gloves. */
+export const BLOT_SCENE: Scene = {
+  startOffset: [0, -10],
+  renderBackground: renderPatch,
+  renderForeground: ({ blot }) => renderStainedCloth(blot.color, renderGlove(PRESSING_TRANSFORM)),
 };
 
 const LIFT_ARROW = renderArrows(drawArrow([68, 82], [98, 40], [68, 48]));
