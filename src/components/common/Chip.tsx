@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -14,9 +15,10 @@ interface ChipProps {
   icon?: IconName;
   /** Replaces the check mark, as icon does. */
   leading?: ReactNode;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, role, selected, onPress, icon, leading }: ChipProps) {
+export function Chip({ label, role, selected, onPress, icon, leading, onLayout }: ChipProps) {
   const color = selected ? 'on-primary' : 'foreground';
   const stateClasses = selected ? 'border-primary bg-primary' : 'border-border bg-surface';
   const leadingElement = icon ? <Icon name={icon} color={color} size={16} /> : leading;
@@ -32,6 +34,7 @@ export function Chip({ label, role, selected, onPress, icon, leading }: ChipProp
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
+      onLayout={onLayout}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center rounded-sheet border py-1 active:opacity-70 ${stateClasses}`}
       style={spacingStyle}
     >
