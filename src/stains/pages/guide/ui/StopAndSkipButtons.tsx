@@ -32,10 +32,13 @@ export function StopAndSkipButtons({
   const isCompact = useCompactLayout();
   const { mutate, isError } = useSkipProduct();
   const agent = isOverdue ? null : findSkippableAgent(content, stainCase);
-  const hasColumns = !isCompact && step.stopConditions.length > 0;
+  const hasStopConditions = step.stopConditions.length > 0;
+  const hasColumns = !isCompact && hasStopConditions;
   return (
     <>
       {isError && <SaveErrorNotice />}
+      {/* A wrapped label fills its button, so this spacer separates it from the step's lines. */}
+      {hasStopConditions && <View className={`-mb-2 ${isCompact ? 'h-3' : 'max-h-3 grow'}`} />}
       <View className={hasColumns ? '-mb-2 -mt-1 flex-row gap-3' : '-my-2'}>
         <View className={hasColumns ? 'flex-1' : ''}>
           {step.stopConditions.map(({ id, text, reason }) => (
