@@ -19,7 +19,7 @@ export function Notice({ tone, icon, text, title, children }: NoticeProps) {
     <View className={`gap-3 rounded-field p-3 ${TONE_FILL_CLASSES[tone]}`}>
       <View className="flex-row gap-2.5">
         <Icon name={icon} color={tone} size={20} />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 justify-center gap-0.5">
           {title !== undefined && (
             <AppText weight="semibold" color={tone}>
               {title}

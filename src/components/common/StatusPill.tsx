@@ -15,7 +15,7 @@ export function StatusPill({ label, tone, icon }: StatusPillProps) {
       className={`max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-1 ${TONE_FILL_CLASSES[tone]}`}
     >
       {icon && <Icon name={icon} color={tone} size={15} />}
-      <AppText size="label" weight="semibold" color={tone} className="shrink">
+      <AppText size="label" weight="semibold" color={tone} className="shrink text-center">
         {label}
       </AppText>
     </View>

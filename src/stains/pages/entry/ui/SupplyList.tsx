@@ -51,6 +51,7 @@ function ProductLink({ agent, label, hint }: ProductLinkProps) {
 /** Shows a link for each product, then the tools in one row. */
 function SupplyGroup({ supplies }: { supplies: Supply[] }) {
   const language = useLanguage();
+  const isCompact = useCompactLayout();
   const toolNames = supplies
     .filter(({ agent }) => agent === null)
     .map(tool => formatSupplyLabel(tool, language));
@@ -69,7 +70,7 @@ function SupplyGroup({ supplies }: { supplies: Supply[] }) {
       )}
       {toolNames.length > 0 && (
         <View className="flex-row items-center gap-3 py-1">
-          <IconTile icon="basket-outline" color="muted" />
+          {!isCompact && <IconTile icon="basket-outline" color="muted" />}
           <AppText size="secondary" className="flex-1">
             {joinLabels(toolNames)}
           </AppText>

@@ -105,11 +105,13 @@ export function SupplyRow({
               role="button"
               accessibilityHint={t('supplies.aboutProduct')}
               onPress={() => openProduct(getProductId(agent))}
-              className="min-h-12 shrink justify-center py-1.5 active:opacity-60"
+              className={`min-h-12 shrink justify-center active:opacity-60 ${
+                isCompact ? 'pt-1.5' : 'py-1.5'
+              }`}
             >
               <SupplyLabel item={item} />
             </AppPressable>
-            <View className={isCompact ? 'flex-row flex-wrap gap-x-6' : 'justify-center'}>
+            <View className={isCompact ? 'flex-row flex-wrap gap-x-6 pb-1.5' : 'justify-center'}>
               {canRefit && !isChecked && (
                 <TextButton label={t('supplies.markMissing')} onPress={() => onMissing(agent)} />
               )}

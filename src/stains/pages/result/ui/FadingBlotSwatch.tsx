@@ -18,6 +18,7 @@ interface FadingBlotSwatchProps extends Pick<FabricAnswers, 'item' | 'material' 
 
 /** A clean swatch with a tick fades in over the stained one. */
 export function FadingBlotSwatch({ blot, ...swatchProps }: FadingBlotSwatchProps) {
+  const badgeSize = Math.round(swatchProps.size / 3);
   const opacity = useSharedValue(0);
   const cleanStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
@@ -30,8 +31,11 @@ export function FadingBlotSwatch({ blot, ...swatchProps }: FadingBlotSwatchProps
       <Animated.View style={[StyleSheet.absoluteFill, cleanStyle]}>
         <FabricSwatch edge="pinked" {...swatchProps} />
         <View className="absolute inset-0 items-center justify-center">
-          <View className="h-12 w-12 items-center justify-center rounded-full bg-header">
-            <Icon name="checkmark" color="lime" size={30} maxScale={1} />
+          <View
+            className="items-center justify-center rounded-full bg-header"
+            style={{ width: badgeSize, height: badgeSize }}
+          >
+            <Icon name="checkmark" color="lime" size={badgeSize * 0.6} maxScale={1} />
           </View>
         </View>
         <View className="absolute -right-9 top-0">
