@@ -135,3 +135,9 @@ test('removes a new bleaching product before drying what the previous attempt we
 
   expect(getStopAction(stainCase, buildStain(), 'no_safe_guide')).toBe('sponge_out_product');
 });
+
+test.each(['detergent_spill', 'remover_spill'])('finishes the interrupted rinse of %s', stainId => {
+  const rinse = buildStep('rinse', { isFollowUp: false });
+
+  expect(getAction(buildCaseWithSteps([rinse], { stainId }))).toBe('rinse_off');
+});

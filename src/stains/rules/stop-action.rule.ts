@@ -33,6 +33,8 @@ export type StopAction =
 
 const WET_STEP_KINDS: Array<StepKind | null> = ['spot_test', 'apply', 'rinse', 'wash'];
 
+const PRODUCT_SPILL_IDS = ['detergent_spill', 'remover_spill'];
+
 const BLEACHING_PRODUCTS: TreatedProduct[] = ['bleach', 'peroxide', 'commercial_remover'];
 
 /** Returns the step that was open at the stop. It may be partly done. */
@@ -63,10 +65,12 @@ function listUnrinsedAgents(stainCase: Case): Array<CleaningAgent | null> {
   ];
 }
 
-/** Covers a wash whose rinse is a separate step. */
+/** Covers a wash whose rinse is a separate step, and a stain that is itself a product. */
 function isProductRinsePending(stainCase: Case): boolean {
   const step = findInterruptedStep(stainCase);
-  return step?.kind === 'rinse' && step.isFollowUp;
+  return (
+    step?.kind === 'rinse' && (step.isFollowUp || PRODUCT_SPILL_IDS.includes(stainCase.stainId))
+  );
 }
 
 /** True while a product from before the case is on the fabric and the label allows water. */
@@ -116,11 +120,10 @@ export function hasBleachingProduct(stainCase: Case, stain: StainEntry): boolean
   );
 }
 
-/** A delicate fabric can be sponged, but one whose own dye has run cannot. */
-function allowsSponging(stainCase: Case, stain: StainEntry): boolean {
-  return (
-    stain.id !== 'self_bleeding' && findFabricStopReason({ ...stainCase, delicate: false }) === null
-  );
+/** A delicate fabric can be sponged. One whose own dye has run cannot, unless it has a guide. */
+function allowsSponging(stainCase: Case): boolean {
+  const isBleeding = stainCase.stainId === 'self_bleeding' && stainCase.guide === null;
+  return !isBleeding && findFabricStopReason({ ...stainCase, delicate: false }) === null;
 }
 
 /**
@@ -148,9 +151,7 @@ export function getStopAction(
     return 'remove_powder';
   }
   if (hasBleachingProduct(stainCase, stain) && !hasSkinSafetyAction(stain)) {
-    return isWaterSafe && allowsSponging(stainCase, stain)
-      ? 'sponge_out_product'
-      : 'blot_up_product';
+    return isWaterSafe && allowsSponging(stainCase) ? 'sponge_out_product' : 'blot_up_product';
   }
   return mayBeWet(stainCase) || mayBeWetFromPreviousAttempt(stainCase)
     ? 'blot_dry'

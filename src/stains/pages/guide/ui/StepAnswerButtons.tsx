@@ -57,7 +57,8 @@ export function StepAnswerButtons({
       {buttons.map(({ answer, variant, icon }) => (
         <ActionButton
           key={answer}
-          variant={variant}
+          // The answer that takes a branch is the rare one, so it must not look like "Next step".
+          variant={step.checkLabels === null ? variant : 'outline'}
           icon={showsIcons ? icon : undefined}
           size={size}
           label={
