@@ -19,6 +19,7 @@ describe('getStopTopic', () => {
     ['dry_clean_only', { dryCleanOnly: true }, 'dry_clean_only'],
     ['dry_clean_only', { dryCleanOnly: true, item: 'carpet' }, 'no_water'],
     ['dry_clean_only', {}, 'no_water'],
+    ['dry_clean_only', { item: 'waterproof' }, 'wipe_only'],
     ['dry_clean_only', { careLabel: buildCareLabel({ fibres: ['suede'] }) }, 'specialist_material'],
     ['dry_clean_only', { careLabel: buildCareLabel({ coverCode: 'S' }) }, 'solvent_only'],
     ['dry_clean_only', { careLabel: buildCareLabel({ coverCode: 'X' }) }, 'vacuum_only'],

@@ -154,3 +154,9 @@ describe('findMissingQuestion', () => {
     expect(findQuestion(fields)).toBeNull();
   });
 });
+
+test.each(['cap', 'soft_toy'] as const)('"do not wash" still allows sponging a %s', item => {
+  const careLabel = buildCareLabel({ washInstruction: 'do_not_wash' });
+
+  expect(getDraftFabric({ ...EMPTY_DRAFT, item, careLabel }).dryCleanOnly).toBe(false);
+});

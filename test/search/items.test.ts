@@ -9,6 +9,8 @@ describe('the item of a query', () => {
   test.each<[string, Language, ItemCode]>([
     ['coffee on seat belt', 'en', 'upholstery'],
     ['seatbelt', 'en', 'upholstery'],
+    ['mud on my waxed jacket', 'en', 'waterproof'],
+    ['кетчуп на вощёной куртке', 'ru', 'waterproof'],
     ['vomit on the harness', 'en', 'upholstery'],
     ['juice in the pram', 'en', 'upholstery'],
     ['кофе на ремне безопасности', 'ru', 'upholstery'],

@@ -41,7 +41,7 @@ function PlanRow({ stage, stageNumber }: { stage: PlanStage; stageNumber: number
             {title}
           </AppText>
           {duration !== null && (
-            <AppText size="secondary" color="muted">
+            <AppText className="shrink-0" size="secondary" color="muted">
               {insertNoBreakSpaces(formatRange(t, duration))}
             </AppText>
           )}

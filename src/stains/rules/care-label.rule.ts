@@ -29,6 +29,7 @@ const STOP_REASON_BY_TOPIC: Partial<Record<StopTopic, CareLabelStopReason>> = {
   specialist_material: 'specialist_material',
   vacuum_only: 'cover_no_water',
   water_sensitive_fibre: 'water_sensitive',
+  wipe_only: 'do_not_wash',
 };
 
 function findFabricStop(stainCase: Case): CareLabelStopReason | null {

@@ -18,6 +18,7 @@ export type StopTopic =
   | 'solvent_only'
   | 'vacuum_only'
   | 'no_water'
+  | 'wipe_only'
   | 'water_sensitive_fibre';
 
 /** The noGuideAdvice of these needs no liquid, so it also suits a fabric that forbids water. */
@@ -36,7 +37,10 @@ function getNoWaterTopic(draft: TriageDraft): StopTopic {
     return 'solvent_only';
   }
   const isStated = draft.dryCleanOnly || draft.careLabel?.washInstruction === 'dry_clean_only';
-  return isStated && !isFurnishing(item) ? 'dry_clean_only' : 'no_water';
+  if (isStated && !isFurnishing(item)) {
+    return 'dry_clean_only';
+  }
+  return item === 'waterproof' ? 'wipe_only' : 'no_water';
 }
 
 export function isDamage(stain: StainEntry): boolean {

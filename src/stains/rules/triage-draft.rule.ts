@@ -104,6 +104,11 @@ export function isFabricUnanswered(draft: TriageDraft): boolean {
   return !hasFabricAnswer(draft) && isLaundered(getDraftItem(draft));
 }
 
+/** The guide for a cap or a soft toy only wipes one whose label forbids washing. */
+function requiresWash(item: ItemCode): boolean {
+  return isLaundered(item) && item !== 'cap' && item !== 'soft_toy';
+}
+
 /** Combines the tiles and switches with the care label. The label never turns a switch off. */
 export function getDraftFabric(draft: TriageDraft): FabricAnswers {
   const label = draft.careLabel ?? EMPTY_CARE_LABEL;
@@ -113,7 +118,7 @@ export function getDraftFabric(draft: TriageDraft): FabricAnswers {
     label.coverCode === 'S' ||
     label.coverCode === 'X' ||
     label.washInstruction === 'dry_clean_only' ||
-    (label.washInstruction === 'do_not_wash' && isLaundered(item));
+    (label.washInstruction === 'do_not_wash' && requiresWash(item));
   // Wool and silk are washed by hand anyway, and delicate would turn their guide into a stop.
   const isDelicateByLabel = label.washInstruction === 'hand_wash' && !hasProteinFibre(composition);
   return {

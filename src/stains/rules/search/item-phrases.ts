@@ -62,7 +62,8 @@ const ENGLISH_ITEMS: ItemPhrases = {
       phrases: `
         gore tex, goretex, gortex, waterproof, waterproofs, water proof, raincoat*, rain coat*,
         rain jacket*, ski jacket*, ski pants, ski trousers, ski suit*, snowsuit*, salopettes,
-        softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*`,
+        softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*,
+        waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour*`,
       typoTargets: ['goretex', 'waterproof', 'raincoat'],
     },
     {
@@ -128,7 +129,7 @@ const RUSSIAN_ITEMS: ItemPhrases = {
       item: 'waterproof',
       phrases: `
         мембран*, gore tex, goretex, гор текс*, гортекс*, горетекс*, дождевик*, непромокаем*,
-        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*`,
+        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен*, барбур*, barbour*`,
       typoTargets: ['мембрана', 'мембране', 'мембранной', 'мембранная'],
     },
     {

@@ -23,7 +23,11 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
  * so that it decides for a blend.
  */
 export const MATERIAL_PHRASES: ({ material: MaterialChoice } & Record<Language, string>)[] = [
-  { material: 'suede', en: 'suede, nubuck', ru: 'замш*, нубук*' },
+  {
+    material: 'suede',
+    en: 'suede, nubuck, sheepskin, uggs',
+    ru: 'замш*, нубук*, дубленк*, угги, уггах',
+  },
   {
     material: 'leather',
     en: 'leather, leatherette',
