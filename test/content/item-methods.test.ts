@@ -2,7 +2,7 @@ import { ITEM_CODES, type CleaningAgent } from '@/stains/interfaces/codes.interf
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { content, stepRecords, treatableStains } from './support/bundled-content';
-import { listSteps } from './support/guide-steps';
+import { listBranchSteps, listSteps } from './support/guide-steps';
 import { SATURATING_TECHNIQUES } from './support/step-properties';
 import { listViolations } from './support/violations';
 
@@ -137,6 +137,15 @@ test.each<[Partial<TriageAnswers>, CleaningAgent[]]>([
 
 test('a flame-resistant guide asks about bleach and peroxide first', () => {
   expect(listSteps({ stainId: 'blood', item: 'flame_resistant' })[0].id).toBe('check_flame_finish');
+});
+
+test('confirmed bleach is rinsed out of a flame-resistant item before it dries', () => {
+  const steps = listBranchSteps(
+    { stainId: 'blood', item: 'flame_resistant' },
+    'check_flame_finish'
+  );
+
+  expect(steps.map(step => step.kind)).toEqual(['rinse', 'dry']);
 });
 
 test('no step says to buy a product, because it may be one that failed its test', () => {

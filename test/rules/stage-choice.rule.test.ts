@@ -152,4 +152,13 @@ describe('reactive agents', () => {
       listChosenIds(buildStages(['vinegar', 'dish_soap']), { item: 'carpet', ...answers })
     ).toEqual(['dish_soap']);
   });
+
+  test.each(['soft_toy', 'cap'] as const)('do not follow a blotted product on a %s', item => {
+    expect(
+      listChosenIds(buildStages(['vinegar', 'dish_soap']), {
+        item,
+        treatedWith: 'commercial_remover',
+      })
+    ).toEqual(['dish_soap']);
+  });
 });

@@ -136,6 +136,13 @@ test('removes a new bleaching product before drying what the previous attempt we
   expect(getStopAction(stainCase, buildStain(), 'no_safe_guide')).toBe('sponge_out_product');
 });
 
+test('sponges a bleaching product out of a waterproof item that may only be wiped', () => {
+  const stainCase = buildCase({ item: 'waterproof', treatedProducts: ['bleach'] });
+  const givenAnswers = { ...stainCase.givenAnswers, item: stainCase.item };
+
+  expect(getAction({ ...stainCase, givenAnswers }, 'dry_clean_only')).toBe('sponge_out_product');
+});
+
 test.each(['detergent_spill', 'remover_spill'])('finishes the interrupted rinse of %s', stainId => {
   const rinse = buildStep('rinse', { isFollowUp: false });
 

@@ -49,6 +49,8 @@ describe('the item of a query', () => {
 
   test.each<[string, Language]>([
     ['spilled down my shirt', 'en'],
+    ['candle wax jacket', 'en'],
+    ['wine on a Barbour shirt', 'en'],
     ['coffee ran down jacket', 'en'],
     ['button-down shirt', 'en'],
     ['shoe polish', 'en'],

@@ -79,7 +79,11 @@ export function createStepCheck(references: ReferenceChecks): Check {
     followUpListIds: allowUndefined(checkListIds),
     airingStepId: allowUndefined(references.step),
     branch: allowUndefined(
-      createObjectCheck<CheckBranch>({ labels: checkCheckLabels, closingListIds: checkListIds })
+      createObjectCheck<CheckBranch>({
+        labels: checkCheckLabels,
+        startsWithRinse: allowUndefined(checkBoolean),
+        closingListIds: checkListIds,
+      })
     ),
     resultMessage: allowUndefined(
       createObjectCheck<ResultMessage>({ title: checkLocalText, text: checkLocalText })

@@ -15,6 +15,8 @@ import type { ItemText, StainEntry } from './stain.interface';
 /** Replaces the question "Is the stain gone?" of a check step. */
 export interface CheckBranch {
   labels: CheckLabels;
+  /** True when "yes" means that a product is on the item, which SharedSteps.removerRinse removes. */
+  startsWithRinse?: boolean;
   /** Replaces Variant.closingListIds after the answer "yes". */
   closingListIds: string[];
 }

@@ -17,6 +17,7 @@ import {
 import { allowsRunningWater, findFabricStopReason, isLaundered } from './fabric.rule';
 import { hasNoWaterStop } from './guide/garment-stop';
 import { hasSkinSafetyAction } from './stain.rule';
+import { getStopTopic } from './stop-advice.rule';
 
 /**
  * rinse_off uses running water, and sponge_off a damp cloth. immediate_action is the entry's own,
@@ -120,10 +121,18 @@ export function hasBleachingProduct(stainCase: Case, stain: StainEntry): boolean
   );
 }
 
-/** A delicate fabric can be sponged. One whose own dye has run cannot, unless it has a guide. */
-function allowsSponging(stainCase: Case): boolean {
-  const isBleeding = stainCase.stainId === 'self_bleeding' && stainCase.guide === null;
-  return !isBleeding && findFabricStopReason({ ...stainCase, delicate: false }) === null;
+function isWaterSafe(stainCase: Case, reason: StopReason): boolean {
+  return reason !== 'dry_clean_only' && !hasFailedWaterTest(stainCase);
+}
+
+/** A delicate or wipe-only fabric can be sponged. One whose own dye has run needs a guide for it. */
+function allowsSponging(stainCase: Case, stain: StainEntry, reason: StopReason): boolean {
+  if (stainCase.stainId === 'self_bleeding' && stainCase.guide === null) {
+    return false;
+  }
+  const isWipeOnly = getStopTopic(stain, reason, stainCase.givenAnswers) === 'wipe_only';
+  const hasFabricStop = findFabricStopReason({ ...stainCase, delicate: false }) !== null;
+  return isWipeOnly || (isWaterSafe(stainCase, reason) && !hasFabricStop);
 }
 
 /**
@@ -139,19 +148,18 @@ export function getStopAction(
     return stain.stopCause ? 'immediate_action' : null;
   }
   const agents = listUnrinsedAgents(stainCase);
-  const isWaterSafe = reason !== 'dry_clean_only' && !hasFailedWaterTest(stainCase);
   const needsRinse =
     agents.some(isLiquidAgent) ||
     isProductRinsePending(stainCase) ||
     needsEarlierProductRinse(stainCase);
-  if (isWaterSafe && needsRinse) {
+  if (needsRinse && isWaterSafe(stainCase, reason)) {
     return allowsRunningWater(stainCase) ? 'rinse_off' : 'sponge_off';
   }
   if (agents.some(isDryPowder)) {
     return 'remove_powder';
   }
   if (hasBleachingProduct(stainCase, stain) && !hasSkinSafetyAction(stain)) {
-    return isWaterSafe && allowsSponging(stainCase) ? 'sponge_out_product' : 'blot_up_product';
+    return allowsSponging(stainCase, stain, reason) ? 'sponge_out_product' : 'blot_up_product';
   }
   return mayBeWet(stainCase) || mayBeWetFromPreviousAttempt(stainCase)
     ? 'blot_dry'

@@ -114,9 +114,9 @@ export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
   return isFurnishing(item) ? 'furnishing' : 'portable';
 }
 
-/** True for an item that ordinary dry cleaning can harm, or that residue makes unsafe to use. */
+/** True for an item that ordinary dry cleaning can harm, or that residue can make unsafe to use. */
 export function hasItemCaution(
   item: ItemCode
-): item is 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
-  return ['waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
+): item is 'upholstery' | 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
+  return ['upholstery', 'waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
 }

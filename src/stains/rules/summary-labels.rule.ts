@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import { joinPhrases } from '@/helpers/text.helper';
 import type { Language } from '@/interfaces/locale.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
-import { listFailedAgents, wasHeatExposed } from './case-log.rule';
+import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import { listFailedAgents, listInterruptedAgents, wasHeatExposed } from './case-log.rule';
 import { getTreatedLabel, listGivenFabricLabels } from './labels.rule';
 import { buildNextHistory } from './next-attempt.rule';
 import { hasFailedWaterTest } from './stop-action.rule';
@@ -27,16 +28,26 @@ function listUsedProductLabels(t: TFunction, stainCase: Case): string[] {
   return isUnnamed ? [t('summary.unnamedProduct')] : [...new Set(labels)];
 }
 
-/** Names the product of the step that was open at a stop, unless the user had gone back to it. */
-function listUnconfirmedProductLabels(t: TFunction, stainCase: Case): string[] {
+/** Returns the agent of the step that was open at a stop, unless the user had gone back to it. */
+function listOpenStepAgents(stainCase: Case): CleaningAgent[] {
   const step = stainCase.guide?.steps.at(stainCase.currentStepIndex);
   const agent = step?.requiresSpotTest ? null : step?.cleaningAgent;
   const isReopened = stainCase.log.some(
     ({ type, stepId }) => type === 'step_reopened' && stepId === step?.id
   );
-  return !agent || isReopened || buildNextHistory(stainCase).previousAgents.includes(agent)
-    ? []
-    : [t(`agents.${agent}`)];
+  return !agent || isReopened ? [] : [agent];
+}
+
+/** Names the products of applications that a skip or a stop may have left partly done. */
+function listUnconfirmedProductLabels(t: TFunction, stainCase: Case): string[] {
+  const agents = [
+    ...listInterruptedAgents(stainCase, stainCase.log),
+    ...listOpenStepAgents(stainCase),
+  ];
+  const usedAgents = buildNextHistory(stainCase).previousAgents;
+  return [...new Set(agents)]
+    .filter(agent => !usedAgents.includes(agent))
+    .map(agent => t(`agents.${agent}`));
 }
 
 function listStainLabels(t: TFunction, language: Language, stainCase: Case): string[] {

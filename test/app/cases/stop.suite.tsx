@@ -40,6 +40,7 @@ test('shows the safety advice of a treatable entry', async () => {
 
 test.each<[Partial<TriageDraft>, RegExp]>([
   [{ stainId: 'nail_polish', item: 'down' }, /ask for spot or wet cleaning/],
+  [{ stainId: 'burn_hole', item: 'upholstery' }, /^Is it a seat belt or child harness/],
   [{ stainId: 'bleach_spill', item: 'soft_toy' }, /^After a hazardous spill, replace the toy/],
   [{ stainId: 'bleach_spill', item: 'flame_resistant' }, /replace it even if it looks fine/],
 ])('a stop on %j cautions %s', async (answers, expectedPattern) => {

@@ -118,6 +118,15 @@ test('lists the product of the step that was open at a stop as possibly used', a
   expect(await shareSummary(services)).toContain('Possibly used: Liquid detergent');
 });
 
+test('lists a product that was skipped at its application as possibly used', async () => {
+  const services = await launchOnStep({ kind: 'apply', cleaningAgent: 'laundry_detergent' });
+  await pressButton('Skip this product');
+
+  await stopGuide();
+
+  expect(await shareSummary(services)).toContain('Possibly used: Liquid detergent');
+});
+
 test('offers no summary for an item that must be discarded', async () => {
   await launchOnCase(await createServicesWithCase({ stainId: 'mercury' }));
 

@@ -1,8 +1,8 @@
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
-import type { Stage, StepRecord } from '@/stains/interfaces/content.interface';
+import type { CheckBranch, Stage, StepRecord } from '@/stains/interfaces/content.interface';
 import type { GuideSection } from '@/stains/interfaces/guide.interface';
 import { areAgentsReactive, isFlammableSolvent, isLiquidAgent, usesAnyAgent } from '../agent.rule';
-import { isLaundered } from '../fabric.rule';
+import { isRinsable } from '../fabric.rule';
 import { isStepSuitable } from '../step-limits.rule';
 import { listTriedAgents } from '../treated-products.rule';
 import type { GuideContext, StepChoice } from './guide-context.interface';
@@ -35,7 +35,7 @@ function listEarlierAgents(context: GuideContext, earlierChoices: StepChoice[]):
   ];
 }
 
-/** Blotting is not a full rinse, so every earlier agent stays on an item that is not laundered. */
+/** Blotting is not a full rinse, so every earlier agent stays on an item that is only sponged. */
 function reactsWithResidue(
   context: GuideContext,
   { cleaningAgent }: StepRecord,
@@ -43,7 +43,7 @@ function reactsWithResidue(
 ): boolean {
   return (
     cleaningAgent !== null &&
-    !isLaundered(context.answers.item) &&
+    !isRinsable(context.answers.item) &&
     listEarlierAgents(context, earlierChoices).some(agent =>
       areAgentsReactive(agent, cleaningAgent)
     )
@@ -87,18 +87,21 @@ function chooseAvailableStep(
   };
 }
 
+function findConfirmedBranch({ content, progress }: GuideContext): CheckBranch | undefined {
+  const { confirmedCheckId } = progress;
+  return confirmedCheckId === null
+    ? undefined
+    : content.steps[getRecordId(confirmedCheckId)].branch;
+}
+
 /** A confirmed check ends the opening, but never omits the rinse of an earlier product. */
-function listOpeningAlternatives({
-  content,
-  variant,
-  answers,
-  progress,
-}: GuideContext): string[][] {
+function listOpeningAlternatives(context: GuideContext): string[][] {
+  const { content, variant, answers, progress } = context;
   const { rinseOnly, itemChecks, removerRinse } = content.sharedSteps;
   const needsRemoverRinse = answers.treatedWith === 'commercial_remover';
   const rinseLists = needsRemoverRinse ? [removerRinse] : [];
   if (progress.confirmedCheckId !== null) {
-    return rinseLists;
+    return findConfirmedBranch(context)?.startsWithRinse ? [removerRinse] : rinseLists;
   }
   const needsItemChecks = variant !== rinseOnly && (needsRemoverRinse || !variant.usesNoLiquid);
   return [...(needsItemChecks ? itemChecks : []), ...rinseLists, ...variant.opening];
@@ -204,10 +207,8 @@ export function chooseStages(context: GuideContext, earlierChoices: StepChoice[]
 
 export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[]): StepChoice[] {
   const { content, stain, variant, progress } = context;
-  const { confirmedCheckId } = progress;
-  const branch =
-    confirmedCheckId === null ? undefined : content.steps[getRecordId(confirmedCheckId)].branch;
-  const isStainGone = confirmedCheckId !== null && branch === undefined;
+  const branch = findConfirmedBranch(context);
+  const isStainGone = progress.confirmedCheckId !== null && branch === undefined;
   const isJustWashed = listRecords(context, earlierChoices).at(-1)?.kind === 'wash';
   const isFlammable =
     stain.flammableResidue === true ||

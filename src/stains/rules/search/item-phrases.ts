@@ -36,7 +36,8 @@ const ENGLISH_ITEMS: ItemPhrases = {
     waterproof ink, waterproof marker*, waterproof pen*, waterproof glue, waterproof paint,
     teddy coat*, teddy fleece*, teddy jacket*, button down, all down, spil* down, drip* down,
     ran down, run* down, pour* down, dribbl* down, it down, furniture polish*,
-    pram wheel*, stroller wheel*, furniture wax, furniture oil, furniture stain, furniture varnish`,
+    pram wheel*, stroller wheel*, furniture wax, furniture oil, furniture stain, furniture varnish,
+    candle wax`,
   items: [
     {
       item: 'upholstery',
@@ -63,7 +64,7 @@ const ENGLISH_ITEMS: ItemPhrases = {
         gore tex, goretex, gortex, waterproof, waterproofs, water proof, raincoat*, rain coat*,
         rain jacket*, ski jacket*, ski pants, ski trousers, ski suit*, snowsuit*, salopettes,
         softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*,
-        waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour*`,
+        waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour jacket*, barbour coat*`,
       typoTargets: ['goretex', 'waterproof', 'raincoat'],
     },
     {
@@ -87,7 +88,7 @@ const ENGLISH_ITEMS: ItemPhrases = {
       item: 'shoes',
       phrases: `
         running shoe*, shoe, shoes, sneaker*, sneeker*, trainer, trainers, boot, boots, sandal,
-        sandals, slipper, slippers, loafer*, plimsoll*, espadrille*, uggs, converse, footwear`,
+        sandals, slipper, slippers, loafer*, plimsoll*, espadrille*, ugg, uggs, converse, footwear`,
     },
     { item: 'cap', phrases: 'baseball cap*, baseball hat*, trucker hat*, cap, caps, snapback*' },
     {
@@ -129,7 +130,8 @@ const RUSSIAN_ITEMS: ItemPhrases = {
       item: 'waterproof',
       phrases: `
         мембран*, gore tex, goretex, гор текс*, гортекс*, горетекс*, дождевик*, непромокаем*,
-        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен*, барбур*, barbour*`,
+        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен* куртк*, вощен* хлоп*,
+        куртк* барбур*, куртк* barbour*`,
       typoTargets: ['мембрана', 'мембране', 'мембранной', 'мембранная'],
     },
     {
@@ -149,7 +151,7 @@ const RUSSIAN_ITEMS: ItemPhrases = {
       item: 'shoes',
       phrases: `
         обувь, обуви, обувью, кроссов*, кросов*, кед, кеды, кедах, ботин*, туфл*, туфел*, сапог*,
-        сапож*, тапк*, тапоч*, сандали*, босонож*, мокасин*, угги, уггах, валенк*`,
+        сапож*, тапк*, тапоч*, сандали*, босонож*, мокасин*, угг, угги, уггах, валенк*`,
       typoTargets: ['кроссовки', 'кроссовках', 'кроссовок', 'кросовки', 'кросовках', 'ботинках'],
     },
     { item: 'cap', phrases: 'кепк*, кепок, бейсболк*, бейсболок, бесболк*, фуражк*' },

@@ -25,8 +25,8 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
 export const MATERIAL_PHRASES: ({ material: MaterialChoice } & Record<Language, string>)[] = [
   {
     material: 'suede',
-    en: 'suede, nubuck, sheepskin, uggs',
-    ru: 'замш*, нубук*, дубленк*, угги, уггах',
+    en: 'suede, nubuck, sheepskin, ugg, uggs',
+    ru: 'замш*, нубук*, дубленк*, угг, угги, уггах',
   },
   {
     material: 'leather',
