@@ -148,6 +148,15 @@ test('confirmed bleach is rinsed out of a flame-resistant item before it dries',
   expect(steps.map(step => step.kind)).toEqual(['rinse', 'dry']);
 });
 
+test('the first step of a silk guide names a tie as unwashable', () => {
+  const [firstStep] = listSteps({ stainId: 'red_wine', material: 'silk' });
+
+  expect(firstStep.stopConditions.at(-1)?.text).toEqual({
+    en: expect.stringContaining('tie'),
+    ru: expect.stringContaining('галстук'),
+  });
+});
+
 test('no step says to buy a product, because it may be one that failed its test', () => {
   expect(listViolations(stepRecords, ({ text }) => /\bbuy\b/i.test(text.en))).toEqual([]);
 });

@@ -71,7 +71,7 @@ test('asks for fresh air and gloves after chlorine bleach with vinegar', async (
 
 test.each([
   ['bleach', /^Open a window/],
-  ['commercial_remover', /^Blot or lift off the product/],
+  ['commercial_remover', /Blot or lift off any product/],
 ] as const)('replaces "Let it dry" for mud with %s on it', async (product, expectedPattern) => {
   await launchOnCase(
     await createServicesWithCase({

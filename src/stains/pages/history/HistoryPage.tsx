@@ -74,7 +74,7 @@ export function HistoryPage() {
       return <QueryFallback isError={historyQuery.isError} />;
     }
     if (stateFilter === null) {
-      return <SwatchMessage icon="time" title={t('history.empty')} text={t('home.noCasesText')} />;
+      return <SwatchMessage icon="time" title={t('history.empty')} />;
     }
     return (
       <SwatchMessage icon="options" title={t('history.noMatch')}>

@@ -37,7 +37,7 @@ const ENGLISH_ITEMS: ItemPhrases = {
     teddy coat*, teddy fleece*, teddy jacket*, button down, all down, spil* down, drip* down,
     ran down, run* down, pour* down, dribbl* down, it down, furniture polish*,
     pram wheel*, stroller wheel*, furniture wax, furniture oil, furniture stain, furniture varnish,
-    candle wax`,
+    candle wax, barbour shirt*, barbour jumper*`,
   items: [
     {
       item: 'upholstery',
@@ -64,7 +64,7 @@ const ENGLISH_ITEMS: ItemPhrases = {
         gore tex, goretex, gortex, waterproof, waterproofs, water proof, raincoat*, rain coat*,
         rain jacket*, ski jacket*, ski pants, ski trousers, ski suit*, snowsuit*, salopettes,
         softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*,
-        waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour jacket*, barbour coat*`,
+        waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour*`,
       typoTargets: ['goretex', 'waterproof', 'raincoat'],
     },
     {
@@ -104,7 +104,7 @@ const RUSSIAN_ITEMS: ItemPhrases = {
   exclusions: `
     для обуви, для ковр*, для мебели, для диван*, чех* от диван*, чех* на диван, чех* на матрас,
     покрывал* на диван, плед* на диван, жидк* стул*, стул ребенка, стул малыша, стул грудничка,
-    колес* коляски`,
+    колес* коляски, вощен* бумаг*`,
   items: [
     {
       item: 'upholstery',
@@ -130,8 +130,7 @@ const RUSSIAN_ITEMS: ItemPhrases = {
       item: 'waterproof',
       phrases: `
         мембран*, gore tex, goretex, гор текс*, гортекс*, горетекс*, дождевик*, непромокаем*,
-        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен* куртк*, вощен* хлоп*,
-        куртк* барбур*, куртк* barbour*`,
+        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен*, барбур*, barbour*`,
       typoTargets: ['мембрана', 'мембране', 'мембранной', 'мембранная'],
     },
     {
