@@ -56,3 +56,11 @@ describe.each(realCases as RealCase[])('$query', realCase => {
     expect(realCase.mustNotRecommend.filter(name => DETECTORS[name](advice))).toEqual([]);
   });
 });
+
+test.each([
+  ['crayon whole load', 'crayon'],
+  ['chapstick went through dryer whole load', 'lip_balm'],
+  ['whole load dyed', 'dye_run_load'],
+])('the substance in "%s" outranks the words for a load', (query, expectedId) => {
+  expect(searchIds(query, 'en')[0]).toBe(expectedId);
+});
