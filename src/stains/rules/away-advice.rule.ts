@@ -52,7 +52,10 @@ export function needsFabricAnswer(
   stain: StainEntry,
   draft: TriageDraft
 ): boolean {
-  return findAwayAdvice(content, stain, draft) !== findAwayAdvice(content, stain, draft, true);
+  return (
+    isFabricUnanswered(draft) &&
+    findAwayAdvice(content, stain, draft) !== findAwayAdvice(content, stain, draft, true)
+  );
 }
 
 /** False once treatment has begun, in this attempt or an earlier one. */
