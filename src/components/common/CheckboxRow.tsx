@@ -1,6 +1,6 @@
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { CheckboxIcon } from './CheckboxIcon';
 
 interface CheckboxRowProps {
   label: string;
@@ -17,11 +17,7 @@ export function CheckboxRow({ label, checked, onPress }: CheckboxRowProps) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-70"
     >
-      <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
-        color={checked ? 'accent' : 'muted'}
-        size={24}
-      />
+      <CheckboxIcon checked={checked} />
       <AppText className="flex-1">{label}</AppText>
     </AppPressable>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
+import { CheckboxIcon } from '@/components/common/CheckboxIcon';
 import { Icon } from '@/components/common/Icon';
 import { TextButton } from '@/components/common/TextButton';
 import { useCompactLayout } from '@/components/hooks/useCompactLayout';
@@ -67,13 +68,6 @@ export function SupplyRow({
   const { mutate, isError } = useSetSupplyChecked();
   const { agent } = item;
   const toggleChecked = () => mutate({ caseId, supplyId: item.id, isChecked: !isChecked });
-  const checkboxIcon = (
-    <Icon
-      name={isChecked ? 'checkbox' : 'square-outline'}
-      color={isChecked ? 'accent' : 'muted'}
-      size={24}
-    />
-  );
 
   return (
     <>
@@ -84,7 +78,7 @@ export function SupplyRow({
           onPress={toggleChecked}
           className="min-h-12 flex-row items-center gap-3 py-1.5 active:opacity-70"
         >
-          {checkboxIcon}
+          <CheckboxIcon checked={isChecked} />
           <SupplyLabel item={item} />
         </AppPressable>
       ) : (
@@ -98,7 +92,7 @@ export function SupplyRow({
               isCompact ? 'h-12' : ''
             }`}
           >
-            {checkboxIcon}
+            <CheckboxIcon checked={isChecked} />
           </AppPressable>
           <View className={isCompact ? 'flex-1' : 'flex-1 flex-row justify-between gap-3'}>
             <AppPressable
