@@ -24,22 +24,26 @@ export function ProductsToBuy({ agents }: { agents: CleaningAgent[] }) {
       <AppText size="secondary" color="muted">
         {t('result.buyText')}
       </AppText>
-      {listProductIds(agents).map(agent => (
-        <View key={agent} className="-mr-3 flex-row items-center">
+      {listProductIds(agents).map(productId => (
+        <View key={productId} className="-mr-3 flex-row items-center">
           <View className="flex-1">
             <CheckboxRow
-              label={t(`agents.${agent}`)}
-              checked={!missingAgents.includes(agent)}
+              label={t(`agents.${productId}`)}
+              checked={!missingAgents.includes(productId)}
               onPress={() =>
-                mutate({ agent, isMissing: !missingAgents.includes(agent), caseId: null })
+                mutate({
+                  agent: productId,
+                  isMissing: !missingAgents.includes(productId),
+                  caseId: null,
+                })
               }
             />
           </View>
           <IconButton
             variant="plain"
             icon="information-circle-outline"
-            label={t('result.aboutProduct', { product: lowercaseFirst(t(`agents.${agent}`)) })}
-            onPress={() => navigation.navigate('Product', { productId: agent })}
+            label={t('result.aboutProduct', { product: lowercaseFirst(t(`agents.${productId}`)) })}
+            onPress={() => navigation.navigate('Product', { productId })}
           />
         </View>
       ))}

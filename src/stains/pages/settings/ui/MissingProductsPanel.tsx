@@ -8,16 +8,22 @@ import { Panel } from '@/components/common/Panel';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { usePreferences } from '@/stains/hooks/preferences/usePreferences';
 import { useSetProductMissing } from '@/stains/hooks/preferences/useSetProductMissing';
-import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
+import type { CleaningProductId } from '@/stains/interfaces/product.interface';
 import { listProductIds } from '@/stains/rules/product-agents.rule';
 
 /** Above this, the longest word of a product name needs the width of the button. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
-function MissingProductRow({ agent, onRestore }: { agent: CleaningAgent; onRestore: () => void }) {
+function MissingProductRow({
+  productId,
+  onRestore,
+}: {
+  productId: CleaningProductId;
+  onRestore: () => void;
+}) {
   const { t } = useTranslation();
   const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
-  const product = t(`agents.${agent}`);
+  const product = t(`agents.${productId}`);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border py-1">
       <AppText weight="medium" className={`py-2 ${isSingleRow ? 'flex-1' : 'max-w-full'}`}>
@@ -58,11 +64,13 @@ export function MissingProductsPanel() {
       />
       {hasMissingAgents && (
         <View>
-          {listProductIds(missingAgents).map(agent => (
+          {listProductIds(missingAgents).map(productId => (
             <MissingProductRow
-              key={agent}
-              agent={agent}
-              onRestore={() => mutation.mutate({ agent, isMissing: false, caseId: null })}
+              key={productId}
+              productId={productId}
+              onRestore={() =>
+                mutation.mutate({ agent: productId, isMissing: false, caseId: null })
+              }
             />
           ))}
         </View>
