@@ -16,6 +16,15 @@ test.each([false, true])('machine-washed down is tumble-dried, heatExposed=%s', 
   expect(violations).toEqual([]);
 });
 
+test.each(['toner', 'hot_glue', 'adhesive_residue', 'chewing_gum'])(
+  'down is dried without heat after %s, which melts',
+  stainId => {
+    const steps = listSteps({ stainId, item: 'down', material: 'polyester' });
+
+    expect(steps.at(-1)?.id).toBe('fan_dry_down');
+  }
+);
+
 test('the first step after bleach on upholstery says to replace a seat belt', () => {
   const [firstStep] = listSteps({ stainId: 'vomit', item: 'upholstery', treatedWith: 'bleach' });
 

@@ -117,6 +117,7 @@ export function createStainCheck(references: ReferenceChecks): Check {
     expectedOutcome: allowUndefined(checkItemText),
     awayAdviceId: allowUndefined(references.awayAdvice),
     flammableResidue: allowUndefined(checkBoolean),
+    meltsInDryer: allowUndefined(checkBoolean),
     forbiddenAgents: allowUndefined(createArrayCheck(checkAgent)),
     furnishingRequirements: allowUndefined(
       createArrayCheck(createMemberCheck(FURNISHING_REQUIREMENTS, 'a FurnishingRequirement'))

@@ -51,6 +51,8 @@ export interface TreatableStainEntry extends StainEntryBase {
   awayAdviceId?: string;
   /** True when the stain leaves oil, wax or solvent that can ignite in a dryer. */
   flammableResidue?: boolean;
+  /** True when a dryer would melt what is left of the stain into the fibres. */
+  meltsInDryer?: boolean;
   /** Agents that set this stain or react with it, in addition to those of the treatment. */
   forbiddenAgents?: CleaningAgent[];
   /** On a furnishing, the treatment has no effect on this stain unless one of these is met. */

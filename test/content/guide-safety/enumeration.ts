@@ -98,7 +98,7 @@ function listSingleValuedScenarios(): Scenario[] {
   });
 }
 
-/** Omits flammableResidue, which changes only the drying and a warning. */
+/** Omits flammableResidue and meltsInDryer, which change only the drying and a warning. */
 function getStageKey({ treatmentId, forbiddenAgents }: TreatableStainEntry): string {
   return `${treatmentId} ${forbiddenAgents}`;
 }

@@ -9,8 +9,13 @@ export const stepRecords = Object.entries(content.steps).map(([id, step]) => ({ 
 
 /** Entries with equal keys get equal steps and warnings, as all-inputs.test.ts proves. */
 export function getTreatmentKey(stain: TreatableStainEntry): string {
-  const { treatmentId, flammableResidue = false, forbiddenAgents = [] } = stain;
-  return `${treatmentId} ${flammableResidue} ${forbiddenAgents} ${stain.furnishingRequirements}`;
+  return [
+    stain.treatmentId,
+    stain.flammableResidue ?? false,
+    stain.meltsInDryer ?? false,
+    stain.forbiddenAgents,
+    stain.furnishingRequirements,
+  ].join(' ');
 }
 
 /** One entry for each treatment and for each distinct set of entry-level overrides. */

@@ -210,21 +210,22 @@ export function chooseClosing(context: GuideContext, earlierChoices: StepChoice[
   const branch = findConfirmedBranch(context);
   const isStainGone = progress.confirmedCheckId !== null && branch === undefined;
   const isJustWashed = listRecords(context, earlierChoices).at(-1)?.kind === 'wash';
-  const isFlammable =
+  const isDryerUnsafe =
     stain.flammableResidue === true ||
+    stain.meltsInDryer === true ||
     listEarlierAgents(context, earlierChoices).some(isFlammableSolvent);
   const choices: StepChoice[] = [];
 
   function isApplicable(step: StepRecord): boolean {
     const { kind, technique, usesHeat, requiresDryer, requiresStainGone } = step;
     const isRepeatedWash = kind === 'wash' && isJustWashed;
-    const isFireHazard = isFlammable && (requiresDryer || (kind === 'dry' && usesHeat));
+    const needsDryer = requiresDryer || (kind === 'dry' && usesHeat);
     const isRedundantTumbleDry =
       technique === 'tumble_dry' &&
       listRecords(context, choices).some(record => record.technique === 'sponge');
     return (
       !isRepeatedWash &&
-      !isFireHazard &&
+      !(needsDryer && isDryerUnsafe) &&
       !isRedundantTumbleDry &&
       (isStainGone || !requiresStainGone)
     );
