@@ -75,6 +75,15 @@ describe('from the guide menu', () => {
     expect(getSharedText(services)).toContain('Test the oxygen bleach');
   });
 
+  test('omits a product that was skipped', async () => {
+    const services = await launchOnStep({ kind: 'spot_test', cleaningAgent: 'vinegar' });
+    await pressButton('Skip this product');
+
+    await shareGuide();
+
+    expect(getSharedText(services)).not.toMatch(/Test the vinegar/);
+  });
+
   test('shares the steps of the illness branch', async () => {
     const services = await launchOnGuide({ stainId: 'vomit' });
 

@@ -13,7 +13,7 @@ import { Sheet } from '@/stains/components/Sheet';
 import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { getCaseAnswers } from '@/stains/rules/guide-refit.rule';
+import { getSharedGuideAnswers } from '@/stains/rules/guide-refit.rule';
 
 interface GuideMenuProps {
   stainCase: Case;
@@ -38,7 +38,7 @@ export function GuideMenu({ stainCase, stain, onStop }: GuideMenuProps) {
 
   function shareGuide() {
     shareMutation.mutate(
-      { stain, draft, answers: getCaseAnswers(stainCase) },
+      { stain, draft, answers: getSharedGuideAnswers(stainCase) },
       { onError: openMenu }
     );
   }
