@@ -29,6 +29,10 @@ describe('listMaterialTiles', () => {
     expect(listMaterialTiles('carpet', null)).not.toContain('denim');
   });
 
+  test('offers cotton for rainwear, such as a trench coat', () => {
+    expect(listMaterialTiles('waterproof', null)).toContain('cotton');
+  });
+
   test('includes the selected tile after the item has changed', () => {
     expect(listMaterialTiles('carpet', 'denim')).toContain('denim');
   });

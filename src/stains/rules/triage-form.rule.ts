@@ -47,7 +47,7 @@ const TILES_BY_ITEM: Record<ItemCode, MaterialChoice[]> = {
   ],
   carpet: ['synthetic', 'wool', 'cotton', 'viscose', 'jute', 'silk', 'unknown'],
   mattress: ['cotton', 'polycotton', 'polyester', 'viscose', 'wool', 'blend', 'unknown'],
-  waterproof: ['polyester', 'nylon', 'unknown'],
+  waterproof: ['cotton', 'polycotton', 'polyester', 'nylon', 'unknown'],
   down: ['cotton', 'polycotton', 'polyester', 'nylon', 'wool', 'blend', 'unknown'],
   flame_resistant: ['cotton', 'polycotton', 'polyester', 'denim', 'wool', 'blend', 'unknown'],
   shoes: ['cotton', 'polyester', 'nylon', 'wool', 'leather', 'suede', 'unknown'],
