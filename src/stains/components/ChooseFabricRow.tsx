@@ -12,8 +12,8 @@ import { buildCorrectionOrigin, buildNextAttemptOrigin } from '@/stains/rules/ne
 import { expandQuestion, setScrollTarget } from '@/stains/store/triage-draft.store';
 
 /**
- * Renders nothing unless a known fabric could give a stronger guide: to stainCase before its first
- * step, or to the next attempt once it is completed.
+ * Renders nothing unless a known fabric could give a guide or a stronger one: to stainCase before
+ * its first step, or to the next attempt once it is completed.
  */
 export function ChooseFabricRow({ stainCase }: { stainCase: Case }) {
   const { t } = useTranslation();
@@ -41,7 +41,9 @@ export function ChooseFabricRow({ stainCase }: { stainCase: Case }) {
     <ListRow
       leading={<IconTile icon="pricetag-outline" />}
       title={t('immediateAction.chooseFabric')}
-      subtitle={t('immediateAction.chooseFabricHint')}
+      subtitle={t(
+        stainCase.state === 'stopped' ? 'stop.chooseFabricHint' : 'immediateAction.chooseFabricHint'
+      )}
       onPress={openFabricQuestion}
     />
   );

@@ -8,7 +8,6 @@ import { useCompactLayout } from '@/components/hooks/useCompactLayout';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { insertNoBreakSpaces } from '@/helpers/text.helper';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
@@ -22,8 +21,8 @@ import { CaseHeader } from './CaseHeader';
 import { CautionsPanel } from './CautionsPanel';
 import { ExposureButton } from './ExposureButton';
 import { TechniqueIllustration } from './illustration/TechniqueIllustration';
+import { LinkedStainRows } from './LinkedStainRows';
 import { SafetyPanel } from './SafetyPanel';
-import { StainRow } from './StainRow';
 import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
 
@@ -46,7 +45,6 @@ export function ImmediateActionView({
   const isCompact = useCompactLayout();
   const { item, material, color, givenAnswers } = stainCase;
   const content = useContent();
-  const openEntry = useOpenEntry(givenAnswers);
   const firstAid = getFirstAid(content, stain, item);
   const residueAction = findResidueAction(stain, stainCase.treatedWith);
   const action =
@@ -96,14 +94,7 @@ export function ImmediateActionView({
           cautions={firstAid.avoid}
         />
         <TextPanel title={t('immediateAction.about')} text={firstAid.advice[language]} />
-        {listLinkedStains(content, firstAid).map(linkedStain => (
-          <StainRow
-            key={linkedStain.id}
-            stain={linkedStain}
-            choices={givenAnswers}
-            onPress={openEntry}
-          />
-        ))}
+        <LinkedStainRows stains={listLinkedStains(content, firstAid)} choices={givenAnswers} />
         <TextPanel title={t('immediateAction.expect')} text={firstAid.expectedOutcome[language]} />
       </ScreenScroll>
     </>

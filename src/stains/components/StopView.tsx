@@ -8,7 +8,6 @@ import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useStopText } from '@/stains/hooks/content/useStopText';
-import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
@@ -17,7 +16,12 @@ import { isAwaitingTreatment } from '@/stains/rules/away-advice.rule';
 import { listIgnitionWarnings } from '@/stains/rules/outcome-advice.rule';
 import { getFirstAid, isHazard } from '@/stains/rules/stain.rule';
 import { getStopAction, hasBleachingProduct, mayBeWetSeat } from '@/stains/rules/stop-action.rule';
-import { getExposureStatus, isDamage, isDiscardOnly } from '@/stains/rules/stop-advice.rule';
+import {
+  getExposureStatus,
+  isDamage,
+  isDiscardOnly,
+  isRestraintRuledOut,
+} from '@/stains/rules/stop-advice.rule';
 import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
 import { CaseHeader } from './CaseHeader';
@@ -28,7 +32,7 @@ import { ExposureFirstAid } from './ExposureFirstAid';
 import { ExposureNotice } from './ExposureNotice';
 import { FailedTestNotice } from './FailedTestNotice';
 import { ItemCautionNotice } from './ItemCautionNotice';
-import { StainRow } from './StainRow';
+import { LinkedStainRows } from './LinkedStainRows';
 import { StopActionCard } from './StopActionCard';
 import { ToxicMixtureNotice } from './ToxicMixtureNotice';
 import { WarningNotices } from './WarningNotices';
@@ -47,7 +51,6 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
   const { t } = useTranslation();
   const language = useLanguage();
   const { givenAnswers } = stainCase;
-  const openEntry = useOpenEntry(givenAnswers);
   const firstAid = getFirstAid(useContent(), stain, stainCase.item);
   const exposureStatus = getExposureStatus(stainCase, stain, reason);
   const isExposed = exposureStatus === 'confirmed';
@@ -93,15 +96,10 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         )}
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
-        {!isDiscardOnly(stain) && <ItemCautionNotice item={stainCase.item} />}
-        {linkedStains.map(linkedStain => (
-          <StainRow
-            key={linkedStain.id}
-            stain={linkedStain}
-            choices={givenAnswers}
-            onPress={openEntry}
-          />
-        ))}
+        {!isDiscardOnly(stain) && !isRestraintRuledOut(stainCase) && (
+          <ItemCautionNotice item={stainCase.item} />
+        )}
+        <LinkedStainRows stains={linkedStains} choices={givenAnswers} />
         <WarningNotices warnings={listIgnitionWarnings(stainCase)} />
         {!isExposed && !isStillBleaching && isAwaitingTreatment(stainCase) && (
           <AwayAdviceRow stain={stain} draft={givenAnswers} caseId={stainCase.id} />

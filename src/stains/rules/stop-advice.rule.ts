@@ -4,6 +4,7 @@ import type { ItemCode, StopReason } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import { listUnrevertedEntries } from './case-log.rule';
 import { findFabricStopReason, isFurnishing, SPECIALIST_FIBRES } from './fabric.rule';
 import { getFirstAid, isHazard } from './stain.rule';
 import { getDraftFabric } from './triage-draft.rule';
@@ -23,6 +24,8 @@ export type StopTopic =
 
 /** The noGuideAdvice of these needs no liquid, so it also suits a fabric that forbids water. */
 const DRY_TREATMENT_IDS = ['pet_hair', 'pilling', 'washed_nappy', 'washed_tissue'];
+
+const RESTRAINT_CHECK_ID = 'check_restraint';
 
 /** Returns 'dry_clean_only' only if the user said so about an item that a dry cleaner can take. */
 function getNoWaterTopic(draft: TriageDraft): StopTopic {
@@ -119,4 +122,11 @@ export function hasItemCaution(
   item: ItemCode
 ): item is 'upholstery' | 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
   return ['upholstery', 'waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
+}
+
+/** True once the user has answered that the upholstery is not a seat belt or child harness. */
+export function isRestraintRuledOut({ log }: Case): boolean {
+  return listUnrevertedEntries(log).some(
+    ({ type, stepId }) => type === 'step_completed' && stepId === RESTRAINT_CHECK_ID
+  );
 }

@@ -8,7 +8,7 @@ import {
   launchOnCase,
   START_TIMER_PATTERN,
 } from '../../support/app-cases';
-import { pressButton } from '../../support/app-driver';
+import { pressButton, pressControl } from '../../support/app-driver';
 import { CASE_ID } from '../../support/case-builders';
 
 const PRODUCT_RINSE = { kind: 'rinse', isFollowUp: true } as const;
@@ -70,6 +70,36 @@ test('warns about the airbag after a stop on wet upholstery', async () => {
   await stopGuide();
 
   expect(screen.getByText(/^A wet car seat/)).toBeVisible();
+});
+
+test('omits the seat belt caution once the user has ruled one out', async () => {
+  await launchOnStep({ kind: 'apply' }, { item: 'upholstery' });
+
+  await stopGuide();
+
+  expect(screen.queryByText(/^Is it a seat belt or child harness/)).toBeNull();
+});
+
+describe('"Choose the fabric"', () => {
+  const UNKNOWN_SOFA: Partial<TriageDraft> = { item: 'upholstery', material: null };
+
+  test('leads to a guide when only the unknown fabric stopped the case', async () => {
+    await launchOnCase(
+      await createServicesWithCase({ ...UNKNOWN_SOFA, stainId: 'permanent_marker' })
+    );
+    await pressButton(/Choose the fabric/);
+    await pressControl('radio', 'Polyester');
+
+    await pressButton('Show first action');
+
+    expect(screen.getByRole('button', { name: 'Start full guide' })).toBeVisible();
+  });
+
+  test('is not offered when no fabric has a guide', async () => {
+    await launchOnCase(await createServicesWithCase({ ...UNKNOWN_SOFA, stainId: 'petrol' }));
+
+    expect(screen.queryByRole('button', { name: /Choose the fabric/ })).toBeNull();
+  });
 });
 
 test('sends no carpet to a dry cleaner', async () => {

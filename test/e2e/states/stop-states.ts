@@ -50,6 +50,11 @@ export const STOP_STATES: ScreenState[] = [
     expectedText: 'itemCautions.down',
   },
   {
+    name: 'stop-unknown-fabric',
+    reachState: app => app.submitTriage({ stainId: 'permanent_marker', item: 'upholstery' }),
+    expectedText: 'stop.chooseFabricHint',
+  },
+  {
     name: 'stop-mold',
     query: 'sample=6&tap=sample-2',
     isMainFlow: true,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ErrorNotice } from '@/components/common/Notice';
 import { ActionFooter } from '@/components/layout/ActionFooter';
+import { ChooseFabricRow } from '@/stains/components/ChooseFabricRow';
 import { HomeButton } from '@/stains/components/HomeButton';
 import { SaveErrorNotice } from '@/stains/components/SaveErrorNotice';
 import { StopView } from '@/stains/components/StopView';
@@ -23,6 +24,7 @@ interface StopPageProps {
 export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: StopPageProps) {
   const { t } = useTranslation();
   const { failureCount } = useLatestFailure();
+  const mayDependOnFabric = reason === 'no_safe_guide' && !stainCase.humanExposure;
   return (
     <>
       <StopView
@@ -31,8 +33,10 @@ export function StopPage({ stainCase, stain, reason, hasSaveError, onStop }: Sto
         reason={reason}
         onExposure={() => onStop('human_exposure')}
         notice={
-          hasSaveError && (
+          hasSaveError ? (
             <ErrorNotice title={t('common.notSaved')} text={t('unsaved.failedText')} />
+          ) : (
+            mayDependOnFabric && <ChooseFabricRow stainCase={stainCase} />
           )
         }
       />

@@ -8,10 +8,9 @@ import { AwayAdviceRow } from '@/stains/components/AwayAdviceRow';
 import { CautionsPanel } from '@/stains/components/CautionsPanel';
 import { ExposureNotice } from '@/stains/components/ExposureNotice';
 import { ItemCautionNotice } from '@/stains/components/ItemCautionNotice';
+import { LinkedStainRows } from '@/stains/components/LinkedStainRows';
 import { SafetyPanel } from '@/stains/components/SafetyPanel';
-import { StainRow } from '@/stains/components/StainRow';
 import { UnknownStainRow } from '@/stains/components/UnknownStainRow';
-import { useOpenEntry } from '@/stains/hooks/navigation/useOpenEntry';
 import { useOpenStainObservations } from '@/stains/hooks/navigation/useOpenStainObservations';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageDraft, TriageResult } from '@/stains/interfaces/triage.interface';
@@ -46,7 +45,6 @@ function EntryBodyComponent({
   const { t } = useTranslation();
   const language = useLanguage();
   const content = useContent();
-  const openEntry = useOpenEntry(choices);
   const openStainObservations = useOpenStainObservations(choices);
   const fabric = getDraftFabric(previewDraft);
   const firstAid = getFirstAid(content, stain, fabric.item);
@@ -61,9 +59,7 @@ function EntryBodyComponent({
       <ImmediateActionCard firstAid={firstAid} fabric={fabric} stain={stain} />
       <AppText>{firstAid.advice[language]}</AppText>
       {result.kind === 'stop' && !isDiscardOnly(stain) && <ItemCautionNotice item={fabric.item} />}
-      {listLinkedStains(content, firstAid).map(linkedStain => (
-        <StainRow key={linkedStain.id} stain={linkedStain} choices={choices} onPress={openEntry} />
-      ))}
+      <LinkedStainRows stains={listLinkedStains(content, firstAid)} choices={choices} />
       {stain.id === UNKNOWN_STAIN_ID && <UnknownStainRow onPress={openStainObservations} />}
       <AwayAdviceRow stain={stain} draft={choices} onCaseCreate={onCaseCreate} />
       <ItemControl
