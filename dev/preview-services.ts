@@ -1,5 +1,6 @@
 import { createLogger } from '@/helpers/logger.helper';
 import { createTaskQueue } from '@/helpers/task-queue.helper';
+import type { SqlDriver } from '@/interfaces/sql.interface';
 import { loadContent } from '@/stains/content/load-content';
 import type { Services } from '@/stains/interfaces/services.interface';
 import { createSqlRepositories } from '@/stains/repository/sql-repositories';
@@ -13,6 +14,25 @@ import { createBrowserPhotoStorage } from './stand-ins/browser-photo-storage';
 import { browserShareSheet } from './stand-ins/browser-share-sheet';
 import { browserVibrator } from './stand-ins/browser-vibrator';
 import { createFakeNotifications } from './stand-ins/notifications';
+
+async function addSampleDataAndFaults(
+  { sampleCaseCount, timerCount, favouriteCount, missingAgents, faults }: PreviewOptions,
+  services: Services,
+  driver: SqlDriver
+): Promise<void> {
+  const content = getBundledContent();
+  if (sampleCaseCount > 0) {
+    await seedSampleData(services, content, sampleCaseCount);
+  }
+  await seedRunningTimers(services, content, timerCount);
+  await seedGeneratedFavourites(services, content, favouriteCount);
+  if (missingAgents.length > 0) {
+    await services.repositories.preferences.saveMissingAgents(missingAgents);
+  }
+  for (const fault of faults) {
+    await injectFault(fault, { services, driver, content });
+  }
+}
 
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
   const { sampleCaseCount, timerCount, favouriteCount } = options;
@@ -51,17 +71,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     generateId: () => crypto.randomUUID(),
   };
 
-  const content = getBundledContent();
-  if (sampleCaseCount > 0) {
-    await seedSampleData(services, content, sampleCaseCount);
-  }
-  await seedRunningTimers(services, content, timerCount);
-  await seedGeneratedFavourites(services, content, favouriteCount);
-  if (missingAgents.length > 0) {
-    await services.repositories.preferences.saveMissingAgents(missingAgents);
-  }
-  for (const fault of faults) {
-    await injectFault(fault, { services, driver, content });
+  if (isTemporary) {
+    await addSampleDataAndFaults(options, services, driver);
   }
   if (denials.includes('photos')) {
     failPhotoImports(services, 'permission_denied');

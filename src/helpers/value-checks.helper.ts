@@ -25,9 +25,7 @@ export const checkBoolean: Check = value =>
   typeof value === 'boolean' ? null : formatMismatch('a boolean', value);
 
 export const checkText: Check = value =>
-  typeof value === 'string' && value.trim() !== ''
-    ? null
-    : formatMismatch('a non-empty string', value);
+  typeof value === 'string' && value !== '' ? null : formatMismatch('a non-empty string', value);
 
 export const checkPositiveInteger: Check = value =>
   typeof value === 'number' && Number.isInteger(value) && value > 0

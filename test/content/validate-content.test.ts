@@ -60,7 +60,7 @@ describe('entries', () => {
   test.each<[string, object]>([
     ['cause', { cause: 'beverage' }],
     ['titles.ru', { titles: { en: 'Tea' } }],
-    ['advice.en', { advice: { en: ' ', ru: 'Текст' } }],
+    ['advice.en', { advice: { en: '', ru: 'Текст' } }],
     ['aliases.en', { aliases: { en: 'chai', ru: [] } }],
     ['aliases.ru[0]', { aliases: { en: [], ru: [''] } }],
     ['blot.color', { blot: { color: 'brown', shape: 'spill' } }],

@@ -3,12 +3,12 @@ import { COLORS } from './swatch/colors';
 import { getFabric } from './swatch/fabrics';
 import { FigureLayer } from './swatch/FigureLayer';
 import { FIGURES } from './swatch/figures';
-import { getCenteringTransform } from './swatch/paths';
+import { getCenteringMatrix } from './swatch/paths';
 import { ROUNDED_EDGE_PATH } from './swatch/weaves';
 
 const SIZE = 48;
 const FABRIC = getFabric('washable', 'cotton', 'colored');
-const FIGURE_PLACEMENT = getCenteringTransform(50, 50, 0.8);
+const FIGURE_PLACEMENT = getCenteringMatrix(50, 50, 0.8);
 
 /** The item 'washable' as a T-shirt. FabricSwatch draws only its fabric. */
 export function ClothesSwatch() {

@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 import type { Blot, BlotShape } from '@/stains/interfaces/stain.interface';
-import { drawCircles, getCenteringTransform } from './paths';
+import { drawCircles, getCenteringMatrix } from './paths';
 
 const SHAPES: Record<BlotShape, { bodyPath: string; corePath?: string; dropletsPath: string }> = {
   spill: {
@@ -62,7 +62,7 @@ export function BlotLayer({
     <G
       fill={blot.color}
       fillOpacity={blotOpacity}
-      transform={getCenteringTransform(center.x, center.y, blotScale)}
+      transform={getCenteringMatrix(center.x, center.y, blotScale)}
     >
       {isOnDarkFabric && (
         <Path

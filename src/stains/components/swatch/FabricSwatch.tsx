@@ -7,7 +7,7 @@ import { COLORS } from './colors';
 import { getBackdrop, getFabric } from './fabrics';
 import { FigureLayer } from './FigureLayer';
 import { FIGURES } from './figures';
-import { getCenteringTransform } from './paths';
+import { getCenteringMatrix } from './paths';
 import {
   PINKED_EDGE_PATH,
   PINKED_WEAVE_TRANSFORM,
@@ -20,7 +20,7 @@ const EDGES = {
   rounded: { path: ROUNDED_EDGE_PATH, weaveTransform: ROUNDED_WEAVE_TRANSFORM },
   pinked: { path: PINKED_EDGE_PATH, weaveTransform: PINKED_WEAVE_TRANSFORM },
 };
-const FIGURE_PLACEMENT = getCenteringTransform(50, 50, 0.86);
+const FIGURE_PLACEMENT = getCenteringMatrix(50, 50, 0.86);
 /** Below this size the threads of a figure are too thin to see. */
 const MIN_FIGURE_WEAVE_SIZE = 40;
 

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path, type GProps } from 'react-native-svg';
 import { BlotLayer, type BlotProps } from './BlotLayer';
 import type { Fabric } from './fabrics';
 import type { Figure } from './figures';
@@ -7,7 +7,7 @@ import type { Figure } from './figures';
 interface FigureLayerProps extends Partial<BlotProps> {
   figure: Figure;
   fabric: Fabric;
-  transform: string;
+  transform: GProps['transform'];
   hasWeave?: boolean;
 }
 

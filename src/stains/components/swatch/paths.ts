@@ -1,3 +1,5 @@
+import type { ColumnMajorTransformMatrix } from 'react-native-svg';
+
 export type Circle = [x: number, y: number, radius: number];
 
 export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
@@ -53,4 +55,16 @@ export function drawRect(
 /** Returns the transform that centres a 100 × 100 drawing on (x, y). angle is in degrees. */
 export function getCenteringTransform(x: number, y: number, scale: number, angle = 0): string {
   return `translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -50)`;
+}
+
+/**
+ * Like getCenteringTransform, without an angle. Swatches use it, because react-native-svg parses a
+ * string transform on every render.
+ */
+export function getCenteringMatrix(
+  x: number,
+  y: number,
+  scale: number
+): ColumnMajorTransformMatrix {
+  return [scale, 0, 0, scale, x - 50 * scale, y - 50 * scale];
 }
