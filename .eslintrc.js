@@ -70,6 +70,8 @@ module.exports = {
     // A string outside Text is an error on a phone, but not in the preview or in Jest.
     'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
     'import/no-duplicates': 'error',
+    // Metro's import transform copies each export once, so an importer misses a later assignment.
+    'import/no-mutable-exports': 'error',
     'import/order': [
       'error',
       {

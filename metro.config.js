@@ -13,7 +13,14 @@ const nonInlinedRequires = [
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
   transformer: {
-    getTransformOptions: async () => ({ transform: { inlineRequires: true, nonInlinedRequires } }),
+    getTransformOptions: async () => ({
+      transform: {
+        // Smaller than Babel's import transform, and it inlines default imports too.
+        experimentalImportSupport: true,
+        inlineRequires: true,
+        nonInlinedRequires,
+      },
+    }),
   },
 });
 

@@ -8,6 +8,7 @@ import {
   compileBytecode,
 } from './release/bundle.mjs';
 import { checkAutolinking, runCodegen } from './release/native-modules.mjs';
+import { runSmokeTest } from './release/smoke-test/smoke-test.mjs';
 
 const OUTPUT_DIRECTORY = 'build/release';
 
@@ -25,4 +26,5 @@ for (const [platform, bundlePath] of Object.entries(bundlePaths)) {
   buildBundle(platform, bundlePath);
   checkBundleSources(bundlePath);
   checkBytecodeSize(compileBytecode(bundlePath));
+  await runSmokeTest(bundlePath);
 }
