@@ -1,5 +1,5 @@
 import { getAgentRating } from '@/stains/rules/agent.rule';
-import { findFabricStopReason } from '@/stains/rules/fabric.rule';
+import { findFabricStopReason, isFurnishing } from '@/stains/rules/fabric.rule';
 import { getStepRating, isStepSuitable } from '@/stains/rules/step-limits.rule';
 import { selectVariant } from '@/stains/rules/variant-selection.rule';
 import {
@@ -25,6 +25,8 @@ function getClassKey(answers: Answers): string {
     answers.heatExposed,
     findFabricStopReason(answers),
     getAgentRating('water', answers),
+    // What furnishingRequirements read.
+    isFurnishing(answers.item) && [answers.fresh, getAgentRating('alcohol', answers)],
     distinctStains.map(stain => selectVariant(content, stain, answers)?.id),
     stepRecords.map(step => (isStepSuitable(step, answers) ? getStepRating(step, answers) : '')),
   ].join();
