@@ -57,6 +57,8 @@ export default defineConfig({
     },
     { name: 'step-fit', testMatch: 'step-fit.spec.ts', use: { actionTimeout: TIMEOUT_MS } },
     { name: 'flows', testMatch: 'flows/*.spec.ts' },
+    // --grep also matches the project name, so the tag applies to all of these tests.
+    { name: 'layout @matrix', testMatch: 'layout/*.spec.ts' },
     { name: 'states', testMatch: 'screen-states.spec.ts' },
   ],
   webServer: [

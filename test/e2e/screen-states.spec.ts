@@ -15,7 +15,7 @@ const RUSSIAN_DARK = {
   colorScheme: 'dark',
   viewport: { width: 320, height: 568 },
 } as const;
-const MAIN_FLOW_STATES = ALL_STATES.filter(state => state.isMainFlow);
+const LARGE_TEXT_STATES = ALL_STATES.filter(state => state.isMainFlow || state.hasLargeTextCheck);
 
 const CONFIGURATIONS = [
   { name: 'en-light', options: ENGLISH_LIGHT, fontScale: 1, states: ALL_STATES },
@@ -24,7 +24,7 @@ const CONFIGURATIONS = [
     name: 'ru-large-text',
     options: { ...ENGLISH_LIGHT, locale: 'ru' },
     fontScale: 2,
-    states: MAIN_FLOW_STATES,
+    states: LARGE_TEXT_STATES,
   },
 ];
 

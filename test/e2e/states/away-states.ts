@@ -14,7 +14,7 @@ async function setAwayReminder(app: PreviewDriver) {
 export const AWAY_STATES: ScreenState[] = [
   {
     name: 'away-advice',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: openAwayAdvice,
     expectedText: 'away.remind',
   },

@@ -39,7 +39,7 @@ export const HISTORY_STATES: ScreenState[] = [
   {
     name: 'home-soak-overdue',
     query: 'sample=6&tap=sample-0',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.startSoak();
       await app.pressButton('common.back');
@@ -60,7 +60,7 @@ export const HISTORY_STATES: ScreenState[] = [
   {
     name: 'case-in-progress',
     query: 'sample=6',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.openCaseDetail('red_wine'),
     expectedText: 'caseDetail.resume',
   },

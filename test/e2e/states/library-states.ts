@@ -20,7 +20,7 @@ export const LIBRARY_STATES: ScreenState[] = [
   },
   {
     name: 'library-problems',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.openTab('tabs.library');
       await app.pressRow('library.allProblems');
@@ -29,7 +29,7 @@ export const LIBRARY_STATES: ScreenState[] = [
   },
   {
     name: 'library-products',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.openTab('tabs.library');
       await app.pressRow('library.allProducts');
@@ -169,7 +169,7 @@ export const LIBRARY_STATES: ScreenState[] = [
   },
   {
     name: 'product',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => openProduct(app, 'oxygen_bleach'),
     expectedText: 'product.available',
   },

@@ -14,8 +14,10 @@ export type ScreenState = Expectation & {
   name: string;
   /** URL parameters of the preview. */
   query?: string;
-  /** Part of `npm test`, and also checked with text at 200%. */
+  /** The usual state of a screen that most users see. Part of `npm test`. */
   isMainFlow?: boolean;
+  /** Also checked with text at 200%, as every state with isMainFlow is. */
+  hasLargeTextCheck?: boolean;
   reachState?(app: PreviewDriver): Promise<unknown>;
 };
 

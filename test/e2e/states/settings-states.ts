@@ -4,14 +4,14 @@ export const SETTINGS_STATES: ScreenState[] = [
   {
     name: 'settings-not-requested',
     query: 'sample=6',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.pressButton('settings.title'),
     expectedText: 'settings.permission.not_requested',
   },
   {
     name: 'settings-missing-products',
     query: 'sample=6&missing=oxygen_bleach&missing=alcohol&missing=glycerin',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.pressButton('settings.title'),
     expectedText: 'settings.restoreProduct',
   },

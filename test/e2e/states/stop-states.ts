@@ -135,7 +135,7 @@ export const STOP_STATES: ScreenState[] = [
   {
     name: 'stop-exposure-notice',
     query: 'sample=6&tap=sample-2',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.pressButton('exposure.question'),
     expectedText: 'exposure.title',
   },

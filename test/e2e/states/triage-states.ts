@@ -9,7 +9,7 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-prefilled',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.pressRow('home.commonStains.red_wine');
       await app.pressButton('entry.start');
@@ -18,7 +18,7 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-cause-chosen',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.pressButton('common.newStain');
       await app.selectRadio('causes.drink');
@@ -42,7 +42,7 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-carpet',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.fillTriage({ stainId: 'red_wine', item: 'carpet' }),
     expectedText: 'triage.fabricHints.carpet',
   },
@@ -81,13 +81,13 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-missing-answer',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.submitTriage({ stainId: 'coffee' }),
     expectedText: 'triage.missing.material',
   },
   {
     name: 'triage-treated',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app =>
       app.fillTriage({ stainId: 'coffee', material: 'cotton', treatedWith: 'bleach' }),
     getExpectedElement: app => app.getCheckedControl('checkbox', 'treated.bleach'),
@@ -104,7 +104,7 @@ export const TRIAGE_STATES: ScreenState[] = [
   },
   {
     name: 'triage-exposure-notice',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.pressButton('common.newStain');
       await app.pressButton('exposure.question');

@@ -26,7 +26,7 @@ export const GET_READY_STATES: ScreenState[] = [
   },
   {
     name: 'guide-plan',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: openGetReady,
     expectedText: 'plan.reasons.white',
   },
@@ -48,7 +48,7 @@ export const GET_READY_STATES: ScreenState[] = [
   },
   {
     name: 'guide-substitutes',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await openGetReady(app);
       await markFirstProductMissing(app);

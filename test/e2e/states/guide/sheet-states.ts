@@ -5,7 +5,7 @@ export const SHEET_STATES: ScreenState[] = [
   {
     name: 'guide-all-steps',
     query: RUNNING_TIMER_QUERY,
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.pressButton('guide.allSteps');
       await app.pressRow('guide.statuses.current');

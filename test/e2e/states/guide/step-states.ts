@@ -30,7 +30,7 @@ export const STEP_STATES: ScreenState[] = [
   },
   {
     name: 'guide-stop-and-skip',
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
       await advanceToSpotTest(app);
@@ -46,7 +46,7 @@ export const STEP_STATES: ScreenState[] = [
   {
     name: 'guide-spot-test',
     query: `${RUNNING_TIMER_QUERY}&region=US`,
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: advanceToSpotTest,
     expectedText: 'timer.start',
   },
@@ -68,7 +68,7 @@ export const STEP_STATES: ScreenState[] = [
   {
     name: 'guide-check-step',
     query: RUNNING_TIMER_QUERY,
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.advanceUntilButton('guide.answers.yes'),
     expectedText: 'guide.answers.yes',
   },

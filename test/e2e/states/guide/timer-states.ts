@@ -60,7 +60,7 @@ export const TIMER_STATES: ScreenState[] = [
   {
     name: 'guide-soak-overdue',
     query: RUNNING_TIMER_QUERY,
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     async reachState(app) {
       await app.startSoak();
       await app.page.clock.fastForward('09:00:00');
@@ -76,7 +76,7 @@ export const TIMER_STATES: ScreenState[] = [
   {
     name: 'guide-reminder-denied',
     query: `${RUNNING_TIMER_QUERY}&deny=notifications`,
-    isMainFlow: true,
+    hasLargeTextCheck: true,
     reachState: app => app.toggleSwitch('reminder.toggle'),
     getExpectedElement: app =>
       app.getVisibleText('reminder.denied').or(app.getVisibleText('reminder.shortDenied')),
