@@ -183,6 +183,23 @@ test('a rainwear guide asks about wax before it can refer to a dry cleaner', () 
   expect(listSteps({ stainId: 'general_mud', item: 'waterproof' })[0].id).toBe('check_waxed');
 });
 
+test.each([
+  ['musty_smell', 'waterproof', 'check_waxed', 'inspect_for_mold'],
+  ['bird_droppings', 'waterproof', 'check_waxed', 'item_lift_soil'],
+  ['unknown_stain', 'waterproof', 'check_waxed', 'inspect_unidentified'],
+  ['general_mud', 'waterproof', 'check_waxed', 'surface_brush_mud'],
+  ['vomit', 'upholstery', 'check_restraint', 'surface_lift_soil'],
+  ['musty_smell', 'upholstery', 'check_restraint', 'inspect_for_mold'],
+] as const)('for %s on %s, "yes" to %s leads to %s', (stainId, item, checkId, expectedStepId) => {
+  expect(listBranchSteps({ stainId, item }, checkId)[0].id).toBe(expectedStepId);
+});
+
+test.each(['musty_smell', 'smelly_sportswear'])('down is washed whole for %s', stainId => {
+  const steps = listSteps({ stainId, item: 'down', material: 'nylon' });
+
+  expect(steps.map(step => step.id)).toContain('wash_soiled_down');
+});
+
 test.each<[Partial<TriageAnswers>, string]>([
   [{ stainId: 'coffee', item: 'flame_resistant', treatedWith: 'bleach' }, 'Let no one wear it'],
   [{ stainId: 'remover_spill', item: 'flame_resistant' }, 'Let no one wear it'],

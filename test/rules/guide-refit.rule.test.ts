@@ -182,6 +182,7 @@ describe('a confirmed check with a branch', () => {
 
     expect(listRemainingStepIds(stainCase)).toEqual([
       'blot_rinse_earlier_product_seat',
+      'surface_blot',
       'wipe_restraint',
       'air_dry_restraint',
     ]);

@@ -82,6 +82,7 @@ export function createStepCheck(references: ReferenceChecks): Check {
       createObjectCheck<CheckBranch>({
         labels: checkCheckLabels,
         startsWithRinse: allowUndefined(checkBoolean),
+        keepsPreparation: allowUndefined(checkBoolean),
         closingListIds: checkListIds,
       })
     ),

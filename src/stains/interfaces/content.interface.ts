@@ -17,6 +17,8 @@ export interface CheckBranch {
   labels: CheckLabels;
   /** True when "yes" means that a product is on the item, which SharedSteps.removerRinse removes. */
   startsWithRinse?: boolean;
+  /** True when the 'prepare' steps of the variant's opening still precede the closing steps. */
+  keepsPreparation?: boolean;
   /** Replaces Variant.closingListIds after the answer "yes". */
   closingListIds: string[];
 }

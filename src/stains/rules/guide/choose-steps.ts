@@ -94,6 +94,10 @@ function findConfirmedBranch({ content, progress }: GuideContext): CheckBranch |
     : content.steps[getRecordId(confirmedCheckId)].branch;
 }
 
+function listPreparationAlternatives({ content, variant }: GuideContext): string[][] {
+  return variant.opening.map(stepIds => stepIds.filter(id => content.steps[id].kind === 'prepare'));
+}
+
 /** A confirmed check ends the opening, but never omits the rinse of an earlier product. */
 function listOpeningAlternatives(context: GuideContext): string[][] {
   const { content, variant, answers, progress } = context;
@@ -101,7 +105,11 @@ function listOpeningAlternatives(context: GuideContext): string[][] {
   const needsRemoverRinse = answers.treatedWith === 'commercial_remover';
   const rinseLists = needsRemoverRinse ? [removerRinse] : [];
   if (progress.confirmedCheckId !== null) {
-    return findConfirmedBranch(context)?.startsWithRinse ? [removerRinse] : rinseLists;
+    const branch = findConfirmedBranch(context);
+    return [
+      ...(branch?.startsWithRinse ? [removerRinse] : rinseLists),
+      ...(branch?.keepsPreparation ? listPreparationAlternatives(context) : []),
+    ];
   }
   const needsItemChecks = variant !== rinseOnly && (needsRemoverRinse || !variant.usesNoLiquid);
   return [...(needsItemChecks ? itemChecks : []), ...rinseLists, ...variant.opening];
