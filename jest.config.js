@@ -7,7 +7,7 @@ const LOGIC_TEST_PATTERN =
 // Excludes Gesture Handler, which needs the Worklets Babel plugin.
 const LIBRARY_PATTERN = 'node_modules/(?!react-native-gesture-handler/).+';
 
-/** Class fields are assigned instead of defined, as in React Native's Babel preset. */
+/** Class fields are assigned instead of defined, so that a field with only a type emits nothing. */
 function createSwcTransformer(parser) {
   const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
   return ['@swc/jest', { jsc: { parser, transform } }];

@@ -140,7 +140,7 @@ function listStrings(value: unknown): string[] {
   return typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);
 }
 
-test('no string is blank, or starts or ends with whitespace', () => {
+test('no string starts or ends with whitespace', () => {
   const untrimmedStrings = listStrings(content).filter(text => text !== text.trim());
 
   expect(untrimmedStrings).toEqual([]);

@@ -12,8 +12,8 @@ type NativeCallback = (result: unknown) => void;
 const WINDOW = { x: 0, y: 0, width: 390, height: 844, scale: 3, fontScale: 1 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
-/** Libraries take another code path when one of these exists, and the app links none of them. */
-const ABSENT_MODULE_PATTERN = /^(Expo|NativePerformanceCxx$|UIManager$)/;
+/** Libraries take another code path when one of these exists, and on a phone none does. */
+const ABSENT_MODULE_PATTERN = /^(Expo|UIManager$)/;
 /** Every method of these returns a promise. */
 const ASYNC_MODULE_NAMES = ['NotifeeApiModule', 'RNFSManager'];
 
@@ -44,6 +44,7 @@ function createModuleMembers(database: Database): Record<string, object | undefi
     AppState: { initialAppState: 'active' },
     DeviceInfo: { Dimensions: { window: WINDOW, screen: WINDOW } },
     NativeMicrotasksCxx: { queueMicrotask },
+    NativePerformanceCxx: { now: Date.now, timeOrigin: Date.now },
     NotifeeApiModule: {
       getInitialNotification: async () => null,
       getNotificationSettings: async () => ({ authorizationStatus: 1, android: { alarm: 1 } }),

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { runBundle, type RunningApp } from './run-bundle.mjs';
 import { containsLabel, findClickHandler } from './view-tree.mjs';
@@ -6,50 +7,47 @@ import { containsLabel, findClickHandler } from './view-tree.mjs';
 const EVENT_LOOP_TURN_COUNT = 200;
 
 /** A path that uses navigation, SQL, SVG, animations, a swipeable row and a sheet. */
-const PRESSES: [label: string, expectedLabel: string][] = [
-  ['Coffee', 'Start case from this'],
-  ['Add to favourites', 'Remove from favourites'],
-  ['Back', 'Favourites'],
-  ['Favourites', 'Remove'],
-  ['New stain', 'Drink'],
-  ['Drink', 'Change'],
-  ['Cotton', 'Show first action'],
-  ['Show first action', 'Do this now'],
-  ['Start full guide', 'Start step 1'],
-  ['Start step 1', 'Next step'],
-  ['More options', 'Share guide'],
+const STEPS = [
+  { pressedLabels: ['Coffee'], expectedLabel: 'Start case from this' },
+  { pressedLabels: ['Add to favourites'], expectedLabel: 'Remove from favourites' },
+  { pressedLabels: ['Back', 'Favourites'], expectedLabel: 'Remove' },
+  { pressedLabels: ['New stain'], expectedLabel: 'Show first action' },
+  { pressedLabels: ['Drink', 'Cotton', 'Show first action'], expectedLabel: 'Start full guide' },
+  { pressedLabels: ['Start full guide', 'Start step 1'], expectedLabel: 'Next step' },
+  { pressedLabels: ['More options'], expectedLabel: 'Share guide' },
 ];
 
-async function waitForLabel({ root, loggedMessages }: RunningApp, label: string): Promise<void> {
+async function flushEventLoop(): Promise<void> {
   for (let turnIndex = 0; turnIndex < EVENT_LOOP_TURN_COUNT; turnIndex += 1) {
     await sleep(1);
   }
-  if (loggedMessages.length > 0) {
-    throw new Error(`The bundle logged a warning or error:\n${loggedMessages.join('\n')}`);
-  }
-  if (!containsLabel(root, label)) {
-    throw new Error(`The bundle did not render a label: label="${label}"`);
-  }
 }
 
-function pressControl({ root }: RunningApp, label: string): void {
-  const handleClick = findClickHandler(root, label);
-  if (handleClick === undefined) {
-    throw new Error(`Control not found: label="${label}"`);
-  }
+function assertNoLoggedMessages({ loggedMessages }: RunningApp): void {
+  assert(loggedMessages.length === 0, `The bundle logged:\n${loggedMessages.join('\n')}`);
+}
+
+async function pressControl(app: RunningApp, label: string): Promise<void> {
+  const handleClick = findClickHandler(app.root, label);
+  assert(handleClick, `Control not found: label="${label}"`);
   handleClick({ nativeEvent: {} });
+  await flushEventLoop();
+  assertNoLoggedMessages(app);
 }
 
 /** Finds faults in Metro's output, which neither Jest nor the preview runs. */
 export async function runSmokeTest(bundlePath: string): Promise<void> {
   const app = await runBundle(bundlePath);
-  await waitForLabel(app, 'Nothing spilled so far');
-  if (app.usesWorklets) {
-    throw new Error(`${bundlePath} starts Reanimated for Home, which delays launch`);
-  }
-  for (const [label, expectedLabel] of PRESSES) {
-    pressControl(app, label);
-    await waitForLabel(app, expectedLabel);
+  await flushEventLoop();
+  assertNoLoggedMessages(app);
+  assert(!app.usesWorklets, `${bundlePath} starts Reanimated for Home, which delays launch`);
+
+  for (const { pressedLabels, expectedLabel } of STEPS) {
+    assert(!containsLabel(app.root, expectedLabel), `Rendered too early: label="${expectedLabel}"`);
+    for (const label of pressedLabels) {
+      await pressControl(app, label);
+    }
+    assert(containsLabel(app.root, expectedLabel), `Not rendered: label="${expectedLabel}"`);
   }
   console.log(`${bundlePath}: ran from launch to a guide step`);
 }

@@ -20,7 +20,7 @@ import {
   getExposureStatus,
   isDamage,
   isDiscardOnly,
-  isRestraintRuledOut,
+  isItemCautionRelevant,
 } from '@/stains/rules/stop-advice.rule';
 import { isToxicMixture } from '@/stains/rules/treated-products.rule';
 import { AwayAdviceRow } from './AwayAdviceRow';
@@ -96,7 +96,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         )}
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
-        {!isDiscardOnly(stain) && !isRestraintRuledOut(stainCase) && (
+        {!isDiscardOnly(stain) && isItemCautionRelevant(stainCase) && (
           <ItemCautionNotice item={stainCase.item} />
         )}
         <LinkedStainRows stains={linkedStains} choices={givenAnswers} />

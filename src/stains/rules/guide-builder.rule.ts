@@ -14,7 +14,7 @@ import { getImmediateAction } from './stain.rule';
 import { chooseStepId } from './step-limits.rule';
 import { selectVariant } from './variant-selection.rule';
 
-const NO_PROGRESS: GuideProgress = {
+export const NO_PROGRESS: GuideProgress = {
   keptSteps: [],
   pendingRinse: null,
   appliedAgents: [],
@@ -171,13 +171,14 @@ export function buildBranches(
   content: Content,
   stain: TreatableStainEntry,
   answers: TriageAnswers,
-  { steps }: Guide
+  { steps }: Guide,
+  skippedAgents: CleaningAgent[] = []
 ): Record<string, Step[]> {
   const branches = steps
     .filter(step => step.kind === 'check')
     .map(check => {
       const keptSteps = steps.slice(0, steps.indexOf(check) + 1);
-      const progress = { ...NO_PROGRESS, keptSteps, confirmedCheckId: check.id };
+      const progress = { ...NO_PROGRESS, keptSteps, skippedAgents, confirmedCheckId: check.id };
       const branchGuide = buildGuide(content, stain, answers, progress);
       return [check.id, branchGuide?.steps.slice(keptSteps.length) ?? []];
     });

@@ -3,13 +3,8 @@ import { CLEANING_AGENTS, type CleaningAgent } from '@/stains/interfaces/codes.i
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { Guide, Step } from '@/stains/interfaces/guide.interface';
 import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
-import { addContainingProducts, listAgentsExcludedByFailure } from './agent.rule';
-import {
-  findFailedTest,
-  findStartedStepId,
-  listFailedAgents,
-  listSkippedAgents,
-} from './case-log.rule';
+import { listAgentsExcludedByFailure } from './agent.rule';
+import { findFailedTest, findStartedStepId, listFailedAgents } from './case-log.rule';
 import { findCurrentStep } from './current-step.rule';
 import { getGuideProgress } from './guide/guide-progress';
 import { buildGuide } from './guide-builder.rule';
@@ -29,12 +24,6 @@ function listExcludedAgents(stainCase: Case): CleaningAgent[] {
 
 export function getCaseAnswers(stainCase: Case): TriageAnswers {
   return { ...stainCase, excludedAgents: listExcludedAgents(stainCase) };
-}
-
-/** For a guide that is built without the log of stainCase, where a skip must be an exclusion. */
-export function getSharedGuideAnswers(stainCase: Case): TriageAnswers {
-  const skippedAgents = addContainingProducts(listSkippedAgents(stainCase));
-  return { ...stainCase, excludedAgents: [...listExcludedAgents(stainCase), ...skippedAgents] };
 }
 
 function rebuildGuide(content: Content, stainCase: Case, steps: Step[]): Guide | null {

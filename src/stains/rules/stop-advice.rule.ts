@@ -124,9 +124,9 @@ export function hasItemCaution(
   return ['upholstery', 'waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
 }
 
-/** True once the user has answered that the upholstery is not a seat belt or child harness. */
-export function isRestraintRuledOut({ log }: Case): boolean {
-  return listUnrevertedEntries(log).some(
+/** The caution of upholstery is about seat belts, so it is omitted once the user rules one out. */
+export function isItemCautionRelevant({ log }: Case): boolean {
+  return !listUnrevertedEntries(log).some(
     ({ type, stepId }) => type === 'step_completed' && stepId === RESTRAINT_CHECK_ID
   );
 }

@@ -1,10 +1,10 @@
-import type { StopReason, WarningCode } from '@/stains/interfaces/codes.interface';
+import type { CleaningAgent, StopReason, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry, TreatableStainEntry } from '@/stains/interfaces/stain.interface';
 import type { TriageAnswers, TriageResult } from '@/stains/interfaces/triage.interface';
 import { getAgentRating, isFlammableSolvent } from './agent.rule';
 import { addIgnitionWarning, findFabricStopReason, isFurnishing } from './fabric.rule';
-import { buildGuide } from './guide-builder.rule';
+import { buildGuide, NO_PROGRESS } from './guide-builder.rule';
 import { getImmediateAction, getStain } from './stain.rule';
 import { isReactiveResidue, listTriedAgents, needsRinseFirst } from './treated-products.rule';
 
@@ -48,7 +48,11 @@ function isGuideIneffective(stain: TreatableStainEntry, answers: TriageAnswers):
  * Returns the guide exactly as the user will see it, or the stop with the highest precedence.
  * Throws if content has no entry with answers.stainId.
  */
-export function evaluateTriage(content: Content, answers: TriageAnswers): TriageResult {
+export function evaluateTriage(
+  content: Content,
+  answers: TriageAnswers,
+  skippedAgents: CleaningAgent[] = []
+): TriageResult {
   const stain = getStain(content, answers.stainId);
 
   function buildStop(reason: StopReason): TriageResult {
@@ -63,7 +67,7 @@ export function evaluateTriage(content: Content, answers: TriageAnswers): Triage
   if (fabricStopReason !== null) {
     return buildStop(fabricStopReason);
   }
-  const guide = buildGuide(content, stain, answers);
+  const guide = buildGuide(content, stain, answers, { ...NO_PROGRESS, skippedAgents });
   if (guide === null || isGuideIneffective(stain, answers)) {
     return buildStop('no_safe_guide');
   }

@@ -3,7 +3,7 @@ import { BlotLayer, type BlotProps } from '../swatch/BlotLayer';
 import { COLORS } from '../swatch/colors';
 import type { FigureName } from '../swatch/figures';
 import { drawRect } from '../swatch/paths';
-import { PINKED_EDGE_PATH, PINKED_WEAVE_TRANSFORM } from '../swatch/weaves';
+import { PINKED_EDGE_PATH, PINKED_WEAVE_MATRIX } from '../swatch/weaves';
 import type { Subject } from './scene.interface';
 
 /** Projects a 100 × 100 square onto the table plane, centred on (120, 110). */
@@ -61,7 +61,7 @@ export function Patch({ figureName, fabric, ...blotProps }: Subject & BlotProps)
         />
         <Path
           d={fabric.weavePath}
-          transform={PINKED_WEAVE_TRANSFORM}
+          transform={PINKED_WEAVE_MATRIX}
           stroke={fabric.threadColor}
           strokeWidth={fabric.threadWidth}
           strokeLinecap="butt"

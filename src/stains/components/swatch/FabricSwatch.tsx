@@ -10,15 +10,15 @@ import { FIGURES } from './figures';
 import { getCenteringMatrix } from './paths';
 import {
   PINKED_EDGE_PATH,
-  PINKED_WEAVE_TRANSFORM,
+  PINKED_WEAVE_MATRIX,
   ROUNDED_EDGE_PATH,
-  ROUNDED_WEAVE_TRANSFORM,
+  ROUNDED_WEAVE_MATRIX,
   type SwatchMaterial,
 } from './weaves';
 
 const EDGES = {
-  rounded: { path: ROUNDED_EDGE_PATH, weaveTransform: ROUNDED_WEAVE_TRANSFORM },
-  pinked: { path: PINKED_EDGE_PATH, weaveTransform: PINKED_WEAVE_TRANSFORM },
+  rounded: { path: ROUNDED_EDGE_PATH, weaveMatrix: ROUNDED_WEAVE_MATRIX },
+  pinked: { path: PINKED_EDGE_PATH, weaveMatrix: PINKED_WEAVE_MATRIX },
 };
 const FIGURE_PLACEMENT = getCenteringMatrix(50, 50, 0.86);
 /** Below this size the threads of a figure are too thin to see. */
@@ -54,7 +54,7 @@ function FabricSwatchComponent({
       />
       <Path
         d={surface.weavePath}
-        transform={EDGES[edge].weaveTransform}
+        transform={EDGES[edge].weaveMatrix}
         fill="none"
         stroke={surface.threadColor}
         strokeWidth={surface.threadWidth}

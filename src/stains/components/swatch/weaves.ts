@@ -239,9 +239,9 @@ export const PINKED_EDGE_PATH = [
 ].join('');
 
 /** Fits the weave inside the teeth of PINKED_EDGE_PATH. */
-export const PINKED_WEAVE_TRANSFORM = getCenteringMatrix(50, 50, 0.92);
+export const PINKED_WEAVE_MATRIX = getCenteringMatrix(50, 50, 0.92);
 
 export const ROUNDED_EDGE_PATH = drawRect(1.5, 1.5, 97, 97, 22);
 
 /** Fits the weave inside the corners of ROUNDED_EDGE_PATH. */
-export const ROUNDED_WEAVE_TRANSFORM = getCenteringMatrix(50, 50, 0.84);
+export const ROUNDED_WEAVE_MATRIX = getCenteringMatrix(50, 50, 0.84);

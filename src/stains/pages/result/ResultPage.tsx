@@ -17,7 +17,7 @@ import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
 import { wasDriedWithHeat } from '@/stains/rules/case-log.rule';
 import { getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
-import { getItemGroup, isRestraintRuledOut } from '@/stains/rules/stop-advice.rule';
+import { getItemGroup, isItemCautionRelevant } from '@/stains/rules/stop-advice.rule';
 import { ProductsToBuy } from './ui/ProductsToBuy';
 import { ResultFooter } from './ui/ResultFooter';
 import { ResultHero } from './ui/ResultHero';
@@ -75,7 +75,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
           <Notice tone="info" icon="eye-outline" text={t('result.wickBack')} />
         )}
         <FailedTestNotice stainCase={stainCase} />
-        {advice.needsProfessional && !isRestraintRuledOut(stainCase) && (
+        {advice.needsProfessional && isItemCautionRelevant(stainCase) && (
           <ItemCautionNotice item={stainCase.item} />
         )}
         {advice.needsProfessional && <CleanerSummary stainCase={stainCase} />}

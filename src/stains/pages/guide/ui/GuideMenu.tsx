@@ -13,7 +13,8 @@ import { Sheet } from '@/stains/components/Sheet';
 import { useShareGuide } from '@/stains/hooks/device/useShareGuide';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import { getSharedGuideAnswers } from '@/stains/rules/guide-refit.rule';
+import { listSkippedAgents } from '@/stains/rules/case-log.rule';
+import { getCaseAnswers } from '@/stains/rules/guide-refit.rule';
 
 interface GuideMenuProps {
   stainCase: Case;
@@ -38,7 +39,12 @@ export function GuideMenu({ stainCase, stain, onStop }: GuideMenuProps) {
 
   function shareGuide() {
     shareMutation.mutate(
-      { stain, draft, answers: getSharedGuideAnswers(stainCase) },
+      {
+        stain,
+        draft,
+        answers: getCaseAnswers(stainCase),
+        skippedAgents: listSkippedAgents(stainCase),
+      },
       { onError: openMenu }
     );
   }
