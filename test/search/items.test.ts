@@ -13,6 +13,8 @@ describe('the item of a query', () => {
     ['кетчуп на вощёной куртке', 'ru', 'waterproof'],
     ['grease on my Barbour', 'en', 'waterproof'],
     ['грязь на вощеном плаще', 'ru', 'waterproof'],
+    ['coffee on my trench coat', 'en', 'waterproof'],
+    ['кофе на плаще', 'ru', 'waterproof'],
     ['кофе на барбуре', 'ru', 'waterproof'],
     ['vomit on the harness', 'en', 'upholstery'],
     ['juice in the pram', 'en', 'upholstery'],

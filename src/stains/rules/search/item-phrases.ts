@@ -63,7 +63,7 @@ const ENGLISH_ITEMS: ItemPhrases = {
       phrases: `
         gore tex, goretex, gortex, waterproof, waterproofs, water proof, raincoat*, rain coat*,
         rain jacket*, ski jacket*, ski pants, ski trousers, ski suit*, snowsuit*, salopettes,
-        softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*,
+        softshell*, soft shell*, hardshell*, hard shell*, shell jacket*, cagoule*, trench coat*,
         waxed jacket*, waxed coat*, waxed cotton, wax jacket*, barbour*`,
       typoTargets: ['goretex', 'waterproof', 'raincoat'],
     },
@@ -130,7 +130,8 @@ const RUSSIAN_ITEMS: ItemPhrases = {
       item: 'waterproof',
       phrases: `
         мембран*, gore tex, goretex, гор текс*, гортекс*, горетекс*, дождевик*, непромокаем*,
-        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен*, барбур*, barbour*`,
+        водонепроницаем*, водоотталкивающ*, горнолыжн*, софтшел*, вощен*, барбур*, barbour*,
+        плащ*, тренч*`,
       typoTargets: ['мембрана', 'мембране', 'мембранной', 'мембранная'],
     },
     {
