@@ -3,7 +3,7 @@ import type { TriageAnswers } from '@/stains/interfaces/triage.interface';
 import { getFirstAid } from '@/stains/rules/stain.rule';
 import { content, stepRecords, treatableStains } from './support/bundled-content';
 import { listBranchSteps, listSteps } from './support/guide-steps';
-import { SATURATING_TECHNIQUES } from './support/step-properties';
+import { SATURATING_TECHNIQUES, usesAgent } from './support/step-properties';
 import { listViolations } from './support/violations';
 
 test.each([false, true])('machine-washed down is tumble-dried, heatExposed=%s', heatExposed => {
@@ -175,6 +175,23 @@ test('every absorbent warns against wet fabric', () => {
     stepRecords.filter(step => step.cleaningAgent === 'absorbent'),
     step => !step.warningIds.includes('dry_fabric_only')
   );
+
+  expect(violations).toEqual([]);
+});
+
+// A user who skips one product for this reason gets the next one as its substitute.
+test.each<[CleaningAgent[], RegExp]>([
+  [['alcohol', 'acetone', 'prewash_remover'], /rubbery print.*coating.*acetate.*viscose.*silk/],
+  [['vinegar', 'citric_acid'], /metal.*acetate.*viscose/],
+])('the spot tests of %j on clothes all warn about %s', (agents, expectedPattern) => {
+  const spotTests = treatableStains
+    .flatMap(({ id }) => listSteps({ stainId: id }))
+    .filter(step => step.requiresSpotTest && usesAgent(step, agents));
+
+  const violations = listViolations(spotTests, step => {
+    const [warningId] = content.steps[step.id].warningIds;
+    return !expectedPattern.test(content.warnings[warningId].en);
+  });
 
   expect(violations).toEqual([]);
 });
