@@ -17,15 +17,17 @@ const HERMESC_PATHS: Partial<Record<typeof process.platform, string>> = {
 /** -w hides a warning for every global that the runtime defines. */
 const HERMESC_FLAGS = ['-w', '-O', '-emit-binary'];
 
-/** Writes the source map and the assets beside bundlePath. */
-export function buildBundle(platform: string, bundlePath: string): void {
+/**
+ * Writes the source map and the assets beside bundlePath. Gradle and Xcode give hermesc unminified
+ * JavaScript.
+ */
+export function buildBundle(platform: string, bundlePath: string, { minify = false } = {}): void {
   runReactNativeCli([
     'bundle',
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    // Gradle and Xcode give hermesc unminified JavaScript.
-    '--minify=false',
+    `--minify=${minify}`,
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -64,7 +66,7 @@ export function compileBytecode(bundlePath: string): string {
   return bytecodePath;
 }
 
-/** Returns the path of a bytecode file that is not shipped. Version 1.0.0 was measured in this form. */
+/** Returns the path of a bytecode file that is not shipped. */
 export function compileBytecodeWithDebugInfo(bundlePath: string): string {
   const bytecodePath = `${bundlePath}.debug.hbc`;
   runHermesc(['-out', bytecodePath, bundlePath]);
