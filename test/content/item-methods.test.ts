@@ -196,6 +196,28 @@ test.each<[CleaningAgent[], RegExp]>([
   expect(violations).toEqual([]);
 });
 
+describe('the illness check', () => {
+  test.each(['washable', 'flame_resistant'] as const)(
+    'leads to a hand wash for an unlabelled %s item of unknown fabric',
+    item => {
+      const steps = listBranchSteps(
+        { stainId: 'vomit', item, material: 'unknown' },
+        'check_illness'
+      );
+
+      expect(steps.find(step => step.kind === 'wash')?.text.en).toMatch(
+        /Machine-wash label\?.*\nOtherwise wash it by hand/
+      );
+    }
+  );
+
+  test('has a true answer that leads to the stain removal after the hygiene wash', () => {
+    const [check] = listSteps({ stainId: 'vomit', fresh: false, treatedWith: 'soap' });
+
+    expect(check.checkLabels?.no.en).toBe('No, or already washed');
+  });
+});
+
 test('a rainwear guide asks about wax before it can refer to a dry cleaner', () => {
   expect(listSteps({ stainId: 'general_mud', item: 'waterproof' })[0].id).toBe('check_waxed');
 });

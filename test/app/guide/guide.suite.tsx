@@ -42,7 +42,7 @@ describe('steps', () => {
   test('labels a check with its own answers', async () => {
     await launchOnGuide({ stainId: 'vomit' });
 
-    await advanceUntilButton('No one is ill');
+    await advanceUntilButton('No, or already washed');
 
     expect(getControl('button', 'Yes, or not sure')).toBeVisible();
   });
