@@ -107,7 +107,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
         {step === 'hazard' ? (
           <ActionButton label={t('observations.noHazard')} onPress={() => showNextStep({})} />
         ) : (
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <ActionButton
               variant="plain"
               label={t('common.back')}
@@ -117,7 +117,7 @@ export function StainObservationsPage({ navigation }: RootPageProps<'StainObserv
             {step === 'result' ? (
               <ActionButton
                 label={t('observations.useCautiousGuide')}
-                className="shrink grow"
+                className="max-w-full grow"
                 onPress={() => selectStain(UNKNOWN_STAIN_ID)}
               />
             ) : (
