@@ -1,7 +1,14 @@
 import { OUTCOMES, type Case } from '@/stains/interfaces/case.interface';
 import { canStartNextAttempt, getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
+import { getBundledContent } from '../../dev/bundled-content';
 import { FAKE_CONTENT } from '../fakes/fake-content';
-import { buildCase, buildCaseAtStep, buildStep, buildStoredGuide } from '../support/case-builders';
+import {
+  buildCase,
+  buildCaseAtStep,
+  buildStep,
+  buildStoredGuide,
+  buildTriageDraft,
+} from '../support/case-builders';
 import { answerCurrentStep } from '../support/case-events';
 import { buildLocalText } from '../support/content-builders';
 import { buildContentWithSteps } from '../support/step-overrides';
@@ -71,6 +78,36 @@ test.each([
   const advice = getAdvice({ outcome: 'removed', item, ...AFTER_BLEACH });
 
   expect(advice.residueRemoval).toBe(expectedRemoval);
+});
+
+describe('down that still smells after it was only aired and wiped', () => {
+  function getDownAdvice(heatExposed: boolean, missingAgents: Case['missingAgents']) {
+    const answers = {
+      stainId: 'musty_smell',
+      item: 'down',
+      material: 'nylon',
+      heatExposed,
+    } as const;
+    const stainCase = buildCase({
+      ...answers,
+      givenAnswers: buildTriageDraft(answers),
+      state: 'completed',
+      outcome: 'unchanged',
+      missingAgents,
+    });
+    return getOutcomeAdvice(getBundledContent(), stainCase);
+  }
+
+  test('needs down wash if that was missing', () => {
+    expect(getDownAdvice(false, ['down_wash', 'wool_wash'])).toMatchObject({
+      next: 'buy_product',
+      agentsToBuy: ['down_wash'],
+    });
+  });
+
+  test('needs a professional if heat exposure rules out the wash', () => {
+    expect(getDownAdvice(true, []).next).toBe('professional');
+  });
 });
 
 test('keeps only the dryer warning', () => {

@@ -1,7 +1,8 @@
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent, WarningCode } from '@/stains/interfaces/codes.interface';
 import type { Content, ResultMessage } from '@/stains/interfaces/content.interface';
-import type { Guide } from '@/stains/interfaces/guide.interface';
+import type { Guide, Step } from '@/stains/interfaces/guide.interface';
+import { isLiquidAgent } from './agent.rule';
 import { findFailedTest, listCaseWarnings } from './case-log.rule';
 import { isFurnishing, isRinsable } from './fabric.rule';
 import { getRecordId } from './guide/step-ids';
@@ -15,6 +16,7 @@ import {
 import { findStain } from './stain.rule';
 
 const MAX_UNCHANGED_ATTEMPTS = 2;
+const UNWASHED_DOWN_STEP_ID = 'sponge_unwashed_down';
 
 /** 'buy_product': another attempt helps only with one of agentsToBuy. */
 export type NextAction = 'none' | 'next_attempt' | 'buy_product' | 'professional' | 'stop';
@@ -50,14 +52,30 @@ function findNextGuide(
   return applyGuideStart(content, buildNewCase(content, input, time), missingAgents, time).guide;
 }
 
-function listStageAgents(guide: Guide | null): CleaningAgent[] {
-  const stageSteps = (guide?.steps ?? []).filter(step => step.section === 'stage');
-  return [...new Set(stageSteps.flatMap(step => step.cleaningAgent ?? []))];
+function listAgents(steps: Step[]): CleaningAgent[] {
+  return [...new Set(steps.flatMap(step => step.cleaningAgent ?? []))];
 }
 
-/** False when exclusions leave only water. A method that needs no product has no substitutions. */
+function listStageAgents({ steps }: Guide): CleaningAgent[] {
+  return listAgents(steps.filter(step => step.section === 'stage'));
+}
+
+/** Includes the agent of the closing wash when no stage has a liquid one, as for a smell in down. */
+function listTreatingAgents(guide: Guide | null): CleaningAgent[] {
+  if (guide === null) {
+    return [];
+  }
+  const stageAgents = listStageAgents(guide);
+  return stageAgents.some(isLiquidAgent) ? stageAgents : listAgents(guide.steps);
+}
+
+/** False when exclusions leave only water, or when down that needs a wash can only be wiped. */
 function isEffectiveGuide(guide: Guide | null): boolean {
-  return guide !== null && (listStageAgents(guide).length > 0 || guide.substitutions.length === 0);
+  if (guide === null || guide.steps.some(step => step.id === UNWASHED_DOWN_STEP_ID)) {
+    return false;
+  }
+  // A method that needs no product has no substitutions.
+  return listStageAgents(guide).length > 0 || guide.substitutions.length === 0;
 }
 
 function findResidueRemoval(stainCase: Case): OutcomeAdvice['residueRemoval'] {
@@ -89,7 +107,7 @@ function getNextAction(
   if (hasUnnamedFailure || isEntryRemoved || findResidueRemoval(stainCase) === 'professional') {
     return { next: 'professional', agentsToBuy: [] };
   }
-  const agentsToBuy = listStageAgents(findNextGuide(content, stainCase, [])).filter(agent =>
+  const agentsToBuy = listTreatingAgents(findNextGuide(content, stainCase, [])).filter(agent =>
     missingAgents.includes(agent)
   );
   if (
