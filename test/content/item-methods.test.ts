@@ -218,6 +218,12 @@ describe('the illness check', () => {
   });
 });
 
+test('dye transfer warns about self-bleeding before any soak, also without liquid detergent', () => {
+  const [firstStep] = listSteps({ stainId: 'dye_transfer', excludedAgents: ['laundry_detergent'] });
+
+  expect(firstStep.warnings[0].en).toContain('Item bled onto itself');
+});
+
 test('a rainwear guide asks about wax before it can refer to a dry cleaner', () => {
   expect(listSteps({ stainId: 'general_mud', item: 'waterproof' })[0].id).toBe('check_waxed');
 });
