@@ -1,6 +1,7 @@
 import type { StopReason } from '@/stains/interfaces/codes.interface';
 import type { TriageDraft } from '@/stains/interfaces/triage.interface';
 import {
+  findItemCaution,
   findStopExplanation,
   getExposureStatus,
   getStopTopic,
@@ -81,5 +82,15 @@ describe('getExposureStatus', () => {
     const stain = buildStopStain({ stopKind });
 
     expect(getExposureStatus(buildCase(), stain, 'no_safe_guide')).toBe(expectedStatus);
+  });
+});
+
+describe.each(['waterproof', 'down'] as const)('findItemCaution for %s', item => {
+  test('returns the advice to wet-clean a textile', () => {
+    expect(findItemCaution(buildCase({ item, fibres: ['polyester'] }))).toBe(item);
+  });
+
+  test('omits that advice for suede', () => {
+    expect(findItemCaution(buildCase({ item, fibres: ['suede'] }))).toBeNull();
   });
 });

@@ -15,6 +15,7 @@ describe('the item of a query', () => {
     ['грязь на вощеном плаще', 'ru', 'waterproof'],
     ['coffee on my trench coat', 'en', 'waterproof'],
     ['кофе на плаще', 'ru', 'waterproof'],
+    ['жир на плащевке пуховика', 'ru', 'down'],
     ['кофе на барбуре', 'ru', 'waterproof'],
     ['vomit on the harness', 'en', 'upholstery'],
     ['juice in the pram', 'en', 'upholstery'],

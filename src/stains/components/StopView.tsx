@@ -97,7 +97,7 @@ export function StopView({ stainCase, stain, reason, onExposure, notice }: StopV
         <FailedTestNotice stainCase={stainCase} />
         <TextPanel title={t('stop.why')} text={explanation} />
         {!isDiscardOnly(stain) && isItemCautionRelevant(stainCase) && (
-          <ItemCautionNotice item={stainCase.item} />
+          <ItemCautionNotice fabric={stainCase} />
         )}
         <LinkedStainRows stains={linkedStains} choices={givenAnswers} />
         <WarningNotices warnings={listIgnitionWarnings(stainCase)} />

@@ -9,7 +9,7 @@ import type { FabricAnswers } from '@/stains/interfaces/triage.interface';
 
 export type Composition = Pick<FabricAnswers, 'material' | 'fibres'>;
 
-export const SPECIALIST_FIBRES: FibreCode[] = ['leather', 'suede', 'fur'];
+const SPECIALIST_FIBRES: FibreCode[] = ['leather', 'suede', 'fur'];
 
 /** Water that cannot be rinsed out and dried quickly browns, shrinks or marks these fibres. */
 const WATER_SENSITIVE_FIBRES: FibreCode[] = ['viscose', 'lyocell', 'acetate', 'jute', 'silk'];
@@ -86,6 +86,10 @@ export function listLimitingMaterials({ material, fibres }: Composition): Materi
   return isReplaced ? fibreMaterials : [material, ...fibreMaterials];
 }
 
+export function hasSpecialistFibre(fibres: FibreCode[]): boolean {
+  return fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre));
+}
+
 export function hasProteinFibre(composition: Composition): boolean {
   return listLimitingMaterials(composition).some(
     material => material === 'wool' || material === 'silk'
@@ -104,7 +108,7 @@ export function getHandlingMaterial(fabric: FabricAnswers): MaterialCode {
 /** Returns the reason to stop that follows from the fabric alone, whatever the stain is. */
 export function findFabricStopReason(fabric: FabricAnswers): StopReason | null {
   const { item, material, fibres } = fabric;
-  if (fabric.dryCleanOnly || fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
+  if (fabric.dryCleanOnly || hasSpecialistFibre(fibres)) {
     return 'dry_clean_only';
   }
   if (fabric.delicate && hasProteinFibre(fabric)) {

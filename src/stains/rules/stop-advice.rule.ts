@@ -3,9 +3,9 @@ import type { Case } from '@/stains/interfaces/case.interface';
 import type { ItemCode, StopReason } from '@/stains/interfaces/codes.interface';
 import type { Content } from '@/stains/interfaces/content.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
-import type { TriageDraft } from '@/stains/interfaces/triage.interface';
+import type { FabricAnswers, TriageDraft } from '@/stains/interfaces/triage.interface';
 import { listUnrevertedEntries } from './case-log.rule';
-import { findFabricStopReason, isFurnishing, SPECIALIST_FIBRES } from './fabric.rule';
+import { findFabricStopReason, hasSpecialistFibre, isFurnishing } from './fabric.rule';
 import { getFirstAid, isHazard } from './stain.rule';
 import { getDraftFabric } from './triage-draft.rule';
 
@@ -30,7 +30,7 @@ const RESTRAINT_CHECK_ID = 'check_restraint';
 /** Returns 'dry_clean_only' only if the user said so about an item that a dry cleaner can take. */
 function getNoWaterTopic(draft: TriageDraft): StopTopic {
   const { item, fibres } = getDraftFabric(draft);
-  if (fibres.some(fibre => SPECIALIST_FIBRES.includes(fibre))) {
+  if (hasSpecialistFibre(fibres)) {
     return 'specialist_material';
   }
   if (draft.careLabel?.coverCode === 'X') {
@@ -117,11 +117,16 @@ export function getItemGroup(item: ItemCode): 'furnishing' | 'portable' {
   return isFurnishing(item) ? 'furnishing' : 'portable';
 }
 
-/** True for an item that ordinary dry cleaning can harm, or that residue can make unsafe to use. */
-export function hasItemCaution(
-  item: ItemCode
-): item is 'upholstery' | 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' {
-  return ['upholstery', 'waterproof', 'down', 'flame_resistant', 'soft_toy'].includes(item);
+/** Returns item if ordinary dry cleaning can harm it, or residue can make it unsafe to use. */
+export function findItemCaution({
+  item,
+  fibres,
+}: FabricAnswers): 'upholstery' | 'waterproof' | 'down' | 'flame_resistant' | 'soft_toy' | null {
+  if (item === 'waterproof' || item === 'down') {
+    // Their caution asks for wet cleaning, which ruins these fibres.
+    return hasSpecialistFibre(fibres) ? null : item;
+  }
+  return item === 'upholstery' || item === 'flame_resistant' || item === 'soft_toy' ? item : null;
 }
 
 /** The caution of upholstery is about seat belts, so it is omitted once the user rules one out. */

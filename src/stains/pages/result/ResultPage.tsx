@@ -76,7 +76,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
         )}
         <FailedTestNotice stainCase={stainCase} />
         {advice.needsProfessional && isItemCautionRelevant(stainCase) && (
-          <ItemCautionNotice item={stainCase.item} />
+          <ItemCautionNotice fabric={stainCase} />
         )}
         {advice.needsProfessional && <CleanerSummary stainCase={stainCase} />}
         <ListRow

@@ -58,7 +58,7 @@ function EntryBodyComponent({
       {isHazard(stain) && <ExposureNotice />}
       <ImmediateActionCard firstAid={firstAid} fabric={fabric} stain={stain} />
       <AppText>{firstAid.advice[language]}</AppText>
-      {result.kind === 'stop' && !isDiscardOnly(stain) && <ItemCautionNotice item={fabric.item} />}
+      {result.kind === 'stop' && !isDiscardOnly(stain) && <ItemCautionNotice fabric={fabric} />}
       <LinkedStainRows stains={listLinkedStains(content, firstAid)} choices={choices} />
       {stain.id === UNKNOWN_STAIN_ID && <UnknownStainRow onPress={openStainObservations} />}
       <AwayAdviceRow stain={stain} draft={choices} onCaseCreate={onCaseCreate} />
