@@ -49,3 +49,12 @@ test('a step opens at its top after the previous one was scrolled', async ({ app
 
   await expect(app.getVisibleText('guide.progress')).toBeInViewport({ ratio: 1 });
 });
+
+test('the reason to skip a product needs no scrolling', async ({ app, page }) => {
+  await app.openApp();
+  await app.startGuide({ stainId: 'ballpoint_ink', material: 'cotton' });
+
+  await app.advanceUntilButton('guide.answers.passed');
+
+  await expect(page.getByText(/^Skip this product if/)).toBeInViewport({ ratio: 1 });
+});

@@ -62,6 +62,9 @@ export function StepView({
   const nextStep = isQuestion
     ? undefined
     : stainCase.guide?.steps.at(stainCase.currentStepIndex + 1);
+  const warnings = <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />;
+  // In the compact layout, a reason to skip the product would otherwise need scrolling.
+  const showsWarningsFirst = isCompact && step.cleaningAgent !== null;
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step.id]);
@@ -87,9 +90,10 @@ export function StepView({
             <IllustrationPanel {...illustration} technique="rinse" height={200} />
           ) : (
             <View testID="step-instructions" className="gap-2">
+              {showsWarningsFirst && warnings}
               {!isSoakCheck && <StepAmounts amounts={step.amounts} />}
               <StepLines text={isSoakCheck ? t('timer.soakCheck') : step.text[language]} />
-              <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
+              {!showsWarningsFirst && warnings}
             </View>
           )}
           <StopAndSkipButtons
