@@ -127,13 +127,9 @@ export function listResidueAgents(stainCase: Case, entries: CaseLogEntry[]): Cle
   return [...listAppliedAgents(entries), ...listInterruptedAgents(stainCase, entries)];
 }
 
-export function wasDriedWithHeat(stainCase: Case): boolean {
+/** A drying step that uses heat also offers air-drying, and the log does not say which was done. */
+export function mayBeTumbleDried(stainCase: Case): boolean {
   return listCompletedSteps(stainCase).some(step => step.kind === 'dry' && step.usesHeat);
-}
-
-/** True if the user said so, or completed a drying step that uses heat. */
-export function wasHeatExposed(stainCase: Case): boolean {
-  return stainCase.givenAnswers.heatExposed || wasDriedWithHeat(stainCase);
 }
 
 /** Returns the stored warnings, and dryer_ignition once a solvent has touched the item. */

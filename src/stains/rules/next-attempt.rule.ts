@@ -6,7 +6,7 @@ import {
   listFailedAgents,
   listSkippedAgents,
   listUsedAgents,
-  wasHeatExposed,
+  mayBeTumbleDried,
 } from './case-log.rule';
 import { listResidueProducts, listUserProducts } from './residue.rule';
 import { isReactiveResidue } from './treated-products.rule';
@@ -46,7 +46,7 @@ function buildOldStainDraft(stainCase: Case, treatedProducts: TreatedProduct[]):
   return {
     ...stainCase.givenAnswers,
     fresh: false,
-    heatExposed: wasHeatExposed(stainCase),
+    heatExposed: stainCase.givenAnswers.heatExposed || mayBeTumbleDried(stainCase),
     treated: treatedProducts.length > 0,
     treatedProducts,
   };

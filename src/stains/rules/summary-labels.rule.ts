@@ -3,7 +3,7 @@ import { joinPhrases } from '@/helpers/text.helper';
 import type { Language } from '@/interfaces/locale.interface';
 import type { Case } from '@/stains/interfaces/case.interface';
 import type { CleaningAgent } from '@/stains/interfaces/codes.interface';
-import { listFailedAgents, listInterruptedAgents, wasHeatExposed } from './case-log.rule';
+import { listFailedAgents, listInterruptedAgents, mayBeTumbleDried } from './case-log.rule';
 import { getTreatedLabel, listGivenFabricLabels } from './labels.rule';
 import { buildNextHistory } from './next-attempt.rule';
 import { hasFailedWaterTest } from './stop-action.rule';
@@ -56,6 +56,13 @@ function listStainLabels(t: TFunction, language: Language, stainCase: Case): str
   return fresh === null ? labels : [...labels, t(fresh ? 'summary.fresh' : 'summary.old')];
 }
 
+function listHeatLabels(t: TFunction, stainCase: Case): string[] {
+  if (stainCase.givenAnswers.heatExposed) {
+    return [t('summary.heated')];
+  }
+  return mayBeTumbleDried(stainCase) ? [t('summary.possiblyHeated')] : [];
+}
+
 /** Reports only what the user said and what the log records, over all attempts. */
 export function listSummaryRows(t: TFunction, language: Language, stainCase: Case): SummaryRow[] {
   const { givenAnswers, attemptNumber } = stainCase;
@@ -66,7 +73,7 @@ export function listSummaryRows(t: TFunction, language: Language, stainCase: Cas
     { label: t('summary.used'), values: listUsedProductLabels(t, stainCase) },
     { label: t('summary.possiblyUsed'), values: listUnconfirmedProductLabels(t, stainCase) },
     { label: t('summary.failed'), values: listFailedProductLabels(t, stainCase) },
-    { label: t('summary.heat'), values: wasHeatExposed(stainCase) ? [t('summary.heated')] : [] },
+    { label: t('summary.heat'), values: listHeatLabels(t, stainCase) },
   ]
     .filter(({ values }) => values.length > 0)
     .map(({ label, values }) => ({ label, value: joinPhrases(values) }));

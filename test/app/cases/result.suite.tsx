@@ -85,12 +85,31 @@ describe('when a mark remains and every product is missing', () => {
   });
 });
 
-test('acknowledges the dryer that the guide advised after an illness', async () => {
-  await launchOnGuide({ stainId: 'vomit' });
-  await advanceUntilButton('Yes, or not sure');
-  await pressButton('Yes, or not sure');
+describe('after a step that offered the dryer or air-drying', () => {
+  async function finishIllnessGuide(outcome: string) {
+    await launchOnGuide({ stainId: 'vomit' });
+    await advanceUntilButton('Yes, or not sure');
+    await pressButton('Yes, or not sure');
+    await finishGuide(outcome);
+  }
 
-  await finishGuide('Unchanged');
+  test('the advice allows for either', async () => {
+    await finishIllnessGuide('Unchanged');
 
-  expect(screen.getByText(/^It needed that drying/)).toBeVisible();
+    expect(screen.getByText(/^If you used a dryer, it needed that/)).toBeVisible();
+  });
+
+  test('the summary does not state the heat as a fact', async () => {
+    await finishIllnessGuide('Worse');
+
+    expect(screen.getByText('Possibly tumble-dried')).toBeVisible();
+  });
+
+  test('the footer of the next attempt names the pre-filled heat', async () => {
+    await finishIllnessGuide('Improved');
+
+    await pressButton('Try another round');
+
+    expect(screen.getByText(/^Vomit.*exposed to heat$/)).toBeVisible();
+  });
 });

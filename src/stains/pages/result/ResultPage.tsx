@@ -15,7 +15,7 @@ import { useOpenCasePage } from '@/stains/hooks/navigation/useOpenCasePage';
 import type { Case, Outcome } from '@/stains/interfaces/case.interface';
 import type { StainEntry } from '@/stains/interfaces/stain.interface';
 import { useContent } from '@/stains/providers/ContentProvider';
-import { wasDriedWithHeat } from '@/stains/rules/case-log.rule';
+import { mayBeTumbleDried } from '@/stains/rules/case-log.rule';
 import { getOutcomeAdvice } from '@/stains/rules/outcome-advice.rule';
 import { getItemGroup, isItemCautionRelevant } from '@/stains/rules/stop-advice.rule';
 import { ProductsToBuy } from './ui/ProductsToBuy';
@@ -37,7 +37,7 @@ export function ResultPage({ stainCase, stain, outcome }: ResultPageProps) {
   const { next, agentsToBuy, residueRemoval } = advice;
   const residueAdvice =
     residueRemoval === 'wash' && next === 'next_attempt' ? 'washBeforeNextAttempt' : residueRemoval;
-  const heatAdvice = wasDriedWithHeat(stainCase) ? 'afterDryer' : getItemGroup(stainCase.item);
+  const heatAdvice = mayBeTumbleDried(stainCase) ? 'afterDryer' : getItemGroup(stainCase.item);
 
   return (
     <>

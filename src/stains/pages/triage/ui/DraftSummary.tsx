@@ -28,6 +28,7 @@ export function DraftSummary() {
     formatItemLabel(t, draft),
     hasAge ? getAgeLabel(t, fresh) : null,
     insertNoBreakSpaces(t(draft.treated ? 'triage.treatedSwitch' : 'condition.notTreated')),
+    draft.heatExposed ? t('condition.heated') : null,
   ].filter(label => label !== null);
   return (
     <View className="flex-row items-center gap-2">
