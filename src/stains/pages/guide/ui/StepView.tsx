@@ -62,9 +62,8 @@ export function StepView({
   const nextStep = isQuestion
     ? undefined
     : stainCase.guide?.steps.at(stainCase.currentStepIndex + 1);
-  const warnings = <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />;
   // In the compact layout, a reason to skip the product would otherwise need scrolling.
-  const showsWarningsFirst = isCompact && step.cleaningAgent !== null;
+  const showsWarningsFirst = isCompact && step.cleaningAgent !== null && step.warnings.length > 0;
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step.id]);
@@ -89,11 +88,13 @@ export function StepView({
             // The dose and the lines would invite a second soak.
             <IllustrationPanel {...illustration} technique="rinse" height={200} />
           ) : (
-            <View testID="step-instructions" className="gap-2">
-              {showsWarningsFirst && warnings}
+            <View
+              testID="step-instructions"
+              className={`gap-2 ${showsWarningsFirst ? 'flex-col-reverse' : 'flex-col'}`}
+            >
               {!isSoakCheck && <StepAmounts amounts={step.amounts} />}
               <StepLines text={isSoakCheck ? t('timer.soakCheck') : step.text[language]} />
-              {!showsWarningsFirst && warnings}
+              <StepWarnings step={step} caseWarnings={listStepWarnings(stainCase, step)} />
             </View>
           )}
           <StopAndSkipButtons
