@@ -53,6 +53,7 @@ export const MATERIAL_CHOICES = [
   'jute',
   'leather',
   'suede',
+  'fur',
 ] as const;
 export type MaterialChoice = (typeof MATERIAL_CHOICES)[number];
 

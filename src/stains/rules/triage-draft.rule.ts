@@ -44,6 +44,7 @@ const TILES_KEPT_WITH_LABEL: MaterialChoice[] = [
   'jute',
   'leather',
   'suede',
+  'fur',
 ];
 
 function getTileComposition(tile: MaterialChoice | null): Composition {
@@ -56,6 +57,7 @@ function getTileComposition(tile: MaterialChoice | null): Composition {
     case 'jute':
     case 'leather':
     case 'suede':
+    case 'fur':
       return { material: 'blend', fibres: [tile] };
     default:
       return { material: tile ?? 'unknown', fibres: [] };

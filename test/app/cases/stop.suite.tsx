@@ -16,6 +16,7 @@ const PRODUCT_RINSE = { kind: 'rinse', isFollowUp: true } as const;
 test.each<[Partial<TriageDraft>, string]>([
   [{ dryCleanOnly: true }, 'This one is for a dry cleaner'],
   [{ careLabel: buildCareLabel({ fibres: ['suede'] }) }, 'This material needs a specialist'],
+  [{ material: 'fur' }, 'This material needs a specialist'],
   [{ careLabel: buildCareLabel({ coverCode: 'X' }) }, 'Code X allows no liquid'],
   [{ item: 'carpet', material: 'jute' }, 'Water can ruin this fibre'],
 ])('a stop on %j is titled "%s"', async (answers, expectedTitle) => {

@@ -145,6 +145,13 @@ export const MATERIAL_WEAVES: Record<SwatchMaterial, Weave> = {
     threadWidth: 12,
     weavePath: drawTwill(50),
   },
+  fur: {
+    color: '#D9C3A8',
+    dyedColor: '#C9A48A',
+    threadColor: '#BFA283',
+    threadWidth: 2,
+    weavePath: drawTwill(7),
+  },
   upholstery_removable_cover: {
     color: '#D9DDC6',
     dyedColor: '#AFC98A',

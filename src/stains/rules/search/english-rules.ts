@@ -61,7 +61,8 @@ export const ENGLISH_RULES: LanguageRules = {
     beige black blue bright brown color colour dark gray green grey ivory khaki light maroon navy
     pale pink purple red teal white yellow
     acrylic canvas cashmere chiffon corduroy cotton denim fleece lace leather linen lycra merino
-    nylon polyester rayon satin silk spandex suede synthetic velvet viscose wool woolen woollen`,
+    nylon polyester rayon satin silk spandex suede synthetic velvet viscose wool woolen woollen
+    mink`,
   circumstanceWords: `
     accident accidentally appear ate baby back bad based bath bathroom beach bench big birthday
     bottle bowl boy boyfriend breakfast broke broken call came car cat change child children

@@ -11,11 +11,12 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
     silk emulsion, bed linen, table linen, linen closet, linen cupboard, denim dye*, denim transfer*,
     jeans dye*, jeans rub*, jeans turn*, jeans bled, jeans bleed*, jeans stained, jeans left,
     from new jeans, blue from jeans, blue from * jeans, blue * from jeans, blue * from * jeans,
-    dye from jeans, dye from * jeans, dye from leather, dye from * leather`,
+    dye from jeans, dye from * jeans, dye from leather, dye from * leather, faux fur, fake fur,
+    faux mink, cat fur, dog fur, pet fur`,
   ru: `
     для кожи, для замши, для шелка, от джинс*, от * джинсов, джинс* краск*, джинсы крас*,
     джинсы покрасил*, джинсы окрасил*, покрасили джинсы, от кожан*, от замш*, льнян* масл*,
-    масл* льн*, сем* льна`,
+    масл* льн*, сем* льна, искусственн* шуб*, искусственн* мех*, шуб* из искусственн*`,
 };
 
 /**
@@ -23,6 +24,13 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
  * so that it decides for a blend.
  */
 export const MATERIAL_PHRASES: ({ material: MaterialChoice } & Record<Language, string>)[] = [
+  {
+    material: 'fur',
+    en: 'fur coat*, fur jacket*, fur hat*, fur collar*, fur stole*, real fur, mink',
+    ru: `
+      на шубе, на * шубе, с шубы, с * шубы, шубу, на меху, с меха, мехов*, натуральн* мех*, норков*,
+      мутонов*`,
+  },
   {
     material: 'suede',
     en: 'suede, nubuck, sheepskin, ugg, uggs',
