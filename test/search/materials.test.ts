@@ -1,6 +1,6 @@
 import type { Language } from '@/interfaces/locale.interface';
 import type { MaterialChoice } from '@/stains/interfaces/triage.interface';
-import { runBundledSearch } from './bundled-search';
+import { runBundledSearch, searchIds } from './bundled-search';
 
 type Query = [query: string, language: Language, expectedMaterial: MaterialChoice];
 
@@ -19,6 +19,9 @@ test.each<Query>([
   ['вино на шёлке', 'ru', 'silk'],
   ['ручка на кожаном диване', 'ru', 'leather'],
   ['соль на замше', 'ru', 'suede'],
+  ['тональник на воротнике шубы', 'ru', 'fur'],
+  ['помада на норке', 'ru', 'fur'],
+  ['моча на овчине', 'ru', 'suede'],
   ['вино на шубе', 'ru', 'fur'],
   ['кофе на норковой шубе', 'ru', 'fur'],
   ['трава на джинсах', 'ru', 'denim'],
@@ -41,6 +44,8 @@ test.each<[string, Language]>([
   ['rust from steel wool', 'en'],
   ['jeans rubbed off on the sofa', 'en'],
   ['blood on bed linen', 'en'],
+  ['coffee on mink blanket', 'en'],
+  ['пятно от шубы', 'ru'],
   ['cat fur on coat', 'en'],
   ['wine on faux fur coat', 'en'],
   ['селёдка под шубой', 'ru'],
@@ -52,4 +57,8 @@ test.each<[string, Language]>([
   ['диван окрасился от джинсов', 'ru'],
 ])('"%s" (%s) names no fabric', (query, language) => {
   expect(runBundledSearch(query, language).material).toBeNull();
+});
+
+test('a fur coat is not taken for pet hair', () => {
+  expect(searchIds('stain on fur coat', 'en')).toEqual(['unknown_stain']);
 });

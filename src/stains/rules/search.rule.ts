@@ -138,7 +138,10 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
     return { ...NO_RESULTS, isExposure };
   }
 
-  const text = normalizeText(query);
+  const normalizedQuery = normalizeText(query);
+  const material = findMaterial(normalizedQuery, materialPatterns);
+  // "fur" is also a name of pet hair, which a fur coat must not find.
+  const text = material === 'fur' ? normalizedQuery.replace(' fur ', ' fabric ') : normalizedQuery;
   const mentions = findItemMentions(text, lexicon.language);
   const isLastWordFinished =
     TRAILING_SEPARATOR.test(query) || mentions.some(mention => text.endsWith(` ${mention.text} `));
@@ -169,7 +172,7 @@ export function runSearch(index: SearchIndex, query: string): SearchResults {
     products: isExposure ? [] : productMatches.products,
     isProductName,
     item: mentions.at(0)?.item ?? null,
-    material: findMaterial(text, materialPatterns),
+    material,
     isExposure,
   };
 }

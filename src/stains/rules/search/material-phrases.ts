@@ -12,11 +12,12 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
     jeans dye*, jeans rub*, jeans turn*, jeans bled, jeans bleed*, jeans stained, jeans left,
     from new jeans, blue from jeans, blue from * jeans, blue * from jeans, blue * from * jeans,
     dye from jeans, dye from * jeans, dye from leather, dye from * leather, faux fur, fake fur,
-    faux mink, cat fur, dog fur, pet fur`,
+    faux mink, mink blanket*, cat fur, dog fur, pet fur`,
   ru: `
     для кожи, для замши, для шелка, от джинс*, от * джинсов, джинс* краск*, джинсы крас*,
     джинсы покрасил*, джинсы окрасил*, покрасили джинсы, от кожан*, от замш*, льнян* масл*,
-    масл* льн*, сем* льна, искусственн* шуб*, искусственн* мех*, шуб* из искусственн*`,
+    масл* льн*, сем* льна, искусственн* шуб*, искусственн* мех*, шуб* из искусственн* мех*,
+    шуб* из экомех*, от шубы, от мех*, салат* шуб*, мех от, кошач* мех*, собач* мех*`,
 };
 
 /**
@@ -26,15 +27,18 @@ export const MATERIAL_EXCLUSIONS: Record<Language, string> = {
 export const MATERIAL_PHRASES: ({ material: MaterialChoice } & Record<Language, string>)[] = [
   {
     material: 'fur',
-    en: 'fur coat*, fur jacket*, fur hat*, fur collar*, fur stole*, real fur, mink',
+    en: `
+      fur coat*, fur jacket*, fur hat, fur collar*, fur stole*, fur trim*, fur hood, fur gilet*,
+      fur vest*, fur lining, fur rug*, fur throw*, fur scarf, real fur, fox fur, on fur, on * fur,
+      from fur, out of fur, mink`,
     ru: `
-      на шубе, на * шубе, с шубы, с * шубы, шубу, на меху, с меха, мехов*, натуральн* мех*, норков*,
-      мутонов*`,
+      шуба, шубы, шубе, шубу, шубк*, полушуб*, мех, меха, мехе, меху, мехов*, на норке, из норки,
+      с норки, норков*, мутон*, песц*, каракулев*`,
   },
   {
     material: 'suede',
     en: 'suede, nubuck, sheepskin, ugg, uggs',
-    ru: 'замш*, нубук*, дубленк*, угг, угги, уггах',
+    ru: 'замш*, нубук*, дубленк*, овчин*, угг, угги, уггах',
   },
   {
     material: 'leather',
