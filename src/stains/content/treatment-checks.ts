@@ -3,6 +3,7 @@ import {
   allowUndefined,
   checkBoolean,
   checkPositiveInteger,
+  checkText,
   createArrayCheck,
   createMemberCheck,
   createNonEmptyArrayCheck,
@@ -114,8 +115,8 @@ function createVariantCheck(references: ReferenceChecks): Check {
     opening: createArrayCheck(checkStepIds),
     stages: createArrayCheck(
       createObjectCheck<Stage>({
-        id: checkId,
-        requires: allowUndefined(checkId),
+        id: checkText,
+        requires: allowUndefined(checkText),
         stepIds: checkStepIds,
       })
     ),

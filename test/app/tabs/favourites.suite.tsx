@@ -86,3 +86,14 @@ test('lets the user remove a favourite whose entry is gone', async () => {
 
   expect(await services.repositories.favourites.listFavourites()).toEqual([]);
 });
+
+test('Home does not say that there are no favourites before they are counted', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.repositories.favourites, 'countFavourites')
+    .mockReturnValue(new Promise(() => {}));
+
+  await launchApp(services);
+
+  expect(screen.queryByText('Keep useful guides at hand')).toBeNull();
+});

@@ -7,7 +7,11 @@ import { useOpenTab } from '@/stains/hooks/navigation/useOpenTab';
 export function FavouritesLink() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const count = useFavouriteCount().data ?? 0;
+  const { data: count = 0, isFetched } = useFavouriteCount();
+  // Otherwise the first frame would say that there are no favourites, and then render again.
+  if (!isFetched) {
+    return null;
+  }
   return (
     <ListRow
       leading={<IconTile icon="star-outline" />}
