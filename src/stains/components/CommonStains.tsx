@@ -40,7 +40,7 @@ export function CommonStains({ stainCount, onSelect }: CommonStainsProps) {
     return {
       id,
       label: t(`home.commonStains.${id}`),
-      illustration: <FabricSwatch size={isCompact ? 48 : 60} blot={stain.blot} />,
+      illustration: <FabricSwatch size={isCompact ? 40 : 60} blot={stain.blot} />,
       onPress: () => onSelect(stain),
     };
   });

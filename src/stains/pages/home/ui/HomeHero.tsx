@@ -14,7 +14,7 @@ export function HomeHero() {
   const isCompact = useCompactLayout();
   const { blot } = getStain(useContent(), 'red_wine');
   return (
-    <View className="gap-3">
+    <View className={isCompact ? 'gap-2' : 'gap-3'}>
       <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-1">
           <AppText size="title" weight="bold" color="on-header">
