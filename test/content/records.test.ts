@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '@/interfaces/locale.interface';
+import { checkId } from '@/stains/content/record-checks';
 import type { Variant } from '@/stains/interfaces/content.interface';
 import { listSharedReferences, listTreatmentReferences } from '../../scripts/content/references';
 import { content, stepRecords, treatableStains, treatments } from './support/bundled-content';
@@ -144,4 +145,12 @@ test('no string starts or ends with whitespace', () => {
   const untrimmedStrings = listStrings(content).filter(text => text !== text.trim());
 
   expect(untrimmedStrings).toEqual([]);
+});
+
+test('every stage id is snake_case', () => {
+  const stageIds = Object.values(content.treatments)
+    .flatMap(treatment => treatment.variants)
+    .flatMap(variant => variant.stages.map(stage => stage.id));
+
+  expect(stageIds.filter(id => checkId(id) !== null)).toEqual([]);
 });
